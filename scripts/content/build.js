@@ -1,0 +1,36 @@
+const fs = require('node:fs');
+const path = require('node:path');
+const { bankFiles } = require('./bankFiles');
+const { ContentError } = require('./ContentError');
+const { citationsOf } = require('./items');
+const { loadSoundContent } = require('./load');
+
+// A verified item has passed the checker, but these faults can come from an edit elsewhere.
+const BUILD_RULES = [...require('./rules/identity'), ...require('./rules/citations')];
+
+const build = ({ folders, args, print }) => {
+  const unknown = args.find((arg) => arg !== '--store');
+  if (unknown) throw new ContentError(`build takes only --store, not "${unknown}"`);
+
+  const content = loadSoundContent(folders);
+  const items = content.items.filter((item) => content.records.standing(item).isVerified);
+  const problems = BUILD_RULES.flatMap((rule) => rule({ ...content, items }));
+  if (problems.length > 0) throw new ContentError(problems.join('\n'));
+
+  const citedLaws = new Set(items.flatMap(citationsOf).map(({ law }) => law));
+  const lacking = [...citedLaws].filter((id) => !content.laws.get(id).treaty && !content.corpus.law(id));
+  if (args.includes('--store') && lacking.length > 0) {
+    throw new ContentError(
+      `A store build needs the official wording of: ${lacking.join(', ')}. Run "content import" first.`,
+    );
+  }
+
+  fs.mkdirSync(folders.bank, { recursive: true });
+  bankFiles(items, content).forEach(([name, text]) => fs.writeFileSync(path.join(folders.bank, name), text));
+
+  const wording =
+    lacking.length > 0 ? `without the official wording of ${lacking.length} laws` : 'with official wording';
+  print(`Built ${items.length} verified items ${wording}; ${content.items.length - items.length} left out.`);
+};
+
+module.exports = { build };
