@@ -122,7 +122,7 @@ questions:
       - text: 2 dernek – 1 federasyon
         correct: true
       - text: 2 dernek – 3 federasyon
-        why: Beş üye federasyon için aranır; konfederasyon için toplam üç federasyon yeter.
+        why: Federasyon kurmak için en az beş dernek aranır; konfederasyon için ise toplam üç federasyon yeter.
       - text: 4 dernek – 1 federasyon
         why: Yedi, dernek kurmak için gereken kişi sayısıdır; federasyon için aynı amaçlı beş dernek yeter.
       - text: 4 dernek – 3 federasyon

@@ -1,0 +1,71 @@
+05-026:
+  articles:
+    4721/161: 4043fc87ab4ea932
+    4721/162: a2d34bdfca7b6539
+    4721/163: 35650371c55a9f7f
+  sheet: 5b8e735bf90e776e
+  solvedBy: [model-04a]
+  item: a04efc6b05e9cd99
+  readBy: model-04a
+  readOn: 2027-01-08
+05-027:
+  articles:
+    4721/164: f0924600bb0bc831
+  sheet: 5cdb32ae5cf2fc1e
+  solvedBy: [model-04a]
+  item: 724a81f07687c3be
+  readBy: model-04a
+  readOn: 2027-01-08
+05-028:
+  articles:
+    4721/165: 30b53637fd7d8688
+  sheet: 322dc8fb89202544
+  solvedBy: [model-04a]
+  item: 468dece524aa8d4c
+  readBy: model-04a
+  readOn: 2027-01-08
+05-029:
+  articles:
+    4721/166: b7dce3e6de040197
+  sheet: 85f414ba10c7a825
+  solvedBy: [model-04a]
+  item: 0f4eb64c135e707f
+  readBy: model-04a
+  readOn: 2027-01-08
+05-030:
+  articles:
+    4721/166: b7dce3e6de040197
+  sheet: 8dfc33e92adf99bb
+  solvedBy: [model-04a]
+  item: 27ea810d2cde8e16
+  readBy: model-04a
+  readOn: 2027-01-08
+05-031:
+  articles:
+    4721/170: 3d6e30bf1563e2c3
+    4721/171: c9251ed1e050416e
+  sheet: 9ea1854612b0c3b2
+  solvedBy: [model-04a]
+  item: 836cae31217ae686
+  readBy: model-04a
+  readOn: 2027-01-08
+05-032:
+  articles:
+    4721/168: 0ac89bd3f291e2e5
+    4721/19: 62183797d62b3944
+  sheet: 7eb6311c6c94d0ba
+  solvedBy: [model-04a]
+  item: 0a96d616248ba9ee
+  readBy: model-04a
+  readOn: 2027-01-08
+05-033:
+  articles:
+    4721/176: 72ac8f8d1e97cfc8
+    4721/174: 41666405fef442dd
+    4721/175: d03d2f0ab84b0185
+    6100/26: 2e91460e2ee15bb0
+  sheet: a3219d59fdb215ab
+  solvedBy: [model-04a]
+  item: a31d841c273171ab
+  readBy: model-04a
+  readOn: 2027-01-08

@@ -1,0 +1,58 @@
+05-020:
+  articles:
+    4721/122: 7ad04413cfbb3536
+    4721/120: 9d6a4b41d318862a
+    4721/119: da9fe463bb2ea72d
+    4721/123: 11b64b2636d8862a
+  sheet: 4fed271316d09532
+  solvedBy: [model-04a]
+  item: c7371bf5669920ce
+  readBy: model-04a
+  readOn: 2027-01-08
+05-021:
+  articles:
+    4721/129: 61df1662c482d010
+  sheet: 7f101bfcee1788d2
+  solvedBy: [model-04a]
+  item: af89a4875de74563
+  readBy: model-04a
+  readOn: 2027-01-08
+05-022:
+  articles:
+    4721/131: a195e69ef7eca9a0
+    4721/145: 77397e8dc6619b61
+    4721/146: 481290e50c19b7c2
+    4721/147: c705771664a723b7
+  sheet: 7d593d7d5b45abb8
+  solvedBy: [model-04a]
+  fault: In the stem, "kendisini dul sanan ... Orhan" also reads as Orhan believing himself a widower, which changes the facts on good faith and on who is married twice.
+05-023:
+  articles:
+    4721/147: c705771664a723b7
+    4721/146: 481290e50c19b7c2
+    4721/145: 77397e8dc6619b61
+    4721/129: 61df1662c482d010
+  sheet: ba778a2fd8c5bd51
+  solvedBy: [model-04a]
+  item: aef6b837519dd72b
+  readBy: model-04a
+  readOn: 2027-01-08
+05-024:
+  articles:
+    4721/152: 862d8beed69d419f
+    4721/151: 67da963f8bb9e8a8
+  sheet: 3351ab4bec3498fa
+  solvedBy: [model-04a]
+  item: c2c2decbd1647d6c
+  readBy: model-04a
+  readOn: 2027-01-08
+05-025:
+  articles:
+    4721/153: aad0a9b24ec3bc04
+    4721/155: b8814291157acb0f
+    4721/124: fcb53cbe3f7cb49c
+  sheet: a6bc8076c1a12d21
+  solvedBy: [model-04a]
+  item: d9fdafe6292925ad
+  readBy: model-04a
+  readOn: 2027-01-08

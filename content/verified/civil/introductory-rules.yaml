@@ -1,0 +1,37 @@
+05-001:
+  articles:
+    4721/1: 401c6a89c69bd739
+  sheet: c982a0b11483bdb4
+  solvedBy: [model-04a]
+  item: 79928de270c1e457
+  readBy: model-04a
+  readOn: 2027-01-08
+05-002:
+  articles:
+    4721/4: c7557f8665bbb0a6
+    4721/27: 65eb71c2cc2da437
+    4721/1: 401c6a89c69bd739
+  sheet: 53fc9373858df9c8
+  solvedBy: [model-04a]
+  item: 71a701fce1736e6a
+  readBy: model-04a
+  readOn: 2027-01-08
+05-003:
+  articles:
+    4721/2: 07a77dc7a3ba74b6
+    4721/1023: e7c72d34e6ac6500
+  sheet: 9b6ea24b3ef07cfa
+  solvedBy: [model-04a]
+  item: 6b563aae34dc4cc2
+  readBy: model-04a
+  readOn: 2027-01-08
+05-004:
+  articles:
+    4721/3: b32451b0c6f35814
+    4721/988: 72954c9b236f0cb8
+    4721/6: 9089b60a817b8b91
+  sheet: 494fe34ce4bfd476
+  solvedBy: [model-04a]
+  item: bf3c32f7291414ec
+  readBy: model-04a
+  readOn: 2027-01-08

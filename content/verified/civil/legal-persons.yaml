@@ -1,0 +1,55 @@
+05-014:
+  articles:
+    4721/60: 465ca9c0d99f31de
+    4721/59: 6b57103f4f8e2db6
+    4721/58: 73c86b4360e11f2e
+  sheet: 2c3c816c67c78e9d
+  solvedBy: [model-04a]
+  item: 0f19479bf895ef5b
+  readBy: model-04a
+  readOn: 2027-01-08
+05-015:
+  articles:
+    4721/89: fe377cfc6021394e
+    4721/87: 9369f2f453812347
+  sheet: 79fd3349b78119a9
+  solvedBy: [model-04a]
+  item: 1cb4652ca0284048
+  readBy: model-04a
+  readOn: 2027-01-08
+05-016:
+  articles:
+    4721/78: 49c316b9a270c9e3
+    4721/81: a6bf9827375a9ded
+  sheet: 449e7b2a284b222c
+  solvedBy: [model-04a]
+  item: 5e6588254fae2cd9
+  readBy: model-04a
+  readOn: 2027-01-08
+05-017:
+  articles:
+    4721/96: 8309a812f244c200
+    4721/97: fa3017b9be128d04
+    4721/56: 143e4040f9cb49d5
+  sheet: 82780c8e3cb7521a
+  solvedBy: [model-04a]
+  fault: The why of option C, "Beş üye federasyon için aranır", reads as "five member federations", the very mistake that it should correct.
+05-018:
+  articles:
+    4721/102: 199c31362b6e9685
+    1512/53: bcfce743c07b8f69
+    1512/89: 981a1a49acc33736
+  sheet: dbf788e7fdd96e32
+  solvedBy: [model-04a]
+  item: a690eab1561052be
+  readBy: model-04a
+  readOn: 2027-01-08
+05-019:
+  articles:
+    4721/105: 3514f5f63f8a56bd
+    4721/102: 199c31362b6e9685
+  sheet: 07a77b6fb3ffb401
+  solvedBy: [model-04a]
+  item: b4a9ea0d824c0973
+  readBy: model-04a
+  readOn: 2027-01-08

@@ -1,0 +1,25 @@
+05-011:
+  articles:
+    4721/23: 394e513ca799bb45
+  sheet: 4a582b59191892a4
+  solvedBy: [model-04a]
+  item: be69a8a6f11473cf
+  readBy: model-04a
+  readOn: 2027-01-08
+05-012:
+  articles:
+    4721/25: 88c591f7cca65d50
+    4721/24: 07b595a575bfcd48
+  sheet: b057f5c78a5ea80b
+  solvedBy: [model-04a]
+  item: 6f6ac362f0bdb556
+  readBy: model-04a
+  readOn: 2027-01-08
+05-013:
+  articles:
+    4721/25: 88c591f7cca65d50
+  sheet: b8cd8bfdb42946ed
+  solvedBy: [model-04a]
+  item: 1caa55ad22ab2e13
+  readBy: model-04a
+  readOn: 2027-01-08
