@@ -1,13 +1,5 @@
+const { TURKISH_UNITS } = require('../../src/constants/study');
 const { citationKey, citationsOf, keyIndexOf } = require('./items');
-
-const TURKISH_UNITS = {
-  hour: 'saat',
-  day: 'gün',
-  workday: 'iş günü',
-  week: 'hafta',
-  month: 'ay',
-  year: 'yıl',
-};
 
 const builtQuestion = (item, { laws }) => {
   const { id, stem, options, explanation, basis, difficulty, contentVersion } = item.fields;

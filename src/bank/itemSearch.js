@@ -1,0 +1,40 @@
+import { citationReader, cites, searchable, wordMatcher } from '../domain/search';
+
+const textOf = (item) =>
+  item.stem
+    ? searchable(item.id, item.stem, ...item.options, item.explanation)
+    : searchable(item.id, item.front, item.back);
+
+/** Finds questions and cards by words or by citation, among the subjects that `index` has been given. */
+export const createItemSearch = (laws) => {
+  const indexed = new Map();
+  let readCitation = null;
+
+  return {
+    indexedCount: () => indexed.size,
+
+    index: (name, items) => {
+      readCitation ??= citationReader(laws);
+      if (!indexed.has(name))
+        indexed.set(
+          name,
+          items.map((item) => ({ item, text: textOf(item) })),
+        );
+    },
+
+    find: (query) => {
+      const citation = readCitation?.(query);
+      const hasWords = wordMatcher(query);
+      const deciding = [];
+      const others = [];
+      indexed.forEach((entries) =>
+        entries.forEach(({ item, text }) => {
+          const place = citation ? item.basis.findIndex((entry) => cites(entry, citation)) : -1;
+          if (place === 0) deciding.push(item);
+          else if (place > 0 || (!citation?.number && hasWords(text))) others.push(item);
+        }),
+      );
+      return [...deciding, ...others];
+    },
+  };
+};

@@ -1,0 +1,50 @@
+import { View } from 'react-native';
+import { OPTION_LETTERS } from '../../constants/exam';
+import { useStrings } from '../../contexts/AppearanceContext';
+import { outcomeOf } from '../../domain/scoring';
+import sessionStrings from '../../locales/session';
+import layout from '../../styles/layout';
+import AppText from '../common/AppText';
+import Icon from '../common/Icon';
+import BasisSheet from './BasisSheet';
+import RewardGate from './RewardGate';
+
+const INK = { correct: 'inkSuccess', wrong: 'inkDanger', blank: 'citation' };
+
+/** A question's basis card: the verdict and the right option, the explanation, then the law. */
+const VerdictSheet = ({ question, answer, isDaily, onClose }) => {
+  const t = useStrings(sessionStrings);
+  const { correctIndex, options, explanation, basis } = question;
+  const outcome = outcomeOf(answer, correctIndex);
+
+  const verdict = (
+    <View style={layout.tightRow} role="alert">
+      <Icon name={outcome} color={INK[outcome]} />
+      <AppText variant="heading" color={INK[outcome]} role="heading" aria-level={2} testID="verdict">
+        {t.outcomes[outcome]}
+      </AppText>
+    </View>
+  );
+
+  return (
+    <BasisSheet basis={basis} heading={verdict} onClose={onClose}>
+      <View>
+        <AppText variant="caption" color="citation">
+          {t.rightAnswer}
+        </AppText>
+        <AppText
+          variant="strong"
+          color="ink"
+          isTurkish
+        >{`${OPTION_LETTERS[correctIndex]}) ${options[correctIndex]}`}</AppText>
+      </View>
+      <RewardGate rewardId={isDaily ? question.id : null}>
+        <AppText color="ink" isTurkish testID="explanation">
+          {explanation}
+        </AppText>
+      </RewardGate>
+    </BasisSheet>
+  );
+};
+
+export default VerdictSheet;

@@ -1,0 +1,14 @@
+import IconButton from './IconButton';
+
+/** `icon` must have a filled twin whose name ends in "On". */
+const IconToggle = ({ icon, isOn, onColor = 'primary', ...props }) => (
+  <IconButton
+    role="checkbox"
+    aria-checked={isOn}
+    icon={isOn ? `${icon}On` : icon}
+    color={isOn ? onColor : 'muted'}
+    {...props}
+  />
+);
+
+export default IconToggle;

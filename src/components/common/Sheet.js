@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useStrings } from '../../contexts/AppearanceContext';
+import commonStrings from '../../locales/common';
+import layout from '../../styles/layout';
+import { makeStyles } from '../../styles/makeStyles';
+import { RADIUS, SPACE } from '../../styles/theme';
+import AppText from './AppText';
+import IconButton from './IconButton';
+import Motion from './Motion';
+import Scrim from './Scrim';
+
+/** Rises over a screen's content, and leaves its header and footer in reach. Back closes it first. */
+const Sheet = ({ label, heading, isParchment, onClose, testID, children }) => {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const t = useStrings(commonStrings);
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', (event) => {
+        if (event.data.action.type !== 'GO_BACK') return;
+        event.preventDefault();
+        onClose();
+      }),
+    [navigation, onClose],
+  );
+
+  return (
+    <View style={styles.layer}>
+      <Scrim onPress={onClose} />
+      <Motion
+        kind="rise"
+        role="dialog"
+        aria-label={label}
+        testID={testID}
+        style={[layout.column, styles.sheet, isParchment && styles.parchment]}
+      >
+        <View style={[layout.row, styles.top]}>
+          <View style={layout.fill}>
+            {heading ?? (
+              <AppText variant="heading" color={isParchment ? 'ink' : 'text'} role="heading" aria-level={2}>
+                {label}
+              </AppText>
+            )}
+          </View>
+          <IconButton
+            icon="close"
+            label={t.close}
+            color={isParchment ? 'citation' : 'muted'}
+            onPress={onClose}
+            testID="close-sheet"
+          />
+        </View>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      </Motion>
+    </View>
+  );
+};
+
+const useStyles = makeStyles(({ colors }) => ({
+  layer: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'flex-end',
+    paddingTop: SPACE.xl,
+    overflow: 'hidden',
+  },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+  },
+  parchment: { backgroundColor: colors.parchment },
+  top: { paddingLeft: SPACE.gutter, paddingRight: SPACE.sm, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
+  content: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.xl, gap: SPACE.lg },
+}));
+
+export default Sheet;

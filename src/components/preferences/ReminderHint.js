@@ -1,0 +1,26 @@
+import { Linking, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useApp } from '../../contexts/AppContext';
+import { useStrings } from '../../contexts/AppearanceContext';
+import preferenceStrings from '../../locales/preferences';
+import AppText from '../common/AppText';
+import TextLink from '../common/TextLink';
+
+/** Says why the reminder cannot be on, if it cannot. */
+const ReminderHint = () => {
+  const t = useStrings(preferenceStrings);
+  const { obstacle } = useStore(useApp().reminder);
+  if (!obstacle) return null;
+  return (
+    <View testID="reminder-hint">
+      <AppText variant="small" color="muted">
+        {t.obstacles[obstacle]}
+      </AppText>
+      {obstacle === 'denied' && (
+        <TextLink icon="link" label={t.openSystemSettings} onPress={() => Linking.openSettings()} />
+      )}
+    </View>
+  );
+};
+
+export default ReminderHint;

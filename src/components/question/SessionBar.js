@@ -1,0 +1,52 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useApp } from '../../contexts/AppContext';
+import { useStrings } from '../../contexts/AppearanceContext';
+import { MODES } from '../../domain/modes';
+import { useOpenSession } from '../../hooks/useOpenSession';
+import sessionStrings from '../../locales/session';
+import { SPACE } from '../../styles/theme';
+import IconToggle from '../common/IconToggle';
+import TextLink from '../common/TextLink';
+import QuestionBar from './QuestionBar';
+
+const SessionBar = ({ mode, isRevealed, ...props }) => {
+  const { toggleMark } = useApp().sessions.getState();
+  const t = useStrings(sessionStrings);
+  const { flagged, guessed } = useOpenSession(mode, ({ marks, currentIndex }) => ({
+    flagged: marks[currentIndex].flagged,
+    guessed: marks[currentIndex].guessed,
+  }));
+
+  return (
+    <QuestionBar {...props}>
+      {!isRevealed && (
+        <TextLink
+          role="checkbox"
+          aria-checked={guessed}
+          icon={guessed ? 'guessOn' : 'guess'}
+          color={guessed ? 'primary' : 'muted'}
+          label={t.guess}
+          variant="barLabel"
+          onPress={() => toggleMark(mode, 'guessed')}
+          style={styles.guess}
+          testID="guess"
+        />
+      )}
+      {!MODES[mode].reveals && (
+        <IconToggle
+          icon="flag"
+          label={t.flag}
+          isOn={flagged}
+          onColor="warning"
+          onPress={() => toggleMark(mode, 'flagged')}
+          testID="flag"
+        />
+      )}
+    </QuestionBar>
+  );
+};
+
+const styles = StyleSheet.create({ guess: { gap: SPACE.xs, paddingHorizontal: SPACE.sm } });
+
+export default memo(SessionBar);

@@ -1,0 +1,76 @@
+import { View } from 'react-native';
+import { EXAM_QUESTIONS } from '../../constants/exam';
+import { useStrings } from '../../contexts/AppearanceContext';
+import { projectedScore, shortfall } from '../../domain/scoring';
+import { useDates } from '../../hooks/useDates';
+import { useSessionTitle } from '../../hooks/useSessionTitle';
+import commonStrings from '../../locales/common';
+import resultStrings from '../../locales/result';
+import sessionStrings from '../../locales/session';
+import layout from '../../styles/layout';
+import ScoreArc from '../charts/ScoreArc';
+import AppText from '../common/AppText';
+import Figures from '../common/Figures';
+import Panel from '../common/Panel';
+import PassSeal from './PassSeal';
+
+const OUTCOME_COLORS = { correct: 'success', wrong: 'danger', blank: 'muted' };
+
+const ScoreSummary = ({ result }) => {
+  const common = useStrings(commonStrings);
+  const { outcomes } = useStrings(sessionStrings);
+  const t = useStrings(resultStrings);
+  const titleOf = useSessionTitle();
+  const dates = useDates();
+
+  const isExam = result.mode === 'exam';
+  const total = isExam ? EXAM_QUESTIONS : result.questionIds.length;
+  const score = projectedScore(result.correct, total);
+  const missing = shortfall(score);
+  const figures = Object.entries(OUTCOME_COLORS).map(([outcome, color]) => ({
+    value: result[outcome],
+    label: outcomes[outcome],
+    color,
+    testID: `count-${outcome}`,
+  }));
+
+  return (
+    <>
+      <Panel>
+        <AppText
+          variant="caption"
+          color="muted"
+          style={layout.centreText}
+        >{`${titleOf(result)} · ${dates.ofTime(result.finishedAt)}`}</AppText>
+        <ScoreArc share={score / EXAM_QUESTIONS} label={t.arc(result.correct, total)}>
+          <AppText variant="hero" testID="score">
+            {result.correct}
+          </AppText>
+          <AppText variant="barCaption" color="muted">
+            {t.outOf(total)}
+          </AppText>
+        </ScoreArc>
+        <View style={[layout.centre, layout.tightStack]}>
+          {isExam && missing === 0 && <PassSeal />}
+          <AppText
+            variant="heading"
+            role="heading"
+            aria-level={2}
+            style={layout.centreText}
+            testID="threshold-message"
+          >
+            {isExam ? common.threshold(missing) : t.atThisRate(score)}
+          </AppText>
+          <AppText variant="small" color="muted" style={layout.centreText}>
+            {isExam ? t.timeUsed(Math.ceil(result.usedSec / 60)) : t.rateGap(missing)}
+          </AppText>
+        </View>
+      </Panel>
+      <Panel>
+        <Figures figures={figures} />
+      </Panel>
+    </>
+  );
+};
+
+export default ScoreSummary;

@@ -1,0 +1,34 @@
+import { HARD_DIFFICULTY } from '../constants/exam';
+import { shuffled, sortBy } from './lists';
+
+const DIFFICULT_PER_SUBJECT = 30;
+const WRONG_ANSWERS_TO_BE_DIFFICULT = 2;
+// A prime above any bank's size, so that stepping by it meets every question before it meets one again.
+const DAILY_STRIDE = 1_000_003;
+
+/** Unseen questions first, at random; then those seen longest ago. */
+export const freshest = (questions, count, { progress, random }) =>
+  sortBy(shuffled(questions, random), ({ id }) => progress.questions[id]?.lastSeenAt ?? 0).slice(0, count);
+
+export const composeExam = (subjects, context) =>
+  subjects.flatMap(({ questions, examWeight }) => freshest(questions, examWeight, context));
+
+export const difficultIn = (subject, progress) => {
+  const wrongCount = ({ id }) => progress.mistakes[id]?.wrongCount ?? 0;
+  return subject.questions
+    .filter(
+      (question) =>
+        question.difficulty >= HARD_DIFFICULTY || wrongCount(question) >= WRONG_ANSWERS_TO_BE_DIFFICULT,
+    )
+    .sort((a, b) => b.difficulty - a.difficulty || wrongCount(b) - wrongCount(a))
+    .slice(0, DIFFICULT_PER_SUBJECT);
+};
+
+export const questionOfTheDay = (questions, day) => questions[(day * DAILY_STRIDE) % questions.length];
+
+/** The starred questions that are still in the bank, newest first. */
+export const starred = (questions, favourites) =>
+  sortBy(
+    questions.filter(({ id }) => id in favourites),
+    ({ id }) => -favourites[id].createdAt,
+  );

@@ -1,0 +1,58 @@
+import { counted } from './common';
+
+export default {
+  en: {
+    weight: (count) => `${count} in the exam`,
+    inTheExam: 'In the exam',
+    solved: 'Solved',
+    test: (size) => `${size}-question test`,
+    topics: 'Topics',
+    topic: 'Topic',
+    solveTopic: 'Solve this topic',
+
+    noMistakes: 'No mistakes yet — solve some questions',
+    mistakesRule: 'A question leaves this list when you answer it correctly here twice in a row.',
+    mistakes: (count) => counted(count, 'open mistake'),
+    difficultRule: 'The hardest questions of each subject, with any that you have got wrong twice.',
+    noFavourites: 'Tap ☆ on a question to save it',
+    solveAll: 'Solve all',
+
+    tracksIntro:
+      'The exam opens four professions. Decide cases in each role, and see the road that leads to it.',
+    roles: {
+      judge: 'Rule on the case from the bench',
+      prosecutor: 'Lead the investigation and the prosecution',
+      lawyer: 'Advise the client and meet the deadline',
+      notary: 'Draw up and certify the deed',
+    },
+    road: 'The road',
+    roadDetail: 'From this exam to the profession, step by step',
+  },
+  tr: {
+    weight: (count) => `Sınavda ${count} soru`,
+    inTheExam: 'Sınavda soru',
+    solved: 'Çözülen',
+    test: (size) => `${size} soruluk test`,
+    topics: 'Konular',
+    topic: 'Konu',
+    solveTopic: 'Bu konuyu çöz',
+
+    noMistakes: 'Henüz yanlışınız yok — biraz soru çözün',
+    mistakesRule: 'Bir soruyu burada üst üste iki kez doğru cevapladığınızda soru listeden çıkar.',
+    mistakes: (count) => `${count} yanlış`,
+    difficultRule: 'Her dersin en zor soruları ve en az iki kez yanlış cevapladıklarınız.',
+    noFavourites: 'Bir soruyu kaydetmek için ☆ simgesine dokunun',
+    solveAll: 'Tümünü çöz',
+
+    tracksIntro:
+      'Bu sınav dört mesleğin kapısını açar. Her birinin yerine geçip karar verin, mesleğe giden yolu görün.',
+    roles: {
+      judge: 'Kürsüden uyuşmazlığı karara bağlayın',
+      prosecutor: 'Soruşturmayı yürütün, davayı açın',
+      lawyer: 'Müvekkile yol gösterin, süreyi kaçırmayın',
+      notary: 'İşlemi düzenleyin ve onaylayın',
+    },
+    road: 'Mesleğe giden yol',
+    roadDetail: 'Bu sınavdan mesleğe, adım adım',
+  },
+};

@@ -1,0 +1,85 @@
+import { counted } from './common';
+
+export default {
+  en: {
+    place: (number, total) => `${number} / ${total}`,
+    question: (number) => `Question ${number}`,
+    previous: 'Previous',
+    next: 'Next',
+    finish: 'Finish',
+    navigator: 'Questions',
+    favourite: 'Favourite',
+    flag: 'Flag for a second look',
+    guess: 'Guess',
+    strike: (letter) => `Strike out option ${letter}`,
+    clear: 'Clear my answer',
+    rightAnswer: 'Right answer',
+    yourRightAnswer: 'Your answer: correct',
+    yourWrongAnswer: 'Your answer: wrong',
+    outcomes: { correct: 'Correct', wrong: 'Wrong', blank: 'Blank' },
+    answered: 'Answered',
+    flagged: 'Flagged',
+    timeLeft: 'Time left',
+    pace: (minutes) =>
+      minutes === 0 ? 'On pace' : `${Math.abs(minutes)} min ${minutes > 0 ? 'ahead' : 'behind'}`,
+
+    finishExam: 'Finish the exam?',
+    finishTest: 'Finish the test?',
+    blanksLeft: (count) =>
+      `You have left ${counted(count, 'question')} blank. Wrong answers cost nothing, so a guess can only help.`,
+    noBlanks: 'Every question is answered. You cannot change an answer after finishing.',
+    goToBlank: 'Go to the first blank',
+
+    resumeOrDiscard: 'Resume or discard?',
+    unfinished: ({ answered, total }) =>
+      `You have an unfinished one, with ${answered} of ${total} answered. If you discard it, those answers still count in your statistics.`,
+    resume: 'Resume',
+    discard: 'Discard and start new',
+    noQuestions: 'There are no questions here yet.',
+    shorterTest: (count) =>
+      `This test is shorter: there ${count === 1 ? 'is' : 'are'} only ${counted(count, 'question')}.`,
+
+    lookup: 'Question',
+    notCounted: 'An answer given here does not count in your statistics.',
+  },
+  tr: {
+    place: (number, total) => `${number} / ${total}`,
+    question: (number) => `Soru ${number}`,
+    previous: 'Önceki',
+    next: 'Sonraki',
+    finish: 'Bitir',
+    navigator: 'Sorular',
+    favourite: 'Favori',
+    flag: 'Sonra bakmak için işaretle',
+    guess: 'Tahmin',
+    strike: (letter) => `${letter} seçeneğini ele`,
+    clear: 'Cevabımı sil',
+    rightAnswer: 'Doğru cevap',
+    yourRightAnswer: 'Cevabınız doğru',
+    yourWrongAnswer: 'Cevabınız yanlış',
+    outcomes: { correct: 'Doğru', wrong: 'Yanlış', blank: 'Boş' },
+    answered: 'Cevaplı',
+    flagged: 'İşaretli',
+    timeLeft: 'Kalan süre',
+    pace: (minutes) =>
+      minutes === 0 ? 'Tempo yerinde' : `${Math.abs(minutes)} dk ${minutes > 0 ? 'önde' : 'geride'}`,
+
+    finishExam: 'Sınav bitirilsin mi?',
+    finishTest: 'Test bitirilsin mi?',
+    blanksLeft: (count) =>
+      `${count} soruyu boş bıraktınız. Yanlışlar doğruyu götürmez; tahmin etmek size yalnızca kazandırır.`,
+    noBlanks: 'Bütün soruları cevapladınız. Bitirdikten sonra cevaplar değiştirilemez.',
+    goToBlank: 'İlk boş soruya git',
+
+    resumeOrDiscard: 'Devam mı, yenisi mi?',
+    unfinished: ({ answered, total }) =>
+      `Yarım kalan bir oturumunuz var (${answered}/${total} cevaplı). Bırakırsanız verdiğiniz cevaplar istatistiklerinizde kalır.`,
+    resume: 'Devam et',
+    discard: 'Bırak ve yenisine başla',
+    noQuestions: 'Burada henüz soru yok.',
+    shorterTest: (count) => `Bu test daha kısa: yalnızca ${count} soru var.`,
+
+    lookup: 'Soru',
+    notCounted: 'Burada verdiğiniz cevap istatistiklerinize işlenmez.',
+  },
+};

@@ -1,0 +1,83 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { findFocusedRoute, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { hideAsync } from 'expo-splash-screen';
+import { useCallback, useEffect } from 'react';
+import { Platform } from 'react-native';
+import { deferredLoaders } from '../components/common/deferred';
+import { useApp } from '../contexts/AppContext';
+import { useLanguage, useStrings, useTheme } from '../contexts/AppearanceContext';
+import { useDeviceSync } from '../hooks/useDeviceSync';
+import { useIdleWork } from '../hooks/useIdleWork';
+import { useSetting } from '../hooks/useSetting';
+import commonStrings from '../locales/common';
+import layout from '../styles/layout';
+import { OnboardingScreen, STACK_SCREENS, TAB_SCREENS } from './screens';
+import TabBar from './TabBar';
+
+const Stack = createStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const IN_BROWSER = Platform.OS === 'web';
+const PRELOAD_AFTER_MS = 150;
+const STACK_OPTIONS = { headerShown: false, cardStyle: layout.fill };
+
+// The address is only there to make the browser's Back button work: as on a phone, a launch opens Home.
+const LINKING = {
+  enabled: IN_BROWSER,
+  prefixes: [],
+  getStateFromPath: () => ({ routes: [{ name: 'Tabs' }] }),
+  getPathFromState: (state) => {
+    const { name } = findFocusedRoute(state);
+    return ['Tabs', 'Home', 'Onboarding'].includes(name) ? '/' : `/?screen=${name}`;
+  },
+};
+
+const screensOf = (Navigator, screens) =>
+  Object.entries(screens).map(([name, component]) => (
+    <Navigator.Screen key={name} name={name} component={component} />
+  ));
+
+const Tabs = () => (
+  <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    {screensOf(Tab, TAB_SCREENS)}
+  </Tab.Navigator>
+);
+
+// A phone has the bank on board. A browser fetches it now, so that going offline later breaks nothing.
+function* preloading(bank) {
+  yield* deferredLoaders;
+  if (IN_BROWSER) yield () => bank.load(bank.partNames);
+}
+
+const RootNavigator = () => {
+  const { bank, notices } = useApp();
+  const language = useLanguage();
+  const t = useStrings(commonStrings);
+  const [onboarded] = useSetting('onboarded');
+
+  useDeviceSync();
+  useIdleWork(
+    useCallback(() => preloading(bank), [bank]),
+    PRELOAD_AFTER_MS,
+  );
+  useEffect(() => {
+    if (IN_BROWSER) document.documentElement.lang = language;
+  }, [language]);
+
+  return (
+    <NavigationContainer
+      theme={useTheme().navigation}
+      linking={LINKING}
+      documentTitle={{ formatter: () => t.appName }}
+      onReady={hideAsync}
+      onStateChange={notices.getState().closeDialog}
+    >
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        {screensOf(Stack, onboarded ? { Tabs, ...STACK_SCREENS } : { Onboarding: OnboardingScreen })}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+export default RootNavigator;

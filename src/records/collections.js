@@ -1,0 +1,49 @@
+import { foldReviews, NO_CARD_PROGRESS } from '../domain/cards';
+import { MODE_NAMES } from '../domain/modes';
+import { foldAnswers, NO_PROGRESS } from '../domain/progress';
+import { chunkedLog } from './chunkedLog';
+import { logSummary } from './logSummary';
+import * as schemas from './schemas';
+
+// A full chunk of answers is about 8 KB, and one of results about 16 KB.
+const ROWS = { capacity: 150 };
+const RESULTS = { capacity: 1800, weightOf: ({ questionIds }) => questionIds.length + 12 };
+
+const singleValue = (name, kind) => ({
+  kind,
+  readAll: async (shelf) => (await shelf.read(name, kind)).records,
+  writeAll: (shelf, records) => shelf.write(name, kind, records),
+  update: (shelf, change) => shelf.update(name, kind, change),
+  remove: (shelf) => shelf.remove(name),
+});
+
+export const settings = singleValue('settings', schemas.setting);
+export const favourites = singleValue('favourites', schemas.favourite);
+
+export const answers = chunkedLog('answers', schemas.answer, ROWS);
+export const reviews = chunkedLog('reviews', schemas.review, ROWS);
+
+// Mocks are apart from other results, since launch needs them and only Search needs the rest.
+export const exams = chunkedLog('exams', schemas.result, RESULTS);
+export const tests = chunkedLog('tests', schemas.result, RESULTS);
+
+/** Holds the one unfinished session of a mode. */
+export const sessionSlot = (mode) => singleValue(`session/${mode}`, schemas.session);
+
+export const sessions = {
+  kind: schemas.session,
+  readAll: async (shelf) =>
+    (await Promise.all(MODE_NAMES.map((mode) => sessionSlot(mode).readAll(shelf)))).flat(),
+  writeAll: async (shelf, records) => {
+    for (const session of records) await sessionSlot(session.mode).writeAll(shelf, [session]);
+  },
+};
+
+export const progress = logSummary(answers, schemas.answerSummary, { empty: NO_PROGRESS, fold: foldAnswers });
+export const cardProgress = logSummary(reviews, schemas.reviewSummary, {
+  empty: NO_CARD_PROGRESS,
+  fold: foldReviews,
+});
+
+/** Everything that cannot be worked out again, which is what a backup holds. */
+export const PRIMARY = { settings, favourites, answers, reviews, exams, tests, sessions };

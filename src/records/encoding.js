@@ -1,0 +1,33 @@
+import { FORMAT_VERSION, stamp as stampRow } from './schemas';
+
+/** Unpacks the rows that are sound, and leaves out the others. */
+export const soundRecords = ({ schema, unpack, holds = () => true }, rows) =>
+  rows
+    .filter((row) => schema.safeParse(row).success)
+    .map((row) => unpack(row))
+    .filter(holds);
+
+export const parseJson = (text) => {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+};
+
+export const encode = (kind, records, stamp) =>
+  JSON.stringify({ v: FORMAT_VERSION, stamp: stamp && stampRow.pack(stamp), rows: records.map(kind.pack) });
+
+/** Reads a stored value, or null for a missing one. `isDamaged` means that it holds more than `records`. */
+export const decode = (kind, text) => {
+  if (text === null) return { records: [], isDamaged: false };
+  const value = parseJson(text);
+  if (value?.v !== FORMAT_VERSION || !Array.isArray(value.rows)) return { records: [], isDamaged: true };
+  const records = soundRecords(kind, value.rows);
+  const [stamp] = value.stamp ? soundRecords(stampRow, [value.stamp]) : [];
+  return { records, stamp, isDamaged: records.length < value.rows.length };
+};
+
+export const keyedById = (records) => Object.fromEntries(records.map(({ id, ...rest }) => [id, rest]));
+
+export const listedWithIds = (keyed) => Object.entries(keyed).map(([id, rest]) => ({ id, ...rest }));

@@ -1,0 +1,41 @@
+import { expo } from '../../app.json';
+import AppText from '../components/common/AppText';
+import Panel from '../components/common/Panel';
+import PanelHeading from '../components/common/PanelHeading';
+import Section from '../components/common/Section';
+import Screen from '../components/frame/Screen';
+import { useApp } from '../contexts/AppContext';
+import { useStrings } from '../contexts/AppearanceContext';
+import { useDates } from '../hooks/useDates';
+import aboutStrings from '../locales/about';
+import commonStrings from '../locales/common';
+
+const AboutScreen = () => {
+  const { bank } = useApp();
+  const common = useStrings(commonStrings);
+  const t = useStrings(aboutStrings);
+  const dates = useDates();
+  const lawDates = bank.laws
+    .filter(({ treaty }) => !treaty)
+    .map(({ asOf }) => asOf)
+    .sort();
+
+  return (
+    <Screen title={common.about}>
+      <Panel>
+        <PanelHeading
+          icon="constitutional-judiciary"
+          title={common.appName}
+          detail={`${t.tagline}\n${t.version(expo.version)}`}
+        />
+      </Panel>
+      {t.sections(dates.ofIso(lawDates[0]), dates.ofIso(lawDates.at(-1))).map(([title, text]) => (
+        <Section key={title} title={title}>
+          <AppText>{text}</AppText>
+        </Section>
+      ))}
+    </Screen>
+  );
+};
+
+export default AboutScreen;

@@ -1,0 +1,67 @@
+import IconButton from '../components/common/IconButton';
+import Screen from '../components/frame/Screen';
+import Countdown from '../components/home/Countdown';
+import DailyQuestion from '../components/home/DailyQuestion';
+import HomeTiles from '../components/home/HomeTiles';
+import NextStep from '../components/home/NextStep';
+import ResumeBanner from '../components/home/ResumeBanner';
+import TodaySummary from '../components/home/TodaySummary';
+import { useApp } from '../contexts/AppContext';
+import { useStrings } from '../contexts/AppearanceContext';
+import { questionOfTheDay } from '../domain/picking';
+import { resumable } from '../domain/session';
+import { useProgress } from '../hooks/useProgress';
+import { useScreenStore } from '../hooks/useScreenStore';
+import { useToday } from '../hooks/useToday';
+import commonStrings from '../locales/common';
+
+const HomeScreen = ({ navigation }) => {
+  const { bank, sessions } = useApp();
+  const t = useStrings(commonStrings);
+  const today = useToday();
+  const progress = useProgress();
+  const open = useScreenStore(sessions, (state) => state.open);
+  const daily = questionOfTheDay(bank.examQuestions, today);
+
+  return (
+    <Screen
+      title={t.appName}
+      start={
+        <IconButton
+          icon="search"
+          label={t.search}
+          color="onHeader"
+          onPress={() => navigation.navigate('Search')}
+        />
+      }
+      end={
+        <IconButton
+          icon="settings"
+          label={t.settings}
+          color="onHeader"
+          onPress={() => navigation.navigate('Preferences')}
+        />
+      }
+    >
+      <Countdown today={today} />
+      <TodaySummary days={progress.days} today={today} />
+      {resumable(open).map((session, index) => (
+        <ResumeBanner
+          key={session.id}
+          session={session}
+          testID={index === 0 ? 'resume-banner' : `resume-${session.mode}`}
+        />
+      ))}
+      <NextStep progress={progress} />
+      {daily && (
+        <DailyQuestion
+          questionId={daily.id}
+          isAnswered={progress.questions[daily.id]?.lastGradedDay === today}
+        />
+      )}
+      <HomeTiles progress={progress} />
+    </Screen>
+  );
+};
+
+export default HomeScreen;

@@ -1,0 +1,45 @@
+import Button from '../components/common/Button';
+import Screen from '../components/frame/Screen';
+import ScoreSummary from '../components/result/ScoreSummary';
+import SubjectBreakdown from '../components/result/SubjectBreakdown';
+import { useStrings } from '../contexts/AppearanceContext';
+import { useResult } from '../hooks/useResult';
+import commonStrings from '../locales/common';
+import resultStrings from '../locales/result';
+import layout from '../styles/layout';
+
+const ResultScreen = ({ navigation, route }) => {
+  const common = useStrings(commonStrings);
+  const t = useStrings(resultStrings);
+  const result = useResult(route.params.resultId);
+  if (!result) return null;
+
+  const footer = (
+    <>
+      <Button
+        isInBar
+        variant="outline"
+        label={common.done}
+        onPress={navigation.goBack}
+        style={layout.fill}
+        testID="close-result"
+      />
+      <Button
+        isInBar
+        label={t.review}
+        onPress={() => navigation.navigate('Review', route.params)}
+        style={layout.fill}
+        testID="review"
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t.title} footer={footer}>
+      <ScoreSummary result={result} />
+      <SubjectBreakdown result={result} />
+    </Screen>
+  );
+};
+
+export default ResultScreen;

@@ -1,0 +1,21 @@
+import { useDeferredValue, useState } from 'react';
+import Screen from '../components/frame/Screen';
+import SearchField from '../components/search/SearchField';
+import SearchResults from '../components/search/SearchResults';
+import { useStrings } from '../contexts/AppearanceContext';
+import commonStrings from '../locales/common';
+
+const SearchScreen = () => {
+  const t = useStrings(commonStrings);
+  const [query, setQuery] = useState('');
+  // Typing never waits for the results.
+  const settledQuery = useDeferredValue(query.trim());
+  return (
+    <Screen isBare title={t.search}>
+      <SearchField value={query} onChange={setQuery} />
+      <SearchResults query={settledQuery} />
+    </Screen>
+  );
+};
+
+export default SearchScreen;

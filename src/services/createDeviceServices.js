@@ -1,0 +1,27 @@
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
+import { catalogue, parts } from '../bank/generated/content';
+import { createDeviceClock } from './ClockService';
+import { createBrowserFiles, createPhoneFiles } from './FileService';
+import { createBrowserLifecycle, createPhoneLifecycle } from './LifecycleService';
+import { createBrowserReminders, createPhoneReminders } from './ReminderService';
+import { createDeviceStorage } from './StorageService';
+
+/** Everything that the app takes from the world outside it. */
+export const createDeviceServices = () => ({
+  content: { catalogue, parts },
+  storage: createDeviceStorage(),
+  clock: createDeviceClock(),
+  random: Math.random,
+  newId: randomUUID,
+  deviceLanguage: getLocales()[0].languageCode,
+  ads: null,
+  ...(Platform.OS === 'web'
+    ? {
+        files: createBrowserFiles(),
+        lifecycle: createBrowserLifecycle(),
+        reminders: createBrowserReminders(),
+      }
+    : { files: createPhoneFiles(), lifecycle: createPhoneLifecycle(), reminders: createPhoneReminders() }),
+});

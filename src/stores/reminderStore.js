@@ -1,0 +1,39 @@
+import { createStore } from 'zustand';
+
+/** Keeps the system's one daily reminder in step with the settings. `obstacle` says why it cannot be on. */
+export const createReminderStore = ({ reminders, settings, notices }) => {
+  // One at a time, so that the last time chosen is the one left scheduled.
+  let turn = Promise.resolve();
+
+  return createStore((set) => {
+    const inTurn = (task) => {
+      if (reminders.isAvailable) turn = turn.then(task).catch(() => set({ obstacle: 'failed' }));
+      return turn;
+    };
+
+    return {
+      obstacle: reminders.isAvailable ? null : 'unavailable',
+
+      turnOn: () =>
+        inTurn(async () => {
+          const isGranted = await reminders.requestPermission();
+          set({ obstacle: isGranted ? null : 'denied' });
+          settings.getState().change({ reminderOn: isGranted });
+        }),
+
+      sync: (message) =>
+        inTurn(async () => {
+          // The settings in memory may be defaults that stand in for the real ones.
+          if (notices.getState().cannotRead) return;
+          const permission = await reminders.permission();
+          const { reminderOn, reminderTime, change } = settings.getState();
+          const wasWithdrawn = reminderOn && permission !== 'granted';
+          set({ obstacle: permission === 'denied' || wasWithdrawn ? 'denied' : null });
+          if (wasWithdrawn) change({ reminderOn: false });
+          await (reminderOn && !wasWithdrawn
+            ? reminders.schedule(reminderTime, message)
+            : reminders.cancel());
+        }),
+    };
+  });
+};
