@@ -1,0 +1,63 @@
+01-029:
+  articles:
+    2709/116: ca5ea0ea02d87ff3
+    2709/106: a936a597012417db
+    2709/101: 9ea5791e6972b1ed
+    2709/75: 10b63d95f1090a71
+  sheet: 85da038c715bf75b
+  solvedBy: [model-01a]
+  item: bed16bed366fff21
+  readBy: model-01a
+  readOn: 2027-01-08
+01-030:
+  articles:
+    2709/104: 71c1e7a649e336e0
+    2709/21: 70f94b992ba9f702
+    2709/59: 4b6327d0ab7a6af8
+    2709/148: 9034fdb2757ef343
+    2709/119: f02aae5eb83c8ff6
+  sheet: 77d0054d42275114
+  solvedBy: [model-01a]
+  fault: The basis text closes personal and political rights to all decrees; the exception of AY 119/6 for emergency decrees, on which the why of option C turns, is stated in no basis.
+01-031:
+  articles:
+    2709/106: a936a597012417db
+    2709/75: 10b63d95f1090a71
+  sheet: 5b6a133a234adefb
+  solvedBy: [model-01a]
+  item: d300f027a48116a2
+  readBy: model-01a
+  readOn: 2027-01-08
+01-032:
+  articles:
+    2709/118: a452ae032195d233
+  sheet: baf7b952957bab5a
+  solvedBy: [model-01a]
+  item: 81456a1caefc6daa
+  readBy: model-01a
+  readOn: 2027-01-08
+01-033:
+  articles:
+    2709/118: a452ae032195d233
+  sheet: ac5ef5ec5e11a8c4
+  solvedBy: [model-01a]
+  item: aecbc98c51586371
+  readBy: model-01a
+  readOn: 2027-01-08
+01-034:
+  articles:
+    2709/108: 28635e33aa71412f
+  sheet: b3ece138a8c4b906
+  solvedBy: [model-01a]
+  item: b1657442d4a3dfbf
+  readBy: model-01a
+  readOn: 2027-01-08
+01-035:
+  articles:
+    2709/119: f02aae5eb83c8ff6
+    2709/104: 71c1e7a649e336e0
+  sheet: 91abf904018894a5
+  solvedBy: [model-01a]
+  item: 4cb031ef6b6df406
+  readBy: model-01a
+  readOn: 2027-01-08

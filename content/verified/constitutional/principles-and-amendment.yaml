@@ -1,0 +1,28 @@
+01-008:
+  articles:
+    2709/175: 2679f57ecc3990f6
+    2709/75: 10b63d95f1090a71
+  sheet: 7a8fca15be26fbdd
+  solvedBy: [model-01a]
+  item: c4e9315a2551154b
+  readBy: model-01a
+  readOn: 2027-01-08
+01-009:
+  articles:
+    2709/4: 7b11f3df763e9398
+    2709/2: dad10b89cb6ceba2
+    2709/3: 0049bac045e683bf
+    2709/175: 2679f57ecc3990f6
+  sheet: f5c771db5393f96e
+  solvedBy: [model-01a]
+  item: ec1d4f2d32882715
+  readBy: model-01a
+  readOn: 2027-01-08
+01-010:
+  articles:
+    2709/174: 9cff3d38e32000c0
+  sheet: a40495bbcf2d40ab
+  solvedBy: [model-01a]
+  item: e825aa08fa52812d
+  readBy: model-01a
+  readOn: 2027-01-08

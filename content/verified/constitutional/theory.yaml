@@ -1,0 +1,26 @@
+01-001:
+  sheet: 9a86559f2d693a56
+  solvedBy: [model-01a]
+  item: 3385aa3dd8ea0448
+  readBy: model-01a
+  readOn: 2027-01-08
+01-002:
+  sheet: bb0f6f39d8cc3583
+  solvedBy: [model-01a]
+  item: 179027e6a267261c
+  readBy: model-01a
+  readOn: 2027-01-08
+01-003:
+  sheet: 04b44792da8a57b7
+  solvedBy: [model-01a]
+  item: 88c2d29802a2c407
+  readBy: model-01a
+  readOn: 2027-01-08
+01-004:
+  articles:
+    2839/34: bf39c06fa676f391
+  sheet: 0c76d6905b0fbe06
+  solvedBy: [model-01a]
+  item: 75bda1126bbf2af6
+  readBy: model-01a
+  readOn: 2027-01-08
