@@ -1,0 +1,59 @@
+05-062:
+  articles:
+    4721/578: 78f5a4c3221e8894
+    4721/510: c7c8c8d0afb0312b
+  sheet: 2bd124ed63f17dcc
+  solvedBy: [model-05a]
+  item: deced5527ee20aa6
+  readBy: model-05a
+  readOn: 2027-01-08
+05-063:
+  articles:
+    4721/609: c4b1f9dc7d1119f9
+    4721/606: d5e8e7129e02d316
+    4721/610: b98bc9569aa16259
+    4721/611: 76beb52df0bf3b2a
+    4721/619: 9e86baddcd1b9113
+  sheet: 8fc3a858cb9f7e2c
+  solvedBy: [model-05a]
+  item: 9704d975d7b12316
+  readBy: model-05a
+  readOn: 2027-01-08
+05-064:
+  articles:
+    4721/605: 1223228d3912fc09
+    4721/610: b98bc9569aa16259
+    4721/627: bbdcbf036ee11e1b
+  sheet: cc913537ada4804c
+  solvedBy: [model-05a]
+  fault: 'The explanation frees the heir of all liability without the exception made for exactly this case, an insolvent deceased: TMK 618, advancements of the last five years.'
+05-065:
+  articles:
+    4721/598: c38f9d2796277fa5
+    1512/71/B: 48fa5b5b324e24f5
+    4721/516: 3d4fcfc402a9edeb
+  sheet: eb110cb976564844
+  solvedBy: [model-05a]
+  item: 8fa4a1565f52a80c
+  readBy: model-05a
+  readOn: 2027-01-08
+05-066:
+  articles:
+    4721/677: 7b4b985257d38729
+    4721/640: dfdb607b06ca3e23
+  sheet: ac2c4758490a708f
+  solvedBy: [model-05a]
+  item: c83457176d05edc5
+  readBy: model-05a
+  readOn: 2027-01-08
+05-067:
+  articles:
+    4721/669: f716194df5547d72
+    4721/674: 867b7429f2de5b5d
+    4721/671: 766500f43acde5d3
+    4721/495: 2a4fd6db83dd6bac
+  sheet: 986c283b70cced1c
+  solvedBy: [model-05a]
+  item: 61b90ea95b255c84
+  readBy: model-05a
+  readOn: 2027-01-08

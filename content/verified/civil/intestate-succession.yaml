@@ -1,0 +1,47 @@
+05-048:
+  articles:
+    4721/495: 2a4fd6db83dd6bac
+    4721/499: 7e6e0a4268635d74
+    4721/498: 988520c5309dc4e5
+  sheet: f2836debc78ed49b
+  solvedBy: [model-05a]
+  item: a35847f6b122d2b4
+  readBy: model-05a
+  readOn: 2027-01-08
+05-049:
+  articles:
+    4721/496: 8cadecfe347ad0ea
+    4721/499: 7e6e0a4268635d74
+  sheet: eb98a5fcec946561
+  solvedBy: [model-05a]
+  item: ba3fd469022747f2
+  readBy: model-05a
+  readOn: 2027-01-08
+05-050:
+  articles:
+    4721/497: c833956e793c9245
+    4721/499: 7e6e0a4268635d74
+  sheet: 4484129e4c3657f1
+  solvedBy: [model-05a]
+  item: 9caf8f475fb8447a
+  readBy: model-05a
+  readOn: 2027-01-08
+05-051:
+  articles:
+    4721/500: c951e81268f17008
+    4721/495: 2a4fd6db83dd6bac
+    4721/496: 8cadecfe347ad0ea
+  sheet: 1fe569eec39170f0
+  solvedBy: [model-05a]
+  item: df8cdb2223326845
+  readBy: model-05a
+  readOn: 2027-01-08
+05-052:
+  articles:
+    4721/501: 72be35534aa6175c
+    4721/497: c833956e793c9245
+  sheet: 7258fe98a6ccafc9
+  solvedBy: [model-05a]
+  item: 2efe6cad7d4d5f40
+  readBy: model-05a
+  readOn: 2027-01-08

@@ -1,0 +1,33 @@
+05-059:
+  articles:
+    4721/506: 48ab7b65febb988d
+    4721/505: e077e048cad38390
+    4721/499: 7e6e0a4268635d74
+    4721/496: 8cadecfe347ad0ea
+  sheet: 5ec1f513dc92f379
+  solvedBy: [model-05a]
+  item: 4d9f8e1103eacd8c
+  readBy: model-05a
+  readOn: 2027-01-08
+05-060:
+  articles:
+    4721/512: 991286c3f46630c8
+    4721/506: 48ab7b65febb988d
+    4721/499: 7e6e0a4268635d74
+    4721/495: 2a4fd6db83dd6bac
+  sheet: 0b717930f1860240
+  solvedBy: [model-05a]
+  item: 9b9ee3fe482d4a6a
+  readBy: model-05a
+  readOn: 2027-01-08
+05-061:
+  articles:
+    4721/570: 3f79eee691b57d81
+    4721/565: 4df7bd36f7914dd5
+    4721/508: 994338794dea80f4
+    4721/506: 48ab7b65febb988d
+  sheet: 6dc0ca3c3e83d2ef
+  solvedBy: [model-05a]
+  item: 3bcfd359de5a15cd
+  readBy: model-05a
+  readOn: 2027-01-08
