@@ -1,0 +1,54 @@
+04-001:
+  articles:
+    2575/3: 333140a61d891a79
+    2575/14: 16573f1d71bb9ea4
+    2575/9: 6b9fc0c3351f24e2
+    2575/10: d95659974cb49717
+  sheet: d3b3cf81c660f070
+  solvedBy: [model-02a]
+  item: 09e7d05b703cceb1
+  readBy: model-02a
+  readOn: 2027-01-08
+04-002:
+  articles:
+    2575/24: e60300a7c59dd912
+    2576/5: 306eeb8259ad43a3
+  sheet: 0a2d8c9dc8727973
+  solvedBy: [model-02a]
+  item: 1fc829d92e2c4221
+  readBy: model-02a
+  readOn: 2027-01-08
+04-003:
+  articles:
+    2576/7: e4d8ef153e1fc4c6
+  sheet: 5fe38852944c642b
+  solvedBy: [model-02a]
+  item: 5dca5d461e732d88
+  readBy: model-02a
+  readOn: 2027-01-08
+04-004:
+  articles:
+    2577/36: fe54b8a1465e5fa9
+    2577/33: e7994b4c78d3df59
+    2577/32: 33baff81f50c30b4
+  sheet: 8d4eda22b0eecca3
+  solvedBy: [model-02a]
+  item: e47a3f354be11530
+  readBy: model-02a
+  readOn: 2027-01-08
+04-005:
+  articles:
+    2577/38: 061dc2275f245b9e
+    2577/39: 36d2cdb1fc1ed9ff
+  sheet: 18170e022fe38623
+  solvedBy: [model-02a]
+  fault: The why of option E says that a chamber, never a board, rules on connection. Danıştay K. 52/1-f gives it to the Başkanlar Kurulu between an administrative and a tax court; that exception and the deciding 27/2-5 are uncited.
+04-006:
+  articles:
+    2247/19: 4b61e986d990f656
+    2247/10: f8e8088ed36de9fd
+  sheet: 6a526fb9fd28b728
+  solvedBy: [model-02a]
+  item: 4fb621d5b411fd24
+  readBy: model-02a
+  readOn: 2027-01-08

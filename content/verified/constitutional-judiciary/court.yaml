@@ -1,0 +1,42 @@
+02-001:
+  articles:
+    2709/146: dfe1b07d8bb126b2
+  sheet: 04e9e769cf65920f
+  solvedBy: [model-02a]
+  item: b58d3c41ee672cda
+  readBy: model-02a
+  readOn: 2027-01-08
+02-002:
+  articles:
+    6216/65: f36130278154dfdf
+    2709/149: 4e1c1e9833bb7f06
+  sheet: 7c1ba00a39c38b9c
+  solvedBy: [model-02a]
+  fault: The text for AY 149 says that ten members are enough for the Plenary to sit; the article also requires the President or a designated vice-president in the chair.
+02-003:
+  articles:
+    6216/19: 9af0ab98757b1191
+    6216/11: ed85bfa71a184db9
+  sheet: 986cd2529b864735
+  solvedBy: [model-02a]
+  item: 4b623c30c550c600
+  readBy: model-02a
+  readOn: 2027-01-08
+02-004:
+  articles:
+    6216/13: 48fece0ebff9dbbe
+    6216/21: c1b17cebbcfddef7
+  sheet: 8ef6993273926953
+  solvedBy: [model-02a]
+  item: c4b1d8ddc7da5f0e
+  readBy: model-02a
+  readOn: 2027-01-08
+02-005:
+  articles:
+    2709/147: 2cc9752d130186ff
+    2709/146: dfe1b07d8bb126b2
+  sheet: 2749fc49ebd93012
+  solvedBy: [model-02a]
+  item: b8e2b946b085b4e0
+  readBy: model-02a
+  readOn: 2027-01-08

@@ -1,0 +1,50 @@
+02-013:
+  articles:
+    6216/46: 01d8a1deca826b35
+    2709/35: b32aa2d8ccd6e4a7
+  sheet: ccb535d253ea183f
+  solvedBy: [model-02a]
+  item: 7c4ad4e5768d89a9
+  readBy: model-02a
+  readOn: 2027-01-08
+02-014:
+  articles:
+    6216/47: aa2aef56f03f7e06
+  sheet: b00a2a93b8a117e4
+  solvedBy: [model-02a]
+  item: bcf6f47a724da54d
+  readBy: model-02a
+  readOn: 2027-01-08
+02-015:
+  articles:
+    6216/48: df0f070a38097ed7
+  sheet: 4cf599790f35ba11
+  solvedBy: [model-02a]
+  item: 015926aa42daafbe
+  readBy: model-02a
+  readOn: 2027-01-08
+02-016:
+  articles:
+    6216/49: 9f191065c1f563de
+  sheet: 36fde8fc2c2e4b19
+  solvedBy: [model-02a]
+  item: e55b5e519f005b45
+  readBy: model-02a
+  readOn: 2027-01-08
+02-017:
+  articles:
+    6216/50: 5de9aa595e9589e2
+  sheet: c2bed30237223e2c
+  solvedBy: [model-02a]
+  item: 0c938227bb745b67
+  readBy: model-02a
+  readOn: 2027-01-08
+02-018:
+  articles:
+    6216/45: d46dd11114ad0b10
+    2709/148: 9034fdb2757ef343
+  sheet: 359eb30b79f4a8e7
+  solvedBy: [model-02a]
+  item: 0b8e752a9637ab67
+  readBy: model-02a
+  readOn: 2027-01-08

@@ -1,0 +1,61 @@
+02-006:
+  articles:
+    6216/35: 20d7340cb1778480
+    2709/148: 9034fdb2757ef343
+    2709/75: 10b63d95f1090a71
+  sheet: d522ea9c2f4403b2
+  solvedBy: [model-02a]
+  item: 982e91e7248862b9
+  readBy: model-02a
+  readOn: 2027-01-08
+02-007:
+  articles:
+    6216/37: 6d7e0bdd06a4d40c
+    6216/36: 45b3297b42266eb7
+  sheet: f03201ab8f612742
+  solvedBy: [model-02a]
+  item: 823bd767b2523be1
+  readBy: model-02a
+  readOn: 2027-01-08
+02-008:
+  articles:
+    6216/40: 3867990f4f948eb3
+  sheet: 9a493839cb8c638d
+  solvedBy: [model-02a]
+  item: df2eb83f3659ee10
+  readBy: model-02a
+  readOn: 2027-01-08
+02-009:
+  articles:
+    6216/41: d8c0e38936780e55
+    6216/40: 3867990f4f948eb3
+  sheet: 20798c0a26a3e6eb
+  solvedBy: [model-02a]
+  item: f82ff3c7571ce87f
+  readBy: model-02a
+  readOn: 2027-01-08
+02-010:
+  articles:
+    6216/66: c4a5f4eedeab9131
+  sheet: 6c9e12cbfe9f8e0f
+  solvedBy: [model-02a]
+  item: c9946e22dbbf4851
+  readBy: model-02a
+  readOn: 2027-01-08
+02-011:
+  articles:
+    2709/90: 55eae3758e1f86f3
+    2709/148: 9034fdb2757ef343
+  sheet: 38ec554dbfa24a64
+  solvedBy: [model-02a]
+  item: b12b1b206d15c2bb
+  readBy: model-02a
+  readOn: 2027-01-08
+02-012:
+  articles:
+    6216/43: ec0de6dbaccf0eb5
+  sheet: 10fceea939876df0
+  solvedBy: [model-02a]
+  item: dacaa884d5ef85b7
+  readBy: model-02a
+  readOn: 2027-01-08
