@@ -35,6 +35,11 @@ questions:
         text: >-
           Kamu hukukuna tabi bir görev yüzünden zarar gören kişi personeli değil, kurumu dava eder. Kurum, sorumlu
           personeline genel hükümler çerçevesinde rücu edebilir.
+      - doctrine: İdare hukuku genel öğretisi
+        locus: Hizmet kusuru ve kişisel kusur ayrımı
+        text: >-
+          Görevlinin hizmetten ayrılamayan kusurundan zarar görene karşı idare sorumludur. Görevden tamamen
+          ayrılabilen kişisel kusurda ise dava doğrudan görevliye karşı açılır.
 
   - id: 03-035
     form: case

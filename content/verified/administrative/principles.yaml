@@ -1,0 +1,35 @@
+03-001:
+  articles:
+    2709/123: 6297a9b4c7578d58
+  sheet: be40bd37721891d6
+  solvedBy: [model-03a]
+  item: 42d3e3327859ace7
+  readBy: model-03a
+  readOn: 2027-01-08
+03-002:
+  articles:
+    2709/127: 5c5014cd6f5ecf45
+    2709/126: fdd3651b1d8e149f
+    2942/6: 1bed265c9ed03255
+  sheet: c8bda3997e5156d1
+  solvedBy: [model-03a]
+  item: 58a4417536c968cc
+  readBy: model-03a
+  readOn: 2027-01-08
+03-003:
+  articles:
+    2709/125: 5b2417ded0680ed4
+  sheet: 5a547b91b367e483
+  solvedBy: [model-03a]
+  item: 6f391edf0bad5281
+  readBy: model-03a
+  readOn: 2027-01-08
+03-004:
+  articles:
+    2709/123: 6297a9b4c7578d58
+    2709/124: 5d7df329e6af9996
+  sheet: 6f207d263a4b0ad8
+  solvedBy: [model-03a]
+  item: 84e337405b4b2d6c
+  readBy: model-03a
+  readOn: 2027-01-08
