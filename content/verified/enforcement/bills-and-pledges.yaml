@@ -1,0 +1,41 @@
+09-024:
+  articles:
+    2004/168: 0d9445e3371156eb
+    2004/169: 82734c42b54149ac
+    2004/169/a: d22184af9ee2d184
+    2004/62: 997bd00b28505014
+    2004/66: 2428c1f5b99e6823
+  sheet: e2d7d3a8eb70ba60
+  solvedBy: [model-13a]
+  item: 79cee6f04906350e
+  readBy: model-13a
+  readOn: 2027-01-08
+09-025:
+  articles:
+    2004/170/a: 60015e6a62b65268
+    2004/169/a: d22184af9ee2d184
+    2004/168: 0d9445e3371156eb
+    6102/776: fa8720e454b125d8
+    6102/777: 7a5097a90783d476
+  sheet: 6fa4aebe47d4161a
+  solvedBy: [model-13a]
+  item: b0cd697eb63511ba
+  readBy: model-13a
+  readOn: 2027-01-08
+09-026:
+  articles:
+    2004/45: 0d2b9b01ee4c47c4
+    2004/167: 8d33aa796d2dd26b
+  sheet: b6b4aa547874432f
+  solvedBy: [model-13a]
+  item: 99c9a06f3fa167d5
+  readBy: model-13a
+  readOn: 2027-01-08
+09-027:
+  articles:
+    2004/149: 88a2e4569ab4afaf
+    2004/149/b: b6410382c87fe5b7
+    2004/32: 0508ab60afc510d1
+  sheet: b5a2d709abfdb34f
+  solvedBy: [model-13a]
+  fault: Proceeding against the third-party owner depends on the demand to both (TMK 887). The stem supplies that fact, but the step is unexplained and uncited.
