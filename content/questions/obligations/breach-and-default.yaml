@@ -86,7 +86,7 @@ questions:
       - text: Çerçeveci ifaya istekli olduğundan önce uygun süre verilmelidir.
         why: Geç ifanın kabul edilmeyeceği sözleşmeden anlaşılıyorsa borçlu ifaya istekli olsa da süre vermek gerekmez.
       - text: Dönme için dava açılıp mahkemeden karar alınmalıdır.
-        why: Temerrüt sebebiyle dönme, mahkeme kararı gerekmeksizin alacaklının bildirimiyle gerçekleşir.
+        why: Temerrüt sebebiyle dönme kural olarak mahkeme kararı gerektirmez; alacaklının bildirimiyle gerçekleşir.
       - text: Ancak çerçevecinin kusuru ispatlanırsa dönülebilir.
         why: Temerrüt sebebiyle dönme hakkı kusura bağlı değildir; kusur tazminat bakımından önem taşır.
     explanation: >-

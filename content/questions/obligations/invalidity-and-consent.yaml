@@ -163,8 +163,9 @@ questions:
     professions: [lawyer]
     stem: >-
       Selin, 4 Kasım 2024'te tablosunu kendisini ölümle tehdit eden Tarık'a, saatini de kendisini sahte belgeyle
-      kandıran Umut'a satar; iki olay yüzünden de zarara uğrar. Tehdidin etkisi 3 Mart 2025'te kalkar; belgenin
-      sahteliğini ise 15 Eylül 2025'te öğrenir. O zamandan beri sessiz kalan Selin, 11 Mayıs 2026'da avukata başvurur.
+      kandıran Umut'a satar; iki olay yüzünden de zarara uğrar. Tehdidin etkisi 3 Mart 2025'te kalkar; Selin,
+      belgenin sahteliğini ise 15 Eylül 2025'te öğrenir. Satışlardan beri sessiz kalan Selin, 11 Mayıs 2026'da avukata
+      başvurur.
 
       6098 sayılı Türk Borçlar Kanunu'na göre avukat, o gün itibarıyla irade bozukluğu sebebiyle iptal ve tazminat
       konusunda hangi görüşü vermelidir?

@@ -123,7 +123,9 @@ questions:
       - text: 16 Haziran 2028
         why: Tamamlanmış suçta ceza zamanaşımı failin öğrenilmesiyle değil, suçun işlendiği gün başlar.
       - text: 12 Şubat 2029
-        why: On yıl bir üst sınırdır; öğrenmeye bağlı iki yıl da ceza zamanaşımı da dolmuşsa on yılın bitmesi beklenmez.
+        why: >-
+          Öğrenmeye bağlı iki yıl da ceza zamanaşımı da dolmuşsa istem, fiilin üzerinden on yıl geçmesi beklenmeden
+          zamanaşımına uğrar.
     explanation: >-
       Öğrenmeye bağlı iki yıllık süre 16 Haziran 2022'de dolacaktı; ancak fiil daha uzun zamanaşımına tabi bir suç
       olduğundan sekiz yıllık ceza zamanaşımı uygulanır. Bu süre öğrenmeden değil, suçun işlendiği günden

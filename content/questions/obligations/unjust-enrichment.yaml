@@ -10,7 +10,7 @@ questions:
 
       II. Zamanaşımına uğradığını bilmeden ödediği ödünç borcu
 
-      III. Sınav sorularını çalması için verdiği, fakat karşılığını alamadığı para
+      III. Sınav sorularını çalması için bir tanıdığına verdiği, fakat karşılığını alamadığı para
 
       6098 sayılı Türk Borçlar Kanunu'na göre Gül, bunlardan hangilerini sebepsiz zenginleşmeye dayanarak geri
       **isteyemez**?
@@ -27,8 +27,8 @@ questions:
         correct: true
     explanation: >-
       Zamanaşımına uğramış borç için yapılan ödeme ile hukuka aykırı bir sonuç için verilen para geri istenemez;
-      ikincisini hâkim, açılan davada Devlete mal edebilir. Gül, kapanmış borç için gönderdiği parayı ise kendisini
-      borçlu sandığını ispatlayarak geri isteyebilir.
+      hâkim, soruların çalınması için verilen parayı açılan davada Devlete mal edebilir. Gül, kapanmış borç için
+      gönderdiği parayı ise kendisini borçlu sandığını ispatlayarak geri isteyebilir.
     basis:
       - law: '6098'
         article: '78'

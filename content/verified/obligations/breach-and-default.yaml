@@ -1,0 +1,46 @@
+06-031:
+  articles:
+    6098/122: fd685cd3c16548f4
+    3095/2: 1eeeff678665ef46
+    6098/117: d83d4e6e0efea44d
+    6098/118: ff58b7f471ec30b8
+  sheet: 469cf75c4a31b733
+  solvedBy: [model-07a]
+  item: c9fe53b125df4b61
+  readBy: model-07a
+  readOn: 2027-01-08
+06-032:
+  articles:
+    6098/117: d83d4e6e0efea44d
+  sheet: 6783aea5b67db47a
+  solvedBy: [model-07a]
+  item: e7b3e49464566fc6
+  readBy: model-07a
+  readOn: 2027-01-08
+06-033:
+  articles:
+    6098/124: f6aff8eb15483ab7
+    6098/125: e54c3de98ec57de9
+    6098/117: d83d4e6e0efea44d
+  sheet: cb23d92f4365be7e
+  solvedBy: [model-07a]
+  fault: The why of option D says without qualification that rescission for default needs no judgment; settled Yargıtay practice requires one, failing agreement, for construction in return for a share of land.
+06-034:
+  articles:
+    6098/116: fe6bf67e02bdf1e9
+    6098/115: be85e0f9c9a53c55
+    6098/66: a12998603bad2ab1
+  sheet: 671ec42c4caad312
+  solvedBy: [model-07a]
+  item: 23c3aec646eec898
+  readBy: model-07a
+  readOn: 2027-01-08
+06-035:
+  articles:
+    6098/125: e54c3de98ec57de9
+    6098/212: bdc6cc7730237a3f
+  sheet: cb25c6c148c3ea8f
+  solvedBy: [model-07a]
+  item: 2bf32f58465e4583
+  readBy: model-07a
+  readOn: 2027-01-08

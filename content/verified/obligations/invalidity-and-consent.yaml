@@ -1,0 +1,55 @@
+06-006:
+  articles:
+    6098/28: 099587208825a234
+  sheet: 1106a397fcf20209
+  solvedBy: [model-07a]
+  item: ef9adc6c6ba6e1ec
+  readBy: model-07a
+  readOn: 2027-01-08
+06-007:
+  articles:
+    6098/27: 1b02935f76f78405
+    6098/136: 9fe0d3f6aaab7926
+    4721/23: 394e513ca799bb45
+  sheet: cbbfc1bd4174487c
+  solvedBy: [model-07a]
+  item: 780d4a65def9039c
+  readBy: model-07a
+  readOn: 2027-01-08
+06-008:
+  articles:
+    6098/19: 2e7f38ae2e3cb817
+    6098/188: 46e0b8c24ba4645c
+    6098/183: a5eefcc153622ce7
+  sheet: 6b4569cfc796e930
+  solvedBy: [model-07a]
+  item: 4b7eff9cb7fd789d
+  readBy: model-07a
+  readOn: 2027-01-08
+06-009:
+  articles:
+    6098/36: a8e1fc5afa71ebe1
+    6098/37: 1d13eb7072a8e201
+    6098/38: ff9d000160bb58a1
+  sheet: c38cd8ccc2679fb8
+  solvedBy: [model-07a]
+  item: b21f83fb1f28eed1
+  readBy: model-07a
+  readOn: 2027-01-08
+06-010:
+  articles:
+    6098/39: cf4fb301d7bda777
+    6098/72: 02cab1c5efd7c0af
+  sheet: 5e90448e7d42c86e
+  solvedBy: [model-07a]
+  fault: The stem states silence only since 15 September 2025, leaving open the first six months after the duress ended, on which the key depends; and the verb "öğrenir" has no subject.
+06-011:
+  articles:
+    6098/34: 94e0e4e7d97234e0
+    6098/31: b4342ea91d533699
+    6098/35: 69592d136a8bc049
+  sheet: 21253cf0e490e0c6
+  solvedBy: [model-07a]
+  item: e110891224154b88
+  readBy: model-07a
+  readOn: 2027-01-08

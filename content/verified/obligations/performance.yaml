@@ -1,0 +1,41 @@
+06-026:
+  articles:
+    6098/89: 9ba6396dbfb4831a
+  sheet: 31d1f3325dd05bf8
+  solvedBy: [model-07a]
+  item: 8b68998c3f6a63b5
+  readBy: model-07a
+  readOn: 2027-01-08
+06-027:
+  articles:
+    6098/92: abef41c6acde997a
+    6098/93: 426d32c2824f1646
+  sheet: af0f0ec6e0b8ef90
+  solvedBy: [model-07a]
+  item: 27096b53c565450d
+  readBy: model-07a
+  readOn: 2027-01-08
+06-028:
+  articles:
+    6098/102: 00d4b44d9a6131ce
+  sheet: 5ee8dfbeef8e7093
+  solvedBy: [model-07a]
+  item: dbf2c8f1eb76b17b
+  readBy: model-07a
+  readOn: 2027-01-08
+06-029:
+  articles:
+    6098/99: 01c87d1b7f9e1b40
+  sheet: 01059586d3e1c0ea
+  solvedBy: [model-07a]
+  item: adf7298f5f46eda7
+  readBy: model-07a
+  readOn: 2027-01-08
+06-030:
+  articles:
+    6098/107: 1575b8950cfd3100
+    6098/106: d86c594a667ba8a0
+    6098/109: c70f4ca128c53152
+  sheet: f97bdddce60a9354
+  solvedBy: [model-07a]
+  fault: The facts state the deciding legal test in its own words ("ticari mal olmayan").

@@ -1,0 +1,27 @@
+06-012:
+  articles:
+    6098/42: 0897f75b2dfe3334
+    1512/53: bcfce743c07b8f69
+  sheet: 2d3559a1d367586a
+  solvedBy: [model-07a]
+  item: 7e7f95aa44eb9a6b
+  readBy: model-07a
+  readOn: 2027-01-08
+06-013:
+  articles:
+    6098/43: 295a787a9ee22ba6
+    1512/79: be14397a9c957a01
+  sheet: 63cdc382d1be5cd0
+  solvedBy: [model-07a]
+  item: 09a29a088c62ef7f
+  readBy: model-07a
+  readOn: 2027-01-08
+06-014:
+  articles:
+    6098/47: fd29824c6bf92eda
+    6098/46: b2ef087861ff73b9
+  sheet: 7afa0ab7ac6c2176
+  solvedBy: [model-07a]
+  item: e8db09e2f22b1dfe
+  readBy: model-07a
+  readOn: 2027-01-08

@@ -1,0 +1,26 @@
+06-020:
+  articles:
+    6098/66: a12998603bad2ab1
+  sheet: 9fcd01e49c67b5d3
+  solvedBy: [model-07a]
+  item: 8978f2628f200fc0
+  readBy: model-07a
+  readOn: 2027-01-08
+06-021:
+  articles:
+    6098/69: 9fb13be7a56c4336
+  sheet: a69c10181d7f2ebc
+  solvedBy: [model-07a]
+  item: 7ef9f78242dc8390
+  readBy: model-07a
+  readOn: 2027-01-08
+06-022:
+  articles:
+    6098/67: c91b8c7d03a18285
+    6098/69: 9fb13be7a56c4336
+    6098/71: aaa5a50956b5c2ae
+  sheet: cfdab4c296b618aa
+  solvedBy: [model-07a]
+  item: 1e6782221052aa65
+  readBy: model-07a
+  readOn: 2027-01-08

@@ -1,0 +1,43 @@
+06-015:
+  articles:
+    6098/52: 081afa5d0113a3d5
+  sheet: 86c24ccc986b4d2b
+  solvedBy: [model-07a]
+  item: 43518237d64b7c0b
+  readBy: model-07a
+  readOn: 2027-01-08
+06-016:
+  articles:
+    6098/55: 5fde8f053ab2233f
+  sheet: 63f6ded3a10e2142
+  solvedBy: [model-07a]
+  item: 274123fb023903d6
+  readBy: model-07a
+  readOn: 2027-01-08
+06-017:
+  articles:
+    6098/64: 4525d98e077c8bdb
+    6098/63: a7bfb8889879c66d
+  sheet: f23a8a876f8d7d98
+  solvedBy: [model-07a]
+  item: f7f78988cd0b773b
+  readBy: model-07a
+  readOn: 2027-01-08
+06-018:
+  articles:
+    6098/72: 02cab1c5efd7c0af
+    5237/66: 8dbb78950f1b5611
+  sheet: 269e96ec69f2631b
+  solvedBy: [model-07a]
+  fault: 'The why of option E calls ten years an upper limit without its exception: a longer criminal limitation period overrides it too (TBK 72/1).'
+06-019:
+  articles:
+    6098/74: 52a720709b8957f8
+    6098/61: 70b3e5b63b3627d0
+    6098/163: 70d555ee2c42a9cb
+    6098/62: 3366e048eb75f885
+  sheet: 5e04798a0102ac19
+  solvedBy: [model-07a]
+  item: 0311c79b0be96dc7
+  readBy: model-07a
+  readOn: 2027-01-08
