@@ -52,8 +52,8 @@ questions:
     stem: >-
       Dilek, Erdem'e verdiği faizli ödünç için onun evi üzerinde ana para ipoteği alır; faiz oranı da tescil
       edilir. Erdem, her yıl muaccel olan sözleşme faizini beş yıl üst üste ödemez; ana parada da temerrüde
-      düşer. Evin, Erdem'in borçlu olduğu yangın sigortası primini ödemek zorunda kalan Dilek, ipoteğin paraya
-      çevrilmesini ister.
+      düşer. Dilek, Erdem'in bu ev için borçlandığı yangın sigortası primini ödemek zorunda kalır ve ipoteğin
+      paraya çevrilmesini ister.
 
       4721 sayılı Türk Medeni Kanunu'na göre aşağıdaki alacaklardan hangisinin tümüyle ipotek güvencesinden
       yararlandığı **söylenemez**?

@@ -1,0 +1,38 @@
+05-074:
+  articles:
+    4721/1020: 188c801360b1f77e
+  sheet: a65bfe3116967be9
+  solvedBy: [model-06a]
+  item: 0e5444162cb43b6f
+  readBy: model-06a
+  readOn: 2027-01-08
+05-075:
+  articles:
+    4721/1025: 1fffba4390d33fff
+    4721/1023: e7c72d34e6ac6500
+    4721/1024: 72931ddc3b54bea0
+  sheet: c3cbef83d46aeeb2
+  solvedBy: [model-06a]
+  item: 82a9c3aebddf1472
+  readBy: model-06a
+  readOn: 2027-01-08
+05-076:
+  articles:
+    1512/60: 04bf5fef7abf6f04
+    4721/1009: f33b2f6a0668808e
+    4721/1008: 6c5a14b3acb4f0aa
+    4721/1011: 628feebac4fd00b1
+  sheet: 38f3eda9cfaefc85
+  solvedBy: [model-06a]
+  item: 608951e2c5ba2f5b
+  readBy: model-06a
+  readOn: 2027-01-08
+05-077:
+  articles:
+    4721/1007: d5bbc7e9c6b4b9d5
+    4721/1023: e7c72d34e6ac6500
+  sheet: 8fca966aba5bce26
+  solvedBy: [model-06a]
+  item: 1abfefbec603340a
+  readBy: model-06a
+  readOn: 2027-01-08

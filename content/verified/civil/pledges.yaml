@@ -1,0 +1,45 @@
+05-090:
+  articles:
+    4721/873: c683a0785988e240
+    1512/53: bcfce743c07b8f69
+    6098/19: 2e7f38ae2e3cb817
+  sheet: c29b8013869abbe8
+  solvedBy: [model-06a]
+  item: 0d2747c4a383b437
+  readBy: model-06a
+  readOn: 2027-01-08
+05-091:
+  articles:
+    4721/875: cc940e125351af4b
+    4721/876: 60fd0b1d58dfd853
+  sheet: 6b697a4e142b5464
+  solvedBy: [model-06a]
+  fault: 'The third sentence of the stem is garbled: it opens with "Evin, Erdem''in borçlu olduğu ...", so that Evin reads as a third person and its subject.'
+05-092:
+  articles:
+    4721/871: 155ebc8f0dcca74b
+    4721/872: 110f5a5e53d4ddc1
+    4721/874: dfe8b44576630104
+  sheet: b21df8e0a1d7a170
+  solvedBy: [model-06a]
+  item: 013c3b1bad65e941
+  readBy: model-06a
+  readOn: 2027-01-08
+05-093:
+  articles:
+    4721/893: aefff034656a3528
+    4721/895: a185305246584300
+  sheet: 6315bbf2d6aec056
+  solvedBy: [model-06a]
+  item: ca6a8952dbaa4393
+  readBy: model-06a
+  readOn: 2027-01-08
+05-094:
+  articles:
+    4721/950: 2abd871faa68dcee
+    4721/952: 10d7bf2d9b3b956b
+  sheet: 71333310f46ace1d
+  solvedBy: [model-06a]
+  item: a808ac23e7f5a754
+  readBy: model-06a
+  readOn: 2027-01-08

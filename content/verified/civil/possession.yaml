@@ -1,0 +1,55 @@
+05-068:
+  articles:
+    4721/979: 75433745b486151c
+    4721/766: 3bf675dc1157f501
+  sheet: c004be3f54e8bb2b
+  solvedBy: [model-06a]
+  item: f74866d160134991
+  readBy: model-06a
+  readOn: 2027-01-08
+05-069:
+  articles:
+    4721/989: 252d104fa4af5261
+    4721/988: 72954c9b236f0cb8
+  sheet: 09219b87819793da
+  solvedBy: [model-06a]
+  item: 852e828d66dc6e66
+  readBy: model-06a
+  readOn: 2027-01-08
+05-070:
+  articles:
+    4721/771: 3897f2786ec74fc8
+    4721/769: fb5c2cca45870590
+    4721/770: b210f80bb25d0f85
+  sheet: fe986108a3f1f44d
+  solvedBy: [model-06a]
+  item: 7e27744327a9bd97
+  readBy: model-06a
+  readOn: 2027-01-08
+05-071:
+  articles:
+    4721/984: b43f41280c3a3677
+    4721/982: 8411d210e882d366
+    4721/992: c7ff13ca7a2b8969
+  sheet: a391fb22b43eefc0
+  solvedBy: [model-06a]
+  item: f787a8d6e62354a0
+  readBy: model-06a
+  readOn: 2027-01-08
+05-072:
+  articles:
+    4721/974: 2ae0acf138a1b08d
+    4721/975: 5432136eb60a5da9
+    4721/766: 3bf675dc1157f501
+  sheet: 74d39c693e38fcff
+  solvedBy: [model-06a]
+  item: 393d6f9c3c54d979
+  readBy: model-06a
+  readOn: 2027-01-08
+05-073:
+  articles:
+    4721/777: 20d2bd36fd498195
+    4721/996: 6a98280842acd088
+  sheet: a48750f15fb60935
+  solvedBy: [model-06a]
+  fault: March 2024 (option A) is also when the five years of the owner's action under TMK 989 end. The item never names this neighbouring limit, so it leaves the impression that the owner could recover from the good-faith buyer until March 2025.

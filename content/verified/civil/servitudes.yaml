@@ -1,0 +1,39 @@
+05-086:
+  articles:
+    4721/826: 57ddc9712ec2e050
+    4721/828: 846d342cc34f61a2
+    4721/829: ce181ef02bcb7e52
+  sheet: 32185aabaccfedec
+  solvedBy: [model-06a]
+  item: 1dc3866f1705edf6
+  readBy: model-06a
+  readOn: 2027-01-08
+05-087:
+  articles:
+    4721/823: 7d3757f13397d21b
+    4721/824: 6e157aababee919c
+    4721/825: 207c316550659ee3
+  sheet: feb1961b70f6f754
+  solvedBy: [model-06a]
+  item: ef5a21a5201f5c3c
+  readBy: model-06a
+  readOn: 2027-01-08
+05-088:
+  articles:
+    4721/797: e056f76e43edea17
+    4721/796: be6f5c9a4d90516f
+    4721/806: c8079fbe8b7ba8fd
+  sheet: bb001eb09271dad2
+  solvedBy: [model-06a]
+  item: b76d996444a7f94a
+  readBy: model-06a
+  readOn: 2027-01-08
+05-089:
+  articles:
+    4721/791: 9d0a7113e5be270b
+    4721/785: 126803f5d3e332d0
+  sheet: ca97a54c3f63f8bd
+  solvedBy: [model-06a]
+  item: d003332037e8f3b6
+  readBy: model-06a
+  readOn: 2027-01-08

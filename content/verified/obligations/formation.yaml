@@ -1,0 +1,51 @@
+06-001:
+  articles:
+    6098/112: 98b1b6488210f498
+    6098/207: 6d3c6de9526af733
+    4721/763: 19583dad84920ea3
+    6098/49: 35c2b64be465bd32
+  sheet: 7ee1a21ac6f74aa0
+  solvedBy: [model-06a]
+  item: c600b3dbee227e95
+  readBy: model-06a
+  readOn: 2027-01-08
+06-002:
+  articles:
+    6098/5: 8b037fc9447e0732
+    6098/11: 356c04353a96cf32
+    6098/4: c7ef8ef7cfce9112
+  sheet: 2b86ac14a593fa18
+  solvedBy: [model-06a]
+  item: e8cc1b842757dd5e
+  readBy: model-06a
+  readOn: 2027-01-08
+06-003:
+  articles:
+    6098/237: 6e5487038e040189
+    6098/29: 4409e043a55e6f6f
+    1512/90: e0110110dd885cb3
+  sheet: fea6f6a134fa9d65
+  solvedBy: [model-06a]
+  item: 702c3cb01419112a
+  readBy: model-06a
+  readOn: 2027-01-08
+06-004:
+  articles:
+    6098/22: 076e96a0a63c5e38
+    6098/24: 5b543beb2626e907
+    6098/20: 3474bfb0f78d66af
+    6098/23: 0382b62e747c4c96
+  sheet: 5e60f13ba57b59c2
+  solvedBy: [model-06a]
+  item: 8736e9de8e868088
+  readBy: model-06a
+  readOn: 2027-01-08
+06-005:
+  articles:
+    6098/605: 652c53c9c965d7c6
+    6098/604: 10108ddcc6940d85
+  sheet: 7965c7e9029fd9dc
+  solvedBy: [model-06a]
+  item: 16c45ceca96699e1
+  readBy: model-06a
+  readOn: 2027-01-08
