@@ -153,7 +153,7 @@ questions:
         text: >-
           Belirli süreli konut kirası, kiracı bitimden en az on beş gün önce bildirmezse birer yıl uzar. Kiraya veren,
           on yıllık uzamanın ardından gelen her uzama yılında, bitime en az üç ay kala bildirerek sözleşmeyi sebepsiz
-          sona erdirebilir. Genel hükümlerdeki fesih bildirimi yolu belirsiz süreli sözleşmeler içindir.
+          sona erdirebilir. Genel hükümlerdeki olağan fesih bildirimi yolu belirsiz süreli sözleşmeler içindir.
       - law: '6098'
         article: '329'
         text: Belirsiz süreli taşınmaz kirasında, yerel âdet yoksa fesih dönemi altı ay, bildirim süresi üç aydır.

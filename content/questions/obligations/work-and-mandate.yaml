@@ -37,8 +37,9 @@ questions:
     professions: [notary]
     stem: >-
       Yurt dışında yaşayan Nihal, kardeşi Serkan'a "bütün işlerimi yürütmeye, taşınmazlarımı yönetmeye ve kiraya
-      vermeye" yetkisi içeren, düzenleme şeklinde bir vekâletname verir. Serkan, Nihal'in dairesine piyasa değerinin
-      üzerinde fiyat veren bir alıcı bulur ve bu vekâletnameyle taşınmaz satış sözleşmesi yapmak için notere başvurur.
+      vermeye yetkilidir" kaydını içeren, düzenleme şeklinde bir vekâletname verir. Serkan, Nihal'in dairesine piyasa
+      değerinin üzerinde fiyat veren bir alıcı bulur ve bu vekâletnameyle taşınmaz satış sözleşmesi yapmak için notere
+      başvurur.
 
 
       Türk Borçlar Kanunu ve Noterlik Kanunu'na göre noter ne yapmalıdır?

@@ -1,0 +1,38 @@
+06-047:
+  articles:
+    6098/189: 9d7a7869c8062d5a
+    6098/183: a5eefcc153622ce7
+    6098/191: 3db9bae70e34f4b5
+    6098/190: 4767f11bcc998fd2
+  sheet: 1352e29b3fa6c3c4
+  solvedBy: [model-08a]
+  item: f36319366c14fcce
+  readBy: model-08a
+  readOn: 2027-01-08
+06-048:
+  articles:
+    6098/188: 46e0b8c24ba4645c
+    6098/139: 625d025d4ac54a74
+  sheet: f2dd2a03fb5519d1
+  solvedBy: [model-08a]
+  item: f98b596ebf438d64
+  readBy: model-08a
+  readOn: 2027-01-08
+06-049:
+  articles:
+    6098/198: d95211d1963b6cfa
+    6098/196: c0ef468575955ee7
+    6098/199: 21e2933c872184c4
+  sheet: d9a3feb75a9a3668
+  solvedBy: [model-08a]
+  item: 22fa1fabbc1712e1
+  readBy: model-08a
+  readOn: 2027-01-08
+06-050:
+  articles:
+    6098/129: 30c766c6f2207c4c
+  sheet: e2df6f0d7532c1c1
+  solvedBy: [model-08a]
+  item: 2c3cc9ff6531571a
+  readBy: model-08a
+  readOn: 2027-01-08

@@ -1,0 +1,59 @@
+06-036:
+  articles:
+    6098/144: 01a5b04c295571f2
+    6098/139: 625d025d4ac54a74
+    6098/143: 5aeb97c16b55d61a
+  sheet: 181481fb8e56aca5
+  solvedBy: [model-08a]
+  item: 7bbc723f85440118
+  readBy: model-08a
+  readOn: 2027-01-08
+06-037:
+  articles:
+    6098/155: 87c533b43e30f18c
+    6098/154: 74844c3930bff230
+  sheet: d7bf4c25b7df7f7b
+  solvedBy: [model-08a]
+  item: 56c5f85d1931ce49
+  readBy: model-08a
+  readOn: 2027-01-08
+06-038:
+  articles:
+    6098/153: c98898ee52e30a75
+    6098/146: 487422584b8ed934
+    6098/149: cbeb5e94a13166b3
+    6098/154: 74844c3930bff230
+  sheet: ab3cf9c30e8ab4b2
+  solvedBy: [model-08a]
+  item: 66bf4091f1b4584f
+  readBy: model-08a
+  readOn: 2027-01-08
+06-039:
+  articles:
+    6098/156: fe0d87df7bb8b33d
+    6098/154: 74844c3930bff230
+    6098/147: 8d5113431999362f
+  sheet: d85ccd60e0eb1b05
+  solvedBy: [model-08a]
+  item: d7c09fe2be824beb
+  readBy: model-08a
+  readOn: 2027-01-08
+06-040:
+  articles:
+    6098/138: 3add7b5d78f049c6
+    6098/136: 9fe0d3f6aaab7926
+  sheet: 682d2b676bccb50c
+  solvedBy: [model-08a]
+  item: 1a9b995f25ce66e0
+  readBy: model-08a
+  readOn: 2027-01-08
+06-041:
+  articles:
+    6098/133: f6d3cb5966561668
+    6098/132: 7dba74b5cca70736
+    6098/131: d9678c31be80caf9
+  sheet: 0b9a1656868c497f
+  solvedBy: [model-08a]
+  item: 8fe163d9da51b567
+  readBy: model-08a
+  readOn: 2027-01-08

@@ -1,0 +1,68 @@
+06-059:
+  articles:
+    6098/346: 5c9649f661b0d2eb
+    6098/342: f2a5ac4f0fc13d0f
+    6098/314: ad3c3e5dd39d138b
+    6098/341: 5f40eae281927910
+    6098/322: d8a1c07aef550d23
+  sheet: 083a9a7a9e6fbcd4
+  solvedBy: [model-08a]
+  item: d59a500354e37c05
+  readBy: model-08a
+  readOn: 2027-01-08
+06-060:
+  articles:
+    6098/332: 782fdbc7a20132f1
+    6098/347: e5fc7df397d54783
+    6098/329: 9e7ae146d9bbdc8f
+  sheet: 9273143f11282952
+  solvedBy: [model-08a]
+  item: f6217b9efdbfd3d3
+  readBy: model-08a
+  readOn: 2027-01-08
+06-061:
+  articles:
+    6098/355: 838c27c8e6afd6e3
+    6098/342: f2a5ac4f0fc13d0f
+  sheet: e0d0f465e3a4cc29
+  solvedBy: [model-08a]
+  item: b23b4288abee6513
+  readBy: model-08a
+  readOn: 2027-01-08
+06-062:
+  articles:
+    6098/347: e5fc7df397d54783
+    6098/329: 9e7ae146d9bbdc8f
+  sheet: 5eb0bd51bc3b8b62
+  solvedBy: [model-08a]
+  fault: 'The basis text confines notice under the general provisions to open-ended leases. That holds only for ordinary notice: TBK 347/3 and 331 allow extraordinary notice in fixed-term leases too.'
+06-063:
+  articles:
+    6098/351: 8a1577cf793765f8
+    6098/310: 16ef484880718b9e
+    6098/347: e5fc7df397d54783
+    6325/18/B: 6ab5f05d2e152b78
+  sheet: 78e832621bc8df14
+  solvedBy: [model-08a]
+  item: eaebb799a97123a1
+  readBy: model-08a
+  readOn: 2027-01-08
+06-064:
+  articles:
+    6098/352: 7b379b2549b3c686
+    6098/315: 9d8c4a6b90fde5bd
+    6325/18/B: 6ab5f05d2e152b78
+  sheet: b0f4ad9d500dbed1
+  solvedBy: [model-08a]
+  item: 4332155528fe31c9
+  readBy: model-08a
+  readOn: 2027-01-08
+06-065:
+  articles:
+    6098/344: 23cd5649ea7ce356
+    6098/345: eae87ca621592043
+  sheet: 4bde8e66505b81b1
+  solvedBy: [model-08a]
+  item: fe9f2cf8ee52b695
+  readBy: model-08a
+  readOn: 2027-01-08

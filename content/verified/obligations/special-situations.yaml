@@ -1,0 +1,49 @@
+06-042:
+  articles:
+    6098/167: f8d5c078a0bb884a
+    6098/162: bba41a4beb15c171
+  sheet: 353652b8b5ada5b8
+  solvedBy: [model-08a]
+  item: ca6dc014c1a8e27c
+  readBy: model-08a
+  readOn: 2027-01-08
+06-043:
+  articles:
+    6098/182: ecde8eb20cfcbc3b
+    6098/180: cacdb2365e310a5f
+    6098/179: 5c5779548a822176
+    6102/22: 8d00c15c024aa27e
+  sheet: 1197fd02bf49c111
+  solvedBy: [model-08a]
+  item: 86afeea68161669a
+  readBy: model-08a
+  readOn: 2027-01-08
+06-044:
+  articles:
+    6098/179: 5c5779548a822176
+    6098/131: d9678c31be80caf9
+    6098/180: cacdb2365e310a5f
+  sheet: 38c950d536f45067
+  solvedBy: [model-08a]
+  item: f3b133cc338a5688
+  readBy: model-08a
+  readOn: 2027-01-08
+06-045:
+  articles:
+    6098/170: 0ef1c1507118cc42
+    6098/172: 64cd659dbc4e0450
+    6098/175: ff6de390e41275c8
+  sheet: 593f30040703227e
+  solvedBy: [model-08a]
+  item: 54af971cb1af2a86
+  readBy: model-08a
+  readOn: 2027-01-08
+06-046:
+  articles:
+    6098/177: ac7697903ba5d217
+    6098/178: bb9e61e42df0dd2f
+  sheet: 3dc7834ae521b515
+  solvedBy: [model-08a]
+  item: e46f52487a82900e
+  readBy: model-08a
+  readOn: 2027-01-08
