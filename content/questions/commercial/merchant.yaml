@@ -56,7 +56,7 @@ questions:
       - text: İkisi de tacirdir; ceza hükümleri yönünden Gül sorumludur.
         why: İşleri fiilen yürütmesi, küçük adına hareket eden yasal temsilciyi onunla birlikte tacir yapmaz.
       - text: İkisi de tacir değildir; ceza hükümleri yönünden Gül sorumludur.
-        why: Ergin olmamak, işletmesi yasal temsilcisince kendi adına işletilen küçüğün tacir olmasını engellemez.
+        why: Ergin olmamak tacir sıfatına engel değildir; ticari işletme küçük adına işletiliyorsa tacir küçüktür.
     explanation: >-
       Fabrika Efe'ye ait olduğundan ve onun adına işletildiğinden tacir Efe'dir. Yasal temsilcisi Gül tacir
       sayılmaz, fakat ceza hükümleri uygulanırken tacir gibi sorumlu tutulur.

@@ -1,0 +1,27 @@
+07-021:
+  articles:
+    6102/64: f0ce422c9fe1b5c8
+  sheet: 0898e28b81e3e49e
+  solvedBy: [model-09a]
+  item: 1f823b6b175896dd
+  readBy: model-09a
+  readOn: 2027-01-08
+07-022:
+  articles:
+    6102/82: ea0e13bf35cbcfe3
+  sheet: 9362099a9f7a36ed
+  solvedBy: [model-09a]
+  item: 59ad68c7c8c50919
+  readBy: model-09a
+  readOn: 2027-01-08
+07-023:
+  articles:
+    6102/93: f41294c83f5a9f9f
+    6102/90: 211429b8c8ef62a6
+    6102/91: 717dd0d3157f0b7f
+    6102/89: 3122c0b767ad5e6c
+  sheet: 7b896abfb1c85275
+  solvedBy: [model-09a]
+  item: 597b0f398e7f64df
+  readBy: model-09a
+  readOn: 2027-01-08

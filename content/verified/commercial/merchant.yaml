@@ -1,0 +1,43 @@
+07-006:
+  articles:
+    6102/16: 13e491f40ef3ffed
+    6102/14: df08377a75b057d6
+    6102/12: 7419c7e28512b5a6
+  sheet: 8cc54fe36d65a123
+  solvedBy: [model-09a]
+  item: c48dad63bcc5b672
+  readBy: model-09a
+  readOn: 2027-01-08
+07-007:
+  articles:
+    6102/13: c45742dbe7989526
+  sheet: a8a6566db6366ceb
+  solvedBy: [model-09a]
+  fault: In the why of option E, "yasal temsilcisince kendi adına işletilen" also reads as in the name of the representative, and then the minor would not be the merchant.
+07-008:
+  articles:
+    6102/18: 033fe1b224e6d8df
+    6102/16: 13e491f40ef3ffed
+  sheet: 19c38f612ee8d090
+  solvedBy: [model-09a]
+  item: 4009826fd6b70bcc
+  readBy: model-09a
+  readOn: 2027-01-08
+07-009:
+  articles:
+    6102/23: cc938fd8299f25a5
+    6098/223: 39910182342b417d
+  sheet: bb0d3d1bdb68a9d7
+  solvedBy: [model-09a]
+  item: 13ce8454cecb7bec
+  readBy: model-09a
+  readOn: 2027-01-08
+07-010:
+  articles:
+    6102/21: bef1d6c51bdcfba4
+    6102/94: e033331ee469246c
+  sheet: ea8c069437cf8786
+  solvedBy: [model-09a]
+  item: 75db0a0c8b331af6
+  readBy: model-09a
+  readOn: 2027-01-08

@@ -1,0 +1,46 @@
+07-033:
+  articles:
+    6098/629: bafd75ea5405f1d4
+    6102/219: 565f86106ee888f9
+  sheet: 6d5335d3ec4ea051
+  solvedBy: [model-09a]
+  item: c95864ae06f5530e
+  readBy: model-09a
+  readOn: 2027-01-08
+07-034:
+  articles:
+    6102/237: 317c1ce2cc23df8d
+    6102/236: 26fa8fefb550c34e
+  sheet: 21b19bc18686e472
+  solvedBy: [model-09a]
+  item: 22530e0b654ac48f
+  readBy: model-09a
+  readOn: 2027-01-08
+07-035:
+  articles:
+    6102/304: 74dbd58b9cf4d0cb
+    6102/211: 99cfc4e5ad8d5f14
+  sheet: 90ef92e32f260c17
+  solvedBy: [model-09a]
+  item: 862593b9ad3f3c9a
+  readBy: model-09a
+  readOn: 2027-01-08
+07-036:
+  articles:
+    6102/311: 655bd2ffc84e9cfb
+    6102/231: ba515bdeda794ddb
+    6102/309: 93bae7f90af9b7c8
+  sheet: f598b9fb6f97e6b1
+  solvedBy: [model-09a]
+  item: a380e0fd27654dc2
+  readBy: model-09a
+  readOn: 2027-01-08
+07-037:
+  articles:
+    6102/322: 550757202e2e33a2
+    6102/321: bd7bc8ff688f5732
+  sheet: f37e63f09df255f4
+  solvedBy: [model-09a]
+  item: 9a90edc7072a4e4e
+  readBy: model-09a
+  readOn: 2027-01-08

@@ -1,0 +1,53 @@
+07-011:
+  articles:
+    6102/46: fc41a1399fd2a88f
+  sheet: 455e7e43416923bb
+  solvedBy: [model-09a]
+  item: 0a4681bca3556060
+  readBy: model-09a
+  readOn: 2027-01-08
+07-012:
+  articles:
+    6102/53: 7030a4fb761bf50d
+    6102/55: 8dab049960ee68a9
+  sheet: c0422c0ce2e6a888
+  solvedBy: [model-09a]
+  item: 7afd773fc172549d
+  readBy: model-09a
+  readOn: 2027-01-08
+07-013:
+  articles:
+    6102/40: e2df2c292f0512a2
+    6102/48: e173a0a0c4676c00
+  sheet: 79e1c66b2f60438d
+  solvedBy: [model-09a]
+  item: 6747afa4c2015fe0
+  readBy: model-09a
+  readOn: 2027-01-08
+07-014:
+  articles:
+    6102/37: fec3d21e0eb17d6b
+    6098/549: b1585604290c877d
+  sheet: d807a8ca59b606e6
+  solvedBy: [model-09a]
+  item: 9eb4a7ff32bd2ba6
+  readBy: model-09a
+  readOn: 2027-01-08
+07-015:
+  articles:
+    6102/34: 75cadc3e89babd65
+    6102/30: eccb386a421293c5
+  sheet: f89124919920d5cf
+  solvedBy: [model-09a]
+  item: 6aa34e45067828e3
+  readBy: model-09a
+  readOn: 2027-01-08
+07-016:
+  articles:
+    6102/51: b5bf75fd446e6092
+    6102/46: fc41a1399fd2a88f
+  sheet: 3f95a46a01bc77ed
+  solvedBy: [model-09a]
+  item: b33b96d08645157e
+  readBy: model-09a
+  readOn: 2027-01-08
