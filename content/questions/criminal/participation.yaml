@@ -18,7 +18,7 @@ questions:
       - text: Zimmete azmettiren
         why: Azmettiren, failde suç kararını doğuran kişidir; Suat kararını kendisi vermiştir.
       - text: Hırsızlığın faili
-        why: Özgü suça bilerek katılan kişi, başka bir suçun faili değil o suçun şeriki olur.
+        why: Kamu görevlisi olmadığı hâlde zimmete bilerek katılan kişi, hırsızlığın faili değil zimmetin şeriki olur.
       - text: Güveni kötüye kullanmanın faili
         why: Para Levent'e saklaması ya da kullanması için bırakılmış değildir; görevi nedeniyle Suat'ın elindedir.
     explanation: >-

@@ -1,0 +1,37 @@
+10-017:
+  articles:
+    5237/35: 1ff56df5688a62fa
+  sheet: 59695cbb4b5cbcba
+  solvedBy: [model-14a]
+  item: 445fb4bd568eb5f3
+  readBy: model-14a
+  readOn: 2027-01-08
+10-018:
+  articles:
+    5237/36: 95a68e9abecbd67b
+    5237/86: 2b09ca0c03ca89dd
+    5237/87: 7fba589356269e78
+  sheet: fa25ad48c14faf4b
+  solvedBy: [model-14a]
+  item: ab38b44ebb57135f
+  readBy: model-14a
+  readOn: 2027-01-08
+10-019:
+  articles:
+    5237/36: 95a68e9abecbd67b
+    5237/35: 1ff56df5688a62fa
+    5237/168: 6ff6f7956468cb75
+  sheet: 1cd594e3b6f01a64
+  solvedBy: [model-14a]
+  item: 039b0f9de0434a08
+  readBy: model-14a
+  readOn: 2027-01-08
+10-020:
+  articles:
+    5237/35: 1ff56df5688a62fa
+    5237/82: b14c3272cfff2513
+  sheet: c9814b81c6471d77
+  solvedBy: [model-14a]
+  item: e0270a5bbfcf735c
+  readBy: model-14a
+  readOn: 2027-01-08

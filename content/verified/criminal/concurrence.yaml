@@ -1,0 +1,46 @@
+10-026:
+  articles:
+    5237/44: 5e4534e64ae32ef4
+    5237/43: 9f953dbdec2dd8b2
+    5237/42: 74225882c2693d07
+  sheet: 7e34a9a2e35c2a10
+  solvedBy: [model-14a]
+  item: 0198c82e8a95ed7d
+  readBy: model-14a
+  readOn: 2027-01-08
+10-027:
+  articles:
+    5237/66: 8dbb78950f1b5611
+    5237/43: 9f953dbdec2dd8b2
+  sheet: dd460a8e20e24555
+  solvedBy: [model-14a]
+  item: 8b8958dab3957eae
+  readBy: model-14a
+  readOn: 2027-01-08
+10-028:
+  articles:
+    5326/15: daba04ed23d06fc7
+  sheet: d4ca66afa97f0601
+  solvedBy: [model-14a]
+  item: bbedb307dc960339
+  readBy: model-14a
+  readOn: 2027-01-08
+10-029:
+  articles:
+    5237/42: 74225882c2693d07
+    5237/148: 386a75b481707693
+    5237/149: 5129369b23cd07d6
+  sheet: 8a158ab5e01fd231
+  solvedBy: [model-14a]
+  item: 484a23613397c677
+  readBy: model-14a
+  readOn: 2027-01-08
+10-030:
+  articles:
+    5237/43: 9f953dbdec2dd8b2
+    5237/148: 386a75b481707693
+  sheet: 69ce4f961e3c89d7
+  solvedBy: [model-14a]
+  item: fdfb6af8d36a7201
+  readBy: model-14a
+  readOn: 2027-01-08

@@ -1,0 +1,63 @@
+10-010:
+  articles:
+    5237/31: 30b388bd1e16d6a0
+  sheet: 81a9efec7b6bed1d
+  solvedBy: [model-14a]
+  fault: The key says that the prosecutor may request the measure; that power (ÇKK 7/1 with 11) is uncited.
+10-011:
+  articles:
+    5237/25: 84b8d87952008068
+    5271/223: ef97f5f46b68c069
+  sheet: f7b402fe7c8b3c61
+  solvedBy: [model-14a]
+  item: 41f0f1285d814b64
+  readBy: model-14a
+  readOn: 2027-01-08
+10-012:
+  articles:
+    5237/29: 010805ba290264fb
+    5237/25: 84b8d87952008068
+    5237/27: 8479bbb501db6f17
+  sheet: 024ceaeb87b3765b
+  solvedBy: [model-14a]
+  item: 6bc3a6b995933113
+  readBy: model-14a
+  readOn: 2027-01-08
+10-013:
+  articles:
+    5237/30: a6b66f2552c003c1
+    5237/81: 8c577368ab7ffebf
+    5237/82: b14c3272cfff2513
+  sheet: 2d4b2c67f5a7c336
+  solvedBy: [model-14a]
+  item: 8d4b95812fda7c23
+  readBy: model-14a
+  readOn: 2027-01-08
+10-014:
+  articles:
+    5237/33: 2c56e9f16179e354
+    5237/31: 30b388bd1e16d6a0
+  sheet: a6ca093dba139d61
+  solvedBy: [model-14a]
+  item: eff11e0ae3012224
+  readBy: model-14a
+  readOn: 2027-01-08
+10-015:
+  articles:
+    5237/32: 356dd6faa24b2dff
+  sheet: f2cf74e4b39d4381
+  solvedBy: [model-14a]
+  item: 9c4c99accaf74139
+  readBy: model-14a
+  readOn: 2027-01-08
+10-016:
+  articles:
+    5237/34: 254ac37a25f45ae5
+    5237/28: 99d9ebd03e06d67e
+    5237/26: 6ee835bd807b2693
+    5237/25: 84b8d87952008068
+  sheet: cf4abfe3f4aec059
+  solvedBy: [model-14a]
+  item: 38d99bf1e6bcd5aa
+  readBy: model-14a
+  readOn: 2027-01-08

@@ -1,0 +1,47 @@
+10-021:
+  articles:
+    5237/40: f1d4529a1b679713
+    5237/247: e04fb39fd29b5a6b
+    5237/39: 18ab96c4f7800fca
+  sheet: c214f8d897042f0e
+  solvedBy: [model-14a]
+  fault: The why of option D says that anyone who knowingly joins a special-status offence is an accessory; read alone it is false for a participant who has the status.
+10-022:
+  articles:
+    5237/38: faffe566fdb52ddd
+    5237/6: 82378c13bb74caab
+  sheet: db55a2700cdebcde
+  solvedBy: [model-14a]
+  item: b448ce12550107cf
+  readBy: model-14a
+  readOn: 2027-01-08
+10-023:
+  articles:
+    5237/37: fabfb6ce97a47f6b
+    5237/30: a6b66f2552c003c1
+    5237/40: f1d4529a1b679713
+  sheet: 4b1e6b547bff1ca9
+  solvedBy: [model-14a]
+  item: 2930244394b4e75a
+  readBy: model-14a
+  readOn: 2027-01-08
+10-024:
+  articles:
+    5237/41: 3add239afb9527ef
+    5237/36: 95a68e9abecbd67b
+  sheet: 6279418e7e901951
+  solvedBy: [model-14a]
+  item: d649b03408381f17
+  readBy: model-14a
+  readOn: 2027-01-08
+10-025:
+  articles:
+    5237/40: f1d4529a1b679713
+    5237/39: 18ab96c4f7800fca
+    5237/167: 7f4e53a53d79085d
+    5237/165: 8550a38a94e3e8fb
+  sheet: 954b7e7b28ac269e
+  solvedBy: [model-14a]
+  item: e8a33444c21755be
+  readBy: model-14a
+  readOn: 2027-01-08

@@ -1,0 +1,35 @@
+10-001:
+  articles:
+    5237/2: 241115832ad41a0e
+    2709/38: 338e32107cfe724f
+    2709/104: 71c1e7a649e336e0
+  sheet: 5fe96641cb19a5a4
+  solvedBy: [model-14a]
+  item: de3c3a5e5408bcab
+  readBy: model-14a
+  readOn: 2027-01-08
+10-002:
+  articles:
+    5237/7: f0e3de804e3ce19a
+  sheet: 22996f53461184a7
+  solvedBy: [model-14a]
+  item: 7bcd5a17c0a45b2b
+  readBy: model-14a
+  readOn: 2027-01-08
+10-003:
+  articles:
+    5237/12: be01cf6b6f8398b7
+    5237/19: 40247b94fe3e4f67
+  sheet: 05a0100ca1215dd1
+  solvedBy: [model-14a]
+  item: 4f96890d897f0989
+  readBy: model-14a
+  readOn: 2027-01-08
+10-004:
+  articles:
+    5237/8: 7b4981f29813798e
+  sheet: 1f8d048398b7bc0d
+  solvedBy: [model-14a]
+  item: b5e2f2a841a487db
+  readBy: model-14a
+  readOn: 2027-01-08

@@ -1,0 +1,40 @@
+10-031:
+  articles:
+    5237/54: b4eabc2e540efe5a
+  sheet: 63b126f8248648a3
+  solvedBy: [model-14a]
+  item: cbaecbcaf134b7c4
+  readBy: model-14a
+  readOn: 2027-01-08
+10-032:
+  articles:
+    5237/50: fcf6637a1f19a3a2
+  sheet: 6d109d9732080459
+  solvedBy: [model-14a]
+  item: bff546fc60a20463
+  readBy: model-14a
+  readOn: 2027-01-08
+10-033:
+  articles:
+    5237/51: dd0f2be650a9a8a1
+  sheet: 9e25c2ef19ac5ab9
+  solvedBy: [model-14a]
+  item: 386a701f4fed01a3
+  readBy: model-14a
+  readOn: 2027-01-08
+10-034:
+  articles:
+    5237/58: 7695951458dc453a
+  sheet: 326aee462be5a43a
+  solvedBy: [model-14a]
+  item: 335bc5bf07050830
+  readBy: model-14a
+  readOn: 2027-01-08
+10-035:
+  articles:
+    5237/61: 1e00c1a587b95c29
+  sheet: 039117c09dc551d1
+  solvedBy: [model-14a]
+  item: e1505836d0802d82
+  readBy: model-14a
+  readOn: 2027-01-08
