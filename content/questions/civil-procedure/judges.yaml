@@ -59,7 +59,9 @@ questions:
       - text: Talebi, süresinde yapılmadığı için kendisi geri çevirmelidir.
         correct: true
       - text: Talebi, incelenmesi için bölge adliye mahkemesine göndermelidir.
-        why: Geç yapılan ret talebini ilk derece hâkimi kendisi geri çevirir; bu karar ancak hükümle birlikte istinafa götürülebilir.
+        why: >-
+          Tek hâkimli mahkemede geç yapılan ret talebini reddi istenen hâkim kendisi geri çevirir; bu karar ancak
+          hükümle birlikte istinafa götürülebilir.
       - text: Yasaklı hâle geldiği için süreye bakmadan çekinme kararı vermelidir.
         why: Taraflardan birine öğüt vermek veya yol göstermek yasaklılık değil ret sebebidir.
       - text: Suat'a ret sebebi hakkında yemin ettirip sonucuna göre karar vermelidir.

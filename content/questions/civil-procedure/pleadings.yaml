@@ -143,7 +143,7 @@ questions:
     stem: >-
       Yazılı yargılama usulüne tabi bir alacak davasında taraflar ikişer dilekçelerini süresinde verir. Davacı, usulünce
       çağrıldığı ön inceleme duruşmasına mazeretsiz gelmez. Davayı takip edeceğini bildiren davalı vekili,
-      dilekçelerinde hiç değinmediği yeni bir vakıayı, borcun vadesinin sonradan anlaşmayla ertelendiğini, savunmasına
+      dilekçelerinde hiç değinmediği yeni bir vakıayı, müvekkilinin sözleşmeyi aldatılarak imzaladığını, savunmasına
       eklemek ister.
 
       6100 sayılı Hukuk Muhakemeleri Kanunu'na göre davalı vekili bu vakıayı nasıl ileri sürebilir?

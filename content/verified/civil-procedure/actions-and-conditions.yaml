@@ -1,0 +1,63 @@
+08-027:
+  articles:
+    6100/111: 0a56cb99f5f1c7a7
+    6100/110: f0826a3492640343
+    6100/112: dbccfca280426eca
+  sheet: a9625d89d173e61e
+  solvedBy: [model-11a]
+  item: 86f2fb6c42d255db
+  readBy: model-11a
+  readOn: 2027-01-08
+08-028:
+  articles:
+    6100/109: 4fa1dc7661b84b57
+  sheet: f2236c0270da86f6
+  solvedBy: [model-11a]
+  item: 76a8a57a5365c454
+  readBy: model-11a
+  readOn: 2027-01-08
+08-029:
+  articles:
+    6100/116: da060949cdbf71d0
+    6100/117: 04617e3fb95a33f3
+    6100/114: c50f1cb1e12e1c11
+    6100/115: cea619b1a500b4dd
+  sheet: beb2485717411453
+  solvedBy: [model-11a]
+  item: 584251e64b1e7286
+  readBy: model-11a
+  readOn: 2027-01-08
+08-030:
+  articles:
+    6100/115: cea619b1a500b4dd
+    6100/114: c50f1cb1e12e1c11
+    6100/51: 8514cfac493403fb
+    4721/11: 0c36c0425aa3d240
+  sheet: 9f3a7eb94ef36109
+  solvedBy: [model-11a]
+  item: 48f287cf8dd6db86
+  readBy: model-11a
+  readOn: 2027-01-08
+08-031:
+  articles:
+    6100/109: 4fa1dc7661b84b57
+    6100/108: 1eb58f1b5c862d47
+    6100/112: dbccfca280426eca
+    6100/113: 68ecd1cbea8074de
+  sheet: 61706badbf5445d7
+  solvedBy: [model-11a]
+  item: 92c0e2ba1669e430
+  readBy: model-11a
+  readOn: 2027-01-08
+08-032:
+  articles:
+    6100/117: 04617e3fb95a33f3
+    6100/142: 78d7f5295f0921ea
+    6100/138: 16c013f188587757
+    6100/114: c50f1cb1e12e1c11
+    6100/116: da060949cdbf71d0
+  sheet: 435b3531626cd231
+  solvedBy: [model-11a]
+  item: b1faf8801443e300
+  readBy: model-11a
+  readOn: 2027-01-08

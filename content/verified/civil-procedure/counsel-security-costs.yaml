@@ -1,0 +1,46 @@
+08-018:
+  articles:
+    6100/74: 159eda7f84b8b5a0
+    6100/73: 03f0ca64cd119514
+  sheet: 472e3b96f77283cc
+  solvedBy: [model-11a]
+  item: 78784768124d18aa
+  readBy: model-11a
+  readOn: 2027-01-08
+08-019:
+  articles:
+    6100/74: 159eda7f84b8b5a0
+    1512/72: 9b76a82f508fc9d3
+  sheet: b02d4ef27e28a884
+  solvedBy: [model-11a]
+  item: fedd30aa874edbbc
+  readBy: model-11a
+  readOn: 2027-01-08
+08-020:
+  articles:
+    6100/87: 34092cfc705d2438
+    6100/88: ebcbfdc4a3d83f1b
+    6100/84: 2ca3218854c713ad
+    6100/324: f72c5289cc9f6749
+  sheet: 95336557cfaeef26
+  solvedBy: [model-11a]
+  fault: The duty to give security is stated without the exemptions of HMK 85, which the facts steer around and which is not cited.
+08-021:
+  articles:
+    6100/331: e3df0e30969fd9ce
+    6100/332: a9a0a445de9a0334
+  sheet: f3c2db041596fbe0
+  solvedBy: [model-11a]
+  item: b1b7104b0d3c3bc0
+  readBy: model-11a
+  readOn: 2027-01-08
+08-022:
+  articles:
+    6100/335: 4d8ee44e0ac45d95
+    6100/337: 2a22b81e9c68fc74
+    6100/339: 8b7a43db42f8ae69
+  sheet: b8763fcf43d4397b
+  solvedBy: [model-11a]
+  item: 0b57a57869028caa
+  readBy: model-11a
+  readOn: 2027-01-08

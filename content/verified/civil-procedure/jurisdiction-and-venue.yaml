@@ -1,0 +1,56 @@
+08-001:
+  articles:
+    6100/4: d35f1f3ea835f534
+    6100/2: 679d8666ff453753
+  sheet: de4423af7bda2b17
+  solvedBy: [model-11a]
+  item: 12788818fce08cd7
+  readBy: model-11a
+  readOn: 2027-01-08
+08-002:
+  articles:
+    6100/6: 18c79d4c89ee06b7
+    6100/16: 3e4f6dc1160b98ba
+  sheet: b58a82f04a341157
+  solvedBy: [model-11a]
+  item: 7ef0377e30388faf
+  readBy: model-11a
+  readOn: 2027-01-08
+08-003:
+  articles:
+    6100/18: 19c036d3f33890ab
+    6100/17: 48b6d310d0326262
+    6102/16: 13e491f40ef3ffed
+  sheet: d8d7e65d3beebd6a
+  solvedBy: [model-11a]
+  item: aad10715e37f34d7
+  readBy: model-11a
+  readOn: 2027-01-08
+08-004:
+  articles:
+    6100/11: 5ede63a2317cad75
+    6100/19: 5ac61c293e9408a3
+  sheet: 8390dc58d33c18db
+  solvedBy: [model-11a]
+  item: d3f9c26236613941
+  readBy: model-11a
+  readOn: 2027-01-08
+08-005:
+  articles:
+    6100/20: 7d7e84beb0da2bf3
+    6100/92: f1eafc8ec71a2a90
+  sheet: 30d3ff8567b2e83b
+  solvedBy: [model-11a]
+  item: 6e6eb46e5cdd6431
+  readBy: model-11a
+  readOn: 2027-01-08
+08-006:
+  articles:
+    6100/19: 5ac61c293e9408a3
+    6100/6: 18c79d4c89ee06b7
+    6100/10: bb381b50a379151e
+  sheet: 9d5d98c6a87f80e8
+  solvedBy: [model-11a]
+  item: b5af2744191fcc47
+  readBy: model-11a
+  readOn: 2027-01-08

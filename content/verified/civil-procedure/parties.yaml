@@ -1,0 +1,51 @@
+08-013:
+  articles:
+    6100/50: ee660fcbc792dcf9
+    6100/51: 8514cfac493403fb
+    6100/52: f8cc8090aba258bd
+    4721/8: b6dbb66065e2f4b1
+    4721/10: 5f1616b98e5bc8c2
+    4721/11: 0c36c0425aa3d240
+  sheet: a84b24957c37a306
+  solvedBy: [model-11a]
+  fault: The facts steer around the capacity of a discerning minor in strictly personal rights (TMK 16), but the explanation does not name it, the basis does not cite it, and the text for HMK 52 has no exception.
+08-014:
+  articles:
+    6100/60: 5fe657ec1b06b2ac
+    6100/58: 127eee858ec1618c
+    6100/59: 78d4085518ed0cf4
+    6098/638: 683a6c068291d197
+    6098/163: 70d555ee2c42a9cb
+  sheet: 6a9caf160f6fca88
+  solvedBy: [model-11a]
+  item: 30b4c7ecc9b394e2
+  readBy: model-11a
+  readOn: 2027-01-08
+08-015:
+  articles:
+    6100/61: 6e84d2d474cc2145
+    6100/62: d49528f4d899de6d
+    6100/66: ae24d58e5f68c8af
+    6100/69: 9e693aa50cb99cdf
+  sheet: a0fc85272ef3d116
+  solvedBy: [model-11a]
+  item: 196ab47fc05e1982
+  readBy: model-11a
+  readOn: 2027-01-08
+08-016:
+  articles:
+    6100/65: d691595375fe1f4e
+    6100/66: ae24d58e5f68c8af
+    6100/61: 6e84d2d474cc2145
+  sheet: 0e2c67993e97390c
+  solvedBy: [model-11a]
+  item: 6c92971dfa18f094
+  readBy: model-11a
+  readOn: 2027-01-08
+08-017:
+  articles:
+    6100/125: b03c3b53a2245f3c
+    6100/124: 8761f078b58d21c5
+  sheet: ec8ca3bb89e0cbd3
+  solvedBy: [model-11a]
+  fault: Read alone, the why of option D says that the claimant can only go on against the transferee, which denies the damages option of HMK 125/1-b.

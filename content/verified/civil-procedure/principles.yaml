@@ -1,0 +1,27 @@
+08-007:
+  articles:
+    6100/32: 43f93a9f876f83bc
+    6100/94: 047a21b4a8e8b6fd
+  sheet: 619ccf09fafb48bb
+  solvedBy: [model-11a]
+  item: 3e9aa48dc4ffec67
+  readBy: model-11a
+  readOn: 2027-01-08
+08-008:
+  articles:
+    6100/25: e0835a4c2c7abe55
+  sheet: 9148c3d0c7f33cb7
+  solvedBy: [model-11a]
+  item: 445313e1c5ef83a5
+  readBy: model-11a
+  readOn: 2027-01-08
+08-009:
+  articles:
+    6100/26: 2e91460e2ee15bb0
+    6100/31: ca414256fee18445
+    6100/33: 16cf0c6ebf322179
+  sheet: c423d538922ce481
+  solvedBy: [model-11a]
+  item: 605d86b6813acba1
+  readBy: model-11a
+  readOn: 2027-01-08

@@ -1,0 +1,46 @@
+08-023:
+  articles:
+    7201/7/a: 9f5b14cc8b92426b
+    7201/11: d54669d7e02d8287
+    6100/345: 4776dc15e58d5a3b
+    6100/92: f1eafc8ec71a2a90
+    6100/93: 5ad331276a71e088
+  sheet: d2395d3c0c54f219
+  solvedBy: [model-11a]
+  item: e780762a1e7bf02f
+  readBy: model-11a
+  readOn: 2027-01-08
+08-024:
+  articles:
+    6100/104: e5f1e01cd7fa601f
+    6100/103: 8dc69d1d4dff20d9
+    6100/102: 00501cb6d231029d
+    6100/127: 1c89df321d8dcdc1
+    6100/316: a48a96b6f218010b
+    6100/317: 007232eb19442d9e
+  sheet: 0f83dc730f793a17
+  solvedBy: [model-11a]
+  item: 497e044faef52c10
+  readBy: model-11a
+  readOn: 2027-01-08
+08-025:
+  articles:
+    6100/96: 8c9cda6f5c0643ac
+    6100/97: 198991e899e8db05
+    6100/98: c7b7832e577f760c
+    6100/95: da0167ec8603be47
+  sheet: 5ab975be76348713
+  solvedBy: [model-11a]
+  item: 3fbc1697be487eb3
+  readBy: model-11a
+  readOn: 2027-01-08
+08-026:
+  articles:
+    7201/32: dbfa6f272698e845
+    7201/39: 332509e95529a1d5
+    7201/16: 696f4d63092bf275
+  sheet: 60d0405e6501eb04
+  solvedBy: [model-11a]
+  item: dcfb8b7c6c616d70
+  readBy: model-11a
+  readOn: 2027-01-08
