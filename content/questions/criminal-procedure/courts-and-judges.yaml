@@ -107,7 +107,9 @@ questions:
       - text: Öğrenmeden itibaren süre geçtiği için istemi geri çevirmelidir.
         correct: true
       - text: Sorgudan sonra hiçbir sebeple ret istenemeyeceği için istemi geri çevirmelidir.
-        why: Sonradan öğrenilen bir sebeple, yedi gün içinde olmak koşuluyla, duruşma bitinceye kadar ret istenebilir.
+        why: >-
+          Tarafsızlık şüphesi doğuran sebep sorgudan sonra öğrenilirse, öğrenmeden itibaren yedi gün içinde olmak
+          koşuluyla duruşma bitinceye kadar ret istenebilir.
       - text: İstem süresinde olduğu için dosyayı ağır ceza mahkemesine göndermelidir.
         why: Tarafsızlık şüphesi doğuran sebep sonradan öğrenilmişse ret süresi iki hafta değil, yedi gündür.
       - text: Süreyi kendisi inceleyemeyeceği için dosyayı ağır ceza mahkemesine göndermelidir.

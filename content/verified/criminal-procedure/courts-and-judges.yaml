@@ -1,0 +1,41 @@
+11-001:
+  articles:
+    5235/12: 93587254c6d84fc6
+    5235/14: c15e4b79053e6700
+    5235/11: a3d7f1c1fcfaf8e2
+    5235/Geçici 7: 7f51f99b757d6266
+    5237/204: d939bdc9777c7aa2
+  sheet: 1b609aaee4e09b36
+  solvedBy: [model-15a]
+  item: 514631fd3e19ea96
+  readBy: model-15a
+  readOn: 2027-01-08
+11-002:
+  articles:
+    5271/18: 1923166000f8b9e6
+    5271/4: 249a59cbc986b4ad
+    5271/17: c73bbae92a087048
+  sheet: 44d39ec181eb7d9b
+  solvedBy: [model-15a]
+  item: c0935f643bf22278
+  readBy: model-15a
+  readOn: 2027-01-08
+11-003:
+  articles:
+    5271/31: c6a2b899f2924c22
+    5271/25: d475417c5de90f80
+    5271/22: 4f905d95d6a17bd9
+    5235/9: 3e04660cb22b8df3
+  sheet: f11fe7459fde324c
+  solvedBy: [model-15a]
+  fault: Read alone, the why of option B puts every ground learnt later under the seven days; CMK 25 limits only grounds of doubted impartiality, not exclusion.
+11-004:
+  articles:
+    5271/42: c79211f9a1bc7ef4
+    5271/41: 44c22164cacc96ac
+    5271/40: 299f71660786997e
+  sheet: c41ba5dde78efbdc
+  solvedBy: [model-15a]
+  item: 73ce280e1bd6c6f9
+  readBy: model-15a
+  readOn: 2027-01-08

@@ -1,0 +1,39 @@
+11-011:
+  articles:
+    5271/46: 582364c89e9973af
+    5271/45: e23e95c1c15acdd3
+    4721/17: 49a859457c1687a6
+    4721/18: 851bc3e7e103e763
+  sheet: a5e90ded835ff938
+  solvedBy: [model-15a]
+  item: c19dbcded206212c
+  readBy: model-15a
+  readOn: 2027-01-08
+11-012:
+  articles:
+    5271/79: be25498e326f2425
+    5271/75: 6c240724e27b1810
+  sheet: 8e7ff78dd55bc552
+  solvedBy: [model-15a]
+  item: 4882fd86bdac6c0c
+  readBy: model-15a
+  readOn: 2027-01-08
+11-013:
+  articles:
+    5271/211: 7f668ff935dac976
+    5271/210: 9bdf5a826456e78d
+    5271/213: 3799d18a1ddccd6c
+    5271/148: 1d120ff796dea5af
+  sheet: 9c8f8f571a778a8f
+  solvedBy: [model-15a]
+  item: 42937905d4a850df
+  readBy: model-15a
+  readOn: 2027-01-08
+11-014:
+  articles:
+    5271/74: 52efe8933e2d81ab
+  sheet: 7797c27511442cef
+  solvedBy: [model-15a]
+  item: 6032fb381cfdec91
+  readBy: model-15a
+  readOn: 2027-01-08

@@ -1,0 +1,41 @@
+10-043:
+  articles:
+    5237/102: 78d8a29ded88fb21
+    5237/106: 19973dcaf19a0cf3
+    5237/96: 170c83deacf2b0aa
+    5237/86: 2b09ca0c03ca89dd
+    5237/94: 20af0d0960adc0f1
+  sheet: ca9c1638a3907e4f
+  solvedBy: [model-15a]
+  item: b6eae2cbe4459dfe
+  readBy: model-15a
+  readOn: 2027-01-08
+10-044:
+  articles:
+    5237/102: 78d8a29ded88fb21
+    5237/105: 156647af7e9fda43
+    5237/103: 9d3279c70718243e
+    5237/123/A: 78c720f07e7f34d4
+  sheet: 3564aab8f266024f
+  solvedBy: [model-15a]
+  item: 79e965afbba29267
+  readBy: model-15a
+  readOn: 2027-01-08
+10-045:
+  articles:
+    5237/107: ea4425628a5a0782
+    5237/148: 386a75b481707693
+  sheet: f60e84c4f43a472c
+  solvedBy: [model-15a]
+  item: bff9cde4c070fc14
+  readBy: model-15a
+  readOn: 2027-01-08
+10-046:
+  articles:
+    5237/109: 205990b4730b730b
+    5237/110: e94382f3b8bc73c5
+  sheet: 7079effe146f03a6
+  solvedBy: [model-15a]
+  item: aa951e10e2f3cdcc
+  readBy: model-15a
+  readOn: 2027-01-08

@@ -1,0 +1,36 @@
+10-039:
+  articles:
+    5237/82: b14c3272cfff2513
+  sheet: 185c04f3adfb37b0
+  solvedBy: [model-15a]
+  item: dc18e90755b871ec
+  readBy: model-15a
+  readOn: 2027-01-08
+10-040:
+  articles:
+    5237/87: 7fba589356269e78
+    5237/23: b4617e6ed80e9a6c
+    5237/86: 2b09ca0c03ca89dd
+    5237/21: e037906b62604afd
+    5237/22: 60a3ba639e3efe5a
+  sheet: 3937d56dc784ef88
+  solvedBy: [model-15a]
+  item: 366de3c31d299290
+  readBy: model-15a
+  readOn: 2027-01-08
+10-041:
+  articles:
+    5237/94: 20af0d0960adc0f1
+  sheet: 83675f15f19b5bbb
+  solvedBy: [model-15a]
+  item: a086e7f8d0324941
+  readBy: model-15a
+  readOn: 2027-01-08
+10-042:
+  articles:
+    5237/84: bb11e501948ec818
+  sheet: c3c2f66d29a926d8
+  solvedBy: [model-15a]
+  item: 95e3985576ec2eac
+  readBy: model-15a
+  readOn: 2027-01-08
