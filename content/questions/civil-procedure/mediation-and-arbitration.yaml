@@ -9,7 +9,7 @@ questions:
       6325 sayılı Hukuk Uyuşmazlıklarında Arabuluculuk Kanunu'na göre Füsun'un açacağı davalardan hangisinde önce
       arabulucuya başvurulması dava şartı **değildir**?
     options:
-      - text: Kendisi oturmak istediği evdeki kiracıya karşı tahliye davası
+      - text: Kiracısına karşı konut ihtiyacı nedeniyle tahliye davası
         why: İlamsız icra yoluyla tahliye dışında, kira ilişkisinden doğan uyuşmazlıklarda arabuluculuk dava şartıdır.
       - text: Tarlanın diğer paydaşlarına karşı ortaklığın giderilmesi davası
         why: Paylaştırma ve ortaklığın giderilmesi uyuşmazlıklarında önce arabulucuya gidilmelidir.

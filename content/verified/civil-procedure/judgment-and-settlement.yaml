@@ -1,0 +1,35 @@
+08-060:
+  articles:
+    6100/310: 74b95bd5bb2d0867
+  sheet: d1a4b5b56c3935fd
+  solvedBy: [model-12a]
+  item: bf34e3ad3ddde804
+  readBy: model-12a
+  readOn: 2027-01-08
+08-061:
+  articles:
+    6100/305/A: 7cb440608aa91327
+    6100/305: 350904b31f813b40
+    6100/304: 7e071c8479fef191
+    6100/375: fd5266df1f259b3a
+  sheet: 3824c5a2dbac8e27
+  solvedBy: [model-12a]
+  item: 4210a263892ba61f
+  readBy: model-12a
+  readOn: 2027-01-08
+08-062:
+  articles:
+    6100/303: 5b031584d098b078
+  sheet: 1733aed683557de7
+  solvedBy: [model-12a]
+  fault: The whys of A and C bind every later possessor without the good-faith exception of HMK 303/4, and do not say that later means after the judgment is final.
+08-063:
+  articles:
+    6100/309: 31c45ed8f413d160
+    6100/313: e5ab9b677435a2bd
+    6100/311: 6ca3dcc49ae09b15
+  sheet: 1d1247aa14475c4f
+  solvedBy: [model-12a]
+  item: 7aa897cbbbf23521
+  readBy: model-12a
+  readOn: 2027-01-08

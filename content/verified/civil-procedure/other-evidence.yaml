@@ -1,0 +1,63 @@
+08-053:
+  articles:
+    6100/227: ad9aad9d33ccff21
+  sheet: a53163af5356580d
+  solvedBy: [model-12a]
+  item: db353e1dfdf46805
+  readBy: model-12a
+  readOn: 2027-01-08
+08-054:
+  articles:
+    6100/229: 41d5d93878514e96
+    6100/230: 39152e92aded299d
+    6100/231: ffb1ec5e6276d3db
+    6100/253: 82597d753a7cf2e4
+  sheet: e83f7fd8d472f651
+  solvedBy: [model-12a]
+  fault: The why of C and the text of HMK 231 extend the rule to anyone who is to swear; it covers only a party who is a natural person, not a representative.
+08-055:
+  articles:
+    6100/257: ae73e48071a02b8a
+  sheet: 32ae36deb2819e86
+  solvedBy: [model-12a]
+  item: 65e298df34312f34
+  readBy: model-12a
+  readOn: 2027-01-08
+08-056:
+  articles:
+    6100/251: a8b495e54411993b
+    6100/248: ba99c6483e154d24
+    4721/17: 49a859457c1687a6
+  sheet: 0994cac3fd960556
+  solvedBy: [model-12a]
+  fault: The facts accuse the father of deceit, so the son could still refuse under HMK 250/1-b, which HMK 251 leaves intact; the explanation does not name that exception.
+08-057:
+  articles:
+    6100/272: e210e87739488942
+    6100/36: 17fd850a0bd3df72
+    6100/34: a0be22ca57d83014
+    4721/17: 49a859457c1687a6
+  sheet: 9a6c271af980eb37
+  solvedBy: [model-12a]
+  item: a5582167c1ea66c0
+  readBy: model-12a
+  readOn: 2027-01-08
+08-058:
+  articles:
+    6100/293: d04d483d709c8641
+    6100/245: 07d5e8c6d60b0900
+    6100/269: 96c72f1f29301932
+  sheet: 0f41412374a0fa6f
+  solvedBy: [model-12a]
+  item: af24512adf5f076d
+  readBy: model-12a
+  readOn: 2027-01-08
+08-059:
+  articles:
+    6100/243: 4f9b9a55e4c30548
+    6100/240: dca03b29dcffae99
+  sheet: 2ea93cd00fd40aaf
+  solvedBy: [model-12a]
+  item: bd161e66566eaf44
+  readBy: model-12a
+  readOn: 2027-01-08

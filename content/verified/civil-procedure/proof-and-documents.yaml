@@ -1,0 +1,62 @@
+08-046:
+  articles:
+    6100/196: b4429d97d359789e
+  sheet: 9c0be574b39c56f2
+  solvedBy: [model-12a]
+  item: e2888be323b2cab8
+  readBy: model-12a
+  readOn: 2027-01-08
+08-047:
+  articles:
+    6100/193: 17fec106efc2e17a
+  sheet: 47de0b2bb2a4324d
+  solvedBy: [model-12a]
+  item: 509a12cd55bda7e8
+  readBy: model-12a
+  readOn: 2027-01-08
+08-048:
+  articles:
+    6100/206: 9f519767bba7c4d2
+  sheet: 7a22173570d442a1
+  solvedBy: [model-12a]
+  item: ac2a5ee13a6a2c39
+  readBy: model-12a
+  readOn: 2027-01-08
+08-049:
+  articles:
+    6100/208: 5e73aa28d45ceca6
+    6100/209: 180d0b7bd22cdf28
+    1512/82: ccc410c042e773b4
+  sheet: 66326644d0e99df2
+  solvedBy: [model-12a]
+  item: 8916cd9279972eeb
+  readBy: model-12a
+  readOn: 2027-01-08
+08-050:
+  articles:
+    6100/203: 4ea0ddf2eaba8e40
+    6100/202: e92f10a0a524c024
+    6100/200: e4eb552c97151fab
+  sheet: df610f68c41e92b9
+  solvedBy: [model-12a]
+  item: 27943cf86f7a01ee
+  readBy: model-12a
+  readOn: 2027-01-08
+08-051:
+  articles:
+    6100/222: 06660cda8f1c069c
+  sheet: 813c292e2d96f66f
+  solvedBy: [model-12a]
+  item: cb7572304381508a
+  readBy: model-12a
+  readOn: 2027-01-08
+08-052:
+  articles:
+    6100/188: 1c0532e61ba4a9ba
+    6100/190: 044a9d231b4d12e7
+    6100/74: 159eda7f84b8b5a0
+  sheet: 5b259b73d98609ad
+  solvedBy: [model-12a]
+  item: 3791f8c8a38a9296
+  readBy: model-12a
+  readOn: 2027-01-08

@@ -1,0 +1,60 @@
+08-039:
+  articles:
+    6100/150: 70c118cff6f48b7d
+  sheet: a2cf142036d80908
+  solvedBy: [model-12a]
+  item: 1f94e6985151e883
+  readBy: model-12a
+  readOn: 2027-01-08
+08-040:
+  articles:
+    6100/173: 3ad2031d449ccaa5
+    6100/169: f11f81099bc4d377
+    6100/170: f0aaf73e6c7dde29
+  sheet: 1e36f906131a364c
+  solvedBy: [model-12a]
+  item: 63e8fd0a90ed2f89
+  readBy: model-12a
+  readOn: 2027-01-08
+08-041:
+  articles:
+    6100/157: 39d998ae29c25008
+  sheet: 76fde56778d3c04e
+  solvedBy: [model-12a]
+  item: dfcc5c1e31a9751b
+  readBy: model-12a
+  readOn: 2027-01-08
+08-042:
+  articles:
+    6100/165: b923a45b8256034b
+  sheet: 144295494aae8fa0
+  solvedBy: [model-12a]
+  item: d38dcf7214802905
+  readBy: model-12a
+  readOn: 2027-01-08
+08-043:
+  articles:
+    6100/168: 076252d842ff4c7a
+    6100/166: 20280607ce78d007
+  sheet: 5539d201a8680541
+  solvedBy: [model-12a]
+  item: 19dff956e10fd65d
+  readBy: model-12a
+  readOn: 2027-01-08
+08-044:
+  articles:
+    6100/180: ebf2dd937f053422
+    6100/176: 68e2669fc42cfe4a
+  sheet: d085dcbb39294216
+  solvedBy: [model-12a]
+  item: adbce02ce339b8ee
+  readBy: model-12a
+  readOn: 2027-01-08
+08-045:
+  articles:
+    6100/179: 6432c99668387655
+  sheet: e8b7480407752c9f
+  solvedBy: [model-12a]
+  item: 8d64c700c364a55e
+  readBy: model-12a
+  readOn: 2027-01-08
