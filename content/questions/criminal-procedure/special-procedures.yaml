@@ -22,7 +22,7 @@ questions:
       - text: Hakaret için önödeme, tehdit için uzlaştırma
         correct: true
     explanation: >-
-      Orhan'ın hakareti uzlaştırma dışındadır; kamu görevlisine görevinden dolayı işlenmediği ve tekrar
+      Orhan'ın hakareti uzlaştırma dışındadır; kamu görevlisine karşı görevinden dolayı işlenmediği ve tekrar
       niteliği taşımadığı için önödemeye tabidir. Uzlaştırmaya tabi bir suç, kapsam dışı bir suçla birlikte
       aynı mağdura karşı işlenirse kural olarak uzlaştırma yapılmaz. Ancak diğer suç önödemelik olduğunda bu
       engel işlemez; tehdit için dosya uzlaştırma bürosuna gönderilir.
@@ -38,7 +38,7 @@ questions:
         article: '75'
         paragraphs: [1, 6]
         text: >-
-          Kamu görevlisine görevinden dolayı işleneni dışında hakaret önödemeye tabidir; savcılığın
+          Hakaret, kamu görevlisine karşı görevinden dolayı işlenmedikçe önödemeye tabidir; savcılığın
           bildirdiği tutarı giderlerle birlikte on gün içinde ödeyene dava açılmaz. Suçu beş yıl içinde
           yeniden işleyen, aynı suç için önödemeden yararlanamaz.
 

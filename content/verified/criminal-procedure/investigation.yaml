@@ -1,0 +1,38 @@
+11-024:
+  articles:
+    5271/158: 3f0a29dd677849df
+    5271/172: 8f64f396c677b780
+    5271/173: 4594cfa43b95d6bd
+  sheet: 6f1e4360e5833d99
+  solvedBy: [model-16a]
+  item: 3340bde5afb5f492
+  readBy: model-16a
+  readOn: 2027-01-08
+11-025:
+  articles:
+    5271/172: 8f64f396c677b780
+  sheet: 2acaeb5f6029a524
+  solvedBy: [model-16a]
+  item: 8742498f3ff081f2
+  readBy: model-16a
+  readOn: 2027-01-08
+11-026:
+  articles:
+    5271/171: a1ca0f020d63711c
+    5271/253: d48f3d241f00f1e3
+    5271/250: bf4531bd7ddf69c0
+    5237/203: d5862045f0fb4e95
+  sheet: b2d21d021459ba98
+  solvedBy: [model-16a]
+  item: 5411e0056aa899c3
+  readBy: model-16a
+  readOn: 2027-01-08
+11-027:
+  articles:
+    5271/174: 7c80f868a963548a
+    5271/170: e88bbdb10097b9de
+  sheet: b0db1942ce415bd0
+  solvedBy: [model-16a]
+  item: beddb1d074057a7a
+  readBy: model-16a
+  readOn: 2027-01-08

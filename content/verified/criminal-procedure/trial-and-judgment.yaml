@@ -1,0 +1,42 @@
+11-028:
+  articles:
+    5271/196: 6480a08878630058
+  sheet: cfdbfa9b25bd627a
+  solvedBy: [model-16a]
+  fault: 'The why of option C misleads when read alone: "İstinabe cezası" reads as one noun phrase, and "ağır suçlara özgü değildir" implies that the commission is open for grave offences too.'
+11-029:
+  articles:
+    5271/227: e5af8ccd685be194
+  sheet: 906e32c23e8b8c41
+  solvedBy: [model-16a]
+  item: 3386276520f44abd
+  readBy: model-16a
+  readOn: 2027-01-08
+11-030:
+  articles:
+    5271/226: d29e46dff45f70ae
+    5271/225: 2550aff0af04cd81
+    5271/174: 7c80f868a963548a
+  sheet: 08ee524f0333b0b2
+  solvedBy: [model-16a]
+  item: 93ef3985317a14ea
+  readBy: model-16a
+  readOn: 2027-01-08
+11-031:
+  articles:
+    5271/231: 696e4e097db69819
+  sheet: a167e080329b9558
+  solvedBy: [model-16a]
+  item: 5cc2b22b8af32de9
+  readBy: model-16a
+  readOn: 2027-01-08
+11-032:
+  articles:
+    5271/193: 6efcae21be41c780
+    5271/223: ef97f5f46b68c069
+    5237/167: 7f4e53a53d79085d
+  sheet: 7b7019f4989e8216
+  solvedBy: [model-16a]
+  item: aed5df470cdb25c1
+  readBy: model-16a
+  readOn: 2027-01-08
