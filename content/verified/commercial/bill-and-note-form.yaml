@@ -1,0 +1,68 @@
+07-061:
+  articles:
+    6102/703: db7c113d703ed29a
+    6102/706: 907de8517cdb9ec1
+  sheet: 2f4eb5bb4ed67f54
+  solvedBy: [model-10a]
+  item: 2a46474165925293
+  readBy: model-10a
+  readOn: 2027-01-08
+07-062:
+  articles:
+    6102/706: 907de8517cdb9ec1
+    6102/778: 4bd9123294173f5c
+  sheet: 0c6ff9e55194b9a3
+  solvedBy: [model-10a]
+  item: f7ca7ca7e0827c3e
+  readBy: model-10a
+  readOn: 2027-01-08
+07-063:
+  articles:
+    6102/679: 0ee24ae28ef148c1
+  sheet: 1367fb5abdae0eea
+  solvedBy: [model-10a]
+  item: 0fb8ff6cf3c903e4
+  readBy: model-10a
+  readOn: 2027-01-08
+07-064:
+  articles:
+    6102/675: b9bd3ff7f7a3c52f
+    6102/777: 7a5097a90783d476
+    6102/778: 4bd9123294173f5c
+  sheet: 8d3742b709c0028b
+  solvedBy: [model-10a]
+  item: c716759d55b6e7fd
+  readBy: model-10a
+  readOn: 2027-01-08
+07-065:
+  articles:
+    6102/777: 7a5097a90783d476
+    6102/776: fa8720e454b125d8
+  sheet: 5128f7f4725fb258
+  solvedBy: [model-10a]
+  item: 42888566d59ff727
+  readBy: model-10a
+  readOn: 2027-01-08
+07-066:
+  articles:
+    6102/677: 1ea073727a2ba672
+    6102/678: 24c0d741226a9f5b
+    6102/724: f9e400212a307a14
+    6102/778: 4bd9123294173f5c
+  sheet: 7cd37ac0a42c7da5
+  solvedBy: [model-10a]
+  item: 1b857ec77355f7e6
+  readBy: model-10a
+  readOn: 2027-01-08
+07-067:
+  articles:
+    6102/718: b3fae74a206d6ac8
+    6102/696: e2d6a04f6ff9e689
+    6102/713: 073d12debc24c3f4
+    6102/714: 8bee9b06a7436886
+    6102/717: d492aed7147e13ab
+  sheet: 6ed37e703a31deba
+  solvedBy: [model-10a]
+  item: fe4c75f8565e0e7e
+  readBy: model-10a
+  readOn: 2027-01-08

@@ -1,0 +1,62 @@
+07-068:
+  articles:
+    6102/685: eba60673a456dcec
+    6102/778: 4bd9123294173f5c
+    6102/779: 7181edc121492062
+  sheet: 6220a23bcdfb4f02
+  solvedBy: [model-10a]
+  item: a6ea73ae01436315
+  readBy: model-10a
+  readOn: 2027-01-08
+07-069:
+  articles:
+    6102/702: 8af1f522cb182451
+    6102/701: 1c24e61ba8dbc61c
+    6102/778: 4bd9123294173f5c
+    6102/724: f9e400212a307a14
+  sheet: f790b73630d19c5c
+  solvedBy: [model-10a]
+  item: 9479776c6c130fa2
+  readBy: model-10a
+  readOn: 2027-01-08
+07-070:
+  articles:
+    6102/714: 8bee9b06a7436886
+    6102/752: 807b35f84542b1bc
+    6102/723: 7de0698948a5b0ff
+  sheet: eb2704839976dbfa
+  solvedBy: [model-10a]
+  item: 56ff54551cd1cab0
+  readBy: model-10a
+  readOn: 2027-01-08
+07-071:
+  articles:
+    6102/725: 69af8946f432023e
+    6102/722: c95f2f14a2b64f0d
+  sheet: 792274a333f0099d
+  solvedBy: [model-10a]
+  item: 5f1a73c63bd1389e
+  readBy: model-10a
+  readOn: 2027-01-08
+07-072:
+  articles:
+    6102/734: 46ca4b6b69fd6b8d
+    6102/753: 13548a63d6b37b6f
+    6102/723: 7de0698948a5b0ff
+  sheet: 122562e8ccdc3c81
+  solvedBy: [model-10a]
+  item: 7de75fa7ff338589
+  readBy: model-10a
+  readOn: 2027-01-08
+07-073:
+  articles:
+    6102/730: 0b06b6ea18add15b
+    6102/702: 8af1f522cb182451
+    6102/714: 8bee9b06a7436886
+    6102/749: 9379e88df1f016b1
+    6102/732: 510636511ea2b72e
+  sheet: 3c4d2cf6755c7cb1
+  solvedBy: [model-10a]
+  item: fde0ff13867a1fb3
+  readBy: model-10a
+  readOn: 2027-01-08

@@ -1,0 +1,71 @@
+07-044:
+  articles:
+    6102/375: 0b8a449109959fbf
+    6102/408: bcc7b6859a3c2f3d
+  sheet: 1f89b012627e6344
+  solvedBy: [model-10a]
+  item: 7efb6b18c7f9bfc6
+  readBy: model-10a
+  readOn: 2027-01-08
+07-045:
+  articles:
+    6102/438: 3b83dd7c711802ca
+    6102/439: c2d30ad778f89c56
+  sheet: b42a1927da550a74
+  solvedBy: [model-10a]
+  item: 45b62e3b9439853e
+  readBy: model-10a
+  readOn: 2027-01-08
+07-046:
+  articles:
+    6102/439: c2d30ad778f89c56
+    6102/438: 3b83dd7c711802ca
+  sheet: fb1faa1fad1a078b
+  solvedBy: [model-10a]
+  item: 38c142d06a055f55
+  readBy: model-10a
+  readOn: 2027-01-08
+07-047:
+  articles:
+    6102/421: 4c08d9631c1994ae
+  sheet: 51d730d0af6d24c3
+  solvedBy: [model-10a]
+  item: cd28604755e8c7ce
+  readBy: model-10a
+  readOn: 2027-01-08
+07-048:
+  articles:
+    6102/446: 65f784a69c68a438
+    6102/445: e934cdb03bed712e
+  sheet: 81d42fa28a4ff705
+  solvedBy: [model-10a]
+  item: c83055638bf30ae9
+  readBy: model-10a
+  readOn: 2027-01-08
+07-049:
+  articles:
+    6102/412: af196fb51a6de036
+    6102/411: 6158b8705f1eb3a4
+  sheet: 7b13973037cc6af7
+  solvedBy: [model-10a]
+  item: 57a9eb48838384d3
+  readBy: model-10a
+  readOn: 2027-01-08
+07-050:
+  articles:
+    6102/479: 524f02112024c683
+  sheet: 3cea968f151acd5b
+  solvedBy: [model-10a]
+  item: d8b1a095aad443f6
+  readBy: model-10a
+  readOn: 2027-01-08
+07-051:
+  articles:
+    6102/489: 235285c2f5e36649
+    6102/490: c95b7b286d501a3d
+    6102/595: bea492669ef25dfb
+  sheet: e0dc0570a06c16f1
+  solvedBy: [model-10a]
+  item: a07269b952282d30
+  readBy: model-10a
+  readOn: 2027-01-08
