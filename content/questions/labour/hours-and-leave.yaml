@@ -61,7 +61,7 @@ questions:
         text: >-
           Yıllık iznin alt sınırı, bir ilâ beş yıl (beş dâhil) hizmette on dört, beş yılı aşıp on beş yıla varmayan
           hizmette yirmi, on beş yıl ve üzerinde yirmi altı gündür. Yaşı on sekiz veya altında ya da elli veya
-          üstünde olan işçiye en az yirmi gün izin verilir.
+          üstünde olan işçiye en az yirmi gün izin verilir. Yer altı işlerinde izin sürelerine dörder gün eklenir.
 
   - id: 12-013
     form: case

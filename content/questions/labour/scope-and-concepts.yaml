@@ -10,7 +10,7 @@ questions:
       - text: Elli işçili bir tarım işletmesindeki hasat işçisi
         correct: true
       - text: On işçili bir tarım işletmesinin depo inşaatındaki duvarcı
-        why: Tarım işletmelerindeki yapı işleri, elli işçi sınırına bakılmaksızın İş Kanunu'na tabidir.
+        why: Tarım işletmelerindeki yapı işleri, aile ekonomisi sınırları içinde kalmadıkça, elli işçi sınırına bakılmaksızın İş Kanunu'na tabidir.
       - text: Limanda gemiden karaya yük indiren vinç operatörü
         why: Deniz taşıma işleri kapsam dışında olsa da limandaki yükleme ve boşaltma işleri İş Kanunu'na tabidir.
       - text: Bir havayolu şirketinin bakım hangarındaki teknisyen
@@ -19,15 +19,16 @@ questions:
         why: İşyerinin eklentisi olan park ve bahçelerdeki işler İş Kanunu'na tabidir.
     explanation: >-
       Tarım ve orman işletmeleri, işçi sayısı elliyi aşınca İş Kanunu'nun kapsamına girer; tam elli işçili
-      işletmedeki hasat işçisi kapsam dışındadır. Tarım işletmesindeki yapı işleri ise bu sayıya bağlı
-      olmaksızın Kanun'a tabidir.
+      işletmedeki hasat işçisi kapsam dışındadır. Tarım işletmesindeki yapı işleri ise, aile ekonomisi
+      sınırları içinde kalanlar dışında, bu sayıya bağlı olmaksızın Kanun'a tabidir.
     basis:
       - law: '4857'
         article: '4'
         text: >-
           Deniz ve hava taşıma işleri ile en çok 50 işçi çalıştıran tarım ve orman işyerleri veya
-          işletmeleri Kanun'un dışındadır. Buna karşılık limanda gemiyle kara arasındaki yükleme ve boşaltma,
-          havacılığın yer tesislerindeki işler, tarım işletmelerindeki yapı işleri ve işyerinin eklentisi
+          işletmeleri Kanun'un dışındadır; aile ekonomisi sınırlarını aşmayan tarımsal yapı işleri de böyledir.
+          Buna karşılık limanda gemiyle kara arasındaki yükleme ve boşaltma,
+          havacılığın yer tesislerindeki işler, tarım işletmelerindeki diğer yapı işleri ve işyerinin eklentisi
           olan park ve bahçelerin işleri Kanun'a tabidir.
 
   - id: 12-002

@@ -1,0 +1,44 @@
+12-027:
+  articles:
+    6356/17: e3084e5255bbc634
+  sheet: a23878293db99d1b
+  solvedBy: [model-17a]
+  item: 50a8164a829f483d
+  readBy: model-17a
+  readOn: 2027-01-08
+12-028:
+  articles:
+    6356/25: 26523698043aafcd
+    4857/18: f111f515cd5a62d9
+    4857/5: 8fdd364bc5f6234c
+  sheet: e2ce6a6d8c43fa7f
+  solvedBy: [model-17a]
+  item: bec920cf7c74ed58
+  readBy: model-17a
+  readOn: 2027-01-08
+12-029:
+  articles:
+    6356/41: 4f0ee7eec9ee6bee
+    6356/34: 14f361a4ec667c8a
+  sheet: 62db6de817cf162c
+  solvedBy: [model-17a]
+  item: 27e90f471386df32
+  readBy: model-17a
+  readOn: 2027-01-08
+12-030:
+  articles:
+    6356/39: 774bbe7e525322df
+  sheet: 510e2cd013c0d96f
+  solvedBy: [model-17a]
+  item: 5300b0c8733b02b4
+  readBy: model-17a
+  readOn: 2027-01-08
+12-031:
+  articles:
+    6356/61: ad4a54160963fb15
+    6356/51: 79e7cb223050aafb
+  sheet: 4cea23ae41025eda
+  solvedBy: [model-17a]
+  item: 4cb44b42487874e2
+  readBy: model-17a
+  readOn: 2027-01-08

@@ -1,0 +1,26 @@
+12-005:
+  articles:
+    4857/14: 8ff6a0998d2607dd
+  sheet: aad6916328863249
+  solvedBy: [model-17a]
+  item: 1d4e9e363e79bd40
+  readBy: model-17a
+  readOn: 2027-01-08
+12-006:
+  articles:
+    4857/15: e4f8ecdc594f2c44
+    4857/17: f5954595ae565d65
+    4857/18: f111f515cd5a62d9
+  sheet: f8e469ae32cc7583
+  solvedBy: [model-17a]
+  item: 195826fcb35c1fff
+  readBy: model-17a
+  readOn: 2027-01-08
+12-007:
+  articles:
+    4857/11: a85c5556dc23e75d
+  sheet: ba318c124f8c70b4
+  solvedBy: [model-17a]
+  item: 515df02ec201ee66
+  readBy: model-17a
+  readOn: 2027-01-08

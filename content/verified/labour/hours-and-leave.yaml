@@ -1,0 +1,39 @@
+12-011:
+  articles:
+    4857/41: 8d701ce4a1d24f51
+  sheet: 2b2e98553e098fcb
+  solvedBy: [model-17a]
+  item: b0f37cad4fd96c56
+  readBy: model-17a
+  readOn: 2027-01-08
+12-012:
+  articles:
+    4857/53: 6a500bd5e284203e
+  sheet: 9820ca868dbeb6fe
+  solvedBy: [model-17a]
+  fault: The basis gives the minimum leave periods as universal, without the four extra days for underground work.
+12-013:
+  articles:
+    4857/74: 5e7e71774ef40ee2
+  sheet: 413a0ab95aa212c8
+  solvedBy: [model-17a]
+  item: 3eaddd5a299f2c76
+  readBy: model-17a
+  readOn: 2027-01-08
+12-014:
+  articles:
+    4857/Ek 2: 9996f2515a191822
+  sheet: 46f14a49f904819b
+  solvedBy: [model-17a]
+  item: 3526b76ba16a96a1
+  readBy: model-17a
+  readOn: 2027-01-08
+12-015:
+  articles:
+    4857/64: f492709b5d6500eb
+    4857/63: d44ba6646743104f
+  sheet: c60ebc43b0d37cd2
+  solvedBy: [model-17a]
+  item: 1d2e3643a3ec622d
+  readBy: model-17a
+  readOn: 2027-01-08

@@ -1,0 +1,58 @@
+12-016:
+  articles:
+    4857/17: f5954595ae565d65
+  sheet: a2e1083a024650fb
+  solvedBy: [model-17a]
+  fault: The step that a better job is no just cause rests on article 24, which is not cited.
+12-017:
+  articles:
+    4857/24: a488f87d5baacc64
+    4857/25: 6398a7ebeba715c0
+  sheet: cbba23e1e11379ed
+  solvedBy: [model-17a]
+  item: d68f6e3b96174836
+  readBy: model-17a
+  readOn: 2027-01-08
+12-018:
+  articles:
+    4857/26: 2f40d917bde8db5a
+    4857/25: 6398a7ebeba715c0
+  sheet: 58ddb550febaf1b8
+  solvedBy: [model-17a]
+  item: 0c9017059636faca
+  readBy: model-17a
+  readOn: 2027-01-08
+12-019:
+  articles:
+    1475/14: b803c16005c020b0
+  sheet: e9da7e5c1666f7d6
+  solvedBy: [model-17a]
+  item: 92386c4b1845fce3
+  readBy: model-17a
+  readOn: 2027-01-08
+12-020:
+  articles:
+    4857/17: f5954595ae565d65
+    4857/18: f111f515cd5a62d9
+  sheet: dd1bb9b7e977438d
+  solvedBy: [model-17a]
+  item: 347497486e57295c
+  readBy: model-17a
+  readOn: 2027-01-08
+12-021:
+  articles:
+    4857/29: 0c5ec45f409eaa59
+  sheet: 8de91fbad3d0078e
+  solvedBy: [model-17a]
+  fault: The facts steer around the exception for seasonal and campaign work, but neither the explanation nor the basis names it.
+12-022:
+  articles:
+    4857/25: 6398a7ebeba715c0
+    1475/14: b803c16005c020b0
+    4857/17: f5954595ae565d65
+    4857/Geçici 1: 2f8189dc340e7374
+  sheet: b78a0f65bccc6af9
+  solvedBy: [model-17a]
+  item: e18231e0cdb2c767
+  readBy: model-17a
+  readOn: 2027-01-08
