@@ -1,0 +1,75 @@
+15-052:
+  articles:
+    2802/8: 46b3b303775ee284
+  sheet: c839ca2744d20529
+  solvedBy: [model-21a]
+  item: 92efdc5334ad2ca9
+  readBy: model-21a
+  readOn: 2027-01-08
+15-053:
+  articles:
+    2802/10/A: 77d9fea0d9d5cc02
+  sheet: 2c5a097c1e6ddff1
+  solvedBy: [model-21a]
+  item: 1d65b3367ba5eb4e
+  readBy: model-21a
+  readOn: 2027-01-08
+15-054:
+  articles:
+    2802/32: 2ec51d94fbbf7c88
+  sheet: bb4988d4dd2da9e0
+  solvedBy: [model-21a]
+  item: 91c30230c0b2927b
+  readBy: model-21a
+  readOn: 2027-01-08
+15-055:
+  articles:
+    2802/43: 1572343836d6c7ae
+  sheet: 9fbb9d12631b63c6
+  solvedBy: [model-21a]
+  item: 98a5c19e09ffaad0
+  readBy: model-21a
+  readOn: 2027-01-08
+15-056:
+  articles:
+    2802/45: 76d4734139a4ddc0
+    2802/44: fa935c82be95a9f3
+  sheet: 5a0cb97a58b8601e
+  solvedBy: [model-21a]
+  item: f0f06fc976d0614c
+  readBy: model-21a
+  readOn: 2027-01-08
+15-057:
+  articles:
+    2802/48: a8e8592cc2edd175
+  sheet: 8ab8b2a3b7ad9e92
+  solvedBy: [model-21a]
+  item: b63ee19843a5238f
+  readBy: model-21a
+  readOn: 2027-01-08
+15-058:
+  articles:
+    2802/51: f61fdb33e333d98c
+  sheet: fb61e6d1c4408694
+  solvedBy: [model-21a]
+  item: 872fef432bfd94df
+  readBy: model-21a
+  readOn: 2027-01-08
+15-059:
+  articles:
+    2802/47: b2aef2cd43aa84ad
+  sheet: cc248d193d47abe8
+  solvedBy: [model-21a]
+  item: 49c9e72e717bb7dc
+  readBy: model-21a
+  readOn: 2027-01-08
+15-060:
+  articles:
+    2802/46: cd6f8399af34a7aa
+    4721/18: 851bc3e7e103e763
+    4721/17: 49a859457c1687a6
+  sheet: 0c5963e6419bc35e
+  solvedBy: [model-21a]
+  item: 604fe1a3acb03bf6
+  readBy: model-21a
+  readOn: 2027-01-08

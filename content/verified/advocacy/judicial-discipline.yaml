@@ -1,0 +1,70 @@
+15-061:
+  articles:
+    2802/63: 90696f541802bf3c
+    2802/64: e2fbb9800a884188
+    2802/65: f528c79eaa9ead55
+    2802/66: 0bf8a646b8720075
+    2802/67: 88c8103374b3d607
+  sheet: e1978b6bd5014ab2
+  solvedBy: [model-21a]
+  item: 28b31c7d9306e36d
+  readBy: model-21a
+  readOn: 2027-01-08
+15-062:
+  articles:
+    2802/70: 6a46114f0ebe3fca
+    2802/65: f528c79eaa9ead55
+    2802/75: 4997dd8b80b5fd0b
+    2802/62: 74ae95b869e3a3d0
+    2802/67: 88c8103374b3d607
+  sheet: 0a7805bdfd732174
+  solvedBy: [model-21a]
+  item: 1e7f17888c1b886c
+  readBy: model-21a
+  readOn: 2027-01-08
+15-063:
+  articles:
+    2802/72: 7cc39d4a44518fb7
+    2802/68: 61c4381fa890e531
+    2802/63: 90696f541802bf3c
+    2802/65: f528c79eaa9ead55
+  sheet: 0814de089f939af4
+  solvedBy: [model-21a]
+  item: d0c6bb037d524126
+  readBy: model-21a
+  readOn: 2027-01-08
+15-064:
+  articles:
+    2802/81: 1b1d7ae7905b16a8
+  sheet: 16f200fb152c2a9e
+  solvedBy: [model-21a]
+  item: 1e54dbaa79addcb5
+  readBy: model-21a
+  readOn: 2027-01-08
+15-065:
+  articles:
+    2802/88: 4af891fc338224f5
+    5235/12: 93587254c6d84fc6
+    5237/86: 2b09ca0c03ca89dd
+    2802/94: 58d0b5dad9bb7ab2
+    2802/93: 110b8c6b962fd576
+  sheet: d46b888e5d325fea
+  solvedBy: [model-21a]
+  item: 501460015a4fb5dd
+  readBy: model-21a
+  readOn: 2027-01-08
+15-066:
+  articles:
+    2802/90: 7088b8e225698904
+    2802/91: 0b515de6c402f852
+    2802/89: 5e49bc60e27ecdfb
+  sheet: a0bdeb6631ff77a4
+  solvedBy: [model-21a]
+  fault: The why of option B gives the nearest assize court for every judge; regional court judges (5235 art. 47/2) and Ministry judges (2802 art. 89/1) are exceptions.
+15-067:
+  articles:
+    2802/93: 110b8c6b962fd576
+    2802/90: 7088b8e225698904
+  sheet: 0481a57bd599e1d1
+  solvedBy: [model-21a]
+  fault: The whys of options B and C state the forum for personal offences for all judges and prosecutors; those of a regional court are tried by a regional criminal chamber (5235 art. 47/3), which nothing mentions.

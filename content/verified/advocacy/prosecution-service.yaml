@@ -1,0 +1,36 @@
+15-078:
+  articles:
+    5235/21: 7ae6f439beedc7bd
+    5235/12: 93587254c6d84fc6
+  sheet: cac9557d38e73d54
+  solvedBy: [model-21a]
+  item: 9abf9732ed4e3262
+  readBy: model-21a
+  readOn: 2027-01-08
+15-079:
+  articles:
+    5235/21: 7ae6f439beedc7bd
+  sheet: caae02279a06c536
+  solvedBy: [model-21a]
+  item: 8b8f0311d2a1190b
+  readBy: model-21a
+  readOn: 2027-01-08
+15-080:
+  articles:
+    5235/16: 286c19764bf31c8a
+    5235/18: c0eef4d7738502c4
+    5235/20: fd1b2a1bc717c086
+  sheet: df017245d296d06a
+  solvedBy: [model-21a]
+  item: fc84be1c2b3da4e6
+  readBy: model-21a
+  readOn: 2027-01-08
+15-081:
+  articles:
+    5235/31: 18e3d024387609a2
+    5235/40: 9d26237ca40397a0
+  sheet: ee88c9c5ddc3b3c6
+  solvedBy: [model-21a]
+  item: fe71c3f4624eb9f2
+  readBy: model-21a
+  readOn: 2027-01-08
