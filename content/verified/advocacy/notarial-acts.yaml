@@ -1,0 +1,120 @@
+15-031:
+  articles:
+    1512/82: ccc410c042e773b4
+    1512/90: e0110110dd885cb3
+  sheet: b1a7ef53660f2a62
+  solvedBy: [model-20a]
+  item: 0f38ada76e1c99cf
+  readBy: model-20a
+  readOn: 2027-01-08
+15-032:
+  articles:
+    1512/89: 981a1a49acc33736
+  sheet: c2b2681a030ff797
+  solvedBy: [model-20a]
+  fault: The deciding step, that a mortgage is created in the land register (TMK 856), is uncited.
+15-033:
+  articles:
+    1512/84: 7470445a9075b3a4
+    1512/90: e0110110dd885cb3
+    1512/89: 981a1a49acc33736
+    1512/94: 7f89073f7b6b1699
+  sheet: 34dfa1e187d8606f
+  solvedBy: [model-20a]
+  item: 6f2c0a0fc103dc30
+  readBy: model-20a
+  readOn: 2027-01-08
+15-034:
+  articles:
+    1512/91: d788cda54b44571c
+    1512/92: 8b9b32adc43d5706
+  sheet: 3a488e094be438ba
+  solvedBy: [model-20a]
+  item: 19a5dca096737f42
+  readBy: model-20a
+  readOn: 2027-01-08
+15-035:
+  articles:
+    1512/73: fe748cf15e189712
+    1512/87: e3992d23ea9550d1
+  sheet: ccbba3c3672351de
+  solvedBy: [model-20a]
+  item: 4eae2ebe82f78ca6
+  readBy: model-20a
+  readOn: 2027-01-08
+15-036:
+  articles:
+    1512/76: a690747500da9eff
+    4721/17: 49a859457c1687a6
+    4721/18: 851bc3e7e103e763
+  sheet: 41f1f08e8116fad2
+  solvedBy: [model-20a]
+  item: 728a09eb8a8e1066
+  readBy: model-20a
+  readOn: 2027-01-08
+15-037:
+  articles:
+    1512/77: 1e7832fef8cec631
+    1512/76: a690747500da9eff
+  sheet: 388bd70d71abed1a
+  solvedBy: [model-20a]
+  item: 9c9ad4fdb3f45b50
+  readBy: model-20a
+  readOn: 2027-01-08
+15-038:
+  articles:
+    1512/71/B: 48fa5b5b324e24f5
+    1512/71/A: 9ce701002772b7e9
+    1512/61/A: bafc0633a68b43e7
+  sheet: d5e9c0ac38e80b27
+  solvedBy: [model-20a]
+  item: 0c072769e09eb8ca
+  readBy: model-20a
+  readOn: 2027-01-08
+15-039:
+  articles:
+    1512/71/C: 5e283b7481081b2c
+  sheet: 5b448a9f450e5571
+  solvedBy: [model-20a]
+  fault: 'Labelled a case, but the stem names the objection and asks only for its forum: a rule.'
+15-040:
+  articles:
+    1512/65: e093553d157979be
+    1512/66: df0e5f833d356910
+  sheet: 32e87d7a9e0525f2
+  solvedBy: [model-20a]
+  item: 93a85fdb120942e3
+  readBy: model-20a
+  readOn: 2027-01-08
+15-041:
+  articles:
+    1512/81: 786785287976563e
+  sheet: c61481c87b8a3839
+  solvedBy: [model-20a]
+  item: 4f1cf7a4880b8511
+  readBy: model-20a
+  readOn: 2027-01-08
+15-042:
+  articles:
+    1512/94: 7f89073f7b6b1699
+  sheet: 52c96b5e2406a79d
+  solvedBy: [model-20a]
+  item: 1e439f65361860ef
+  readBy: model-20a
+  readOn: 2027-01-08
+15-043:
+  articles:
+    1512/198/A: 3d8b0e6ae2d335e1
+    1512/89: 981a1a49acc33736
+  sheet: 2132e115571cb9ad
+  solvedBy: [model-20a]
+  item: aa2239f6c5f0bc00
+  readBy: model-20a
+  readOn: 2027-01-08
+15-044:
+  articles:
+    1512/70: c9accf95171f3b03
+    1512/106: 13b2997a3a43a421
+  sheet: 52a7f6965c8b16dc
+  solvedBy: [model-20a]
+  fault: 'Labelled a case, but every option is true or false whoever wrote the notice and whether or not it was served: a rule.'

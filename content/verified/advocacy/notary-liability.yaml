@@ -1,0 +1,61 @@
+15-045:
+  articles:
+    1512/162: c1eeb518e47451ff
+  sheet: 68464e5a1d055a62
+  solvedBy: [model-20a]
+  item: de2a36b4bfdb6ce7
+  readBy: model-20a
+  readOn: 2027-01-08
+15-046:
+  articles:
+    1512/127: 2ff7aef08d336fe5
+    1512/126: ac8dcd2a67522445
+  sheet: 62fe15de6f299956
+  solvedBy: [model-20a]
+  item: 4e6b3485001276d2
+  readBy: model-20a
+  readOn: 2027-01-08
+15-047:
+  articles:
+    1512/127: 2ff7aef08d336fe5
+  sheet: a0bd110ab025ad19
+  solvedBy: [model-20a]
+  item: e5b1e67395a6b422
+  readBy: model-20a
+  readOn: 2027-01-08
+15-048:
+  articles:
+    1512/154: e323713563b91bb3
+    1512/153: 215861ede7d0553d
+  sheet: 88a9d74ff4fd5c5b
+  solvedBy: [model-20a]
+  fault: The facts steer around the flagrante exception (Not. K. 156), which neither the explanation nor the basis names.
+15-049:
+  articles:
+    1512/142: f8d9f723432f2e85
+    1512/129: 2945ebd4712d9818
+    1512/130: e2d085fca56ced7f
+    1512/128: 533d05513b4f6613
+  sheet: ec759679c9f42bd7
+  solvedBy: [model-20a]
+  item: 4aa36c379dad32b5
+  readBy: model-20a
+  readOn: 2027-01-08
+15-050:
+  articles:
+    1512/123: 2968f2885669ca71
+    1512/126: ac8dcd2a67522445
+    1512/130: e2d085fca56ced7f
+  sheet: d20a5257be046359
+  solvedBy: [model-20a]
+  fault: 'Labelled a case, but the stem names the measure and asks only for its authority and length: a rule.'
+15-051:
+  articles:
+    1512/182: 85907f04176952be
+    1512/167: 3800f7d35626db8f
+    1512/176: 9c8eed35fca41927
+  sheet: 7d0134a5070f00cf
+  solvedBy: [model-20a]
+  item: 87fa3b2a5eb9b62f
+  readBy: model-20a
+  readOn: 2027-01-08

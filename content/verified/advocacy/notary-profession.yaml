@@ -1,0 +1,83 @@
+15-022:
+  articles:
+    1512/4: 2907a685ffd7f093
+    1512/4/a: 1798840b486acde1
+    1512/32: 655ede1274dfcde7
+    1512/1: 9e163d5a8bf65d04
+    1512/40: a4089dbe0668ff52
+    1512/56: da4fabbfd4d28bdf
+    1512/37: 61cf685da17e2bb7
+  sheet: 470ada113309a271
+  solvedBy: [model-20a]
+  item: d01dec9eea402705
+  readBy: model-20a
+  readOn: 2027-01-08
+15-023:
+  articles:
+    1512/6: c7b64578996bb4aa
+  sheet: 0ad9c9c5f3e2dcdd
+  solvedBy: [model-20a]
+  item: 4092754a8cb6b08d
+  readBy: model-20a
+  readOn: 2027-01-08
+15-024:
+  articles:
+    1512/7: 0421cb00acd34929
+  sheet: b83c6549a1fb34b4
+  solvedBy: [model-20a]
+  item: ad8349441e182635
+  readBy: model-20a
+  readOn: 2027-01-08
+15-025:
+  articles:
+    1512/27: b9a964d06d4dc9b6
+  sheet: a78fdd380c59c92a
+  solvedBy: [model-20a]
+  item: 283f09aeb671148f
+  readBy: model-20a
+  readOn: 2027-01-08
+15-026:
+  articles:
+    1512/35: 6ee200761f33cf59
+    1512/33: c3750003fd0b9be0
+  sheet: 5706ebedcaf114cf
+  solvedBy: [model-20a]
+  item: 093b4131f1ad205c
+  readBy: model-20a
+  readOn: 2027-01-08
+15-027:
+  articles:
+    1512/38: 0580aa1d521d33b7
+    1512/123: 2968f2885669ca71
+    1512/126: ac8dcd2a67522445
+  sheet: 623c7e05b9bf0a64
+  solvedBy: [model-20a]
+  item: 3bc9e1f31a25382a
+  readBy: model-20a
+  readOn: 2027-01-08
+15-028:
+  articles:
+    1512/50: 46af85fcb91061ef
+  sheet: 35d6299a2551699a
+  solvedBy: [model-20a]
+  item: e11dbe46560e83f8
+  readBy: model-20a
+  readOn: 2027-01-08
+15-029:
+  articles:
+    1512/55: 23c1eef1a4ad0145
+    1512/54: 173368beba6694d3
+  sheet: 0e175bb1f56e4d00
+  solvedBy: [model-20a]
+  item: f3cc7a6d5e2a8252
+  readBy: model-20a
+  readOn: 2027-01-08
+15-030:
+  articles:
+    1512/53: bcfce743c07b8f69
+    6098/115: be85e0f9c9a53c55
+  sheet: 266c18f823b55c04
+  solvedBy: [model-20a]
+  item: 814b1f3ef923309f
+  readBy: model-20a
+  readOn: 2027-01-08
