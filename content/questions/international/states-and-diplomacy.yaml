@@ -117,7 +117,7 @@ questions:
       Diplomatik İlişkiler Hakkında Viyana Sözleşmesi'ne göre L aşağıdakilerden hangisini **yapamaz**?
     options:
       - text: Anton'u gerekçe göstermeden istenmeyen kişi ilan etmek
-        why: Kabul eden devlet, istenmeyen kişi kararını açıklamak zorunda değildir.
+        why: Kabul eden devlet, istenmeyen kişi bildiriminde gerekçe göstermek zorunda değildir.
       - text: Anton'u istenmeyen kişi ilan ettiği anda tutuklamak
         correct: true
       - text: Anton'u mahkeme kararı olmadan istenmeyen kişi ilan etmek
@@ -146,3 +146,6 @@ questions:
           Kabul eden devlet, bir diplomatı her zaman ve gerekçesiz olarak istenmeyen kişi ilan edebilir. Gönderen
           devlet onu geri çağırır veya görevine son verir; bunu reddeder ya da makul sürede yapmazsa kişinin
           misyon üyeliği tanınmayabilir.
+      - law: vcdr
+        article: '1'
+        text: Misyon şefi ile misyonun diplomatik rütbe taşıyan personeli diplomatik ajandır.

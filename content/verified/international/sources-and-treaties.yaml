@@ -1,0 +1,53 @@
+18-001:
+  articles:
+    icj-statute/38: 149428cd3f4b72fa
+  sheet: 96e2a5bbf316c828
+  solvedBy: [model-23a]
+  item: e499db90cb32e4cc
+  readBy: model-23a
+  readOn: 2027-01-08
+18-002:
+  articles:
+    vclt/21: b5d9b59bb269bf70
+    vclt/20: a06a1bed44fc5858
+    vclt/19: 6acad343876e2eeb
+  sheet: 613d061d1eabc502
+  solvedBy: [model-23a]
+  item: f1c9d26a6e32c1fb
+  readBy: model-23a
+  readOn: 2027-01-08
+18-003:
+  articles:
+    vclt/45: 616faae57c4e554c
+    vclt/50: 5a9df6e22e7c33a6
+    vclt/51: c2d202918b5c4432
+    vclt/52: d3a84b02521ef460
+  sheet: 72333213c372deb8
+  solvedBy: [model-23a]
+  item: 9beeb893c843bc89
+  readBy: model-23a
+  readOn: 2027-01-08
+18-004:
+  articles:
+    vclt/62: 29b49590237c662e
+  sheet: cc50a9ccde6e00c2
+  solvedBy: [model-23a]
+  item: a46fdd69f37ee347
+  readBy: model-23a
+  readOn: 2027-01-08
+18-005:
+  articles:
+    2709/90: 55eae3758e1f86f3
+  sheet: 28f23e3480ee3fe4
+  solvedBy: [model-23a]
+  item: d8482605650a963b
+  readBy: model-23a
+  readOn: 2027-01-08
+18-006:
+  articles:
+    icj-statute/38: 149428cd3f4b72fa
+  sheet: b3c99df1761168fc
+  solvedBy: [model-23a]
+  item: fb9371ffd4d4b5f5
+  readBy: model-23a
+  readOn: 2027-01-08

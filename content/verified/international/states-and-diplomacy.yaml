@@ -1,0 +1,30 @@
+18-007:
+  sheet: d9dd60f81c43f1f1
+  solvedBy: [model-23a]
+  item: 11360929ef5e99dd
+  readBy: model-23a
+  readOn: 2027-01-08
+18-008:
+  sheet: 0bae8a4e7ed91a9d
+  solvedBy: [model-23a]
+  item: 8d416f136e7351f1
+  readBy: model-23a
+  readOn: 2027-01-08
+18-009:
+  articles:
+    vcdr/37: d07dc03c6e48a7a0
+    vcdr/31: 6f99406b5511b581
+    vcdr/32: 3e5aed44106e652c
+  sheet: 93b150f00dfafac7
+  solvedBy: [model-23a]
+  item: 520a0b4114f3cf57
+  readBy: model-23a
+  readOn: 2027-01-08
+18-010:
+  articles:
+    vcdr/39: 0fe34600a2ee0677
+    vcdr/29: 754361f1527411f0
+    vcdr/9: 609eebe84a37ff1d
+  sheet: 5fc493e41fdfd3d4
+  solvedBy: [model-23a]
+  fault: The why of option A ("kararını açıklamak zorunda değildir") reads as if the decision need not be announced; article 9 requires notice and waives only the reasons. The step that a counsellor is a diplomatic agent (article 1) is uncited.

@@ -1,0 +1,59 @@
+18-015:
+  articles:
+    un-charter/27: 76c6b95ae9a2ddf9
+  sheet: bf201f9773892b47
+  solvedBy: [model-23a]
+  item: e505a54890d59222
+  readBy: model-23a
+  readOn: 2027-01-08
+18-016:
+  articles:
+    un-charter/18: 290d8471c1698782
+    un-charter/4: 63de2ce489697bb9
+  sheet: fef5dccb19b9e6ed
+  solvedBy: [model-23a]
+  item: 68a03db63a991f38
+  readBy: model-23a
+  readOn: 2027-01-08
+18-017:
+  articles:
+    un-charter/51: 89e555fee43e2a1d
+    un-charter/2: 3f500d353262ffb7
+  sheet: 9b99b584351a5968
+  solvedBy: [model-23a]
+  item: 2ed65ce5bf756478
+  readBy: model-23a
+  readOn: 2027-01-08
+18-018:
+  articles:
+    un-charter/42: e832698856b26d1e
+    un-charter/41: d2a4318a0545d18e
+  sheet: d4313512db8113c3
+  solvedBy: [model-23a]
+  fault: 'Marked as a case, but the facts do no work: it asks which measure article 41 does not list, so it is a rule.'
+18-019:
+  articles:
+    un-charter/33: 27cae4c33fbd2296
+  sheet: 5e5b36d3664e4469
+  solvedBy: [model-23a]
+  item: 2b27860594d35422
+  readBy: model-23a
+  readOn: 2027-01-08
+18-020:
+  articles:
+    icj-statute/36: 58a9dbe26339ac4d
+    icj-statute/34: ab59e5d4caf1cd3f
+    un-charter/96: 26ff5b86ba626520
+  sheet: 03125bf1d8d3a73b
+  solvedBy: [model-23a]
+  item: 469734b99cf7c97f
+  readBy: model-23a
+  readOn: 2027-01-08
+18-021:
+  articles:
+    icj-statute/31: d74385df59472dbe
+  sheet: d0c0ffbe9f8af311
+  solvedBy: [model-23a]
+  item: 99cca118e6a47704
+  readBy: model-23a
+  readOn: 2027-01-08
