@@ -2,6 +2,7 @@ const { build } = require('./build');
 const { check } = require('./check');
 const { ContentError } = require('./ContentError');
 const { findFolders } = require('./folders');
+const { importStatutes } = require('./import/importStatutes');
 const { review } = require('./review');
 const { stats } = require('./stats');
 
@@ -18,7 +19,7 @@ const USAGE = `Usage: npm run content -- <command>
 
 A SCOPE is a subject (civil), a topic (civil.wills) or "roads". See docs/content.md.`;
 
-const COMMANDS = { check, review, build, stats };
+const COMMANDS = { check, review, build, stats, import: importStatutes };
 
 /** Runs one command and gives its exit code. */
 const runContentTool = ([command, ...args], { env, print }) => {
