@@ -1,0 +1,55 @@
+15-001:
+  articles:
+    1136/5: c46f702d951ee1b7
+  sheet: 38654c542f7a1a22
+  solvedBy: [model-19a]
+  item: 5739eed39babedc1
+  readBy: model-19a
+  readOn: 2027-01-08
+15-002:
+  articles:
+    1136/9: d5f95055f9da7281
+    1136/8: 0be95075a10acc5c
+    1136/3: 5e7fc01ae41a7923
+  sheet: 2079471341a4ac05
+  solvedBy: [model-19a]
+  item: 5bad8b55795693d7
+  readBy: model-19a
+  readOn: 2027-01-08
+15-003:
+  articles:
+    1136/11: 020a3a6e98369454
+    1136/12: a8230b5761052473
+  sheet: f44080539102edb5
+  solvedBy: [model-19a]
+  item: b0de28fca6e26a6f
+  readBy: model-19a
+  readOn: 2027-01-08
+15-004:
+  articles:
+    1136/26: e45b536b136fd6d1
+    6100/4: d35f1f3ea835f534
+    6100/2: 679d8666ff453753
+    7036/5: 27f382873dc5459e
+  sheet: 07dcb66a19e7b06f
+  solvedBy: [model-19a]
+  item: 0b82779e5bd23c48
+  readBy: model-19a
+  readOn: 2027-01-08
+15-005:
+  articles:
+    1136/14: 39b5532a6a6e073f
+    1136/12: a8230b5761052473
+  sheet: 7a646bae1016f0ef
+  solvedBy: [model-19a]
+  item: e8598f1e69a4becc
+  readBy: model-19a
+  readOn: 2027-01-08
+15-006:
+  articles:
+    1136/71: 3368cc02fa1c7b85
+  sheet: fa1d3f040195cc85
+  solvedBy: [model-19a]
+  item: d6fc29a74fe88a2b
+  readBy: model-19a
+  readOn: 2027-01-08

@@ -1,0 +1,56 @@
+15-007:
+  articles:
+    1136/36: 7686ca921021b855
+    6100/249: 3048596de03d0d0d
+  sheet: fd08968dcc872079
+  solvedBy: [model-19a]
+  item: ec6bbf9228a94e48
+  readBy: model-19a
+  readOn: 2027-01-08
+15-008:
+  articles:
+    1136/38: c7fce1c98b88be3a
+    1136/37: 368dc58175d88703
+  sheet: 5051cb4bf0863b6f
+  solvedBy: [model-19a]
+  item: a435286f3af36e43
+  readBy: model-19a
+  readOn: 2027-01-08
+15-009:
+  articles:
+    1136/39: f771059a8bd6d855
+    1136/41: 7bb72c7467b056da
+  sheet: a109898d9b1512ea
+  solvedBy: [model-19a]
+  fault: The why of option A and the explanation say flatly that a lawyer who quits a lawsuit stays on for fifteen days; HMK 82 sets two weeks for civil suits and is not mentioned. The key is sound.
+15-010:
+  articles:
+    1136/58: fa0e4f94e913d65e
+    1136/61: 17a0606a7ca61d0b
+  sheet: 784314639c8d5a6a
+  solvedBy: [model-19a]
+  fault: The why of option A says that investigation without leave is peculiar to flagrant assize offences; CMK 161/8 also allows it for listed offences committed on duty.
+15-011:
+  articles:
+    1136/58: fa0e4f94e913d65e
+  sheet: 7d5771235ddffd1d
+  solvedBy: [model-19a]
+  item: 3d7cd3d2dae9c7e6
+  readBy: model-19a
+  readOn: 2027-01-08
+15-012:
+  articles:
+    1136/46: cf53ef65672e7927
+  sheet: 86f85309004565ad
+  solvedBy: [model-19a]
+  item: 16603e707de8017b
+  readBy: model-19a
+  readOn: 2027-01-08
+15-013:
+  articles:
+    1136/35/A: 11f46298dcf88c88
+  sheet: 62c1556985ddde65
+  solvedBy: [model-19a]
+  item: ba1ce1a97bd8b3da
+  readBy: model-19a
+  readOn: 2027-01-08

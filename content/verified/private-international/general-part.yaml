@@ -1,0 +1,40 @@
+19-001:
+  articles:
+    5718/2: ef9caa67eb1c0e3e
+    5718/13: c6bd61e558ac790f
+  sheet: 71485ddf010b0d57
+  solvedBy: [model-19a]
+  item: b80ce4ced9a81284
+  readBy: model-19a
+  readOn: 2027-01-08
+19-002:
+  articles:
+    5718/4: 5239c9d422ecd55a
+    5718/3: '6142655400769236'
+    5718/10: 299ad954ccea2954
+  sheet: bcb84085e26a3f06
+  solvedBy: [model-19a]
+  item: ea05b1d2f7c584c6
+  readBy: model-19a
+  readOn: 2027-01-08
+19-003:
+  articles:
+    5718/2: ef9caa67eb1c0e3e
+    5718/14: 4312fe45059f15d4
+  sheet: eb4422ca862e52d8
+  solvedBy: [model-19a]
+  item: 058f964b02e05fb1
+  readBy: model-19a
+  readOn: 2027-01-08
+19-004:
+  articles:
+    5718/8: 541e3fc3a372feb2
+    5718/24: fe81dec6962bf098
+    5718/7: 478ecb8a3c83c5f7
+    5718/2: ef9caa67eb1c0e3e
+    5718/5: 3ff1b9419cb2f1a4
+  sheet: 1feadce9590a8e1f
+  solvedBy: [model-19a]
+  item: f18d76990628c85d
+  readBy: model-19a
+  readOn: 2027-01-08

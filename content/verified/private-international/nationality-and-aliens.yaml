@@ -1,0 +1,40 @@
+19-018:
+  articles:
+    5901/7: dc1c95690b3e9847
+    5901/8: bc1790eb43d90d2c
+  sheet: 703fcc2ff7ecd9f8
+  solvedBy: [model-19a]
+  item: bf47e0c499e00a31
+  readBy: model-19a
+  readOn: 2027-01-08
+19-019:
+  articles:
+    5901/32: 5803dd7828c235a6
+    5901/31: e264de903584e362
+    5901/33: f38a4da7c0f34f74
+    5901/30: 48a94442e977c154
+  sheet: 23ec833ffb4e82a1
+  solvedBy: [model-19a]
+  item: 9976734e65ba0dde
+  readBy: model-19a
+  readOn: 2027-01-08
+19-020:
+  articles:
+    6458/62: 4ce43270ebb96f4d
+    6458/61: f5330f2ebe00d840
+    6458/63: 70f985f55f8c8d11
+    6458/91: 415d312c0f735987
+  sheet: 7deb6b2cc27dcf74
+  solvedBy: [model-19a]
+  item: c9ff2570e47dcc3e
+  readBy: model-19a
+  readOn: 2027-01-08
+19-021:
+  articles:
+    6458/53: 9198043f2585e618
+    6458/57: 90d84ac7448229e8
+  sheet: 12ba5064c35007b2
+  solvedBy: [model-19a]
+  item: fc6caf32eb314541
+  readBy: model-19a
+  readOn: 2027-01-08

@@ -1,0 +1,58 @@
+19-012:
+  articles:
+    5718/41: 6e5fbb8fee1a12ed
+    4721/168: 0ac89bd3f291e2e5
+  sheet: 1f45b14aedfa5f06
+  solvedBy: [model-19a]
+  item: 1241c4cd3e0c546b
+  readBy: model-19a
+  readOn: 2027-01-08
+19-013:
+  articles:
+    5718/47: 731e0cee8d99be80
+    5718/44: c6dec4ad65f4ebe9
+    5718/45: 7da106a9208f5e59
+    5718/26: 1171cf30e16e840e
+  sheet: 1dbc83d399a2075e
+  solvedBy: [model-19a]
+  item: 8896493ab87c3ab2
+  readBy: model-19a
+  readOn: 2027-01-08
+19-014:
+  articles:
+    5718/48: 3d565eefed3d6a9c
+  sheet: 0dd740790a59d4bd
+  solvedBy: [model-19a]
+  item: d6832cb3bf567aff
+  readBy: model-19a
+  readOn: 2027-01-08
+19-015:
+  articles:
+    5718/58: 42189e87fff425cf
+    5718/54: 572ded6db4dcee91
+    5718/50: 68397d9ee72cc24e
+  sheet: 1fdd1a1f204c7413
+  solvedBy: [model-19a]
+  item: d04658040e11e1a8
+  readBy: model-19a
+  readOn: 2027-01-08
+19-016:
+  articles:
+    5718/54: 572ded6db4dcee91
+    5718/55: 1e49c537c0239be6
+  sheet: fb4ac7654027cb16
+  solvedBy: [model-19a]
+  item: 4f915a2afb3e75a3
+  readBy: model-19a
+  readOn: 2027-01-08
+19-017:
+  articles:
+    4686/15: d89c4989c089f0f3
+    4686/1: df8d1e08e6a39348
+    4686/2: e20218e448e6d6b1
+    6100/439: d5f155fe26a0b721
+  sheet: 3fa07091e681869c
+  solvedBy: [model-19a]
+  item: d18a69bece15c33f
+  readBy: model-19a
+  readOn: 2027-01-08
