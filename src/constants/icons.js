@@ -38,7 +38,7 @@ export const ICONS = {
   link: 'open-in-new',
   grid: 'view-grid-outline',
   erase: 'eraser',
-  strike: 'format-strikethrough-variant',
+  strike: 'close-circle-outline',
   star: 'star-outline',
   starOn: 'star',
   flag: 'flag-outline',

@@ -1,4 +1,5 @@
 export const SHORTEST_QUERY = 2;
+const SHORTEST_COMPOUND = 6;
 
 const CITATION_FILLER = new Set([
   'm',
@@ -38,8 +39,15 @@ const formsOf = (word) => {
 
 /** Tests whether each typed word, in any order, starts a word of a `searchable` text. */
 export const wordMatcher = (query) => {
-  const words = fold(query).split(' ').filter(Boolean).map(formsOf);
-  return (text) => words.length > 0 && words.every((forms) => forms.some((form) => text.includes(form)));
+  const words = fold(query).split(' ').filter(Boolean);
+  if (words.length === 0) return () => false;
+  const wanted = words.map(formsOf);
+  // Compounds are typed both ways: "zaman aşımı" and "zamanaşımı".
+  const letters = [...words.join('')];
+  const spacedAnyhow = letters.length >= SHORTEST_COMPOUND && new RegExp(` ${letters.join(' ?')}`);
+  return (text) =>
+    wanted.every((forms) => forms.some((form) => text.includes(form))) ||
+    (spacedAnyhow && spacedAnyhow.test(text));
 };
 
 const citationWords = (text) =>
@@ -50,15 +58,15 @@ const citationWords = (text) =>
 // "Türkiye Cumhuriyeti Anayasası" is typed as "Anayasa", and "Türk Medeni Kanunu" as "Medeni Kanun".
 const everydayName = (name) => name.replace(/^Türk(iye Cumhuriyeti)? /, '').replace(/Anayasası$/, 'Anayasa');
 
-/** Gives a reader of "HMK 345", "tck m. 53/1" or "6100/345", which answers `{ law, article }` or null. */
+// "TMK" is also known as "MK", and "Av. K." is also typed "AvK".
+const aliasesOf = ({ id, short, name }) =>
+  [id, short, short.replace(/^T(?=[MB]K$)/, ''), short.replace(/[. ]/g, ''), name, everydayName(name)]
+    .flatMap((alias) => [alias, `${id} ${alias}`])
+    .map((alias) => citationWords(alias).join(''));
+
+/** Gives a reader of "HMK 345", "tck m. 53/1" or "6100/345", which answers `{ law, number, letter }` or null. */
 export const citationReader = (laws) => {
-  const lawNamed = new Map(
-    laws.flatMap(({ id, short, name }) =>
-      [id, short, name, everydayName(name)]
-        .flatMap((alias) => [alias, `${id} ${alias}`])
-        .map((alias) => [citationWords(alias).join(''), id]),
-    ),
-  );
+  const lawNamed = new Map(laws.flatMap((law) => aliasesOf(law).map((alias) => [alias, law.id])).reverse());
   return (query) => {
     const words = citationWords(query.replace(/(^|[\s.])([^\s.])\.([^\s.])\.([^\s.\d])\.?/, '$1$2$3$4'));
     for (let length = words.length; length > 0; length -= 1) {

@@ -29,7 +29,7 @@ export default {
   },
   tr: {
     title: 'Sonuç',
-    outOf: (total) => `${total} soruda doğru`,
+    outOf: (total) => `doğru / ${total} soru`,
     arc: (correct, total) =>
       `${total} soruda ${correct} doğru. Baraj, ${EXAM_QUESTIONS} soruda ${PASS_MARK} doğrudur.`,
     atThisRate: (score) => `Bu oranla: ${EXAM_QUESTIONS} soruda ${score}`,

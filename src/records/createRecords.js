@@ -110,7 +110,11 @@ export const createRecords = (storage, { onDrained }) => {
     reset: async () => {
       await queue.flush();
       await queue.exclusively(
-        onShelf(async (shelf) => replaceWith({ settings: await stored.settings.readAll(shelf) })),
+        onShelf(async (shelf) => {
+          // On a full disk this makes the room that the new generation needs.
+          await stored.progress.discard(shelf);
+          await replaceWith({ settings: await stored.settings.readAll(shelf) });
+        }),
       );
     },
   };

@@ -1,3 +1,4 @@
+const AFTER_PAINT_MS = 50;
 const RETRY_MS = 3000;
 
 /**
@@ -17,8 +18,7 @@ export const createWriteQueue = ({ run, onDrained }) => {
   };
 
   const schedule = (delay) => {
-    clearTimeout(timer);
-    timer = setTimeout(flush, delay);
+    timer ??= setTimeout(flush, delay);
   };
 
   const drain = async () => {
@@ -33,6 +33,7 @@ export const createWriteQueue = ({ run, onDrained }) => {
       }
     }
     clearTimeout(timer);
+    timer = null;
     if (blocked.size > 0) schedule(RETRY_MS);
     onDrained(blocked.size === 0);
     return blocked.size === 0;
@@ -45,7 +46,7 @@ export const createWriteQueue = ({ run, onDrained }) => {
   const add = (write) => {
     if (write.supersedes && waiting.at(-1)?.supersedes === write.supersedes) waiting.pop();
     waiting.push(write);
-    schedule(0);
+    schedule(AFTER_PAINT_MS);
   };
 
   const forgetWaiting = () => {

@@ -56,7 +56,7 @@ const Provision = ({ entry }) => {
         <>
           <Note>
             {t.officialText(dates.ofIso(article.asOf))}
-            {article.amended && ` · ${t.amended(dates.ofIso(article.amended))}`}
+            {article.amended && `\n${t.amended(dates.ofIso(article.amended))}`}
           </Note>
           <OfficialWording article={article} deciding={deciding} />
         </>

@@ -11,7 +11,11 @@ const Periods = ({ card }) => {
     <View style={styles.periods}>
       {card.periods.map((period, index) => (
         <View key={index}>
-          <AppText variant="display" color="ink" style={layout.centreText}>
+          <AppText
+            variant={card.periods.length === 1 ? 'hero' : 'display'}
+            color="ink"
+            style={layout.centreText}
+          >
             {t.period(period)}
           </AppText>
           <AppText

@@ -12,7 +12,7 @@ import Motion from './Motion';
 import Scrim from './Scrim';
 
 /** Rises over a screen's content, and leaves its header and footer in reach. Back closes it first. */
-const Sheet = ({ label, heading, isParchment, onClose, testID, children }) => {
+const Sheet = ({ label, heading, isParchment, onClose, scrollRef, testID, children }) => {
   const styles = useStyles();
   const navigation = useNavigation();
   const t = useStrings(commonStrings);
@@ -53,7 +53,7 @@ const Sheet = ({ label, heading, isParchment, onClose, testID, children }) => {
             testID="close-sheet"
           />
         </View>
-        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        <ScrollView ref={scrollRef} tabIndex={0} contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
       </Motion>
@@ -66,7 +66,7 @@ const useStyles = makeStyles(({ colors }) => ({
     position: 'absolute',
     inset: 0,
     justifyContent: 'flex-end',
-    paddingTop: SPACE.xl,
+    paddingTop: SPACE.sm,
     overflow: 'hidden',
   },
   sheet: {

@@ -23,9 +23,9 @@ export const Page = (props) => (
 
 /**
  * The frame of every screen. `children` scroll as a page unless `isBare`; `footer` stays under the thumb;
- * `sheet` covers the content; `adPlacement` marks a list screen, where a banner may show.
+ * `sheet` covers the content but not `toolbar`; `adPlacement` marks a list screen, where a banner may show.
  */
-const Screen = ({ title, start, end, footer, sheet, adPlacement, isBare, children }) => {
+const Screen = ({ title, start, end, toolbar, footer, sheet, adPlacement, isBare, children }) => {
   const styles = useStyles();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const { bottom } = useSafeAreaInsets();
@@ -35,6 +35,7 @@ const Screen = ({ title, start, end, footer, sheet, adPlacement, isBare, childre
     <View style={[styles.screen, footer && styles.underFooter, !isTab && { paddingBottom: bottom }]}>
       <TitleBar title={title} start={start === undefined && !isTab ? BACK : start} end={end} />
       <StorageNotice />
+      {toolbar}
       <View style={styles.screen}>
         <View style={layout.fill} aria-hidden={isCovered} inert={isCovered}>
           {isBare ? children : <Page>{children}</Page>}

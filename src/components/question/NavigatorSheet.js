@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { Text, View } from 'react-native';
 import { useStrings } from '../../contexts/AppearanceContext';
 import { useTapGuard } from '../../contexts/TapGuardContext';
@@ -9,6 +10,7 @@ import Legend from '../common/Legend';
 import Sheet from '../common/Sheet';
 
 const BORDER = 2;
+const ROOM_ABOVE_CURRENT = 5 * (SIZE.touch + SPACE.sm);
 
 /** Every question as a cell. A cell is one bare text node, since 120 full buttons would be slow to open. */
 const NavigatorSheet = ({ mode, indexes, onGo, onClose }) => {
@@ -21,6 +23,13 @@ const NavigatorSheet = ({ mode, indexes, onGo, onClose }) => {
   }));
   const flags = useOpenSession(mode, ({ marks }) => marks.map(({ flagged }) => flagged));
 
+  const scroller = useRef(null);
+  const handleCurrentLayout = ({ nativeEvent }) =>
+    scroller.current?.scrollTo({
+      y: Math.max(0, nativeEvent.layout.y - ROOM_ABOVE_CURRENT),
+      animated: false,
+    });
+
   const kinds = [
     { label: t.answered, style: styles.answered, holds: (index) => answers[index] !== null },
     { label: t.outcomes.blank, style: styles.blank, holds: (index) => answers[index] === null },
@@ -32,7 +41,13 @@ const NavigatorSheet = ({ mode, indexes, onGo, onClose }) => {
   }));
 
   return (
-    <Sheet label={t.navigator} heading={<Legend entries={legend} />} onClose={onClose} testID="navigator">
+    <Sheet
+      label={t.navigator}
+      heading={<Legend entries={legend} />}
+      onClose={onClose}
+      scrollRef={scroller}
+      testID="navigator"
+    >
       <View style={styles.grid}>
         {indexes.map((index, place) => {
           const own = kinds.filter(({ holds }) => holds(index));
@@ -46,8 +61,10 @@ const NavigatorSheet = ({ mode, indexes, onGo, onClose }) => {
               style={[
                 styles.cell,
                 ...own.map(({ style }) => style),
+                flags[index] && answers[index] !== null && styles.flaggedAnswer,
                 index === currentIndex && styles.current,
               ]}
+              onLayout={index === currentIndex ? handleCurrentLayout : undefined}
               testID={`go-to-${place + 1}`}
             >
               {place + 1}
@@ -81,6 +98,7 @@ const useStyles = makeStyles(({ colors, type }) => ({
   blank: { color: colors.text, borderColor: colors.track },
   answered: { color: colors.onPrimary, backgroundColor: colors.primary, borderColor: colors.primary },
   flagged: { borderColor: colors.danger, borderRadius: RADIUS.round },
+  flaggedAnswer: { backgroundColor: colors.danger },
   current: { outlineWidth: BORDER, outlineOffset: 1, outlineStyle: 'solid', outlineColor: colors.text },
 }));
 

@@ -15,6 +15,7 @@ const QuestionPage = ({
   answer,
   struck = 0,
   isRevealed,
+  isExplained = isRevealed,
   onChoose = ignore,
   onStrike,
   children,
@@ -53,7 +54,7 @@ const QuestionPage = ({
             isChosen={index === answer}
             isStruck={isStruck(struck, index)}
             verdict={isRevealed ? verdictOn(index) : undefined}
-            reason={isRevealed ? question.reasons[index] : null}
+            reason={isExplained ? question.reasons[index] : null}
             onChoose={onChoose}
             onStrike={onStrike}
           />

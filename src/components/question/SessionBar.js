@@ -38,7 +38,7 @@ const SessionBar = ({ mode, isRevealed, ...props }) => {
           icon="flag"
           label={t.flag}
           isOn={flagged}
-          onColor="warning"
+          onColor="danger"
           onPress={() => toggleMark(mode, 'flagged')}
           testID="flag"
         />

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useApp } from '../../contexts/AppContext';
 import { useStrings } from '../../contexts/AppearanceContext';
 import { MODES } from '../../domain/modes';
@@ -48,6 +48,8 @@ const SessionView = ({ mode }) => {
 
   const question = bank.item(questionIds[currentIndex]);
   const isRevealed = reveals && answer !== null;
+  // The tapped option is marked in the first frame. The reasons and the basis card, which are long, follow.
+  const isExplained = useDeferredValue(isRevealed) && isRevealed;
 
   const handleChoose = useCallback(
     (choice) => {
@@ -91,30 +93,33 @@ const SessionView = ({ mode }) => {
     <Screen
       isBare
       {...header}
-      sheet={sheetIndex === currentIndex && sheet}
+      toolbar={
+        <SessionBar
+          mode={mode}
+          label={t.place(place + 1, indexes.length)}
+          questionId={questionIds[currentIndex]}
+          isRevealed={isExplained}
+        />
+      }
+      sheet={sheetIndex === currentIndex && (isExplained || !reveals) && sheet}
       footer={
         <SessionFooter
           mode={mode}
           indexes={indexes}
           place={place}
-          isRevealed={isRevealed && loading.isReady}
+          isRevealed={isExplained && loading.isReady}
           onGo={handleGo}
           onToggleSheet={handleToggle}
         />
       }
     >
-      <SessionBar
-        mode={mode}
-        label={t.place(place + 1, indexes.length)}
-        questionId={questionIds[currentIndex]}
-        isRevealed={isRevealed}
-      />
       {question ? (
         <QuestionPage
           question={question}
           answer={answer}
           struck={struck}
           isRevealed={isRevealed}
+          isExplained={isExplained}
           onChoose={handleChoose}
           onStrike={reveals ? undefined : handleStrike}
         >

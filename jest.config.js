@@ -1,0 +1,18 @@
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'unit',
+      testMatch: ['<rootDir>/test/unit/**/*.test.js'],
+      transformIgnorePatterns: ['/node_modules/', '<rootDir>/scripts/'],
+    },
+    {
+      displayName: 'acceptance',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/test/acceptance/**/*.test.js'],
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      fakeTimers: { enableGlobally: true },
+    },
+  ],
+};

@@ -1,0 +1,48 @@
+import { catalogue } from '../../../src/bank/generated/content';
+import { citationReader, cites, searchable, wordMatcher } from '../../../src/domain/search';
+
+const readCitation = citationReader(catalogue.laws);
+
+test.each([
+  ['HMK 345', '6100', '345'],
+  ['hmk345', '6100', '345'],
+  ['H.M.K. md.345', '6100', '345'],
+  ["HMK'nın 345. maddesi", '6100', '345'],
+  ['6100/345', '6100', '345'],
+  ['6100 sayılı Kanun m. 345', '6100', '345'],
+  ['6100 sayılı HMK 345/1', '6100', '345'],
+  ['tck m. 53', '5237', '53'],
+  ['TCK 53/1-a', '5237', '53'],
+  ['IIK 68/a', '2004', '68/a'],
+  ['cmk 308/a', '5271', '308/A'],
+  ['iş kanunu 25/II', '4857', '25'],
+  ['İş K. 25/a', '4857', '25'],
+  ['isk 25', '4857', '25'],
+  ['AvK 164', '1136', '164'],
+  ['anayasa 13', '2709', '13'],
+  ['medeni kanun 166', '4721', '166'],
+  ['MK 166', '4721', '166'],
+  ['iş k. ek madde 2', '4857', 'Ek 2'],
+])('"%s" cites %s/%s, and no neighbour', (query, law, article) => {
+  const citation = readCitation(query);
+  expect(cites({ law, article }, citation)).toBe(true);
+  expect(cites({ law, article: article.replace(/\d+/, '$&0') }, citation)).toBe(false);
+  expect(cites({ law: '213', article }, citation)).toBe(false);
+});
+
+test.each(['haciz', '345', 'hmk istinaf', '3 ay'])('"%s" is not a citation', (query) => {
+  expect(readCitation(query)).toBeNull();
+});
+
+test.each([
+  ['HAKİM', 'Hâkimin reddi', true],
+  ['iptal itiraz', 'İtirazın iptali', true],
+  ['  sikayet ', 'Şikâyet', true],
+  ['tanık', 'Tanığın dinlenmesi', true],
+  ['zaman aşımı', 'Zamanaşımı süresi', true],
+  ['haksızfiil', 'Haksız fiil', true],
+  ['iras', 'Miras', false],
+  ['?!', 'Miras', false],
+])('"%s" in "%s": %s', (query, text, expected) => {
+  expect(wordMatcher(query)(searchable(text))).toBe(expected);
+});
