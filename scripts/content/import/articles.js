@@ -17,7 +17,8 @@ const groupByHead = (blocks) => {
     if (headOf(block)) groups.push([]);
     const group = groups.at(-1);
     group.push(block);
-    if (groups.length > 2 && group.length <= 3 && LAST_ARTICLE.test(lower(withoutNotes(group.join(' '))))) break;
+    if (groups.length > 2 && group.length <= 3 && LAST_ARTICLE.test(lower(withoutNotes(group.join(' ')))))
+      break;
   }
   return groups;
 };

@@ -56,7 +56,8 @@ const openCheckout = (folder) => {
     throw new ContentError(`${folder} is not a clone of onurcan-b/acik-mevzuat. ${HOW_TO_CLONE}`);
   }
 
-  const log = (...args) => decode(runGit(folder, ['log', '--no-show-signature', ...args])).match(/\S+/g) ?? [];
+  const log = (...args) =>
+    decode(runGit(folder, ['log', '--no-show-signature', ...args])).match(/\S+/g) ?? [];
   const [pdfCommit] = has('.git') ? log('-1', '--format=%H', `--until=${END_OF_PDF_EDITION}`) : [];
   if (!pdfCommit) {
     throw new ContentError(
@@ -69,7 +70,10 @@ const openCheckout = (folder) => {
   return {
     folder,
     current: openEdition(fs.readFileSync, (file) => path.join(folder, file)),
-    pdf: openEdition((object) => runGit(folder, ['cat-file', 'blob', object]), (file) => `${pdfCommit}:${file}`),
+    pdf: openEdition(
+      (object) => runGit(folder, ['cat-file', 'blob', object]),
+      (file) => `${pdfCommit}:${file}`,
+    ),
     syncDays: daysChanged(LAWS_FOLDER),
     daysChanged,
   };

@@ -20,10 +20,7 @@ const attachSuffix = replacing(/(?<=[ıi]n) (?=(?:den|da) )/, '');
 const attachLoneLetter = replacing(/ (â) /g, '$1');
 
 // The source still prints words that were annulled with effect from 2027-01-01.
-const omitAnnulledWords = replacing(
-  /^((?:\S+ ){5})(?:\S+ ){7}(\S+\.)(?: \S+){42}$/m,
-  '$1(…) $2 (…)',
-);
+const omitAnnulledWords = replacing(/^((?:\S+ ){5})(?:\S+ ){7}(\S+\.)(?: \S+){42}$/m, '$1(…) $2 (…)');
 
 /** Only for articles within the exam's scope that no general rule gets right. */
 const CORRECTIONS = {

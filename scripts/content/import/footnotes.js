@@ -15,10 +15,12 @@ const bracketRepeatedMarks = (body, pdfEdition) =>
     const followsOmission = OMISSION.test(word);
     // After removed words, the bare number may come a little before the bracketed one.
     const earlier = body.slice(0, at + word.length + (followsOmission ? OMISSION_REACH : 0));
-    const isFigure = /\d[./]?$|^c?m$/.test(word) || /^\s*(?:[’']? ?[iıuü]?nc[iıuü]|sayılı)(?!\p{L})/u.test(following);
+    const isFigure =
+      /\d[./]?$|^c?m$/.test(word) || /^\s*(?:[’']? ?[iıuü]?nc[iıuü]|sayılı)(?!\p{L})/u.test(following);
     if (isFigure || !numbers.every((number) => earlier.includes(`[${number}]`))) return found;
 
-    const endsBlock = /^\s*\[\d+\]/.test(following) || (following.startsWith('\n\n') && /[.:,;)\]]$/.test(word));
+    const endsBlock =
+      /^\s*\[\d+\]/.test(following) || (following.startsWith('\n\n') && /[.:,;)\]]$/.test(word));
     const isMark = endsBlock || followsOmission || pdfEdition.prints(word + numbers.join(''));
     return isMark ? [word, ...numbers.map((number) => `[${number}]`)].join('\n') : found;
   });

@@ -3,7 +3,8 @@ const { isBareLabel, labelOf } = require('./labels');
 const { withoutNotes } = require('./notes');
 const { DASH, lettersOf, lower, pattern } = require('./text');
 
-const ORDINAL = /(?:on ?|yirmi ?)?(?:birinci|ikinci|üçüncü|dördüncü|beşinci|altıncı|yedinci|sekizinci|dokuzuncu|onuncu|son)/u;
+const ORDINAL =
+  /(?:on ?|yirmi ?)?(?:birinci|ikinci|üçüncü|dördüncü|beşinci|altıncı|yedinci|sekizinci|dokuzuncu|onuncu|son)/u;
 const DIVISION = /kitap|kısım|bölüm|ayırım|ayrım|bap|bab|fasıl|kesim/u;
 const DIVISION_TITLE = pattern`
   ^(?:
@@ -28,7 +29,8 @@ const isUnnamedDivision = (text) => UNNAMED_DIVISION.test(lower(text));
 const looksLikeHeading = (block) => {
   const text = withoutNotes(block);
   if (isBareLabel(text) || text.length > MAX_HEADING_LENGTH || lettersOf(text).length < 2) return false;
-  const lostItsFullStop = /^\(\d+\) /.test(text) || (text.length >= MIN_SENTENCE_LENGTH && CLOSING_VERB.test(text));
+  const lostItsFullStop =
+    /^\(\d+\) /.test(text) || (text.length >= MIN_SENTENCE_LENGTH && CLOSING_VERB.test(text));
   if (lostItsFullStop || /^\((?:[^()]|\([^()]*\))*\)$/.test(text)) return false;
   return !/[.,;!?…][)”"’']*$/.test(text.replace(/(?: ?\(…\))+$/, ''));
 };
@@ -51,7 +53,12 @@ const startOfTitles = (blocks) => {
   );
   let start = division < 0 ? blocks.findLastIndex(isText) + 1 : division;
   // Bents printed without punctuation look like headings too.
-  while (start < blocks.length - 1 && isBent(blocks[start]) && awaitsBent(withoutNotes(blocks[start - 1] ?? ''))) start += 1;
+  while (
+    start < blocks.length - 1 &&
+    isBent(blocks[start]) &&
+    awaitsBent(withoutNotes(blocks[start - 1] ?? ''))
+  )
+    start += 1;
   return start;
 };
 
@@ -59,7 +66,8 @@ const startOfTitles = (blocks) => {
 const ownHeading = (titles) => {
   const named = titles.filter(withoutNotes);
   const [last = '', previous = ''] = named.map(withoutNotes).reverse();
-  const namesDivision = !/\p{Ll}/u.test(last) || opensDivision(last) || (isUnnamedDivision(previous) && !last.endsWith(':'));
+  const namesDivision =
+    !/\p{Ll}/u.test(last) || opensDivision(last) || (isUnnamedDivision(previous) && !last.endsWith(':'));
   return namesDivision || last.includes('Düstur') ? '' : named.at(-1);
 };
 

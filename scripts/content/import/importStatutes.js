@@ -60,7 +60,9 @@ const importStatutes = ({ folders, args, print }) => {
   const articles = imported.flatMap((law) => law.articles);
   print(`Imported ${imported.length} laws with ${articles.length} articles into ${folders.importTarget}.`);
   converted.flatMap(({ lapsed }) => lapsed).forEach((key) => print(describeLapsed(key)));
-  describeChanges(loadSoundContent({ ...folders, statutes: folders.importTarget })).forEach((line) => print(line));
+  describeChanges(loadSoundContent({ ...folders, statutes: folders.importTarget })).forEach((line) =>
+    print(line),
+  );
 };
 
 module.exports = { importStatutes };

@@ -13,7 +13,8 @@ const placeholdersFor = (note) =>
 
 const removesWholeLine = (note) => removalIn(note) && !/cümle|ibare|parantez/.test(removalIn(note));
 
-const isEnactedAgain = (notes) => notes.slice(-1).some((note) => lower(note).includes('yeniden') && !removalIn(note));
+const isEnactedAgain = (notes) =>
+  notes.slice(-1).some((note) => lower(note).includes('yeniden') && !removalIn(note));
 
 /** A block's words, with a placeholder wherever a note tells of a removed fıkra or bent. */
 const linesOfBlock = (text, notes) => {

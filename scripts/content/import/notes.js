@@ -28,7 +28,9 @@ const withoutNotes = (text) =>
 
 /** A note lists changes in order. If the last one repeals or annuls, this gives its words, else "". */
 const removalIn = (note) => {
-  const steps = lower(note).split(/;|(?<=md\.|ile\.)/).map(openingOf);
+  const steps = lower(note)
+    .split(/;|(?<=md\.|ile\.)/)
+    .map(openingOf);
   const last = steps.findLast((step) => CHANGE.test(step)) ?? '';
   return /mülga|iptal/.test(last) ? last : '';
 };
@@ -38,7 +40,9 @@ const paragraphsNamedIn = (note) => {
   const opening = openingOf(note);
   if (!/f[ıi]kra/.test(opening) || opening.includes('cümle')) return 1;
   const words = opening.match(/\p{L}+/gu);
-  const numbers = NUMBER_STEMS.flatMap((stem, index) => (words.some((word) => word.startsWith(stem)) ? index : []));
+  const numbers = NUMBER_STEMS.flatMap((stem, index) =>
+    words.some((word) => word.startsWith(stem)) ? index : [],
+  );
   const isRange = numbers.length > 1 && words.some((word) => /^il[aâ]$/.test(word));
   return isRange ? numbers.at(-1) - numbers[0] + 1 : Math.max(1, numbers.length);
 };

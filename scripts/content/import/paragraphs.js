@@ -23,7 +23,8 @@ const numberingOf = (lines) => {
 const byNumbering = (style) => (line, paragraphs) =>
   labelOf(line.text)?.style === style || (line.text === REPEALED && paragraphs.at(-1).join() === REPEALED);
 
-const isTableCell = (text) => text.length <= MAX_CELL_LENGTH && text !== REPEALED && !/[.:;,][)”"]*$/.test(text);
+const isTableCell = (text) =>
+  text.length <= MAX_CELL_LENGTH && text !== REPEALED && !/[.:;,][)”"]*$/.test(text);
 
 /** A fıkra opens at each line that is not part of a list, a table or an unfinished sentence. */
 const byLayout = ({ text, isParagraph }, paragraphs, later) => {

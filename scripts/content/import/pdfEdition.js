@@ -44,7 +44,8 @@ const openPdfEdition = (text) => {
       const same = candidates.filter((gap) => around(pdfLetters, gap.at, surrounding) === run);
       if (same.some(({ breaksLine }) => breaksLine)) return false;
       // Laws repeat their phrases, so a lopsided match counts only if it names one place.
-      if (same.length > 0) return surrounding === SURROUNDINGS[0] || letters.indexOf(run) === letters.lastIndexOf(run);
+      if (same.length > 0)
+        return surrounding === SURROUNDINGS[0] || letters.indexOf(run) === letters.lastIndexOf(run);
     }
     return false;
   };

@@ -10,7 +10,8 @@ const { loadSoundContent } = require('../../../scripts/content/load');
 const { renameSync } = fs;
 
 // Every law here is invented.
-const KITES = 'İp\n\nMadde 1 – Uçurtma ipi uzun olur.\n\nKuyruk\n\nMadde 2 – Kuyruk renklidir.\n\nÇıta kurudur.\n';
+const KITES =
+  'İp\n\nMadde 1 – Uçurtma ipi uzun olur.\n\nKuyruk\n\nMadde 2 – Kuyruk renklidir.\n\nÇıta kurudur.\n';
 const TOPS = 'Madde 1 – Topaç döner.\n';
 const DOCUMENTS = [
   ['9001', 'UÇURTMA KANUNUNUN ESKİ HÜKÜMLERİ', 'MULGA', 'eski', 'Madde 1 – İp kısa olur.\n'],
@@ -65,7 +66,9 @@ const writeContent = () => {
   const law = (id, name) => ({ id, name, short: name, url: `https://example.com/${id}`, asOf: '2026-01-01' });
   const card = (id, cited, article) => ({ id, kind: 'quick', front: id, basis: [{ law: cited, article }] });
   const topics = [{ id: 'toys.kites', name: 'Uçurtmalar' }];
-  writeJson('content/subjects.yaml', [{ id: 'toys', name: { tr: 'Oyun', en: 'Toys' }, examWeight: 120, topics }]);
+  writeJson('content/subjects.yaml', [
+    { id: 'toys', name: { tr: 'Oyun', en: 'Toys' }, examWeight: 120, topics },
+  ]);
   writeJson('content/laws.yaml', [
     law('9001', 'Uçurtma Kanunu'),
     law('9002', 'Topaç Kanunu'),
@@ -94,7 +97,9 @@ beforeEach(() => {
   root = fs.mkdtempSync(path.join(os.tmpdir(), 'import-'));
   writeContent();
   writeIndex(DOCUMENTS);
-  DOCUMENTS.forEach(([, title, , slug, text]) => write(`source/kanunlar/${slug}/metin.md`, `# ${title}\n\n---\n\n${text}`));
+  DOCUMENTS.forEach(([, title, , slug, text]) =>
+    write(`source/kanunlar/${slug}/metin.md`, `# ${title}\n\n---\n\n${text}`),
+  );
   git(['init']);
   syncOn('2026-08-11');
 });
@@ -140,7 +145,10 @@ describe('an import', () => {
     write(TOPS_FILE, 'Madde 1 – Topaç durur.\n');
     syncOn('2026-09-08');
     runImport();
-    expect(Object.values(readStatutes()).map((json) => JSON.parse(json).asOf)).toEqual(['2026-09-05', '2026-09-08']);
+    expect(Object.values(readStatutes()).map((json) => JSON.parse(json).asOf)).toEqual([
+      '2026-09-05',
+      '2026-09-08',
+    ]);
   });
 
   test('gives the same files from a checkout with CRLF line ends', () => {
@@ -155,7 +163,10 @@ describe('an import', () => {
   });
 
   describe('into a folder that has a treaty', () => {
-    const TREATY = JSON.stringify({ asOf: '2020-01-01', articles: [{ no: '1', paragraphs: ['Winds blow.'] }] });
+    const TREATY = JSON.stringify({
+      asOf: '2020-01-01',
+      articles: [{ no: '1', paragraphs: ['Winds blow.'] }],
+    });
 
     beforeEach(() => {
       write('statutes/winds.json', TREATY);
@@ -236,7 +247,11 @@ describe('an import that fails leaves the earlier folder whole', () => {
   test('missing laws, even one whose number another law has', () => {
     writeIndex(DOCUMENTS.slice(0, 2));
     const missing = `${at('source')} has no law in force with this number and name`;
-    expectRefusal(runImport(), `Law 9001 (Uçurtma Kanunu): ${missing}`, `Law 9002 (Topaç Kanunu): ${missing}`);
+    expectRefusal(
+      runImport(),
+      `Law 9001 (Uçurtma Kanunu): ${missing}`,
+      `Law 9002 (Topaç Kanunu): ${missing}`,
+    );
   });
 
   test.each([

@@ -3,8 +3,10 @@ const { correctArticles } = require('../../../scripts/content/import/corrections
 const { parseLaw } = require('../../../scripts/content/import/parseLaw');
 
 // Every law here is invented.
-const parse = (blocks, pdfText = '') => parseLaw(`# Uçurtma Kanunu\n\n---\n\n${blocks.join('\n\n')}\n`, pdfText);
-const paragraphsOf = ([first, ...others], pdfText) => parse([`Madde 1 – ${first}`, ...others], pdfText)[0].paragraphs;
+const parse = (blocks, pdfText = '') =>
+  parseLaw(`# Uçurtma Kanunu\n\n---\n\n${blocks.join('\n\n')}\n`, pdfText);
+const paragraphsOf = ([first, ...others], pdfText) =>
+  parse([`Madde 1 – ${first}`, ...others], pdfText)[0].paragraphs;
 const note = (change) => `(${change}: 3/4/2031-9101/2 md.)`;
 
 describe('cutting articles', () => {
@@ -44,7 +46,10 @@ describe('cutting articles', () => {
   });
 
   test('tells apart two articles with one number', () => {
-    const articles = parse(['Geçici Madde 1 – Eski ipler sarılır.', 'Geçici Madde 1 – Eski çıtalar boyanır.']);
+    const articles = parse([
+      'Geçici Madde 1 – Eski ipler sarılır.',
+      'Geçici Madde 1 – Eski çıtalar boyanır.',
+    ]);
     expect(articles.map(({ no }) => no)).toEqual(['Geçici 1', 'Geçici 1 (2)']);
   });
 
@@ -83,7 +88,11 @@ describe('dropping notes and footnotes', () => {
 
   test('drops the bare number of a footnote cited again, and keeps a figure', () => {
     const blocks = ['İp uzundur.\n[1]', 'Kuyruk\n1\nmetredir.\n1', 'Çıta\n1\nkurudur.', '[1]\nBir dipnot.'];
-    expect(paragraphsOf(blocks, 'Çıta1 kurudur.')).toEqual(['İp uzundur.', 'Kuyruk 1 metredir.', 'Çıta kurudur.']);
+    expect(paragraphsOf(blocks, 'Çıta1 kurudur.')).toEqual([
+      'İp uzundur.',
+      'Kuyruk 1 metredir.',
+      'Çıta kurudur.',
+    ]);
   });
 
   test('marks an article as repealed, unless it was enacted again', () => {
@@ -106,21 +115,30 @@ describe('dropping notes and footnotes', () => {
     ['a bent', ['Renkler:', `a) ${note('Mülga')}`, 'b) Mavi.'], ['Renkler:\na) (Mülga)\nb) Mavi.']],
     ['a sentence', [note('Mülga cümle')], []],
   ])('keeps the count of what follows when %s is repealed', (_, blocks, between) => {
-    expect(paragraphsOf(['İp sarılır.', ...blocks, 'Çıta boyanır.'])).toEqual(['İp sarılır.', ...between, 'Çıta boyanır.']);
+    expect(paragraphsOf(['İp sarılır.', ...blocks, 'Çıta boyanır.'])).toEqual([
+      'İp sarılır.',
+      ...between,
+      'Çıta boyanır.',
+    ]);
   });
 });
 
 describe('closing false breaks', () => {
   test('joins a broken word only if the PDF edition has it whole', () => {
     const pdfText = 'Uçurtma her gün uçar, hergün iner.';
-    expect(paragraphsOf(['U\nçurt\nma her\ngün uçar\n.'], `Uçurt ${pdfText}`)).toEqual(['Uçurtma her gün uçar.']);
+    expect(paragraphsOf(['U\nçurt\nma her\ngün uçar\n.'], `Uçurt ${pdfText}`)).toEqual([
+      'Uçurtma her gün uçar.',
+    ]);
   });
 
   test.each([
     ['joins two sentences that the PDF edition prints on one line', ' ', 1],
     ['keeps apart two sentences that it prints on two', '\n', 2],
   ])('%s', (_, gap, count) => {
-    const sentences = ['Uçurtmanın ipi her akşam makaraya sarılır.', 'Makara kuru ve serin bir dolapta saklanır.'];
+    const sentences = [
+      'Uçurtmanın ipi her akşam makaraya sarılır.',
+      'Makara kuru ve serin bir dolapta saklanır.',
+    ];
     const paragraphs = paragraphsOf(sentences, sentences.join(gap));
     expect(paragraphs).toHaveLength(count);
     expect(paragraphs.join('\n')).toBe(sentences.join(gap));
@@ -157,8 +175,16 @@ describe('cutting paragraphs', () => {
 describe('corrections', () => {
   test('regroups the lines of the one article that it names', () => {
     const paragraphs = ['a\nb\nc\nd\ne\nf\ng'];
-    expect(correctArticles('2004', [{ no: '256', paragraphs }, { no: '257', paragraphs }])).toEqual({
-      articles: [{ no: '256', paragraphs }, { no: '257', paragraphs: ['a', 'b\nc\nd', 'e', 'f', 'g'] }],
+    expect(
+      correctArticles('2004', [
+        { no: '256', paragraphs },
+        { no: '257', paragraphs },
+      ]),
+    ).toEqual({
+      articles: [
+        { no: '256', paragraphs },
+        { no: '257', paragraphs: ['a', 'b\nc\nd', 'e', 'f', 'g'] },
+      ],
       lapsed: [],
     });
   });
