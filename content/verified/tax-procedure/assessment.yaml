@@ -1,0 +1,56 @@
+14-005:
+  articles:
+    213/22: 6e8109b6f73895d9
+    213/19: f028b1373d9af3d7
+    213/20: 0428d3ea813e4345
+    213/21: aa8c7f95cac7fb5c
+    213/23: c6233ca297155e8b
+  sheet: cfc6acbe916ae3e6
+  solvedBy: [model-18a]
+  fault: The deciding step, that the tax accrues when the time to sue passes unused, is in no cited article and no basis text.
+14-006:
+  articles:
+    213/29: 714a40f6b3a15ab2
+    213/34: 9950505574f72707
+    213/30: 78f15f68f9f45a66
+    213/Mükerrer 30: 35ef8c97230aa4a2
+    213/25: 3daf38e67682de0d
+  sheet: cdc64d0b92e1cabb
+  solvedBy: [model-18a]
+  item: 44355d99520b93bf
+  readBy: model-18a
+  readOn: 2027-01-08
+14-007:
+  articles:
+    213/30: 78f15f68f9f45a66
+    6183/55: b177fa2c922ed9d4
+  sheet: 6e43c73610446b6a
+  solvedBy: [model-18a]
+  fault: The why of option E states VUK 30/4 without its exception for a return filed after an inspection began or after referral to the valuation commission.
+14-008:
+  articles:
+    213/108: c81b51c7dd65fd17
+    213/35: a0c84461a01efe47
+  sheet: b6a0af6d1ff91c6b
+  solvedBy: [model-18a]
+  item: 88988afac1821733
+  readBy: model-18a
+  readOn: 2027-01-08
+14-009:
+  articles:
+    213/107/A: b32af74223d3c176
+    2577/7: 9e0151d649d9c94f
+  sheet: ab28d5124a62d581
+  solvedBy: [model-18a]
+  item: abe33ad34e3941f2
+  readBy: model-18a
+  readOn: 2027-01-08
+14-010:
+  articles:
+    213/102: 7408a27a40851080
+    213/101: 2ad76320995d0772
+    213/18: 3aa4ef59f5b82971
+    213/106: 0f88190d0c4c365c
+  sheet: 3f4a036211724e51
+  solvedBy: [model-18a]
+  fault: 'The why of option A is false when read alone: under VUK 94/3 service is made on an adult at the home if the addressee is absent. The facts steer around this, but the explanation and basis omit it.'

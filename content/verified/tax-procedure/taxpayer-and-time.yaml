@@ -1,0 +1,39 @@
+14-001:
+  articles:
+    213/8: ffdd3759ef700188
+    213/11: cbd4e3e021965a87
+    193/94: 8d04638ed733c9db
+  sheet: 4a1db09a18fa23d9
+  solvedBy: [model-18a]
+  item: 0682cd8b6dfeea74
+  readBy: model-18a
+  readOn: 2027-01-08
+14-002:
+  articles:
+    213/9: 88caec3dcadbbb78
+    213/332: f6b2ef741a3b69e1
+    213/10: b5e0e2780512e7e8
+  sheet: a6958c35b608b2f9
+  solvedBy: [model-18a]
+  item: cb2787f1b0febb3a
+  readBy: model-18a
+  readOn: 2027-01-08
+14-003:
+  articles:
+    213/12: c33d5bc4ad31cd32
+    213/372: e498a30ac883498b
+    4721/611: 76beb52df0bf3b2a
+  sheet: 258d6d24afeb7990
+  solvedBy: [model-18a]
+  item: f400abe3cbb07436
+  readBy: model-18a
+  readOn: 2027-01-08
+14-004:
+  articles:
+    213/15: 091205f620a752ca
+    213/13: e3804f2256e89667
+  sheet: 120a5425f220ee93
+  solvedBy: [model-18a]
+  item: ec0c65f314f9146c
+  readBy: model-18a
+  readOn: 2027-01-08

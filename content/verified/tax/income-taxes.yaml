@@ -1,0 +1,67 @@
+13-005:
+  articles:
+    193/67: e04f4e89aee41fa7
+    193/1: 0ca33f814849caae
+  sheet: 1d8962ade839b805
+  solvedBy: [model-18a]
+  item: 63b026e1c7b213b6
+  readBy: model-18a
+  readOn: 2027-01-08
+13-006:
+  articles:
+    193/3: 8057bbca47532a35
+    193/5: b56bcac58e3417a3
+    193/4: d806e9e6f8a53062
+  sheet: b369c0dd4757040f
+  solvedBy: [model-18a]
+  item: 053430e25c70e43b
+  readBy: model-18a
+  readOn: 2027-01-08
+13-007:
+  articles:
+    193/61: 8099485cf4637b72
+    193/65: 24550308ee58651a
+    193/70: 0eaa599fb68bb980
+  sheet: 9c4f846ca5ee0a69
+  solvedBy: [model-18a]
+  item: 2414ee2a6e3beac2
+  readBy: model-18a
+  readOn: 2027-01-08
+13-008:
+  articles:
+    5520/5: a1b052a0f849057d
+    193/18: c9f7071584520065
+    193/Mükerrer 20: 6959b71acfda8388
+    193/21: 0ca0510e66c72f90
+  sheet: 2f5adacd9efa6a12
+  solvedBy: [model-18a]
+  item: c84cedc7cc97dedd
+  readBy: model-18a
+  readOn: 2027-01-08
+13-009:
+  articles:
+    5520/1: e170535bdfed0ff2
+    5520/2: c8d84427c479f122
+    193/37: a77b2949da5acd8c
+  sheet: 8150a20aab31d144
+  solvedBy: [model-18a]
+  item: 5adf71fe4c0e4411
+  readBy: model-18a
+  readOn: 2027-01-08
+13-010:
+  articles:
+    5520/12: 2de2844045af588a
+  sheet: 7b7d4cfbacf656f9
+  solvedBy: [model-18a]
+  item: 5531007530c6be9e
+  readBy: model-18a
+  readOn: 2027-01-08
+13-011:
+  articles:
+    193/94: 8d04638ed733c9db
+    193/70: 0eaa599fb68bb980
+  sheet: 452c99e8c9c7cb4e
+  solvedBy: [model-18a]
+  item: b329e4c2a845706b
+  readBy: model-18a
+  readOn: 2027-01-08
