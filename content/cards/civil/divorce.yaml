@@ -34,7 +34,7 @@ cards:
     front: Terk sebebiyle boşanma davası açılabilmesi için dolması gereken süreler?
     periods:
       - { amount: 6, unit: month, from: Terkle başlayan ayrılık }
-      - { amount: 2, unit: month, from: Ortak konuta dönüş ihtarı }
+      - { amount: 2, unit: month, from: Ortak konuta dönüş ihtarının tebliği }
     note: >-
       İki süre de dolmuş ve ayrılık hâlâ sürüyor olmalıdır. İhtar, hâkimden veya noterden en erken ayrılığın dördüncü ayı
       bitince istenebilir.
@@ -124,7 +124,7 @@ cards:
     front: Boşanmada maddi ve manevi tazminat
     conditions:
       - Tazminat istenen eş kusurlu olmalıdır.
-      - Maddi tazminat isteyen eş kusursuz ya da diğerinden daha az kusurlu olmalıdır.
+      - Maddi tazminat isteyen eş kusursuz ya da daha az kusurlu olmalıdır; Yargıtay bunu manevi tazminatta da arar.
       - Maddi tazminat için boşanma, isteyenin mevcut veya beklenen menfaatlerini zedelemiş olmalıdır.
       - Manevi tazminat için boşanmaya yol açan olaylar, isteyenin kişilik hakkına saldırı oluşturmalıdır.
     deadlines:

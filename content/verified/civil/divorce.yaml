@@ -69,3 +69,57 @@
   item: a31d841c273171ab
   readBy: model-04a
   readOn: 2027-01-08
+05-d12:
+  articles:
+    4721/161: 4043fc87ab4ea932
+  item: 6c08af7845cc4a07
+  readBy: model-04b
+  readOn: 2027-01-08
+05-d13:
+  articles:
+    4721/162: a2d34bdfca7b6539
+  item: 015e90e3e062ddc5
+  readBy: model-04b
+  readOn: 2027-01-08
+05-d14:
+  articles:
+    4721/164: f0924600bb0bc831
+  fault: The two months are counted from "the notice", which reads as the day it is asked for or issued. They run from its service, as question 05-027 computes.
+05-d15:
+  articles:
+    4721/166: b7dce3e6de040197
+  item: 2f5664926937a349
+  readBy: model-04b
+  readOn: 2027-01-08
+05-d16:
+  articles:
+    4721/166: b7dce3e6de040197
+  item: 080218ef8aa2c719
+  readBy: model-04b
+  readOn: 2027-01-08
+05-d17:
+  articles:
+    4721/171: c9251ed1e050416e
+    4721/172: 53e6d98e93a5fafc
+  item: 40977a756fd6037e
+  readBy: model-04b
+  readOn: 2027-01-08
+05-d18:
+  articles:
+    4721/178: 8a5728ec6f3a0474
+  item: eb5c0b0a19e0e2b1
+  readBy: model-04b
+  readOn: 2027-01-08
+05-q11:
+  articles:
+    4721/166: b7dce3e6de040197
+  item: abd01d27c09c8893
+  readBy: model-04b
+  readOn: 2027-01-08
+05-q12:
+  articles:
+    4721/174: 41666405fef442dd
+    4721/176: 72ac8f8d1e97cfc8
+    4721/178: 8a5728ec6f3a0474
+    6100/26: 2e91460e2ee15bb0
+  fault: The conditions ask for no or lesser fault only for pecuniary damages, so an equally faulty spouse seems entitled to moral damages. Settled Yargıtay practice denies both (2. HD 2014/6415 E., 2017/4456 E.).

@@ -23,9 +23,11 @@
     4721/145: 77397e8dc6619b61
     4721/146: 481290e50c19b7c2
     4721/147: c705771664a723b7
-  sheet: 7d593d7d5b45abb8
-  solvedBy: [model-04a]
-  fault: In the stem, "kendisini dul sanan ... Orhan" also reads as Orhan believing himself a widower, which changes the facts on good faith and on who is married twice.
+  sheet: d6e10c3d113c8b14
+  solvedBy: [model-04b]
+  item: ce7cfebd1b609053
+  readBy: model-04b
+  readOn: 2027-01-08
 05-023:
   articles:
     4721/147: c705771664a723b7
@@ -55,4 +57,50 @@
   solvedBy: [model-04a]
   item: d9fdafe6292925ad
   readBy: model-04a
+  readOn: 2027-01-08
+05-d08:
+  articles:
+    4721/123: 11b64b2636d8862a
+  item: 18f187cad45f7c61
+  readBy: model-04b
+  readOn: 2027-01-08
+05-d09:
+  articles:
+    4721/132: 461a8359d2baaa16
+    4721/154: c230e897a78db9a3
+  item: fa489c287015807a
+  readBy: model-04b
+  readOn: 2027-01-08
+05-d10:
+  articles:
+    4721/152: 862d8beed69d419f
+    4721/148: ef7f339e9aa117a9
+  item: cba6fd8a76f85671
+  readBy: model-04b
+  readOn: 2027-01-08
+05-d11:
+  articles:
+    4721/139: 16e64a127366af6f
+    4721/140: cf27e96677fc2ba9
+  item: d314acec4e87cf37
+  readBy: model-04b
+  readOn: 2027-01-08
+05-q09:
+  articles:
+    4721/145: 77397e8dc6619b61
+    4721/146: 481290e50c19b7c2
+    4721/147: c705771664a723b7
+    4721/156: 8fee94362fcddbf3
+  item: f873bae2c5ec221c
+  readBy: model-04b
+  readOn: 2027-01-08
+05-q10:
+  articles:
+    4721/119: da9fe463bb2ea72d
+    4721/120: 9d6a4b41d318862a
+    4721/121: 6e619de3a5da7665
+    4721/122: 7ad04413cfbb3536
+    4721/123: 11b64b2636d8862a
+  item: f1466434ae73ebbc
+  readBy: model-04b
   readOn: 2027-01-08

@@ -35,3 +35,19 @@
   item: bf3c32f7291414ec
   readBy: model-04a
   readOn: 2027-01-08
+05-q01:
+  articles:
+    4721/1: 401c6a89c69bd739
+    4721/4: c7557f8665bbb0a6
+  item: 8af6de0302e9885b
+  readBy: model-04b
+  readOn: 2027-01-08
+05-q02:
+  articles:
+    4721/3: b32451b0c6f35814
+    4721/2: 07a77dc7a3ba74b6
+    4721/988: 72954c9b236f0cb8
+    4721/1023: e7c72d34e6ac6500
+  item: 4ab22d42433b49e7
+  readBy: model-04b
+  readOn: 2027-01-08

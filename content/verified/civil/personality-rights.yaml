@@ -23,3 +23,23 @@
   item: 1caa55ad22ab2e13
   readBy: model-04a
   readOn: 2027-01-08
+05-d04:
+  articles:
+    4721/27: 65eb71c2cc2da437
+  item: e883d23c21c5a9cf
+  readBy: model-04b
+  readOn: 2027-01-08
+05-q05:
+  articles:
+    4721/25: 88c591f7cca65d50
+    4721/24: 07b595a575bfcd48
+  item: 00ae6b071cdc66ba
+  readBy: model-04b
+  readOn: 2027-01-08
+05-q06:
+  articles:
+    4721/26: 7341f385e9470777
+    4721/27: 65eb71c2cc2da437
+  item: a304b60160441dbf
+  readBy: model-04b
+  readOn: 2027-01-08

@@ -16,9 +16,12 @@
     4721/451: 0f0a87abde5b4412
     4721/342: 8e7ceed48640c62a
     4721/343: 6e47f48d2f712dc9
-  sheet: 8517970922a33e96
-  solvedBy: [model-04a]
-  fault: Item II is an instalment sale. TBK 254 requires the written consent of the legal representative no later than the contract, so approval the next day does not validate it and "Yalnız I" is right, not the key. My blind answer missed this too.
+    6098/254: eb151058f7450a0c
+  sheet: 316333e0434fd176
+  solvedBy: [model-04b]
+  item: a02b85f392183e38
+  readBy: model-04b
+  readOn: 2027-01-08
 05-007:
   articles:
     4721/18: 851bc3e7e103e763
@@ -55,6 +58,52 @@
     4721/15: b57148879d6830d9
     4721/13: 289f1510a6e28ea9
     4721/451: 0f0a87abde5b4412
+    4721/2: 07a77dc7a3ba74b6
   sheet: 3fab14e921f50446
   solvedBy: [model-04a]
-  fault: The half price steers around abuse of right (TMK 2), the settled limit on pleading incapacity, but the explanation neither names that exception nor says why the price matters.
+  item: 1dc76ad63b8de83a
+  readBy: model-04b
+  readOn: 2027-01-08
+05-d01:
+  articles:
+    4721/33: 8e6e57143acf2426
+    4721/35: 5b3e8de6bc135cd8
+  item: 22cc53f02fe43838
+  readBy: model-04b
+  readOn: 2027-01-08
+05-d02:
+  articles:
+    4721/33: 8e6e57143acf2426
+    4721/32: c53ed21b08528e09
+  item: 5d943ac798b0f279
+  readBy: model-04b
+  readOn: 2027-01-08
+05-d03:
+  articles:
+    4721/33: 8e6e57143acf2426
+    4721/34: e4f1969229af7e7b
+  item: 6b64061ec0bea3a2
+  readBy: model-04b
+  readOn: 2027-01-08
+05-q03:
+  articles:
+    4721/16: 60284484eae16c6f
+    4721/451: 0f0a87abde5b4412
+    4721/449: 5a31d3fa7ec373bf
+    4721/342: 8e7ceed48640c62a
+    4721/343: 6e47f48d2f712dc9
+    4721/126: 7e5aa0e9f5058589
+    4721/127: 3ed2b3dc00c4990e
+    4721/128: a7210d8b12252d5a
+  item: b74017cb9f23e6ca
+  readBy: model-04b
+  readOn: 2027-01-08
+05-q04:
+  articles:
+    4721/32: c53ed21b08528e09
+    4721/33: 8e6e57143acf2426
+    4721/35: 5b3e8de6bc135cd8
+    4721/131: a195e69ef7eca9a0
+  item: 5646f1a0253e400e
+  readBy: model-04b
+  readOn: 2027-01-08
