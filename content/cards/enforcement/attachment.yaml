@@ -118,16 +118,17 @@ cards:
     kind: quick
     front: Hacze iştirak
     conditions:
+      - Adi iştirak isteyen alacaklı, borçluya karşı kendi takibini yapmış ve haciz isteme yetkisini kazanmış olmalıdır.
       - Adi iştirak aciz belgesine, ilama, resmî ya da tarih ve imzası onaylı senede veya yetkili makam belgesine dayanır.
-      - Adi iştirakte ölçü tarih, ilk haciz ilamsız takibe dayanıyorsa takip talebi, ilama dayanıyorsa dava tarihidir.
-      - Adi iştirakte aciz belgesinin takibi, ilamın davası, diğer belgelerin tarihi ilk alacaklının takip ya da davasından önce olmalıdır.
+      - Adi iştirakte aciz belgesinin takibi, ilamın davası, diğer belgelerin tarihi ilk haczin takibinden (ilamlıysa davasından) önce olmalıdır.
       - Eş, çocuk ve vesayet altındaki kişi evlilik, velayet ya da vesayetten doğan alacağı için takipsiz (imtiyazlı) katılabilir.
     deadlines:
       - Hacze aynı derecede iştirak, ilk hacizle satılan malın bedeli vezneye girinceye kadar mümkündür.
-      - Evlilik, velayet ya da vesayete dayanan iştirakte haciz, ilişki sürerken veya bitimini izleyen 1 yılda konmuş olmalıdır.
+      - Evlilik, velayet veya vesayete dayalı iştirakte haciz, ilişki sürerken ya da sonraki 1 yılda (dava ve takip süresi hariç) konmuş olmalıdır.
       - İmtiyazlı iştirak talebine itiraz için 7 gün verilir; itiraz edilirse katılmak isteyen 7 gün içinde dava açmalıdır.
     notes:
       - Nafaka ilamı bulunan alacaklı, kötü niyet yoksa önceden takip yapmadan hacze aynı derecede katılabilir.
     basis:
       - { law: '2004', article: '100' }
       - { law: '2004', article: '101' }
+      - { doctrine: İcra ve iflas hukuku öğretisi, locus: Hacze adi iştirakte takip koşulu }

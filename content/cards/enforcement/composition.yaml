@@ -98,7 +98,7 @@ cards:
       - Alacaklılar, toplantının bitimini izleyen 7 gün içinde de projeye katılabilir (iltihak).
       - Alacağına itiraz edilen alacaklı, tasdik kararının ilanından itibaren 1 ay içinde dava açabilir.
     notes:
-      - Proje bağlayıcılığı kesinleşmeye ertelememişse konkordato, tasdik kararı verilince bağlayıcı olur.
+      - Konkordato kural olarak tasdik kararı verilince bağlayıcı olur; projede bunun için kararın kesinleşmesi de öngörülebilir.
       - Birinci sıra imtiyazlı alacaklar, rehnin karşıladığı kısım ve 6183 sayılı Kanun'a tabi amme alacakları için konkordato mecburi değildir.
     basis:
       - { law: '2004', article: '302' }

@@ -64,7 +64,8 @@ cards:
     front: İcra ve İflas Kanunu'nda ihtiyati haciz
     conditions:
       - Kural olarak rehinle güvenceye alınmamış ve vadesi gelmiş bir para alacağı bulunmalıdır.
-      - Vadeden önce ancak belli yerleşim yeri olmayan ya da borçtan kurtulmak için kaçmaya, mal kaçırmaya, hileye girişen borçluya karşı istenir.
+      - Belli yerleşim yeri olmayan ya da borçtan kurtulmak için kaçan veya hileyle alacaklının hakkını çiğneyen borçluda vade beklenmez.
+      - Borçtan kurtulmak için kaçmaya, mal gizlemeye ya da mal kaçırmaya hazırlanan borçluya karşı da vadeden önce istenebilir.
       - Alacaklı kural olarak teminat verir; alacak ilama dayanıyorsa teminat aranmaz, ilam niteliğindeki belgede mahkeme takdir eder.
     deadlines:
       - İnfaz, karar tarihinden itibaren 10 gün içinde istenmezse karar kendiliğinden kalkar.
@@ -72,7 +73,6 @@ cards:
       - Dinlenmemiş borçlu, hacizden (yokluğunda tutanağın tebliğinden) itibaren 7 günde mahkemeye itiraz edebilir.
     notes:
       - Ödeme emrine süresinde itiraz edilmez ya da itiraz kesin kaldırılır veya iptal edilirse haciz kendiliğinden icrai hacze dönüşür.
-      - Haksız çıkan alacaklı, borçlunun ve üçüncü kişinin haciz yüzünden uğradığı zarardan sorumludur.
     basis:
       - { law: '2004', article: '257' }
       - { law: '2004', article: '259', paragraphs: [1, 2, 3] }

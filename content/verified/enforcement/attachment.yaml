@@ -18,9 +18,12 @@
 09-017:
   articles:
     2004/83: afcd59d1b04df635
+    4857/35: d27e4d9aa9ad8a45
   sheet: d8f7921b3840a909
   solvedBy: [model-13a]
-  fault: The one-quarter floor and the queue are taught for every salary and claim. The facts steer around İş K. 35 (a quarter is the ceiling, maintenance reserved), which is never named.
+  item: 83697bd4854044f1
+  readBy: model-13b
+  readOn: 2027-01-08
 09-018:
   articles:
     2004/89: 6c913442ce020629
@@ -34,9 +37,12 @@
   articles:
     2004/99: bc252d35a0aea998
     2004/97: a43222cd66ee11d2
+    2004/97/a: f924e030adfe25ab
   sheet: 40210331071813a7
   solvedBy: [model-13a]
-  fault: The facts steer around joint possession (İİK 97/a), which reverses who must sue; the why of option A omits it, and it is neither named nor cited.
+  item: d23b5daf3ca21ccb
+  readBy: model-13b
+  readOn: 2027-01-08
 09-020:
   articles:
     2004/100: 4591b7354627378a
@@ -46,3 +52,54 @@
   item: ce709b382c587450
   readBy: model-13a
   readOn: 2027-01-08
+09-d18:
+  articles:
+    2004/78: e59dccda39556c16
+  item: c8694cd35fa47be1
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d19:
+  articles:
+    2004/79: 3bc74d06c07ac1d0
+    2004/79/a: ab7cca58a3939b98
+  item: d0d35b96c5fad537
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d20:
+  articles:
+    2004/89: 6c913442ce020629
+  item: bb18fc781e63fe46
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d21:
+  articles:
+    2004/89: 6c913442ce020629
+  item: 6112d6d9037801e1
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d22:
+  articles:
+    2004/96: 3d8b43b1bd983209
+  item: 2fd4fbaaf45c6524
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d23:
+  articles:
+    2004/97: a43222cd66ee11d2
+  item: adc6151669e16dad
+  readBy: model-13b
+  readOn: 2027-01-08
+09-q07:
+  articles:
+    2004/96: 3d8b43b1bd983209
+    2004/97: a43222cd66ee11d2
+    2004/97/a: f924e030adfe25ab
+    2004/99: bc252d35a0aea998
+  item: f506f07767d7a144
+  readBy: model-13b
+  readOn: 2027-01-08
+09-q08:
+  articles:
+    2004/100: 4591b7354627378a
+    2004/101: d67d07d11567e53b
+  fault: The conditions omit the first one of ordinary joining (own proceedings that have reached the attachment stage), and the one-year limit is stated without the suspension during a suit or proceedings (İİK 101/1).

@@ -43,3 +43,59 @@
   item: ff6c0edb77d52df9
   readBy: model-13a
   readOn: 2027-01-08
+09-d37:
+  articles:
+    2004/155: 2cc285613ad85c3c
+    2004/172: 0ca17d356776a45d
+  item: 00f65e08d8f5c0b0
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d38:
+  articles:
+    2004/156: 69c29013faf2809c
+  item: e97bd06fa4ccc552
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d39:
+  articles:
+    2004/158: 916a3aa6414fbf5b
+  item: 5e4e2a4746ef5586
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d40:
+  articles:
+    2004/219: 342795136fdc8d91
+    2004/236: cbc8631e37480ed5
+  item: c3218921826f4df5
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d41:
+  articles:
+    2004/235: f61edc49b55ec25d
+    2004/223: 8f6c43a98ddedcb7
+  item: 29fc298dd328f27f
+  readBy: model-13b
+  readOn: 2027-01-08
+09-q15:
+  articles:
+    2004/43: 413e5d07a1743a53
+    2004/44: 95d039a29d5bb554
+    2004/154: c8c11bba0f81b184
+    2004/156: 69c29013faf2809c
+    2004/158: 916a3aa6414fbf5b
+    2004/165: 15de60dc6736c95f
+    2004/177: f4221ce06daf019d
+  item: 4a9793a78e60bf72
+  readBy: model-13b
+  readOn: 2027-01-08
+09-q16:
+  articles:
+    2004/184: 5cb0281d8df9d611
+    2004/191: a6315b9e3329dfe8
+    2004/193: 16bd78f8fd7072f2
+    2004/194: 6169078dd62762d7
+    2004/195: 6f8d4edac24ee568
+    2004/196: a8f4506663f5cbf4
+  item: 81e81ed4d3adcd52
+  readBy: model-13b
+  readOn: 2027-01-08

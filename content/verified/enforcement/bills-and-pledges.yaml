@@ -34,8 +34,67 @@
 09-027:
   articles:
     2004/149: 88a2e4569ab4afaf
+    4721/887: 6c92f4182fed0b48
     2004/149/b: b6410382c87fe5b7
     2004/32: 0508ab60afc510d1
   sheet: b5a2d709abfdb34f
   solvedBy: [model-13a]
-  fault: Proceeding against the third-party owner depends on the demand to both (TMK 887). The stem supplies that fact, but the step is unexplained and uncited.
+  item: 6c1a1845144cb742
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d28:
+  articles:
+    2004/168: 0d9445e3371156eb
+    2004/169: 82734c42b54149ac
+    2004/170: 52381b7ef3df2492
+  item: 9b6a3b177abb97dc
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d29:
+  articles:
+    2004/168: 0d9445e3371156eb
+    2004/171: ba507cc87225b33c
+  item: 81b0c6a63c95a5a0
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d30:
+  articles:
+    2004/146: dd291a6aa9bf4a13
+    2004/147: ff7a615878ff0729
+  item: a64221b0f8094880
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d31:
+  articles:
+    2004/149: 88a2e4569ab4afaf
+    2004/149/b: b6410382c87fe5b7
+    2004/150: 67a5b78346d6a390
+  item: dc21c9a157cba08f
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d32:
+  articles:
+    2004/150/e: 5e198f34b02ae7cc
+    2004/153/a: 28cc993651ce54cf
+  item: 52dd884854cda066
+  readBy: model-13b
+  readOn: 2027-01-08
+09-q11:
+  articles:
+    2004/167: 8d33aa796d2dd26b
+    2004/168: 0d9445e3371156eb
+    2004/169: 82734c42b54149ac
+    2004/169/a: d22184af9ee2d184
+    2004/170: 52381b7ef3df2492
+    2004/170/a: 60015e6a62b65268
+  item: da0196cd915bb591
+  readBy: model-13b
+  readOn: 2027-01-08
+09-q12:
+  articles:
+    2004/45: 0d2b9b01ee4c47c4
+    2004/152: 978ec102d80b23da
+    2004/167: 8d33aa796d2dd26b
+  item: 015879cc4ea0d40a
+  readBy: model-13b
+  readOn: 2027-01-08

@@ -4,7 +4,9 @@
     2004/289: f1d47bf59e7b230f
   sheet: aedd1923094cb1c8
   solvedBy: [model-13a]
-  fault: Labelled a case, but the stem grants that the request is well founded and asks only the statutory ceiling, so no fact moves the answer. It is a rule.
+  item: 65a71f953a38adee
+  readBy: model-13b
+  readOn: 2027-01-08
 09-037:
   articles:
     2004/294: 2f8302df53e3ccc8
@@ -24,3 +26,45 @@
   item: d8d822ff318cfd15
   readBy: model-13a
   readOn: 2027-01-08
+09-d42:
+  articles:
+    2004/287: 8c66d2559ad5b867
+  item: 9d1329505200b09e
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d43:
+  articles:
+    2004/289: f1d47bf59e7b230f
+  item: 92b45398ed429cd3
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d44:
+  articles:
+    2004/288: 57d5ce270c0fc6d2
+    2004/289: f1d47bf59e7b230f
+  item: 1ef56a8b6d2f25ee
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d45:
+  articles:
+    2004/299: dbb8edb4caf0f99d
+  item: 2b3c4ef9b9c26145
+  readBy: model-13b
+  readOn: 2027-01-08
+09-q17:
+  articles:
+    2004/288: 57d5ce270c0fc6d2
+    2004/294: 2f8302df53e3ccc8
+    2004/295: 0c63b70cdde4f3eb
+    2004/296: d963cedeb077f347
+    2004/297: 85590b4a3d7f93fb
+  item: d199abc6fa53fe1b
+  readBy: model-13b
+  readOn: 2027-01-08
+09-q18:
+  articles:
+    2004/302: 9af484e26cad4fe3
+    2004/305: 978d823509430897
+    2004/308/b: c6931df0f2c8a250
+    2004/308/c: bff4ecc2e846b910
+  fault: 'Turkish: "Proje bağlayıcılığı kesinleşmeye ertelememişse" reads as a noun compound with no object, and does not say whose finality is meant.'

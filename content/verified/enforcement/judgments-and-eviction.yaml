@@ -33,3 +33,46 @@
   item: f41617d764db3648
   readBy: model-13a
   readOn: 2027-01-08
+09-d14:
+  articles:
+    2004/33: 462e27a04c65264f
+  fault: The front opens this remedy to any payment, respite or limitation before service. By settled practice only grounds arising after the judgment may be raised, and the card never says so.
+09-d15:
+  articles:
+    2004/39: 3aa41a7f249bd56f
+  item: d40d6a0903852c3e
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d16:
+  articles:
+    2004/269/a: 1c4db765cc589220
+    6098/315: 9d8c4a6b90fde5bd
+  item: 59b7951761bcec1d
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d17:
+  articles:
+    2004/272: 9dab87dfc0110524
+    6098/347: e5fc7df397d54783
+    6098/352: 7b379b2549b3c686
+  item: da50d6422ee66210
+  readBy: model-13b
+  readOn: 2027-01-08
+09-q05:
+  articles:
+    2004/36: d5d376d35947bf9b
+    6100/350: 9c1828c9e1b24c7d
+    6100/367: d796a922ed29933a
+  item: 2208325b362f2b65
+  readBy: model-13b
+  readOn: 2027-01-08
+09-q06:
+  articles:
+    2004/269: 885242418a533604
+    2004/269/a: 1c4db765cc589220
+    2004/269/c: e4c7f739803c8b27
+    6098/315: 9d8c4a6b90fde5bd
+    6325/18/B: 6ab5f05d2e152b78
+  item: ee6c0f7ba84fb4f1
+  readBy: model-13b
+  readOn: 2027-01-08

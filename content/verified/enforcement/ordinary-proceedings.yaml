@@ -51,3 +51,76 @@
   item: f055257801cac2c7
   readBy: model-13a
   readOn: 2027-01-08
+09-d05:
+  articles:
+    2004/60: 42ec7d1ef9a2b610
+    2004/78: e59dccda39556c16
+  item: 4c694e1303cc3e65
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d06:
+  articles:
+    2004/62: 997bd00b28505014
+    2004/66: 2428c1f5b99e6823
+  item: 94353df2b6609e56
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d07:
+  articles:
+    2004/65: 3cdd8db85dc89ca3
+  item: 08bcdc7410b7be75
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d08:
+  articles:
+    2004/67: 7aa15497c476ea50
+  item: 87fbea18454d5b93
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d09:
+  articles:
+    2004/68: 354ffee3422e171d
+    2004/67: 7aa15497c476ea50
+  item: 5e0acf45960a14d2
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d10:
+  articles:
+    2004/68/a: e261268e4d467c46
+    2004/69: 2bfffa3cca2b0479
+  item: 64cc48e73f8a0a2a
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d11:
+  articles:
+    2004/69: 2bfffa3cca2b0479
+  item: 60ec5d1d53a2eeb7
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d12:
+  articles:
+    2004/72: 4dada7a03a98ce95
+  item: 223440594b44bd5a
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d13:
+  articles:
+    2004/75: 9eb1ef5aa646522e
+    2004/76: 4f7b25d15ec85378
+  item: 1005c71cdea62458
+  readBy: model-13b
+  readOn: 2027-01-08
+09-q03:
+  articles:
+    2004/67: 7aa15497c476ea50
+    2004/66: 2428c1f5b99e6823
+    6102/5/A: e690f1581ccf1479
+  item: 43966d4ae1807614
+  readBy: model-13b
+  readOn: 2027-01-08
+09-q04:
+  articles:
+    2004/72: 4dada7a03a98ce95
+  item: e66b72d2fc9b34ba
+  readBy: model-13b
+  readOn: 2027-01-08

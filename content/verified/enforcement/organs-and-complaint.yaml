@@ -31,3 +31,46 @@
   item: 6a8fa318d7cd31bf
   readBy: model-13a
   readOn: 2027-01-08
+09-d01:
+  articles:
+    2004/16: 39fc2d4c9353b974
+  item: a69c34ae0cdd80f8
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d02:
+  articles:
+    2004/363: c9a630a0b20abec4
+  item: a7be9e7d291df8af
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d03:
+  articles:
+    2004/7: b3c45559f5ac7531
+    2004/5: 27efd4b0b4de73a6
+  item: bafb85d1feca8820
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d04:
+  articles:
+    2004/52: bdda1bbf03866dcc
+    2004/19: 44adba9935bd71ad
+  item: 5f221e0643bc01a1
+  readBy: model-13b
+  readOn: 2027-01-08
+09-q01:
+  articles:
+    2004/16: 39fc2d4c9353b974
+    2004/17: d624a3e9ce1a054f
+    2004/18: d734422444bcb839
+    2004/22: 710cf6941c373803
+  item: 82e06638a814b533
+  readBy: model-13b
+  readOn: 2027-01-08
+09-q02:
+  articles:
+    2004/5: 27efd4b0b4de73a6
+    2004/6: 9f41e82e30d51afc
+    2004/7: b3c45559f5ac7531
+  item: e2afec436a098e32
+  readBy: model-13b
+  readOn: 2027-01-08

@@ -27,3 +27,47 @@
   item: 9ccab21daf89fbcb
   readBy: model-13a
   readOn: 2027-01-08
+09-d33:
+  articles:
+    2004/261: 8421fdcc62fc1488
+  item: e430530fa204f034
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d34:
+  articles:
+    2004/264: 16c2bd4ee95a837d
+  item: 6af85f76c9fcaf97
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d35:
+  articles:
+    2004/265: 03a9544d28148a69
+  item: 2ce573396b901b91
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d36:
+  articles:
+    2004/284: 5accbf751d9d0fe4
+  item: 157c8ffbd8e1fc7a
+  readBy: model-13b
+  readOn: 2027-01-08
+09-q13:
+  articles:
+    2004/257: a2145637172c7ab2
+    2004/259: 451f82dc2193ac72
+    2004/261: 8421fdcc62fc1488
+    2004/264: 16c2bd4ee95a837d
+    2004/265: 03a9544d28148a69
+  fault: 'The grounds before maturity are given as a closed list ("ancak") that differs from İİK 257/2: concealing goods is missing, and mere preparation to flee or remove goods suffices, while fraud must actually be committed.'
+09-q14:
+  articles:
+    2004/277: e748839dc84ea21c
+    2004/278: 36dbcb9ddff3ae4c
+    2004/279: 403d0a7f263e90cc
+    2004/280: ae21d18c86ae62b4
+    2004/282: 42a2ef8859c695aa
+    2004/283: 6b8a6fe473df9a1e
+    2004/284: 5accbf751d9d0fe4
+  item: 0567c06496fa57ce
+  readBy: model-13b
+  readOn: 2027-01-08

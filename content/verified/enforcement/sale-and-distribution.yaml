@@ -24,3 +24,42 @@
   item: 49e9396fb4c3951f
   readBy: model-13a
   readOn: 2027-01-08
+09-d24:
+  articles:
+    2004/106: e4d15038464593e5
+    2004/110: 5eaf35c00e377897
+  item: 5d2420a5db54b0d7
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d25:
+  articles:
+    2004/111/a: 0a688bd6efc03177
+  item: 3475e4185be9a78c
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d26:
+  articles:
+    2004/134: 1bc4d47e2b309c4f
+  item: 32cdc3d289456ac0
+  readBy: model-13b
+  readOn: 2027-01-08
+09-d27:
+  articles:
+    2004/142: 9052958ac1c641ce
+  item: 220b7f7bcb3fbcfd
+  readBy: model-13b
+  readOn: 2027-01-08
+09-q09:
+  articles:
+    2004/134: 1bc4d47e2b309c4f
+  item: 35c3b2b0336ee22c
+  readBy: model-13b
+  readOn: 2027-01-08
+09-q10:
+  articles:
+    2004/143: 876e7a62535fcb23
+    2004/105: 624da8d059aa82ab
+    2004/277: e748839dc84ea21c
+  item: 6b6e4117bec17530
+  readBy: model-13b
+  readOn: 2027-01-08
