@@ -19,7 +19,8 @@ cards:
     kind: quick
     front: Yüce Divan
     conditions:
-      - Cumhurbaşkanı hariç, Anayasa'nın saydığı görevliler Yüce Divanda yalnız görevleriyle ilgili suçlardan yargılanır.
+      - Anayasa m. 148'de sayılan görevliler, görevleriyle ilgili suçlardan Yüce Divanda yargılanır.
+      - Cumhurbaşkanının Yüce Divana sevkini düzenleyen Anayasa m. 105 ise görev suçu ile kişisel suç ayrımı yapmaz.
     deadlines:
       - Hükmün açıklanmasından (yoklukta tebliğinden) itibaren 15 gün içinde yeniden inceleme istenebilir.
     notes:

@@ -43,3 +43,78 @@
   item: f3b80e9f99dea623
   readBy: model-02a
   readOn: 2027-01-08
+04-d03:
+  articles:
+    2577/10: 407456288acf9af2
+  item: 4455101c50d83607
+  readBy: model-02b
+  readOn: 2027-01-08
+04-d04:
+  articles:
+    2577/7: 9e0151d649d9c94f
+  item: 0db3941ca4d88d02
+  readBy: model-02b
+  readOn: 2027-01-08
+04-d05:
+  articles:
+    2577/10: 407456288acf9af2
+  item: efccc4cfe48d1d57
+  readBy: model-02b
+  readOn: 2027-01-08
+04-d06:
+  articles:
+    2577/10: 407456288acf9af2
+  item: 3ead8824f710b7d9
+  readBy: model-02b
+  readOn: 2027-01-08
+04-d07:
+  articles:
+    2577/11: ba517e8874888b78
+    2577/20/A: 3cd0e40a24476b77
+    2577/20/B: f54baa6089fc46a5
+  item: 422d2e87236f2dfd
+  readBy: model-02b
+  readOn: 2027-01-08
+04-d08:
+  articles:
+    2577/13: d77b64e1bb3e45fe
+  item: d8498cbf9271e818
+  readBy: model-02b
+  readOn: 2027-01-08
+04-d09:
+  articles:
+    2577/9: 9a2ee992f1c469c6
+  item: ffa8130873031800
+  readBy: model-02b
+  readOn: 2027-01-08
+04-d10:
+  articles:
+    2577/7: 9e0151d649d9c94f
+  item: 812a509710c91e7f
+  readBy: model-02b
+  readOn: 2027-01-08
+04-d23:
+  articles:
+    2577/7: 9e0151d649d9c94f
+    2577/20/A: 3cd0e40a24476b77
+    2577/20/B: f54baa6089fc46a5
+  item: b8e991f1d5740e7c
+  readBy: model-02b
+  readOn: 2027-01-08
+04-q03:
+  articles:
+    2577/2: ffcaf708b64d7c4b
+    2577/7: 9e0151d649d9c94f
+    2577/14: 6e2ed518621f07cd
+  item: b24610e4d209a0ab
+  readBy: model-02b
+  readOn: 2027-01-08
+04-q04:
+  articles:
+    2577/2: ffcaf708b64d7c4b
+    2577/12: 4deabeb0ab39dc0f
+    2577/13: d77b64e1bb3e45fe
+    2577/16: 736666bf6126a898
+  item: 34cf5dc3c268b14a
+  readBy: model-02b
+  readOn: 2027-01-08

@@ -21,4 +21,44 @@
     2577/51: 1d2f4fb0a9974980
   sheet: d0bd534afda78ba5
   solvedBy: [model-02a]
-  fault: The basis text opens every ruling given as final to the appeal in the interest of the law; İYUK 51/1 names only those of the administrative, tax and regional courts, not those of Danıştay.
+  item: 52b661dde20781b6
+  readBy: model-02b
+  readOn: 2027-01-08
+04-d19:
+  articles:
+    2577/45: 39c391f2ed1c34b8
+  fault: The exceptions leave out central-exam cases, which the sister cards name beside the urgent procedure; a candidate infers a thirty-day istinaf where İYUK 20/B-1-f gives a five-day temyiz.
+04-d20:
+  articles:
+    2577/46: 050c54e40dbcb3a4
+    2577/48: 45537949506e26b7
+  item: d1e61c26de456b17
+  readBy: model-02b
+  readOn: 2027-01-08
+04-d21:
+  articles:
+    2577/53: 2664fe3af7128cad
+  item: 27022e2c9cd2a4d5
+  readBy: model-02b
+  readOn: 2027-01-08
+04-d22:
+  articles:
+    2577/48: 45537949506e26b7
+  item: ad93bc03d6c38f67
+  readBy: model-02b
+  readOn: 2027-01-08
+04-q09:
+  articles:
+    2577/45: 39c391f2ed1c34b8
+  fault: The list of cases outside istinaf reads as complete but leaves out central-exam cases, which go straight to temyiz (İYUK 20/B-1-f).
+04-q10:
+  articles:
+    2577/46: 050c54e40dbcb3a4
+    2577/49: f6757bb87bd05aa2
+    2577/50: eb91c49856e1101f
+    2577/20/A: 3cd0e40a24476b77
+    2577/20/B: f54baa6089fc46a5
+    2575/25: e27a3272ba9cdf05
+  item: a831c390c65e22be
+  readBy: model-02b
+  readOn: 2027-01-08

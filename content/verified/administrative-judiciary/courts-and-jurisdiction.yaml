@@ -40,9 +40,13 @@
   articles:
     2577/38: 061dc2275f245b9e
     2577/39: 36d2cdb1fc1ed9ff
+    2575/27: 948fca300614db89
+    2575/52: 608265dba809f19c
   sheet: 18170e022fe38623
   solvedBy: [model-02a]
-  fault: The why of option E says that a chamber, never a board, rules on connection. Danıştay K. 52/1-f gives it to the Başkanlar Kurulu between an administrative and a tax court; that exception and the deciding 27/2-5 are uncited.
+  item: ff3fd9282a7708f5
+  readBy: model-02b
+  readOn: 2027-01-08
 04-006:
   articles:
     2247/19: 4b61e986d990f656
@@ -51,4 +55,36 @@
   solvedBy: [model-02a]
   item: 4fb621d5b411fd24
   readBy: model-02a
+  readOn: 2027-01-08
+04-d01:
+  articles:
+    2247/12: 1272353e4b1ca993
+  item: 08c95aefd9948526
+  readBy: model-02b
+  readOn: 2027-01-08
+04-d02:
+  articles:
+    2577/41: a4b044d2f519f2e8
+    2577/42: 2ad9fdecb54e88d0
+  item: d8f0e23c55bf1da0
+  readBy: model-02b
+  readOn: 2027-01-08
+04-q01:
+  articles:
+    2575/24: e60300a7c59dd912
+    2575/38: d5e5ac3a5b05a3ba
+    2577/7: 9e0151d649d9c94f
+  item: c2b6d225e9ce4e0f
+  readBy: model-02b
+  readOn: 2027-01-08
+04-q02:
+  articles:
+    2577/32: 33baff81f50c30b4
+    2577/33: e7994b4c78d3df59
+    2577/34: 217cb163067ee12e
+    2577/36: fe54b8a1465e5fa9
+    2577/14: 6e2ed518621f07cd
+    2577/15: cf526d1c18e36073
+  item: c1eb1e32513f52ad
+  readBy: model-02b
   readOn: 2027-01-08

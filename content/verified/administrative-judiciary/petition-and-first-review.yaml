@@ -26,3 +26,43 @@
   item: ae810fac70215691
   readBy: model-02a
   readOn: 2027-01-08
+04-d11:
+  articles:
+    2577/14: 6e2ed518621f07cd
+    2577/20/A: 3cd0e40a24476b77
+    2577/20/B: f54baa6089fc46a5
+  item: 6386790d1811f45d
+  readBy: model-02b
+  readOn: 2027-01-08
+04-d12:
+  articles:
+    2577/15: cf526d1c18e36073
+    2577/8: b051455713dbe951
+  item: 36781958b5e52f07
+  readBy: model-02b
+  readOn: 2027-01-08
+04-d13:
+  articles:
+    2577/16: 736666bf6126a898
+    2577/27: afb3111c8ae13e9c
+  item: 0230a8d65660d37f
+  readBy: model-02b
+  readOn: 2027-01-08
+04-q05:
+  articles:
+    2577/14: 6e2ed518621f07cd
+    2577/15: cf526d1c18e36073
+    2577/3: 9668d4935f24978d
+    2577/5: 30344931e2e6b7c4
+  item: 234fb06491b66819
+  readBy: model-02b
+  readOn: 2027-01-08
+04-q06:
+  articles:
+    2577/3: 9668d4935f24978d
+    2577/4: 198905c12db18a03
+    2577/5: 30344931e2e6b7c4
+    2577/6: 9d71ed8f4892157c
+  item: c9394065fbb28826
+  readBy: model-02b
+  readOn: 2027-01-08

@@ -14,7 +14,9 @@
     2577/45: 39c391f2ed1c34b8
   sheet: a5143e41fce2bbdb
   solvedBy: [model-02a]
-  fault: The why of option D and the text for İYUK 27 open every stay ruling in the general procedure to objection; those given during istinaf or temyiz are final (İYUK 52/4).
+  item: bf94760a9bc5f28d
+  readBy: model-02b
+  readOn: 2027-01-08
 04-017:
   articles:
     2577/27: afb3111c8ae13e9c
@@ -31,4 +33,51 @@
   solvedBy: [model-02a]
   item: 79670f9797356f73
   readBy: model-02a
+  readOn: 2027-01-08
+04-d14:
+  articles:
+    2577/27: afb3111c8ae13e9c
+    2577/20/A: 3cd0e40a24476b77
+    2577/20/B: f54baa6089fc46a5
+  item: 7915882b64cc835e
+  readBy: model-02b
+  readOn: 2027-01-08
+04-d15:
+  articles:
+    2577/28: 4ab24628c1978185
+  fault: It starts the thirty days at service for every judgment; for sums awarded, fees and costs they run from written notice of the bank account (İYUK 28/2, uncited).
+04-d16:
+  articles:
+    2577/20/A: 3cd0e40a24476b77
+    2577/7: 9e0151d649d9c94f
+  item: 04cb8244432d6682
+  readBy: model-02b
+  readOn: 2027-01-08
+04-d17:
+  articles:
+    2577/20/B: f54baa6089fc46a5
+    2577/8: b051455713dbe951
+  item: 0f3252bcbce5f805
+  readBy: model-02b
+  readOn: 2027-01-08
+04-d18:
+  articles:
+    2577/20/A: 3cd0e40a24476b77
+    2577/45: 39c391f2ed1c34b8
+  item: 1ee6550d1b4ef640
+  readBy: model-02b
+  readOn: 2027-01-08
+04-q07:
+  articles:
+    2577/27: afb3111c8ae13e9c
+  item: 44629aae977c4665
+  readBy: model-02b
+  readOn: 2027-01-08
+04-q08:
+  articles:
+    2577/20/A: 3cd0e40a24476b77
+    2577/11: ba517e8874888b78
+    2577/45: 39c391f2ed1c34b8
+  item: 518c8b3efb60e4e7
+  readBy: model-02b
   readOn: 2027-01-08

@@ -12,7 +12,9 @@
     2709/149: 4e1c1e9833bb7f06
   sheet: 7c1ba00a39c38b9c
   solvedBy: [model-02a]
-  fault: The text for AY 149 says that ten members are enough for the Plenary to sit; the article also requires the President or a designated vice-president in the chair.
+  item: ed9022c8134b7f82
+  readBy: model-02b
+  readOn: 2027-01-08
 02-003:
   articles:
     6216/19: 9af0ab98757b1191
@@ -39,4 +41,34 @@
   solvedBy: [model-02a]
   item: b8e2b946b085b4e0
   readBy: model-02a
+  readOn: 2027-01-08
+02-d01:
+  articles:
+    2709/147: 2cc9752d130186ff
+    6216/11: ed85bfa71a184db9
+  item: 37f07e17f7f167cd
+  readBy: model-02b
+  readOn: 2027-01-08
+02-d02:
+  articles:
+    2709/146: dfe1b07d8bb126b2
+  item: 85322879d9aa4891
+  readBy: model-02b
+  readOn: 2027-01-08
+02-q01:
+  articles:
+    2709/146: dfe1b07d8bb126b2
+    2709/147: 2cc9752d130186ff
+  item: bdc475f8de18d3ce
+  readBy: model-02b
+  readOn: 2027-01-08
+02-q02:
+  articles:
+    2709/149: 4e1c1e9833bb7f06
+    6216/21: c1b17cebbcfddef7
+    6216/48: df0f070a38097ed7
+    6216/49: 9f191065c1f563de
+    6216/65: f36130278154dfdf
+  item: 41fc40444fc96000
+  readBy: model-02b
   readOn: 2027-01-08

@@ -48,3 +48,44 @@
   item: 0b8e752a9637ab67
   readBy: model-02a
   readOn: 2027-01-08
+02-d08:
+  articles:
+    6216/47: aa2aef56f03f7e06
+    6216/48: df0f070a38097ed7
+  item: 35ad6a799cbd92ba
+  readBy: model-02b
+  readOn: 2027-01-08
+02-d09:
+  articles:
+    6216/47: aa2aef56f03f7e06
+  item: 95088086b245a2c6
+  readBy: model-02b
+  readOn: 2027-01-08
+02-d10:
+  articles:
+    6216/47: aa2aef56f03f7e06
+  item: f87b213649553fba
+  readBy: model-02b
+  readOn: 2027-01-08
+02-d11:
+  articles:
+    6216/49: 9f191065c1f563de
+  item: 105c8da41cb7ab29
+  readBy: model-02b
+  readOn: 2027-01-08
+02-q05:
+  articles:
+    6216/45: d46dd11114ad0b10
+    6216/46: 01d8a1deca826b35
+    6216/47: aa2aef56f03f7e06
+  item: f54cfdf9e65c23a6
+  readBy: model-02b
+  readOn: 2027-01-08
+02-q06:
+  articles:
+    6216/48: df0f070a38097ed7
+    6216/49: 9f191065c1f563de
+    6216/50: 5de9aa595e9589e2
+  item: 63480fdb69aaf4c1
+  readBy: model-02b
+  readOn: 2027-01-08

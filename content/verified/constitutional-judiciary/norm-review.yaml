@@ -59,3 +59,54 @@
   item: dacaa884d5ef85b7
   readBy: model-02a
   readOn: 2027-01-08
+02-d03:
+  articles:
+    6216/37: 6d7e0bdd06a4d40c
+    2709/148: 9034fdb2757ef343
+  item: 468a9f903b087109
+  readBy: model-02b
+  readOn: 2027-01-08
+02-d04:
+  articles:
+    6216/37: 6d7e0bdd06a4d40c
+    6216/35: 20d7340cb1778480
+    6216/36: 45b3297b42266eb7
+  item: aa864b4c4982d2a0
+  readBy: model-02b
+  readOn: 2027-01-08
+02-d05:
+  articles:
+    6216/40: 3867990f4f948eb3
+  item: c18095b6ccdcfc3c
+  readBy: model-02b
+  readOn: 2027-01-08
+02-d06:
+  articles:
+    2709/152: 5075ca28e0068c5a
+  item: 0451aec771de0400
+  readBy: model-02b
+  readOn: 2027-01-08
+02-d07:
+  articles:
+    2709/153: c7a2801149b852ab
+  item: 1e8a83e8d71958b6
+  readBy: model-02b
+  readOn: 2027-01-08
+02-q03:
+  articles:
+    2709/148: 9034fdb2757ef343
+    6216/35: 20d7340cb1778480
+    6216/37: 6d7e0bdd06a4d40c
+    6216/42: 07b8584aa318f430
+  item: b31919e8a65f2b31
+  readBy: model-02b
+  readOn: 2027-01-08
+02-q04:
+  articles:
+    2709/152: 5075ca28e0068c5a
+    6216/36: 45b3297b42266eb7
+    6216/40: 3867990f4f948eb3
+    6216/41: d8c0e38936780e55
+  item: 92f4d6a5f81b545d
+  readBy: model-02b
+  readOn: 2027-01-08

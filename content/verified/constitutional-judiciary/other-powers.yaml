@@ -24,3 +24,25 @@
   item: 06817140db5e359a
   readBy: model-02a
   readOn: 2027-01-08
+02-d12:
+  articles:
+    6216/58: 7c825053f609601d
+  item: 391dbf1af94d554c
+  readBy: model-02b
+  readOn: 2027-01-08
+02-q07:
+  articles:
+    2709/148: 9034fdb2757ef343
+    2709/105: 7b5e3f5697323a48
+    6216/57: bab7f1fb815ddf8f
+    6216/58: 7c825053f609601d
+  fault: The condition excepts the President without giving his rule (AY 105), so read alone it contradicts AY 148/6, which names him first among those tried for offences of office.
+02-q08:
+  articles:
+    2709/69: 9da74912d6be8c10
+    6216/52: e064b5f1c6bee598
+    6216/53: e63658a39da115a2
+    2820/101: 9cff8e123c34ec11
+  item: b455667aa0d30845
+  readBy: model-02b
+  readOn: 2027-01-08
