@@ -29,9 +29,9 @@ cards:
     deadlines:
       - Seçimle gelen üyelerin görev süresi dört yıldır; süresi biten üye bir kez daha seçilebilir.
     notes:
-      - Kurulun on üç üyesi ve iki dairesi vardır.
-      - Kurulun Başkanı olan Adalet Bakanı, dairelerin çalışmalarına katılamaz.
+      - Kurulun on üç üyesi ve iki dairesi vardır; Kurul Başkanı olan Adalet Bakanı, dairelerin çalışmalarına katılamaz.
       - Anayasa, Adalet Bakanlığı Müsteşarını Kurulun tabiî üyesi sayar.
+      - Müsteşar kadrosu kurulup atama yapılana kadar Müsteşarın Kuruldaki görevlerini, Bakanın belirlediği bakan yardımcısı yürütür.
       - Cumhurbaşkanı, birinci sınıf hâkim ve savcılardan dört üye seçer; bunların üçü adli, biri idari yargıdandır.
       - TBMM yedi üye seçer; bunların üçü Yargıtaydan, biri Danıştaydan, üçü hukukçu öğretim üyeleri ile avukatlardandır.
       - Kurulun yalnızca meslekten çıkarma cezasına ilişkin kararlarına karşı yargı yolu açıktır.
@@ -40,6 +40,7 @@ cards:
       - { law: '2709', article: '159' }
       - { law: '2709', article: '154' }
       - { law: '2709', article: '155' }
+      - { law: '6087', article: 'Geçici 8' }
 
   - id: 01-q16
     kind: quick

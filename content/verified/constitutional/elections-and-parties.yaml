@@ -32,3 +32,38 @@
   item: 15d240faa5cce043
   readBy: model-01a
   readOn: 2027-01-08
+01-d05:
+  articles:
+    2709/78: 75553cc854ddb718
+  item: 619b5c18bd071ecf
+  readBy: model-01b
+  readOn: 2027-01-08
+01-d06:
+  articles:
+    2709/78: 75553cc854ddb718
+  item: 4c2f5268f7b00075
+  readBy: model-01b
+  readOn: 2027-01-08
+01-d07:
+  articles:
+    2709/67: 97a9fc0f16f4c8a9
+  item: baf1a2c2fdd8f0c8
+  readBy: model-01b
+  readOn: 2027-01-08
+01-q09:
+  articles:
+    2709/76: 1314f8f7caaba421
+    2839/11: 89f409bde40a612d
+    2839/18: 14b19a776f5a3893
+  item: ba701e3a7cec2cf0
+  readBy: model-01b
+  readOn: 2027-01-08
+01-q10:
+  articles:
+    2709/68: 8c1c67357e4b3a05
+    2709/69: 9da74912d6be8c10
+    2820/8: 7071ca212e1b156c
+    2820/11: c01bb373633907f5
+  item: 9185716d4b5f92ab
+  readBy: model-01b
+  readOn: 2027-01-08

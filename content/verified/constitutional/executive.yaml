@@ -18,7 +18,9 @@
     2709/119: f02aae5eb83c8ff6
   sheet: 77d0054d42275114
   solvedBy: [model-01a]
-  fault: The basis text closes personal and political rights to all decrees; the exception of AY 119/6 for emergency decrees, on which the why of option C turns, is stated in no basis.
+  item: bcf14617ded58094
+  readBy: model-01b
+  readOn: 2027-01-08
 01-031:
   articles:
     2709/106: a936a597012417db
@@ -60,4 +62,64 @@
   solvedBy: [model-01a]
   item: 4cb031ef6b6df406
   readBy: model-01a
+  readOn: 2027-01-08
+01-d14:
+  articles:
+    2709/106: a936a597012417db
+    6271/3: 8826155e36ce1356
+  item: e9c132cbb72a3ca6
+  readBy: model-01b
+  readOn: 2027-01-08
+01-d15:
+  articles:
+    2709/119: f02aae5eb83c8ff6
+  item: 7bda7c8cac8dc532
+  readBy: model-01b
+  readOn: 2027-01-08
+01-d16:
+  articles:
+    2709/119: f02aae5eb83c8ff6
+  item: c414ae41622d7a70
+  readBy: model-01b
+  readOn: 2027-01-08
+01-d17:
+  articles:
+    2709/119: f02aae5eb83c8ff6
+  item: fd1ecf148c00cec4
+  readBy: model-01b
+  readOn: 2027-01-08
+01-d18:
+  articles:
+    2709/105: 7b5e3f5697323a48
+    2709/106: a936a597012417db
+  item: f85d14f9437bcd2e
+  readBy: model-01b
+  readOn: 2027-01-08
+01-d19:
+  articles:
+    2709/105: 7b5e3f5697323a48
+    2709/106: a936a597012417db
+  item: 2d4ecbc31bbe6709
+  readBy: model-01b
+  readOn: 2027-01-08
+01-d20:
+  articles:
+    2709/105: 7b5e3f5697323a48
+    2709/106: a936a597012417db
+  item: 9c0584fa35786d61
+  readBy: model-01b
+  readOn: 2027-01-08
+01-q13:
+  articles:
+    2709/104: 71c1e7a649e336e0
+    2709/13: a0e8c221f3113307
+    2709/148: 9034fdb2757ef343
+  item: a0edf9db1506746c
+  readBy: model-01b
+  readOn: 2027-01-08
+01-q14:
+  articles:
+    2709/118: a452ae032195d233
+  item: 489c7294f7b99f0d
+  readBy: model-01b
   readOn: 2027-01-08

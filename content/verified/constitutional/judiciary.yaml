@@ -22,10 +22,37 @@
     2709/159: c7058b8f50228ba6
   sheet: f01269016f90b04b
   solvedBy: [model-01a]
-  fault: The why of option E ties the first-class condition to the three ordinary-court members only; AY 159/3 requires it of the administrative-court member too.
+  item: 8c5e4ceeaf6fe29f
+  readBy: model-01b
+  readOn: 2027-01-08
 01-039:
   articles:
     2709/160: 6c2526b2e8bed713
+    6085/55: 1c1d87050c48155f
+    6085/57: 7b0a8e6bd52fa740
   sheet: 7816ffcf9791f994
   solvedBy: [model-01a]
-  fault: The explanation sends Rıza straight to karar düzeltme, but under Law 6085 arts. 55 and 57 a chamber ruling goes to the Temyiz Kurulu and only its decision is open to karar düzeltme. The why of option B relies on AY 160/2, uncited.
+  item: fa0e315ebc154e25
+  readBy: model-01b
+  readOn: 2027-01-08
+01-d21:
+  articles:
+    2709/160: 6c2526b2e8bed713
+    6085/57: 7b0a8e6bd52fa740
+  item: 1bf2679853b2229d
+  readBy: model-01b
+  readOn: 2027-01-08
+01-q15:
+  articles:
+    2709/159: c7058b8f50228ba6
+    2709/154: c8c9a34c79245a98
+    2709/155: ddb4cf32bc5cbb0d
+  fault: 'Names the Müsteşar as ex officio member without saying that the post does not now exist: under Law 6087 Geçici 8 (2025) a deputy minister chosen by the Minister does that duty.'
+01-q16:
+  articles:
+    2709/138: 42b7221bd53d9188
+    2709/139: 21ad01559b5b92d1
+    2709/140: 02fb91ed6ec06427
+  item: 75d87892cb2de90d
+  readBy: model-01b
+  readOn: 2027-01-08

@@ -4,7 +4,9 @@
     2709/75: 10b63d95f1090a71
   sheet: 83734d4ea0f55d0d
   solvedBy: [model-01a]
-  fault: The explanation states the decision quorum without its exception (special majorities in the Constitution), which the facts steer around.
+  item: 3b774bf4337a2fc3
+  readBy: model-01b
+  readOn: 2027-01-08
 01-022:
   articles:
     2709/88: c856e8e47845a7a7
@@ -35,9 +37,11 @@
   articles:
     2709/85: dd2fa5a6de03cbe0
     2709/84: 6397d52aaedacf98
-  sheet: 4cbfffe289f3cf62
-  solvedBy: [model-01a]
-  fault: In the stem, "milletvekilliği istifası" reads as one noun phrase, so the following pronouns point to a resignation and the sentence misparses.
+  sheet: 773c881782413392
+  solvedBy: [model-01b]
+  item: e4d625c13d81de34
+  readBy: model-01b
+  readOn: 2027-01-08
 01-026:
   articles:
     2709/85: dd2fa5a6de03cbe0
@@ -63,4 +67,60 @@
   solvedBy: [model-01a]
   item: 16bd3f3e91059389
   readBy: model-01a
+  readOn: 2027-01-08
+01-d08:
+  articles:
+    2709/89: 6e6e70d9aa23bd2b
+  item: 72c511df18abcbb2
+  readBy: model-01b
+  readOn: 2027-01-08
+01-d09:
+  articles:
+    2709/85: dd2fa5a6de03cbe0
+    2709/84: 6397d52aaedacf98
+  item: 11d254d0a55d5aad
+  readBy: model-01b
+  readOn: 2027-01-08
+01-d10:
+  articles:
+    2709/85: dd2fa5a6de03cbe0
+  item: 401efb79cce51bfd
+  readBy: model-01b
+  readOn: 2027-01-08
+01-d11:
+  articles:
+    2709/98: a01765f2949c283e
+  item: b87e2f5d6344bfa7
+  readBy: model-01b
+  readOn: 2027-01-08
+01-d12:
+  articles:
+    2709/161: e4c9739b59c66d63
+  item: 3ae04e3d2d1907f1
+  readBy: model-01b
+  readOn: 2027-01-08
+01-d13:
+  articles:
+    2709/161: e4c9739b59c66d63
+  item: 4d247d990a7dde01
+  readBy: model-01b
+  readOn: 2027-01-08
+01-q11:
+  articles:
+    2709/83: e1a9eef79b5a3134
+  item: ce8b2278165181aa
+  readBy: model-01b
+  readOn: 2027-01-08
+01-q12:
+  articles:
+    2709/96: 3dda7baa4a04a09e
+    2709/75: 10b63d95f1090a71
+    2709/84: 6397d52aaedacf98
+    2709/87: afe8c7e5680b4bdb
+    2709/89: 6e6e70d9aa23bd2b
+    2709/105: 7b5e3f5697323a48
+    2709/106: a936a597012417db
+    2709/116: ca5ea0ea02d87ff3
+  item: 865884fd48497eac
+  readBy: model-01b
   readOn: 2027-01-08

@@ -26,3 +26,20 @@
   item: e825aa08fa52812d
   readBy: model-01a
   readOn: 2027-01-08
+01-q05:
+  articles:
+    2709/4: 7b11f3df763e9398
+    2709/1: '332585e837889787'
+    2709/2: dad10b89cb6ceba2
+    2709/3: 0049bac045e683bf
+  item: 462e617f6ffaabee
+  readBy: model-01b
+  readOn: 2027-01-08
+01-q06:
+  articles:
+    2709/175: 2679f57ecc3990f6
+    2709/148: 9034fdb2757ef343
+    2709/75: 10b63d95f1090a71
+  item: 6fc2516c5b90fb20
+  readBy: model-01b
+  readOn: 2027-01-08

@@ -20,9 +20,12 @@
   articles:
     2709/19: 9733d8ca7d5f21b2
     5271/2: c56859b7bcedf368
+    5271/91: 5801a7b9bb57d9f5
   sheet: 9c1f284628ad55e4
   solvedBy: [model-01a]
-  fault: The why of option E adds whatever travel time is needed, without the twelve-hour cap of CMK 91/1, which is uncited; the explanation does not say that custody past 24 hours needs an extension.
+  item: 93f97157d4975cb0
+  readBy: model-01b
+  readOn: 2027-01-08
 01-014:
   articles:
     2709/21: 70f94b992ba9f702
@@ -51,4 +54,41 @@
   solvedBy: [model-01a]
   item: 9667d7610fc6178a
   readBy: model-01a
+  readOn: 2027-01-08
+01-d01:
+  articles:
+    2709/19: 9733d8ca7d5f21b2
+    5271/91: 5801a7b9bb57d9f5
+  item: 1c675730b4c0992d
+  readBy: model-01b
+  readOn: 2027-01-08
+01-d02:
+  articles:
+    2709/21: 70f94b992ba9f702
+    2709/20: 313374e4b4c4fee6
+  fault: Repeats the 24 and 48 hour limits for a seizure without a judge, which card 11-d15 (CMK 127/3) already teaches, and gives the 24 hours a different start.
+01-d03:
+  articles:
+    2709/33: 4d2231df517ad63b
+  item: 8f33c377fefe6462
+  readBy: model-01b
+  readOn: 2027-01-08
+01-d04:
+  articles:
+    2709/32: 46186c3f4ba09cfa
+  item: 7b7f6f7b1f5b1e32
+  readBy: model-01b
+  readOn: 2027-01-08
+01-q07:
+  articles:
+    2709/13: a0e8c221f3113307
+    2709/16: 220e4717f00501aa
+  item: 6bd5b1002eebf069
+  readBy: model-01b
+  readOn: 2027-01-08
+01-q08:
+  articles:
+    2709/15: 34968dddf14c6592
+  item: 521c5c66b9d52892
+  readBy: model-01b
   readOn: 2027-01-08

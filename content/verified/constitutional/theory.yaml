@@ -1,18 +1,18 @@
 01-001:
   sheet: 9a86559f2d693a56
-  solvedBy: [model-01a]
+  solvedBy: [model-01a, model-01b]
   item: 3385aa3dd8ea0448
   readBy: model-01a
   readOn: 2027-01-08
 01-002:
   sheet: bb0f6f39d8cc3583
-  solvedBy: [model-01a]
+  solvedBy: [model-01a, model-01b]
   item: 179027e6a267261c
   readBy: model-01a
   readOn: 2027-01-08
 01-003:
   sheet: 04b44792da8a57b7
-  solvedBy: [model-01a]
+  solvedBy: [model-01a, model-01b]
   item: 88c2d29802a2c407
   readBy: model-01a
   readOn: 2027-01-08
@@ -23,4 +23,12 @@
   solvedBy: [model-01a]
   item: 75bda1126bbf2af6
   readBy: model-01a
+  readOn: 2027-01-08
+01-q01:
+  item: 0c1d734f140a4a6c
+  readBy: model-01b
+  readOn: 2027-01-08
+01-q02:
+  item: 2f9199f0a09f8ef5
+  readBy: model-01b
   readOn: 2027-01-08
