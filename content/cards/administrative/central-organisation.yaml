@@ -32,6 +32,7 @@ cards:
     notes:
       - Kuruluş amaçlarının dışına çıkamazlar; Devletin idari ve mali denetimine tabidirler.
       - Amaç dışı faaliyette sorumlu organın görevine, Cumhuriyet savcısının veya kanundaki merciin istemiyle mahkeme son verir.
+      - Kanunla yetkili merci, ancak millî güvenlik ve kamu düzeni gibi sayılı sebeplerle ve gecikmede sakınca varsa faaliyetten men edebilir.
       - Kamu kurumlarında ve kamu iktisadi teşebbüslerinde asli ve sürekli görev yapanlar için üyelik zorunlu değildir.
     basis:
       - { law: '2709', article: '135' }

@@ -103,7 +103,7 @@ cards:
     periods:
       - { amount: 10, unit: day, from: Yetkili merciin kararının tebliği }
     note: >-
-      İzin verilmesine hakkında inceleme yapılan görevli; verilmemesine Cumhuriyet başsavcılığı veya şikâyetçi itiraz
+      İzin verilirse, hakkında inceleme yapılan görevli; verilmezse, Cumhuriyet başsavcılığı veya şikâyetçi itiraz
       edebilir. İtiraz üzerine verilen karar kesindir.
     basis:
       - law: '4483'
@@ -139,9 +139,9 @@ cards:
     front: Soruşturma izni (4483 sayılı Kanun)
     conditions:
       - Suçu bir memur veya diğer kamu görevlisi, görevi sebebiyle işlemiş olmalıdır.
-      - Ağır cezayı gerektiren suçüstü hâlinde izin aranmaz; özel soruşturma usulleri de saklıdır.
+      - Ağır cezayı gerektiren suçüstü hâlinde, işkence ve kötü muamele suçlarında izin aranmaz; özel soruşturma usulleri de saklıdır.
+      - Adliyeyle ilgili görevin kötüye kullanılmasını veya ihmalini savcı kural olarak doğrudan soruşturur; vali ve kaymakam için izin gerekir.
     deadlines:
-      - Yetkili merci, suçu öğrenmesinden sonra 30 gün içinde karar verir; zorunlu hâlde süre bir kez, en çok 15 gün uzatılabilir.
       - İzin verilmesi veya verilmemesi kararına itiraz süresi, tebliğden başlayarak 10 gündür.
     notes:
       - İzni kural olarak ilçedeki görevliler için kaymakam; ildeki ve merkez ilçedeki görevliler ile kaymakamlar için vali verir.
@@ -152,5 +152,5 @@ cards:
       - { law: '4483', article: '2' }
       - { law: '4483', article: '3' }
       - { law: '4483', article: '4', paragraphs: [1] }
-      - { law: '4483', article: '7' }
       - { law: '4483', article: '9', paragraphs: [2, 3] }
+      - { law: '5271', article: '161', paragraphs: [5] }

@@ -3,37 +3,47 @@
     657/125: eaa28d001272525f
     657/126: 76371cb94f3dd4a8
   sheet: a5819e5ff12cd4a4
-  solvedBy: [model-03a]
+  solvedBy: [model-03a, model-03b]
   item: 08bf5717803d502a
   readBy: model-03a
   readOn: 2027-01-08
 03-013:
   sheet: 799a75955a186c14
-  solvedBy: [model-03a]
+  solvedBy: [model-03a, model-03b]
   item: 1ef3fbf2e01e9000
   readBy: model-03a
   readOn: 2027-01-08
 03-014:
   sheet: ee66ab5c3a9e5a7f
-  solvedBy: [model-03a]
+  solvedBy: [model-03a, model-03b]
   item: cba0df4b117a1d03
   readBy: model-03a
   readOn: 2027-01-08
 03-015:
   sheet: 6028fa6a15a67597
-  solvedBy: [model-03a]
+  solvedBy: [model-03a, model-03b]
   item: 3a5936dbb622911e
   readBy: model-03a
   readOn: 2027-01-08
 03-016:
   sheet: 058d4011dd787b95
-  solvedBy: [model-03a]
+  solvedBy: [model-03a, model-03b]
   item: 766068c10a354544
   readBy: model-03a
   readOn: 2027-01-08
 03-017:
   sheet: 5c4ffc5a95e7a017
-  solvedBy: [model-03a]
+  solvedBy: [model-03a, model-03b]
   item: 90bd7ec4b62801fe
   readBy: model-03a
+  readOn: 2027-01-08
+03-q07:
+  articles:
+    2577/2: ffcaf708b64d7c4b
+  item: 3cb755b1deecd164
+  readBy: model-03b
+  readOn: 2027-01-08
+03-q08:
+  item: 0531dca8ace222b8
+  readBy: model-03b
   readOn: 2027-01-08

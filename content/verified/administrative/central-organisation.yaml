@@ -1,9 +1,11 @@
 03-005:
   articles:
     5442/2: afff9c07bd962506
-  sheet: 24975b690ca0bca0
-  solvedBy: [model-03a]
-  fault: Labelled a case, but the dam story decides nothing and the four items are the statute's own list with letters pasted in. Item I, "komşu ile bağlanması", also reads as "with the neighbour".
+  sheet: 4999f992649f16cf
+  solvedBy: [model-03b]
+  item: 7ad0ee430fe4865c
+  readBy: model-03b
+  readOn: 2027-01-08
 03-006:
   articles:
     5442/9: 582eded8353c8871
@@ -22,3 +24,17 @@
   item: f882035941a46e17
   readBy: model-03a
   readOn: 2027-01-08
+03-q03:
+  articles:
+    5442/9: 582eded8353c8871
+    5442/4: 69fc10c6aace319c
+    5442/27: 094aee35ca31c9f7
+    5442/31: f23517718ce25d50
+    2709/126: fdd3651b1d8e149f
+  item: 8e18a56cd65f8e87
+  readBy: model-03b
+  readOn: 2027-01-08
+03-q04:
+  articles:
+    2709/135: eb4061644c127683
+  fault: 'The ban on activity is given with its 24 and 48 hours but without its conditions (AY 135/7: listed grounds, danger in delay, an authority empowered by statute), so it reads as if any ban only needed a judge to approve it.'

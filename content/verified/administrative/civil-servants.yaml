@@ -60,3 +60,62 @@
   item: 20fd10f6e5476857
   readBy: model-03a
   readOn: 2027-01-08
+03-d04:
+  articles:
+    657/54: b28c2b4e171d3061
+    657/56: a0b99d720ee8ee63
+  item: 3f16819b1b4c7280
+  readBy: model-03b
+  readOn: 2027-01-08
+03-d05:
+  articles:
+    657/127: 188f05f7eccc58ca
+  item: 7bc39fa21a7a2dd2
+  readBy: model-03b
+  readOn: 2027-01-08
+03-d06:
+  articles:
+    657/127: 188f05f7eccc58ca
+  item: 2a5e33ce83f7a1ab
+  readBy: model-03b
+  readOn: 2027-01-08
+03-d07:
+  articles:
+    657/135: 9502f42b395b4b48
+  item: b989b1db98d07622
+  readBy: model-03b
+  readOn: 2027-01-08
+03-d08:
+  articles:
+    657/145: 56b49037590de3e2
+  item: da820395e410c73f
+  readBy: model-03b
+  readOn: 2027-01-08
+03-d09:
+  articles:
+    4483/7: 740163a2a3351d19
+  item: 961cb9ad5138b8ae
+  readBy: model-03b
+  readOn: 2027-01-08
+03-d10:
+  articles:
+    4483/9: 874fbb6228532e3f
+  fault: The note opens "İzin verilmesine hakkında inceleme yapılan görevli", which reads as a misprint of "verilmesi hakkında" and obscures who may object.
+03-q09:
+  articles:
+    657/125: eaa28d001272525f
+    657/126: 76371cb94f3dd4a8
+    657/128: 8b83956aa1ba5341
+    657/130: 499752b0a8d4b7fb
+    657/131: feda9f272ca60c39
+  item: 839795e7a391dfc3
+  readBy: model-03b
+  readOn: 2027-01-08
+03-q10:
+  articles:
+    4483/2: 365f12613399482d
+    4483/3: 9d0d7395dbd58ba4
+    4483/4: 308a6976cc57a3d9
+    4483/7: 740163a2a3351d19
+    4483/9: 874fbb6228532e3f
+  fault: 'The exceptions to the need for leave omit 4483 2/5: torture and ill-treatment, and abuse or neglect of judicial duties (CMK 161/5).'

@@ -36,3 +36,43 @@
   item: e14f9d51d6d1f55e
   readBy: model-03a
   readOn: 2027-01-08
+03-d01:
+  articles:
+    5393/23: 247ee4c10048d52f
+    5216/14: 8e177dc04fa74512
+  item: 727e71a097c06038
+  readBy: model-03b
+  readOn: 2027-01-08
+03-d02:
+  articles:
+    5393/23: 247ee4c10048d52f
+    5216/14: 8e177dc04fa74512
+  item: c5357b4db39ca292
+  readBy: model-03b
+  readOn: 2027-01-08
+03-d03:
+  articles:
+    5393/23: 247ee4c10048d52f
+  item: c88698cd81862888
+  readBy: model-03b
+  readOn: 2027-01-08
+03-q05:
+  articles:
+    5393/4: 6f5c5ddfdebe5fe2
+    5393/3: 7961a027aef7f7a0
+    5393/17: f3d74374d58401fe
+    5393/18: 6a100f79a90d1a8d
+    5393/34: ba0cf770ea761f53
+    5393/38: 8033c88bf98b6486
+    5216/4: 289e8bf6f361c081
+  item: 37acb5d1f7598e3c
+  readBy: model-03b
+  readOn: 2027-01-08
+03-q06:
+  articles:
+    5393/44: 1b226b549d90a120
+    5393/26: 6f2fda57f27b5ae1
+    5393/47: 741d2b43e94f3b53
+  item: aee973c784c18180
+  readBy: model-03b
+  readOn: 2027-01-08

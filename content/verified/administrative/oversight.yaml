@@ -28,3 +28,52 @@
   item: dddda807d6251e0b
   readBy: model-03a
   readOn: 2027-01-08
+03-d16:
+  articles:
+    6328/17: 950efea34c74e440
+    2577/11: ba517e8874888b78
+  item: a716a362bd2d7d1d
+  readBy: model-03b
+  readOn: 2027-01-08
+03-d17:
+  articles:
+    4982/11: 778b634ddc9a34fa
+  item: f09afecfcc44a754
+  readBy: model-03b
+  readOn: 2027-01-08
+03-d18:
+  articles:
+    4982/13: de80f63237fb9801
+  item: a69e5d67d9294f9d
+  readBy: model-03b
+  readOn: 2027-01-08
+03-d19:
+  articles:
+    3071/7: 1f286212cd1fc512
+    3071/8: 8d9906968136fa4b
+  item: 7523cbe22eda36e9
+  readBy: model-03b
+  readOn: 2027-01-08
+03-q17:
+  articles:
+    6328/17: 950efea34c74e440
+    6328/4: 741baf2978848663
+    6328/5: 4c51afb6abfc6570
+    6328/20: 0f2bd4e06f779aa2
+    6328/21: c3ee5c4923451da5
+  item: 64cb50b496579ad2
+  readBy: model-03b
+  readOn: 2027-01-08
+03-q18:
+  articles:
+    4982/4: bcd4d62e6053ba44
+    4982/2: 828b3125ad60c831
+    4982/7: 7c8afc7ed328d5cf
+    4982/8: 2da3be3933194e26
+    4982/9: 7acee77df5a03dbb
+    4982/11: 778b634ddc9a34fa
+    4982/13: de80f63237fb9801
+    4982/14: c8f28e9a722a8986
+  item: 6119cb3804a3ae50
+  readBy: model-03b
+  readOn: 2027-01-08

@@ -33,3 +33,16 @@
   item: 84e337405b4b2d6c
   readBy: model-03a
   readOn: 2027-01-08
+03-q01:
+  articles:
+    2709/127: 5c5014cd6f5ecf45
+  item: 6aa24ce4a5adc3cf
+  readBy: model-03b
+  readOn: 2027-01-08
+03-q02:
+  articles:
+    2709/125: 5b2417ded0680ed4
+    2709/129: a2facc7b357c2621
+  item: 3168843f10bd1f0b
+  readBy: model-03b
+  readOn: 2027-01-08

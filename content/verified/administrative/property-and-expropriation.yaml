@@ -14,19 +14,71 @@
     2942/27: ba9f52b857136345
     2709/47: 09ca6a0f35cdacb2
   sheet: c1c25765e4b7eb92
-  solvedBy: [model-03a]
+  solvedBy: [model-03a, model-03b]
   item: 950fdb9753dc63c6
   readBy: model-03a
   readOn: 2027-01-08
 03-032:
   articles:
     2942/14: 4f89a4c8c4bee000
+    2942/10: a9077f96b08daa1b
   sheet: d745c4f810783c0e
   solvedBy: [model-03a]
-  fault: 'A deciding step is uncited: that the meşruhatlı davetiye is the service which starts the period, and that the price action is before the asliye hukuk court (explanation, third why), comes from Kam. K. 10, not 14.'
+  item: 0ff8b80ec3ee3643
+  readBy: model-03b
+  readOn: 2027-01-08
 03-033:
   articles:
     2942/23: 2a9113eda5701d20
+    2942/3: 0c157b25803a64bb
   sheet: 3e7a1d62fc9bc240
   solvedBy: [model-03a]
-  fault: 'The buy-back right is stated without the exception that the library facts steer around: under Kam. K. 23/5 it does not apply to takings for the purposes in 3/2, or where a special law excludes it.'
+  item: 5dbb809e607bf366
+  readBy: model-03b
+  readOn: 2027-01-08
+03-d12:
+  articles:
+    2942/14: 4f89a4c8c4bee000
+    2942/10: a9077f96b08daa1b
+  item: dbe494287328a8e2
+  readBy: model-03b
+  readOn: 2027-01-08
+03-d13:
+  articles:
+    2942/23: 2a9113eda5701d20
+    2942/3: 0c157b25803a64bb
+  item: 5ec8618eccbe7251
+  readBy: model-03b
+  readOn: 2027-01-08
+03-d14:
+  articles:
+    2942/8: 1c79cbec860ae4bc
+    2942/10: a9077f96b08daa1b
+  item: a982884db1412050
+  readBy: model-03b
+  readOn: 2027-01-08
+03-d15:
+  articles:
+    2942/7: 18f2554a539a9f55
+  item: 3fad8b8e70365032
+  readBy: model-03b
+  readOn: 2027-01-08
+03-q13:
+  articles:
+    2709/46: 1ea83a8a9c122033
+    2942/3: 0c157b25803a64bb
+    2942/5: 7cd8545c83eff8a8
+    2942/6: 1bed265c9ed03255
+    2942/8: 1c79cbec860ae4bc
+    2942/10: a9077f96b08daa1b
+    2942/14: 4f89a4c8c4bee000
+    2942/27: ba9f52b857136345
+  item: 4a892a5ce4750e54
+  readBy: model-03b
+  readOn: 2027-01-08
+03-q14:
+  articles:
+    2709/47: 09ca6a0f35cdacb2
+  item: e8baac5e0182126a
+  readBy: model-03b
+  readOn: 2027-01-08

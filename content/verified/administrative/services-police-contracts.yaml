@@ -1,12 +1,12 @@
 03-025:
   sheet: 8fd99396c7b83341
-  solvedBy: [model-03a]
+  solvedBy: [model-03a, model-03b]
   item: 93df5184dfaaf90f
   readBy: model-03a
   readOn: 2027-01-08
 03-026:
   sheet: 771c518d81ad41c8
-  solvedBy: [model-03a]
+  solvedBy: [model-03a, model-03b]
   item: 118c914e4193e9af
   readBy: model-03a
   readOn: 2027-01-08
@@ -31,7 +31,27 @@
   readOn: 2027-01-08
 03-029:
   sheet: 34aacb0d0bfdbf2b
-  solvedBy: [model-03a]
+  solvedBy: [model-03a, model-03b]
   item: 5706ad92e971ec15
   readBy: model-03a
+  readOn: 2027-01-08
+03-d11:
+  articles:
+    4734/55: ac2cd808ca6a97c1
+    4734/21: 6ba310c26681b4b4
+  fault: The card covers complaints about the notice and the tender documents but gives them the general starting point. Under KİK 55/1 they run from the first notice, and from the purchase of the documents for terms not in the notice.
+03-q11:
+  articles:
+    2577/2: ffcaf708b64d7c4b
+    2709/125: 5b2417ded0680ed4
+    2709/155: ddb4cf32bc5cbb0d
+  item: 920dbe229696a981
+  readBy: model-03b
+  readOn: 2027-01-08
+03-q12:
+  articles:
+    2559/9: a033713b3f74c64a
+    2709/13: a0e8c221f3113307
+  item: ed044bc692533cad
+  readBy: model-03b
   readOn: 2027-01-08
