@@ -27,7 +27,7 @@ cards:
     deadlines:
       - Karşı taraf, onama için temsil olunana uygun bir süre verebilir; süre onamasız geçerse işlemle bağlılığı biter.
     notes:
-      - Temsil olunan, onamadığı işlemle bağlı olmaz; onama açık da örtülü de olabilir.
+      - Temsil olunan, onamadığı işlemle kural olarak bağlı olmaz; onama açık da örtülü de olabilir.
       - İşlem onanmazsa yetkisiz temsilci, kusuru olmasa da geçersizlikten doğan (olumsuz) zararı kural olarak öder.
       - Karşı tarafın işlem anında yetkisizliği bildiğini veya bilmesi gerektiğini ispatlayan temsilci tazminat ödemez.
       - Tazminatla yükümlü temsilci kusurluysa ve hakkaniyet gerektiriyorsa olumsuz zarar dışındaki zararlar da istenebilir.

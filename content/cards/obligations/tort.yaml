@@ -5,7 +5,7 @@ cards:
     front: Haksız fiilden doğan tazminat isteminde zamanaşımı süreleri?
     periods:
       - { amount: 2, unit: year, from: Zararın ve tazminat yükümlüsünün öğrenilmesi }
-      - { amount: 10, unit: year, from: Her hâlde fiilin işlenmesi }
+      - { amount: 10, unit: year, from: Fiilin işlenmesi (kural olarak üst sınır) }
     note: >-
       Fiil suç oluşturuyor ve ceza kanunlarındaki zamanaşımı daha uzunsa tazminat istemine de o süre uygulanır.
     basis:
@@ -21,7 +21,7 @@ cards:
     front: Haksız fiil tazminatını ödeyenin birlikte sorumlulara rücu isteminde zamanaşımı süreleri?
     periods:
       - { amount: 2, unit: year, from: Tazminatın tamamının ödenmesi ve birlikte sorumlunun öğrenilmesi }
-      - { amount: 10, unit: year, from: Her hâlde tazminatın tamamının ödenmesi }
+      - { amount: 10, unit: year, from: Tazminatın tamamının ödenmesi (üst sınır) }
     note: >-
       Kendisinden tazminat istenen kişi bunu diğer sorumlulara bildirmelidir. Bildirmezse zamanaşımının başlangıcı,
       dürüstlük kurallarınca bildirimde bulunabileceği gün olur.

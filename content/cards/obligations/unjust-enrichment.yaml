@@ -5,7 +5,7 @@ cards:
     front: Türk Borçlar Kanunu'na göre sebepsiz zenginleşmeden doğan istemde zamanaşımı süreleri?
     periods:
       - { amount: 2, unit: year, from: Geri isteme hakkının öğrenilmesi }
-      - { amount: 10, unit: year, from: Her hâlde zenginleşmenin gerçekleşmesi }
+      - { amount: 10, unit: year, from: Zenginleşmenin gerçekleşmesi (üst sınır) }
     note: >-
       Zenginleşme bir alacak hakkının kazanılmasıyla olmuşsa borçlanan taraf, kendi istemi zamanaşımına uğradıktan sonra
       da ifadan kaçınabilir.

@@ -24,7 +24,9 @@
     6098/117: d83d4e6e0efea44d
   sheet: cb23d92f4365be7e
   solvedBy: [model-07a]
-  fault: The why of option D says without qualification that rescission for default needs no judgment; settled Yargıtay practice requires one, failing agreement, for construction in return for a share of land.
+  item: ac23a5b91636e462
+  readBy: model-07b
+  readOn: 2027-01-08
 06-034:
   articles:
     6098/116: fe6bf67e02bdf1e9
@@ -43,4 +45,25 @@
   solvedBy: [model-07a]
   item: 2bf32f58465e4583
   readBy: model-07a
+  readOn: 2027-01-08
+06-q15:
+  articles:
+    6098/117: d83d4e6e0efea44d
+    6098/118: ff58b7f471ec30b8
+    6098/119: 7c90278203efd9c8
+    6098/122: fd685cd3c16548f4
+    3095/2: 1eeeff678665ef46
+  item: 4c3f3d2cc283ab89
+  readBy: model-07b
+  readOn: 2027-01-08
+06-q16:
+  articles:
+    6098/123: 20a4d93e86d6f1a2
+    6098/124: f6aff8eb15483ab7
+    6098/125: e54c3de98ec57de9
+    6098/126: 3acd3577c52ca6da
+    6098/112: 98b1b6488210f498
+    6098/118: ff58b7f471ec30b8
+  item: 4630ec15b4b853c8
+  readBy: model-07b
   readOn: 2027-01-08

@@ -40,9 +40,11 @@
   articles:
     6098/39: cf4fb301d7bda777
     6098/72: 02cab1c5efd7c0af
-  sheet: 5e90448e7d42c86e
-  solvedBy: [model-07a]
-  fault: The stem states silence only since 15 September 2025, leaving open the first six months after the duress ended, on which the key depends; and the verb "öğrenir" has no subject.
+  sheet: 5fbc20e4192082b6
+  solvedBy: [model-07b]
+  item: e26175ffc16a3c84
+  readBy: model-07b
+  readOn: 2027-01-08
 06-011:
   articles:
     6098/34: 94e0e4e7d97234e0
@@ -52,4 +54,40 @@
   solvedBy: [model-07a]
   item: e110891224154b88
   readBy: model-07a
+  readOn: 2027-01-08
+06-d01:
+  articles:
+    6098/39: cf4fb301d7bda777
+  item: da2c05845c124f70
+  readBy: model-07b
+  readOn: 2027-01-08
+06-d02:
+  articles:
+    6098/28: 099587208825a234
+  item: 676a1df6cb5002d7
+  readBy: model-07b
+  readOn: 2027-01-08
+06-d03:
+  articles:
+    6098/28: 099587208825a234
+  item: e0767dc0663d8c0a
+  readBy: model-07b
+  readOn: 2027-01-08
+06-q03:
+  articles:
+    6098/28: 099587208825a234
+  item: b9a402bf31842772
+  readBy: model-07b
+  readOn: 2027-01-08
+06-q04:
+  articles:
+    6098/30: 6b2450c9c85164d9
+    6098/32: 4f9e214717964f33
+    6098/35: 69592d136a8bc049
+    6098/36: a8e1fc5afa71ebe1
+    6098/37: 1d13eb7072a8e201
+    6098/38: ff9d000160bb58a1
+    6098/39: cf4fb301d7bda777
+  item: fb44f889b9a30959
+  readBy: model-07b
   readOn: 2027-01-08

@@ -36,6 +36,29 @@
     6098/107: 1575b8950cfd3100
     6098/106: d86c594a667ba8a0
     6098/109: c70f4ca128c53152
-  sheet: f97bdddce60a9354
-  solvedBy: [model-07a]
-  fault: The facts state the deciding legal test in its own words ("ticari mal olmayan").
+  sheet: 0fff4130c9124241
+  solvedBy: [model-07b]
+  item: 635ef7c205943394
+  readBy: model-07b
+  readOn: 2027-01-08
+06-d08:
+  articles:
+    6098/92: abef41c6acde997a
+  item: 107045206c0cb87e
+  readBy: model-07b
+  readOn: 2027-01-08
+06-q13:
+  articles:
+    6098/89: 9ba6396dbfb4831a
+  item: c9a173739c3e570c
+  readBy: model-07b
+  readOn: 2027-01-08
+06-q14:
+  articles:
+    6098/106: d86c594a667ba8a0
+    6098/107: 1575b8950cfd3100
+    6098/108: e83fc7ed26ff2944
+    6098/110: 09b709091a52b359
+  item: e52767ed7ba91ba5
+  readBy: model-07b
+  readOn: 2027-01-08

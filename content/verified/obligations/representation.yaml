@@ -25,3 +25,17 @@
   item: e8db09e2f22b1dfe
   readBy: model-07a
   readOn: 2027-01-08
+06-q05:
+  articles:
+    6098/40: 701bb9eff9380430
+    6098/42: 0897f75b2dfe3334
+    6098/43: 295a787a9ee22ba6
+    6098/45: 5d7135052489f7dd
+  item: 64f37b00b2abd5e6
+  readBy: model-07b
+  readOn: 2027-01-08
+06-q06:
+  articles:
+    6098/46: b2ef087861ff73b9
+    6098/47: fd29824c6bf92eda
+  fault: The first note says without exception that an unratified act does not bind the principal; once authority has ended, TBK 42/3 and 45 bind him without ratification.

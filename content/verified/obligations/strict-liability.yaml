@@ -24,3 +24,17 @@
   item: 1e6782221052aa65
   readBy: model-07a
   readOn: 2027-01-08
+06-q09:
+  articles:
+    6098/66: a12998603bad2ab1
+    6098/72: 02cab1c5efd7c0af
+  item: 4fe27c9082802e75
+  readBy: model-07b
+  readOn: 2027-01-08
+06-q10:
+  articles:
+    6098/69: 9fb13be7a56c4336
+    6098/70: f04ff9c4e2512aff
+  item: cf1d235a5d05389c
+  readBy: model-07b
+  readOn: 2027-01-08

@@ -29,7 +29,9 @@
     5237/66: 8dbb78950f1b5611
   sheet: 269e96ec69f2631b
   solvedBy: [model-07a]
-  fault: 'The why of option E calls ten years an upper limit without its exception: a longer criminal limitation period overrides it too (TBK 72/1).'
+  item: 725d2776e16e1efe
+  readBy: model-07b
+  readOn: 2027-01-08
 06-019:
   articles:
     6098/74: 52a720709b8957f8
@@ -40,4 +42,37 @@
   solvedBy: [model-07a]
   item: 0311c79b0be96dc7
   readBy: model-07a
+  readOn: 2027-01-08
+06-d04:
+  articles:
+    6098/72: 02cab1c5efd7c0af
+  fault: After the label "Başlangıç:", "Her hâlde fiilin işlenmesi" reads as if limitation always starts with the act, against the line above; the qualifier belongs to the ten-year period.
+06-d05:
+  articles:
+    6098/73: d9e475b5524a502c
+  fault: After the label "Başlangıç:", "Her hâlde tazminatın tamamının ödenmesi" says that limitation always starts with full payment, which TBK 73/2 and the note of the card contradict.
+06-d06:
+  articles:
+    6098/75: b83a9365422862a0
+  item: c6e78559174d6682
+  readBy: model-07b
+  readOn: 2027-01-08
+06-q07:
+  articles:
+    6098/49: 35c2b64be465bd32
+    6098/50: 1cbe90db1f8c1a82
+    6098/52: 081afa5d0113a3d5
+    6098/72: 02cab1c5efd7c0af
+    6098/74: 52a720709b8957f8
+  item: febcd728d9833641
+  readBy: model-07b
+  readOn: 2027-01-08
+06-q08:
+  articles:
+    6098/53: b102f79a68938d7a
+    6098/54: 821926528e775f5c
+    6098/55: 5fde8f053ab2233f
+    6098/56: 10b0d5ab332b83f3
+  item: c10532cb5144c584
+  readBy: model-07b
   readOn: 2027-01-08

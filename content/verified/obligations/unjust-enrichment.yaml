@@ -2,9 +2,11 @@
   articles:
     6098/78: 067824e55def088a
     6098/81: 46c1ffc301d948b4
-  sheet: 10d9578ed747e156
-  solvedBy: [model-07a]
-  fault: In a numbered question, "ikincisini" in the explanation reads as item II, so it seems to forfeit the payment of a time-barred debt to the State. Item III does not say who was paid to steal.
+  sheet: 7f750fde36b78be3
+  solvedBy: [model-07b]
+  item: 3e49abaf8d880192
+  readBy: model-07b
+  readOn: 2027-01-08
 06-024:
   articles:
     6098/80: 03f7b87f64a0ed22
@@ -20,4 +22,28 @@
   solvedBy: [model-07a]
   item: d2a0406346dd91af
   readBy: model-07a
+  readOn: 2027-01-08
+06-d07:
+  articles:
+    6098/82: 92e0f97b586e0190
+  fault: After the label "Başlangıç:", "Her hâlde zenginleşmenin gerçekleşmesi" reads as if limitation always starts with the enrichment, against the line above; the qualifier belongs to the ten-year period.
+06-q11:
+  articles:
+    6098/77: 46efdcc688e9d319
+    6098/78: 067824e55def088a
+    6098/79: 17f4d16e7a95e887
+    6098/81: 46c1ffc301d948b4
+    6098/82: 92e0f97b586e0190
+  item: ce64a5eebd666790
+  readBy: model-07b
+  readOn: 2027-01-08
+06-q12:
+  articles:
+    6098/526: 75f6c663e30c10f0
+    6098/527: a0ababa20344aa5d
+    6098/529: b5a64c389123bfef
+    6098/530: 04e53141b3f8753a
+    6098/531: 4f8a1aac825e43f1
+  item: eeb9a57078a329c3
+  readBy: model-07b
   readOn: 2027-01-08
