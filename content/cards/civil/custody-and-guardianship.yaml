@@ -34,13 +34,13 @@ cards:
     kind: quick
     front: Velayet
     conditions:
-      - Küçükler ile hâkim vasi atamayı gerekli görmezse kısıtlanan ergin çocuklar kural olarak velayet altındadır.
+      - Küçük, kural olarak velayet altındadır; hâkim vasi atamayı gerekli görmezse kısıtlanan ergin çocuk da velayet altında kalır.
     deadlines: []
     notes:
       - Evli ana ve baba velayeti kural olarak birlikte kullanır; biri ölürse velayet ötekinde kalır.
       - Boşanmada velayet, çocuğun bırakıldığı ana veya babanındır.
       - Evlilik dışında velayet kural olarak ananındır; tanıma, babaya kendiliğinden velayet vermez.
-      - Evlilik dışında ana küçük ya da kısıtlıysa, ölmüşse veya velayeti alınmışsa hâkim vasi atar ya da velayeti babaya verir.
+      - Evlilik dışında ana küçükse, kısıtlıysa, ölmüşse veya velayeti alınmışsa hâkim çocuğun yararına göre vasi atar ya da velayeti babaya verir.
       - Çocuğun, ana veya babasıyla yapacağı işlemle borçlanması için kayyım katılmalı ve hâkim onay vermelidir.
       - Velayetin kaldırılması son çaredir; diğer önlemler sonuç vermemiş ya da yetmeyeceği baştan anlaşılmış olmalıdır.
       - Velayeti kaldırılan ana ve baba, çocuğun bakım ve eğitim giderlerinden sorumlu kalır.

@@ -41,7 +41,7 @@ cards:
     front: Çocuğu tanıyan erkeğin tanımanın iptali davası açma süresi?
     periods:
       - { amount: 1, unit: year, from: İptal sebebinin öğrenilmesi veya korkunun etkisinin kalkması }
-      - { amount: 5, unit: year, from: Her hâlde tanıma }
+      - { amount: 5, unit: year, from: Tanıma tarihi (üst sınır) }
     note: >-
       Tanıyan; yanılma, aldatma veya korkutmaya dayanabilir. Bu hak düşürücü süreler haklı bir sebeple kaçırılmışsa
       dava, sebebin kalkmasını izleyen bir ayda açılabilir.
@@ -97,7 +97,7 @@ cards:
       - Evlat edinme küçüğün yararına olmalı, evlat edinen küçükten en az 18 yaş büyük olmalıdır.
       - Birlikte evlat edinecek eşler ya en az 5 yıldır evli ya da 30 yaşını doldurmuş olmalıdır.
       - Eşinin çocuğunu evlat edinecek kişi ya en az 2 yıldır evli ya da 30 yaşını doldurmuş olmalıdır.
-      - Evli olmayan kişi, 30 yaşını doldurmuşsa ve ancak tek başına evlat edinebilir.
+      - Evli olmayan kişi ancak tek başına evlat edinebilir; bunun için 30 yaşını doldurmuş olmalıdır.
       - Ayırt etme gücü varsa küçüğün, kanundaki istisnalar dışında da ana ve babasının rızası aranır.
     deadlines:
       - Evlat edinen, küçüğe 1 yıl bakmış ve onu eğitmiş olmalıdır.

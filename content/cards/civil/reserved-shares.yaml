@@ -5,7 +5,7 @@ cards:
     front: Saklı paylı mirasçının tenkis davası açma süresi?
     periods:
       - { amount: 1, unit: year, from: Saklı payın zedelendiğinin öğrenilmesi }
-      - { amount: 10, unit: year, from: 'Her hâlde vasiyetnamenin, diğer tasarruflarda mirasın açılması' }
+      - { amount: 10, unit: year, from: 'Vasiyetnamede onun açılması, diğer tasarruflarda mirasın açılması (üst sınır)' }
     note: >-
       Süreler hak düşürücüdür; tenkis def'i ise süreye bağlı değildir. Bir tasarruf iptal edilince önceki tasarruf
       yürürlüğe giriyorsa süreleri iptal kararının kesinleşmesi başlatır.

@@ -29,13 +29,16 @@
 05-046:
   articles:
     4721/426: 921f261f395337a7
+    4721/345: 112501465441773f
     4721/404: 562353cb1f50542d
     4721/427: c968e9c9f7fa6dc7
     4721/429: f521ae491671979a
     4721/640: dfdb607b06ca3e23
   sheet: a77935256818dea7
   solvedBy: [model-05a]
-  fault: TMK 345, the special rule for a contract between parent and child, is not cited, and the explanation omits the approval of the judge that it requires besides the kayyım.
+  item: 0d28295c96ad7dfb
+  readBy: model-05b
+  readOn: 2027-01-08
 05-047:
   articles:
     6284/5: 8e2c425bf41d1cfa
@@ -44,4 +47,37 @@
   solvedBy: [model-05a]
   item: a67f5d3aefafb696
   readBy: model-05a
+  readOn: 2027-01-08
+05-d25:
+  articles:
+    4721/461: e7b18a4c114903c0
+    4721/397: 0346f1c09af8bbaa
+  item: a47d06035f22fe21
+  readBy: model-05b
+  readOn: 2027-01-08
+05-d26:
+  articles:
+    6284/9: c5d3ccfedb9ea24f
+  item: a1b836735ce57908
+  readBy: model-05b
+  readOn: 2027-01-08
+05-q17:
+  articles:
+    4721/335: b1de2833776dcd6b
+    4721/336: 892467fc58d71c51
+    4721/337: a72983ab4c1233b2
+    4721/345: 112501465441773f
+    4721/348: 8711ba7f26c17705
+    4721/350: 8a52a8105e244ca4
+  fault: The TMK 337/2 line omits the test that decides between a guardian and the father, the interest of the child. The first line reads as if "Küçükler ile hâkim" were one subject.
+05-q18:
+  articles:
+    4721/405: 3c241e3eceac230d
+    4721/406: 16bc8a72b1324fc5
+    4721/407: 87ccb53ee55bef84
+    4721/408: db79a56022d671b0
+    4721/409: eae7552e8c7c80a9
+    4721/410: ace60762d76ac300
+  item: ece17ee45ac382d8
+  readBy: model-05b
   readOn: 2027-01-08

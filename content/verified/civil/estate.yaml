@@ -24,9 +24,12 @@
     4721/605: 1223228d3912fc09
     4721/610: b98bc9569aa16259
     4721/627: bbdcbf036ee11e1b
+    4721/618: e9e7a0b8e753ce9b
   sheet: cc913537ada4804c
   solvedBy: [model-05a]
-  fault: 'The explanation frees the heir of all liability without the exception made for exactly this case, an insolvent deceased: TMK 618, advancements of the last five years.'
+  item: a876849a435ba0fc
+  readBy: model-05b
+  readOn: 2027-01-08
 05-065:
   articles:
     4721/598: c38f9d2796277fa5
@@ -56,4 +59,65 @@
   solvedBy: [model-05a]
   item: 61b90ea95b255c84
   readBy: model-05a
+  readOn: 2027-01-08
+05-d32:
+  articles:
+    4721/606: d5e8e7129e02d316
+    4721/607: fb83d915d7948a42
+    4721/610: b98bc9569aa16259
+  item: 66d54a0a7a93128b
+  readBy: model-05b
+  readOn: 2027-01-08
+05-d33:
+  articles:
+    4721/617: 7167820f290f6933
+  item: d73645ef18958449
+  readBy: model-05b
+  readOn: 2027-01-08
+05-d34:
+  articles:
+    4721/619: 9e86baddcd1b9113
+    4721/606: d5e8e7129e02d316
+  item: 73f3b58a0936b94a
+  readBy: model-05b
+  readOn: 2027-01-08
+05-d35:
+  articles:
+    4721/639: 28a88b0b1a4e66e1
+  item: 50b39156757cda79
+  readBy: model-05b
+  readOn: 2027-01-08
+05-d36:
+  articles:
+    4721/596: b6b61f483c83a61b
+    4721/595: d00ca769acd6cccd
+  item: 947c67715ee9edae
+  readBy: model-05b
+  readOn: 2027-01-08
+05-d37:
+  articles:
+    4721/681: 6a2bf8299904d502
+  item: bbad2187af04992b
+  readBy: model-05b
+  readOn: 2027-01-08
+05-q25:
+  articles:
+    4721/605: 1223228d3912fc09
+    4721/606: d5e8e7129e02d316
+    4721/609: c4b1f9dc7d1119f9
+    4721/610: b98bc9569aa16259
+    4721/611: 76beb52df0bf3b2a
+    4721/612: 211643ed2a22e3e5
+    4721/613: ad4e6966a39e4715
+    4721/614: c60e9b842dea9c32
+    4721/615: 191a94ddd345751d
+  item: c1a54374cf41b235
+  readBy: model-05b
+  readOn: 2027-01-08
+05-q26:
+  articles:
+    4721/578: 78f5a4c3221e8894
+    4721/579: e7a9da48106388e1
+  item: 79c1bb0e77e677fd
+  readBy: model-05b
   readOn: 2027-01-08

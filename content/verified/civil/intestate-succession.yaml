@@ -45,3 +45,24 @@
   item: 2efe6cad7d4d5f40
   readBy: model-05a
   readOn: 2027-01-08
+05-q19:
+  articles:
+    4721/495: 2a4fd6db83dd6bac
+    4721/496: 8cadecfe347ad0ea
+    4721/497: c833956e793c9245
+    4721/498: 988520c5309dc4e5
+    4721/499: 7e6e0a4268635d74
+    4721/500: c951e81268f17008
+    4721/501: 72be35534aa6175c
+  item: 56c39b61a28a24ff
+  readBy: model-05b
+  readOn: 2027-01-08
+05-q20:
+  articles:
+    4721/499: 7e6e0a4268635d74
+    4721/580: f7dd1145c25b654d
+    4721/181: 41b75ccb4699ca72
+    4721/613: ad4e6966a39e4715
+  item: 8f0787fd717478fb
+  readBy: model-05b
+  readOn: 2027-01-08

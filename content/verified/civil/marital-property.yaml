@@ -36,9 +36,12 @@
     4721/204: 330c27aa42caf230
     4721/203: 78811cb1639e2307
     4721/462: 86470195c971484b
+    4721/463: 7a58c4c447fab3f6
   sheet: 15043a456a9f19cb
   solvedBy: [model-05a]
-  fault: The why of option B says without exception that the supervisory court need not consent. It must where the guardian is the other spouse (TMK 463, bent 7); the facts steer around this, and 463 is not cited.
+  item: 42ccd57fc588a783
+  readBy: model-05b
+  readOn: 2027-01-08
 05-038:
   articles:
     4721/209: caca19bcb18ffb08
@@ -47,4 +50,36 @@
   solvedBy: [model-05a]
   item: c8df9bfcd19d0c9c
   readBy: model-05a
+  readOn: 2027-01-08
+05-d19:
+  articles:
+    4721/229: c4c82503964eef7a
+  item: 3dcd25afc5288f24
+  readBy: model-05b
+  readOn: 2027-01-08
+05-d20:
+  articles:
+    4721/241: 4d5dd62e55e13f4f
+  item: 6c3242d0cca67637
+  readBy: model-05b
+  readOn: 2027-01-08
+05-q13:
+  articles:
+    4721/194: 0e16ddff9636c141
+    4721/652: f74d44c5ed8bbe0f
+  item: 2adb1e65bb9c2f6d
+  readBy: model-05b
+  readOn: 2027-01-08
+05-q14:
+  articles:
+    4721/202: 3b1fd715b61a0863
+    4721/219: 5241fc9bf4e1ddbb
+    4721/220: 1eb0bff6843e7552
+    4721/221: 3f7594675ff449fd
+    4721/222: 91506e8e7893a3e0
+    4721/225: 58cce791f7b1f735
+    4721/236: 9f79ee4c1911cadd
+    4721/237: 04877b6e1d77e056
+  item: 7d9a21ab390a2994
+  readBy: model-05b
   readOn: 2027-01-08

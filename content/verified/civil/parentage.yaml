@@ -2,10 +2,13 @@
   articles:
     4721/295: 802a2e0d346921e0
     4721/285: b5ecdd32513b9b43
+    4721/290: c8bb157e1e42a219
     4721/286: 0edc790c5bdb0b37
   sheet: 435295da056bd729
   solvedBy: [model-05a]
-  fault: The facts steer around remarriage (TMK 290), but the explanation and basis state the 300-day presumption without that exception.
+  item: d3f44870eca19d86
+  readBy: model-05b
+  readOn: 2027-01-08
 05-040:
   articles:
     4721/286: 0edc790c5bdb0b37
@@ -36,3 +39,48 @@
   item: 25edaf5021201591
   readBy: model-05a
   readOn: 2027-01-08
+05-d21:
+  articles:
+    4721/289: 95335cb1043a4b1d
+  item: 7c050657170e0b29
+  readBy: model-05b
+  readOn: 2027-01-08
+05-d22:
+  articles:
+    4721/289: 95335cb1043a4b1d
+    4721/291: 11b6eff8aad4b4de
+  item: b4e0a972915964e7
+  readBy: model-05b
+  readOn: 2027-01-08
+05-d23:
+  articles:
+    4721/300: daa6972c2f1be669
+    4721/297: fb67bebe8fd9a879
+  fault: 'After the label, the start of the five years reads "Başlangıç: Her hâlde tanıma", which reads as a negative command and not as the date of the recognition.'
+05-d24:
+  articles:
+    4721/303: 11075bd43dadb910
+  item: 138e7ab197b288b4
+  readBy: model-05b
+  readOn: 2027-01-08
+05-q15:
+  articles:
+    4721/285: b5ecdd32513b9b43
+    4721/286: 0edc790c5bdb0b37
+    4721/289: 95335cb1043a4b1d
+    4721/290: c8bb157e1e42a219
+    4721/291: 11b6eff8aad4b4de
+  item: 79a5b5f6bcf51693
+  readBy: model-05b
+  readOn: 2027-01-08
+05-q16:
+  articles:
+    4721/305: b386bb47ea5f9578
+    4721/306: 06191af765470620
+    4721/307: d023b737b1196ce9
+    4721/308: 69ed320329da9a00
+    4721/309: 442aac864dc1c9d9
+    4721/310: 63aa95bf760598f8
+    4721/311: ce6e0501945183a5
+    4721/315: bdedb1a9f6811578
+  fault: The line on an unmarried adopter is broken Turkish ("doldurmuşsa ve ancak tek başına"), which blurs its two rules, TMK 306/1 and 307/1.

@@ -31,3 +31,31 @@
   item: 3bcfd359de5a15cd
   readBy: model-05a
   readOn: 2027-01-08
+05-d30:
+  articles:
+    4721/571: 6c77862a2688c04e
+  fault: The ten years are said to run "in every case" from the opening of the will; TMK 571/1 gives that start only for wills, and the line drops that qualifier.
+05-d31:
+  articles:
+    4721/565: 4df7bd36f7914dd5
+  item: 01f915898b708deb
+  readBy: model-05b
+  readOn: 2027-01-08
+05-q23:
+  articles:
+    4721/505: e077e048cad38390
+    4721/506: 48ab7b65febb988d
+    4721/560: 9ed9369a491fe0f0
+    4721/570: 3f79eee691b57d81
+    4721/571: 6c77862a2688c04e
+  item: fbb2cf66644d7d6e
+  readBy: model-05b
+  readOn: 2027-01-08
+05-q24:
+  articles:
+    4721/510: c7c8c8d0afb0312b
+    4721/511: 8655137dce4e4238
+    4721/512: 991286c3f46630c8
+  item: 3aea16531a29df27
+  readBy: model-05b
+  readOn: 2027-01-08
