@@ -84,7 +84,7 @@ cards:
       - Ticari temsilcinin tescili zorunludur; fakat işletme sahibi onun fiillerinden tescil olmasa da sorumludur.
       - Ticari temsilci, iyiniyetli üçüncü kişilere karşı kambiyo taahhüdünde bulunmaya yetkili sayılır.
       - Ticari temsilcinin taşınmazı devretmesi veya bir hakla sınırlandırması açık yetki gerektirir.
-      - Ticari temsilciye konan sınırlardan yalnız tescilli şube ve birlikte imza sınırı iyiniyetli üçüncü kişileri bağlar.
+      - Ticari temsilcide iyiniyetli üçüncü kişileri yalnız şube ve birlikte imza sınırı bağlar; ikisinde de tescil şarttır.
       - Ticari vekilin ödünç alması, kambiyo taahhüdünde bulunması, dava açması ve takip etmesi açık yetki gerektirir.
       - İşletme sahibi ölse veya fiil ehliyetini yitirse de ticari temsilcinin ve ticari vekilin yetkisi sürer.
     basis:

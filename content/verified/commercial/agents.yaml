@@ -24,7 +24,9 @@
     6102/122: 1160c2c93518bce4
   sheet: 10b41302540e9db2
   solvedBy: [model-09a]
-  fault: The facts steer around TTK 122/3 (who terminated, and why), but the explanation does not name it and the basis states the right without that exclusion.
+  item: 9b5da2c4d76419f8
+  readBy: model-09b
+  readOn: 2027-01-08
 07-027:
   articles:
     6098/548: 22cd1b728c78a14a
@@ -43,3 +45,40 @@
   item: 75a9f97e2c3d3870
   readBy: model-09a
   readOn: 2027-01-08
+07-d14:
+  articles:
+    6102/121: 91379a2884e88062
+  item: c1c557e23325cb94
+  readBy: model-09b
+  readOn: 2027-01-08
+07-d15:
+  articles:
+    6102/122: 1160c2c93518bce4
+  item: 0aa1ca8ea36b0384
+  readBy: model-09b
+  readOn: 2027-01-08
+07-d16:
+  articles:
+    6102/123: d5e06775d319302f
+  item: eef9bd453a28d827
+  readBy: model-09b
+  readOn: 2027-01-08
+07-q11:
+  articles:
+    6102/102: 299f15066dbd07fa
+    6102/104: c71d1f159dade764
+    6102/105: 58b78f1ac11fcfb6
+    6102/107: ba9d784a8074aed7
+    6102/108: bd41c874f2e15def
+    6102/116: f72a0bf24de3f215
+  item: a1343c3b893b1976
+  readBy: model-09b
+  readOn: 2027-01-08
+07-q12:
+  articles:
+    6098/547: d374ea931dc0dbfe
+    6098/548: 22cd1b728c78a14a
+    6098/549: b1585604290c877d
+    6098/551: ccce8765b7f38e51
+    6098/554: 9bd99b6139493d8f
+  fault: '"Tescilli şube ve birlikte imza sınırı" reads as a registered branch, and so as if joint signature bound third parties unregistered; under TBK 549/3 each limit must itself be registered.'

@@ -14,9 +14,12 @@
   articles:
     6102/133: 6bfa3a0eeb8e7423
     6102/124: a942152da0f67e94
+    6102/249: 7471fd948f2a70c8
   sheet: 6a769513a4c37ea9
   solvedBy: [model-09a]
-  fault: The explanation lets the creditor reach the liquidation share only on dissolution; under TTK 249, uncited, she may attach it earlier and seek dissolution herself.
+  item: cece6f8328e32b95
+  readBy: model-09b
+  readOn: 2027-01-08
 07-031:
   articles:
     6102/137: f95d3ff4da7a5ec6
@@ -34,4 +37,41 @@
   solvedBy: [model-09a]
   item: 356a7069ace43c2c
   readBy: model-09a
+  readOn: 2027-01-08
+07-d17:
+  articles:
+    6102/192: 6f457a277d99953f
+  item: 348dc1442f94cce1
+  readBy: model-09b
+  readOn: 2027-01-08
+07-d18:
+  articles:
+    6102/157: 57252476e238927c
+    6102/153: bbf16ca13ce60b83
+  item: 8ea641e9e52c4d99
+  readBy: model-09b
+  readOn: 2027-01-08
+07-q13:
+  articles:
+    6102/127: 695099a85a26bdd9
+    6102/128: 28305c402f5ea605
+    6102/130: 37a92c0fd7f66864
+    6102/307: f8629c4e8eafcffb
+    6102/342: 200610a9501f3ad0
+    6102/581: e646d67a51ef7437
+  item: 1b88f7a3dbfee190
+  readBy: model-09b
+  readOn: 2027-01-08
+07-q14:
+  articles:
+    6102/136: 874530fc0ef9bf5f
+    6102/137: f95d3ff4da7a5ec6
+    6102/138: b1362ad2f2d1bd07
+    6102/141: ee7415837a3eace5
+    6102/145: c6afc613b4331ed7
+    6102/152: c60363a301f7ea77
+    6102/153: bbf16ca13ce60b83
+    6102/157: 57252476e238927c
+  item: 60922670d8df9d10
+  readBy: model-09b
   readOn: 2027-01-08

@@ -29,13 +29,39 @@
 07-004:
   articles:
     6102/8: 444593d9d19e2105
+    6102/19: d33db9ecf9010ad9
   sheet: 40299bcc2adb6f84
   solvedBy: [model-09a]
-  fault: Cem is a merchant with a three-month period, so he drops out through the exception to the commercial-act presumption (TTK 19/1), which is neither cited nor named.
+  item: bdef5e8ef54c7a45
+  readBy: model-09b
+  readOn: 2027-01-08
 07-005:
   articles:
     6102/2: bcd4cdec0a8053a0
     6102/1: d336d0c4c7764f42
-  sheet: 8e6c5f29a8dcd8bd
-  solvedBy: [model-09a]
-  fault: 'Turkish: "gideri taşımak" is a calque, and beside "palet" it reads as a dispute over carriage; the stem means who pays.'
+  sheet: 3986e10525c3617e
+  solvedBy: [model-09b]
+  item: 728e2979b98c7abb
+  readBy: model-09b
+  readOn: 2027-01-08
+07-d01:
+  articles:
+    6102/5/A: e690f1581ccf1479
+  item: d8ac94a519a3c6c3
+  readBy: model-09b
+  readOn: 2027-01-08
+07-q01:
+  articles:
+    6102/11: c7210cb1b8116abe
+    6098/202: b699488428da65ae
+  item: b2d13b58a570611b
+  readBy: model-09b
+  readOn: 2027-01-08
+07-q02:
+  articles:
+    6102/4: 496ed305f6f9d6a7
+    6102/5: 6beb8ce0dd8f29ba
+    6102/5/A: e690f1581ccf1479
+  item: 7ff488515f93fb03
+  readBy: model-09b
+  readOn: 2027-01-08

@@ -13,7 +13,9 @@
     6102/13: c45742dbe7989526
   sheet: a8a6566db6366ceb
   solvedBy: [model-09a]
-  fault: In the why of option E, "yasal temsilcisince kendi adına işletilen" also reads as in the name of the representative, and then the minor would not be the merchant.
+  item: d56110dfccf6c918
+  readBy: model-09b
+  readOn: 2027-01-08
 07-008:
   articles:
     6102/18: 033fe1b224e6d8df
@@ -40,4 +42,46 @@
   solvedBy: [model-09a]
   item: 75db0a0c8b331af6
   readBy: model-09a
+  readOn: 2027-01-08
+07-d02:
+  articles:
+    6102/21: bef1d6c51bdcfba4
+  item: 607814c84cd8ab8a
+  readBy: model-09b
+  readOn: 2027-01-08
+07-d03:
+  articles:
+    6102/21: bef1d6c51bdcfba4
+  item: ac9dce28e58a0d98
+  readBy: model-09b
+  readOn: 2027-01-08
+07-d04:
+  articles:
+    6102/23: cc938fd8299f25a5
+    6098/223: 39910182342b417d
+  fault: The TBK 223 basis says that failing to give notice never means accepting a hidden defect; it does once the defect is found and not reported at once. TBK 225 (grossly negligent or professional seller), which matters most between merchants, is neither named nor cited.
+07-d05:
+  articles:
+    6102/23: cc938fd8299f25a5
+    6098/223: 39910182342b417d
+  item: 1eeb7c5620e7e5f4
+  readBy: model-09b
+  readOn: 2027-01-08
+07-q03:
+  articles:
+    6102/12: 7419c7e28512b5a6
+    6102/13: c45742dbe7989526
+    6102/14: df08377a75b057d6
+    6102/16: 13e491f40ef3ffed
+  item: 5c2df969a50958eb
+  readBy: model-09b
+  readOn: 2027-01-08
+07-q04:
+  articles:
+    6102/18: 033fe1b224e6d8df
+    6102/19: d33db9ecf9010ad9
+    6102/20: 976865b7a330f8e0
+    6102/22: 8d00c15c024aa27e
+  item: 829fe7a412020c12
+  readBy: model-09b
   readOn: 2027-01-08

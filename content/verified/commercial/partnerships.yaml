@@ -44,3 +44,29 @@
   item: 9a90edc7072a4e4e
   readBy: model-09a
   readOn: 2027-01-08
+07-d19:
+  articles:
+    6102/264: baa8860811ab1c95
+  fault: 'The three years are given without the exception in TTK 265/2: two years for partners who leave because the enterprise is taken over.'
+07-q15:
+  articles:
+    6098/620: 4d4470e9d5f5c911
+    6098/623: 487852e312086b98
+    6098/624: 476dc805baf8474f
+    6098/629: bafd75ea5405f1d4
+    6098/638: 683a6c068291d197
+    6098/640: 7b740d37e7af197e
+  item: fd65e588548ae352
+  readBy: model-09b
+  readOn: 2027-01-08
+07-q16:
+  articles:
+    6102/236: 26fa8fefb550c34e
+    6102/237: 317c1ce2cc23df8d
+    6102/317: 0b04092ff27bbb6c
+    6102/320: 2d29333dd00a40b9
+    6102/321: bd7bc8ff688f5732
+    6102/322: 550757202e2e33a2
+  item: 034957af7c5e4d48
+  readBy: model-09b
+  readOn: 2027-01-08

@@ -51,3 +51,41 @@
   item: b33b96d08645157e
   readBy: model-09a
   readOn: 2027-01-08
+07-d06:
+  articles:
+    6102/30: eccb386a421293c5
+  item: 09aa544e67db8dfb
+  readBy: model-09b
+  readOn: 2027-01-08
+07-d07:
+  articles:
+    6102/34: 75cadc3e89babd65
+  item: 7b52a0b9d02bdaa3
+  readBy: model-09b
+  readOn: 2027-01-08
+07-d08:
+  articles:
+    6102/32: 6e9c20f4c9f3fb11
+  item: 46afb3e6d9bd6b80
+  readBy: model-09b
+  readOn: 2027-01-08
+07-q05:
+  articles:
+    6102/36: 6a05b1601fb0629f
+    6102/37: fec3d21e0eb17d6b
+    6102/35: a48c7ce16b823cad
+  item: 8760e54db4ca5242
+  readBy: model-09b
+  readOn: 2027-01-08
+07-q06:
+  articles:
+    6102/40: e2df2c292f0512a2
+    6102/41: 142945985fd3d339
+    6102/43: 8721fdae2d2e9e49
+    6102/46: fc41a1399fd2a88f
+    6102/48: e173a0a0c4676c00
+    6102/49: c4233eeeb587d2b4
+    6102/50: a80a7de41193809d
+  item: 8152d4945a991c84
+  readBy: model-09b
+  readOn: 2027-01-08

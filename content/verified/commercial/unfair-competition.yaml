@@ -22,9 +22,11 @@
     6098/66: a12998603bad2ab1
     6102/56: 00d26c59e6274949
     6102/55: 8dab049960ee68a9
-  sheet: 965b9566a70c9ac9
-  solvedBy: [model-09a]
-  fault: The employee still spreads the lie after mediation, so the employer knows and does not stop it. That is his own fault (see TTK 62/1-d) and undercuts the full dismissal of damages; the claim must be confined to loss before he knew.
+  sheet: ec158e1f7c398b8a
+  solvedBy: [model-09b]
+  item: 99ac8792b874f7d9
+  readBy: model-09b
+  readOn: 2027-01-08
 07-020:
   articles:
     6102/60: 76b72648ef3758e8
@@ -33,4 +35,32 @@
   solvedBy: [model-09a]
   item: 1146155366a5ab6e
   readBy: model-09a
+  readOn: 2027-01-08
+07-d09:
+  articles:
+    6102/60: 76b72648ef3758e8
+  item: f364ce127ba08736
+  readBy: model-09b
+  readOn: 2027-01-08
+07-d10:
+  articles:
+    6102/61: 2262c3996507afc7
+  item: ad9f9fa5ced96fb3
+  readBy: model-09b
+  readOn: 2027-01-08
+07-q07:
+  articles:
+    6102/54: 0ea84bafb762d6f0
+    6102/55: 8dab049960ee68a9
+  item: 76490104031a9dd8
+  readBy: model-09b
+  readOn: 2027-01-08
+07-q08:
+  articles:
+    6102/56: 00d26c59e6274949
+    6102/57: 7ee355897501c700
+    6102/60: 76b72648ef3758e8
+    6098/58: 987f7e5892b7c866
+  item: 7bfff8118135aad5
+  readBy: model-09b
   readOn: 2027-01-08
