@@ -7,7 +7,7 @@ cards:
       - Hak veya borç, elbirliği mülkiyeti dışında bir sebeple ortaksa ihtiyari dava arkadaşlığı kurulabilir.
       - Ortak bir işlemle hak kazanan veya yükümlülük üstlenen kişiler ihtiyari dava arkadaşı olabilir.
       - Vakıaları ve hukuki sebepleri aynı ya da benzer olan davalarda da ihtiyari dava arkadaşlığı mümkündür.
-      - Maddi hukuk, hakkın birlikte kullanılmasını veya birkaç kişiye birlikte yöneltilmesini ve tek hükmü gerektiriyorsa mecburidir.
+      - Maddi hukuk, hakkın birlikte kullanılmasını veya birkaç kişiye birlikte yöneltilmesini ve tek hükmü gerektiriyorsa dava arkadaşlığı mecburidir.
     deadlines: []
     notes:
       - İhtiyari dava arkadaşlarının davaları bağımsızdır; her biri ötekine bağlı olmadan işlem yapar.

@@ -2,7 +2,7 @@ topic: civil-procedure.principles
 cards:
   - id: 08-q03
     kind: quick
-    front: Tasarruf, taraflarca getirilme ve taleple bağlılık ilkeleri
+    front: Hukuk davasında hâkimin ve tarafların rolünü belirleyen ilkeler
     conditions: []
     deadlines: []
     notes:
@@ -11,8 +11,8 @@ cards:
       - 'Taraflarca getirilme: Kanuni istisnalar dışında hâkim, ileri sürülmeyen vakıayı gözetemez ve taraflara hatırlatamaz.'
       - 'Taraflarca getirilme: Hâkim ancak kanunun öngördüğü hâllerde resen delil toplar.'
       - 'Taleple bağlılık: Kanuni istisnalar dışında istenenden fazlasına veya başka şeye hükmedilemez; daha azına hükmedilebilir.'
-      - Uyuşmazlığı aydınlatmak için zorunluysa hâkim, belirsiz veya çelişkili noktalarda taraflardan açıklama ve delil isteyebilir.
-      - Türk hukukunun kurallarını hâkim, taraflar göstermese de uygular.
+      - 'Davayı aydınlatma ödevi: Zorunluysa hâkim, belirsiz veya çelişkili noktalarda taraflardan açıklama ve delil isteyebilir.'
+      - 'Hukukun resen uygulanması: Türk hukukunun kurallarını hâkim, taraflar göstermese de uygular.'
     basis:
       - { law: '6100', article: '24' }
       - { law: '6100', article: '25' }

@@ -61,3 +61,19 @@
   item: b1faf8801443e300
   readBy: model-11a
   readOn: 2027-01-08
+08-q13:
+  articles:
+    6100/109: 4fa1dc7661b84b57
+    6100/141: 87d2c97bea84103e
+  item: a8a120db992066a3
+  readBy: model-11b
+  readOn: 2027-01-08
+08-q14:
+  articles:
+    6100/114: c50f1cb1e12e1c11
+    6100/115: cea619b1a500b4dd
+    6100/116: da060949cdbf71d0
+    6100/117: 04617e3fb95a33f3
+  item: 81dc34d63fcc3036
+  readBy: model-11b
+  readOn: 2027-01-08

@@ -21,10 +21,13 @@
     6100/87: 34092cfc705d2438
     6100/88: ebcbfdc4a3d83f1b
     6100/84: 2ca3218854c713ad
+    6100/85: b57a38745d2d1cc3
     6100/324: f72c5289cc9f6749
   sheet: 95336557cfaeef26
   solvedBy: [model-11a]
-  fault: The duty to give security is stated without the exemptions of HMK 85, which the facts steer around and which is not cited.
+  item: c3ce912edbc689eb
+  readBy: model-11b
+  readOn: 2027-01-08
 08-021:
   articles:
     6100/331: e3df0e30969fd9ce
@@ -43,4 +46,37 @@
   solvedBy: [model-11a]
   item: 0b57a57869028caa
   readBy: model-11a
+  readOn: 2027-01-08
+08-d04:
+  articles:
+    6100/82: e9602789b4b9efd1
+  item: 5eec0153cfbc6c9a
+  readBy: model-11b
+  readOn: 2027-01-08
+08-d05:
+  articles:
+    6100/337: 2a22b81e9c68fc74
+  item: b5eb8c200c927839
+  readBy: model-11b
+  readOn: 2027-01-08
+08-q09:
+  articles:
+    6100/73: 03f0ca64cd119514
+    6100/74: 159eda7f84b8b5a0
+    6100/76: 91b0c5a0e8fd60de
+    6100/77: bb9219e3932c5b8d
+    6100/82: e9602789b4b9efd1
+    6100/83: 06f399f2ac1b2e08
+  item: 086d8238eae94e5a
+  readBy: model-11b
+  readOn: 2027-01-08
+08-q10:
+  articles:
+    6100/84: 2ca3218854c713ad
+    6100/85: b57a38745d2d1cc3
+    6100/86: 83379e4feee90ce5
+    6100/87: 34092cfc705d2438
+    6100/88: ebcbfdc4a3d83f1b
+  item: 27035ef0bb6f2f05
+  readBy: model-11b
   readOn: 2027-01-08

@@ -18,7 +18,9 @@
     6100/42: 87d71ac2ae7a5e36
   sheet: 674e7faf6174d73b
   solvedBy: [model-11a]
-  fault: The why of option C says that any first-instance judge turns a late challenge down alone; HMK 41/2 says so only for single-judge courts.
+  item: 18a6db833418ac64
+  readBy: model-11b
+  readOn: 2027-01-08
 08-012:
   articles:
     6100/48: f4f2c4ad3118f5a9
@@ -28,4 +30,37 @@
   solvedBy: [model-11a]
   item: 53da058dac287e82
   readBy: model-11a
+  readOn: 2027-01-08
+08-d02:
+  articles:
+    6100/43: cc312f35f5703d97
+    6100/41: 33f32685291041ef
+  item: 925e390c16a7be6c
+  readBy: model-11b
+  readOn: 2027-01-08
+08-d03:
+  articles:
+    6100/46: 63218ef1b80b3c1e
+    6100/47: 142e5ccd5a3d6ee1
+  item: 8fdab71ddfd4ef72
+  readBy: model-11b
+  readOn: 2027-01-08
+08-q05:
+  articles:
+    6100/34: a0be22ca57d83014
+    6100/36: 17fd850a0bd3df72
+    6100/37: 895089a6e04c1a2e
+    6100/38: 8456d3241ad930dc
+    6100/41: 33f32685291041ef
+  item: e5660a8d4894497c
+  readBy: model-11b
+  readOn: 2027-01-08
+08-q06:
+  articles:
+    6100/46: 63218ef1b80b3c1e
+    6100/47: 142e5ccd5a3d6ee1
+    6100/48: f4f2c4ad3118f5a9
+    6100/49: fa749a9e35e1e1ab
+  item: a6bf8ae8d1f574e8
+  readBy: model-11b
   readOn: 2027-01-08

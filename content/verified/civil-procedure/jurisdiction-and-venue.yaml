@@ -54,3 +54,25 @@
   item: b5af2744191fcc47
   readBy: model-11a
   readOn: 2027-01-08
+08-d01:
+  articles:
+    6100/20: 7d7e84beb0da2bf3
+  item: 233a4360dbfbdb69
+  readBy: model-11b
+  readOn: 2027-01-08
+08-q01:
+  articles:
+    6100/17: 48b6d310d0326262
+    6100/18: 19c036d3f33890ab
+  item: 12dc95f5642ea723
+  readBy: model-11b
+  readOn: 2027-01-08
+08-q02:
+  articles:
+    6100/19: 5ac61c293e9408a3
+    6100/11: 5ede63a2317cad75
+    6100/12: 032ec760ad8281fe
+    6100/14: 787002ee935e8853
+  item: a4c338b0d595432f
+  readBy: model-11b
+  readOn: 2027-01-08

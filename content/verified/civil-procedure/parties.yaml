@@ -6,9 +6,12 @@
     4721/8: b6dbb66065e2f4b1
     4721/10: 5f1616b98e5bc8c2
     4721/11: 0c36c0425aa3d240
+    4721/16: 60284484eae16c6f
   sheet: a84b24957c37a306
   solvedBy: [model-11a]
-  fault: The facts steer around the capacity of a discerning minor in strictly personal rights (TMK 16), but the explanation does not name it, the basis does not cite it, and the text for HMK 52 has no exception.
+  item: 7b831b12bdfdcc53
+  readBy: model-11b
+  readOn: 2027-01-08
 08-014:
   articles:
     6100/60: 5fe657ec1b06b2ac
@@ -48,4 +51,23 @@
     6100/124: 8761f078b58d21c5
   sheet: ec8ca3bb89e0cbd3
   solvedBy: [model-11a]
-  fault: Read alone, the why of option D says that the claimant can only go on against the transferee, which denies the damages option of HMK 125/1-b.
+  item: d656cf92b95fb780
+  readBy: model-11b
+  readOn: 2027-01-08
+08-q07:
+  articles:
+    6100/57: ca23ec7338b8c9fb
+    6100/58: 127eee858ec1618c
+    6100/59: 78d4085518ed0cf4
+    6100/60: 5fe657ec1b06b2ac
+  fault: 'The line on compulsory joinder lacks its subject: read alone it says that substantive law is compulsory.'
+08-q08:
+  articles:
+    6100/65: d691595375fe1f4e
+    6100/66: ae24d58e5f68c8af
+    6100/67: 478b112c50660b02
+    6100/68: fbcbf726c0314b69
+    6100/69: 9e693aa50cb99cdf
+  item: 5b617846141357df
+  readBy: model-11b
+  readOn: 2027-01-08

@@ -38,9 +38,11 @@
   articles:
     6100/141: 87d2c97bea84103e
     6100/109: 4fa1dc7661b84b57
-  sheet: 518e5eddccea53e6
-  solvedBy: [model-11a]
-  fault: The new fact is that the debt is not yet due. Under the unifying ruling of 18.02.2022 (2019/5, 2022/1) that is lack of legal interest, a condition of action that can be raised at any time (HMK 115/1), so the key is unsafe on these facts.
+  sheet: 08eef5b15bda8039
+  solvedBy: [model-11b]
+  item: 1f76f09577b41b50
+  readBy: model-11b
+  readOn: 2027-01-08
 08-038:
   articles:
     6100/140: e8a3ba146981de7e
@@ -51,4 +53,59 @@
   solvedBy: [model-11a]
   item: 06e045c26bf6a016
   readBy: model-11a
+  readOn: 2027-01-08
+08-d10:
+  articles:
+    6100/119: a1a4640a54fbb13f
+    6100/91: c39b9906376eedbe
+  item: 1605328c133d61f7
+  readBy: model-11b
+  readOn: 2027-01-08
+08-d11:
+  articles:
+    6100/127: 1c89df321d8dcdc1
+    6100/128: f73a945e0b4f5ebd
+    6100/117: 04617e3fb95a33f3
+  item: 9ed7265f80307ee0
+  readBy: model-11b
+  readOn: 2027-01-08
+08-d12:
+  articles:
+    6100/127: 1c89df321d8dcdc1
+  item: 845c2860158aa709
+  readBy: model-11b
+  readOn: 2027-01-08
+08-d13:
+  articles:
+    6100/136: 5d33f7ebcf4296e7
+    6100/141: 87d2c97bea84103e
+    6100/317: 007232eb19442d9e
+  item: ed2c735eee900aca
+  readBy: model-11b
+  readOn: 2027-01-08
+08-d14:
+  articles:
+    6100/139: 3bdd45f7cfa64784
+    6100/140: e8a3ba146981de7e
+  item: 024437cdfac70ff4
+  readBy: model-11b
+  readOn: 2027-01-08
+08-q15:
+  articles:
+    6100/132: fc8d910a76e8617d
+    6100/133: add239bdef974b40
+    6100/134: 0b98ee49d833e607
+    6100/13: 97e2e75a8201d953
+  item: d88c722cdaa61d1b
+  readBy: model-11b
+  readOn: 2027-01-08
+08-q16:
+  articles:
+    6100/137: 2b83daa44609eeac
+    6100/138: 16c013f188587757
+    6100/139: 3bdd45f7cfa64784
+    6100/140: e8a3ba146981de7e
+    6100/142: 78d7f5295f0921ea
+  item: 17dc43cf327a0be1
+  readBy: model-11b
   readOn: 2027-01-08

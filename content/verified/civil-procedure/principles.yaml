@@ -25,3 +25,17 @@
   item: 605d86b6813acba1
   readBy: model-11a
   readOn: 2027-01-08
+08-q03:
+  articles:
+    6100/24: 8c31925df1b25662
+    6100/25: e0835a4c2c7abe55
+    6100/26: 2e91460e2ee15bb0
+    6100/31: ca414256fee18445
+    6100/33: 16cf0c6ebf322179
+  fault: The last two lines state HMK 31 and 33, separate principles, with no label, under a front that names three other principles; a candidate would match them to the wrong one.
+08-q04:
+  articles:
+    6100/27: 80e5c3d3893a6b26
+  item: df0bba316b74aefa
+  readBy: model-11b
+  readOn: 2027-01-08

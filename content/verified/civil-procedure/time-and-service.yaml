@@ -44,3 +44,47 @@
   item: dcfb8b7c6c616d70
   readBy: model-11a
   readOn: 2027-01-08
+08-d06:
+  articles:
+    6100/96: 8c9cda6f5c0643ac
+    6100/97: 198991e899e8db05
+  fault: 'The two weeks are given without the outer limit of HMK 96/2: as a rule the request is barred once the final decision is given, even inside the two weeks.'
+08-d07:
+  articles:
+    6100/104: e5f1e01cd7fa601f
+    6100/102: 00501cb6d231029d
+    6100/103: 8dc69d1d4dff20d9
+  item: 8f6609c28d96e64a
+  readBy: model-11b
+  readOn: 2027-01-08
+08-d08:
+  articles:
+    7201/7/a: 9f5b14cc8b92426b
+  item: 28b794f68f2842d8
+  readBy: model-11b
+  readOn: 2027-01-08
+08-d09:
+  articles:
+    7201/31: d1365a0fc870eeb9
+  item: 236b1f26c45812e7
+  readBy: model-11b
+  readOn: 2027-01-08
+08-q11:
+  articles:
+    6100/95: da0167ec8603be47
+    6100/96: 8c9cda6f5c0643ac
+    6100/97: 198991e899e8db05
+    6100/98: c7b7832e577f760c
+    6100/99: 008dc0b37b3dcbb2
+    6100/101: 2d750b323d52a014
+  item: cf230ebe475521fb
+  readBy: model-11b
+  readOn: 2027-01-08
+08-q12:
+  articles:
+    6100/102: 00501cb6d231029d
+    6100/103: 8dc69d1d4dff20d9
+    6100/104: e5f1e01cd7fa601f
+  item: 6a83545aa4272147
+  readBy: model-11b
+  readOn: 2027-01-08
