@@ -28,7 +28,7 @@ cards:
     kind: quick
     front: Genel işlem koşulları
     conditions:
-      - Hükümleri düzenleyen, çok sayıda benzer sözleşme için önceden ve tek başına hazırlayıp karşı tarafa sunmuş olmalıdır.
+      - Düzenleyen, hükümleri çok sayıda benzer sözleşme için önceden ve tek başına hazırlayıp karşı tarafa sunmuş olmalıdır.
       - Karşı taraf aleyhine koşul için açık bilgilendirme, içeriği öğrenme imkânı ve kabul gerekir; yoksa koşul yazılmamış sayılır.
     deadlines: []
     notes:

@@ -25,7 +25,9 @@
     4721/Geçici 1: 22adfe0008b162c7
   sheet: 78fdf374ad150699
   solvedBy: [model-06a]
-  fault: The explanation, the why of E and two basis texts state the one-year limit and the defendant for pre-emption at large, and call two years the old rule. TBK 242 still gives contractual pre-emption two years, and at times the seller as defendant; the sentences need "yasal".
+  item: 131ffa7eee1da078
+  readBy: model-06b
+  readOn: 2027-01-08
 05-085:
   articles:
     4721/725: 1b3e52b74991bf41
@@ -33,4 +35,48 @@
   solvedBy: [model-06a]
   item: 663270a5e7c18a13
   readBy: model-06a
+  readOn: 2027-01-08
+05-d45:
+  articles:
+    4721/712: 6a0d8ceb3e731523
+  item: 835d56dac4c3bb56
+  readBy: model-06b
+  readOn: 2027-01-08
+05-d46:
+  articles:
+    4721/713: e21c9967f6e57dc2
+  item: fb57c731bca0b43a
+  readBy: model-06b
+  readOn: 2027-01-08
+05-d47:
+  articles:
+    4721/733: a38e9dcd216b2a4a
+    4721/Geçici 1: 22adfe0008b162c7
+  item: 399c3770afaa1756
+  readBy: model-06b
+  readOn: 2027-01-08
+05-d48:
+  articles:
+    4721/725: 1b3e52b74991bf41
+  item: 5811e9a56f05deaf
+  readBy: model-06b
+  readOn: 2027-01-08
+05-q33:
+  articles:
+    4721/732: a3527c8d6c1f0b73
+    4721/733: a38e9dcd216b2a4a
+    4721/734: 573e1251d1c67148
+    4721/Geçici 1: 22adfe0008b162c7
+  item: 670785ea3cbf3fa9
+  readBy: model-06b
+  readOn: 2027-01-08
+05-q34:
+  articles:
+    4721/705: 02498b98415cd188
+    4721/706: 898cc0181dfe44d2
+    4721/707: 2d22371a2fc27852
+    4721/716: 14da7413effcdb4a
+    4721/1013: d505e051447b2e48
+  item: 9e60867394ce2f5d
+  readBy: model-06b
   readOn: 2027-01-08

@@ -36,3 +36,30 @@
   item: 1abfefbec603340a
   readBy: model-06a
   readOn: 2027-01-08
+05-d42:
+  articles:
+    2644/26: 260ca24b2f11a808
+    4721/1009: f33b2f6a0668808e
+  item: 64a37b85c28e83f2
+  readBy: model-06b
+  readOn: 2027-01-08
+05-q29:
+  articles:
+    4721/1023: e7c72d34e6ac6500
+    4721/1024: 72931ddc3b54bea0
+    4721/1025: 1fffba4390d33fff
+    4721/1020: 188c801360b1f77e
+    4721/1007: d5bbc7e9c6b4b9d5
+  item: ec7cd35e39107810
+  readBy: model-06b
+  readOn: 2027-01-08
+05-q30:
+  articles:
+    4721/1009: f33b2f6a0668808e
+    4721/1010: 022dffa0531649a3
+    4721/1011: 628feebac4fd00b1
+    4721/735: e04ad4658fbcb14b
+    4721/736: 8490fc9ce430d469
+  item: c95c195bc40187fc
+  readBy: model-06b
+  readOn: 2027-01-08

@@ -23,9 +23,7 @@
     4721/699: d0fa0fa1196af351
   sheet: caf1459c14bfa526
   solvedBy: [model-06a]
-  item: 0057a599617ea4aa
-  readBy: model-06a
-  readOn: 2027-01-08
+  fault: Since July 2026, İİK 114/2 holds the first auction among the heirs alone, without anyone's consent, where all owners inherited. The stem does not say how the shares were acquired, so "herkese açık" is open to attack, and the why of B states the unanimity rule without this exception.
 05-081:
   articles:
     634/31: 1ff136328fe781d6
@@ -33,4 +31,34 @@
   solvedBy: [model-06a]
   item: c309e002a3d52337
   readBy: model-06a
+  readOn: 2027-01-08
+05-d43:
+  articles:
+    4721/698: 492cf430479665a3
+  item: 1e357d7055a3cdf7
+  readBy: model-06b
+  readOn: 2027-01-08
+05-d44:
+  articles:
+    634/33: 8bbac6cc74caef09
+    6325/18/B: 6ab5f05d2e152b78
+  fault: Neither the front nor the back names the meeting, so "katılmayan" beside "karar" reads as the owner who disagrees with the decision. The periods are for the owner who was absent from the meeting.
+05-q31:
+  articles:
+    4721/690: 2ae1e5ba39c231d6
+    4721/691: f9d61383642218e8
+    4721/692: 61bb1d1f363eece3
+    4721/688: 35b5f7c1c62ec989
+    4721/689: 494c9ede86f80b24
+  item: d6d407d400d47a83
+  readBy: model-06b
+  readOn: 2027-01-08
+05-q32:
+  articles:
+    4721/701: 1484258bc30d5666
+    4721/702: 013db057c79d025c
+    4721/703: 321cbc7132d40806
+    4721/640: dfdb607b06ca3e23
+  item: 62ac706a48e0a833
+  readBy: model-06b
   readOn: 2027-01-08

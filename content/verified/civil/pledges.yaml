@@ -12,9 +12,11 @@
   articles:
     4721/875: cc940e125351af4b
     4721/876: 60fd0b1d58dfd853
-  sheet: 6b697a4e142b5464
-  solvedBy: [model-06a]
-  fault: 'The third sentence of the stem is garbled: it opens with "Evin, Erdem''in borçlu olduğu ...", so that Evin reads as a third person and its subject.'
+  sheet: 5bfb2908188237a3
+  solvedBy: [model-06b]
+  item: 26123c29b07c3d27
+  readBy: model-06b
+  readOn: 2027-01-08
 05-092:
   articles:
     4721/871: 155ebc8f0dcca74b
@@ -42,4 +44,31 @@
   solvedBy: [model-06a]
   item: a808ac23e7f5a754
   readBy: model-06a
+  readOn: 2027-01-08
+05-d51:
+  articles:
+    4721/895: a185305246584300
+  item: d56e19405704dbb6
+  readBy: model-06b
+  readOn: 2027-01-08
+05-q37:
+  articles:
+    4721/881: 2cc1ddf495e7e114
+    4721/853: 90f6fcf94e47ab5e
+    4721/856: c22f27ac3e7b3cce
+    4721/875: cc940e125351af4b
+    4721/873: c683a0785988e240
+    4721/871: 155ebc8f0dcca74b
+    4721/864: 8f04e066e7031e98
+  item: 27adcf51d558790b
+  readBy: model-06b
+  readOn: 2027-01-08
+05-q38:
+  articles:
+    4721/950: 2abd871faa68dcee
+    4721/951: acf50c6cd575b378
+    4721/952: 10d7bf2d9b3b956b
+    4721/953: 3c7cae5d244e4964
+  item: b338f06945ad677c
+  readBy: model-06b
   readOn: 2027-01-08

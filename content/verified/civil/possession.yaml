@@ -50,6 +50,48 @@
   articles:
     4721/777: 20d2bd36fd498195
     4721/996: 6a98280842acd088
+    4721/989: 252d104fa4af5261
   sheet: a48750f15fb60935
   solvedBy: [model-06a]
-  fault: March 2024 (option A) is also when the five years of the owner's action under TMK 989 end. The item never names this neighbouring limit, so it leaves the impression that the owner could recover from the good-faith buyer until March 2025.
+  item: c7f869958f802473
+  readBy: model-06b
+  readOn: 2027-01-08
+05-d38:
+  articles:
+    4721/984: b43f41280c3a3677
+  item: bbdc1c025408298d
+  readBy: model-06b
+  readOn: 2027-01-08
+05-d39:
+  articles:
+    4721/989: 252d104fa4af5261
+    4721/990: 6daba1cd5c2adb9f
+    4721/991: 4ed552dbaf59d658
+  fault: In the first basis text, "iyiniyetli edinene ödenen bedelin iadesi" reads as the price paid TO the acquirer; TMK 989/2 is about the price paid BY the acquirer.
+05-d40:
+  articles:
+    4721/777: 20d2bd36fd498195
+  item: 7359c307f2fe1cf6
+  readBy: model-06b
+  readOn: 2027-01-08
+05-d41:
+  articles:
+    4721/771: 3897f2786ec74fc8
+  item: 1aad5ae2f7599b7b
+  readBy: model-06b
+  readOn: 2027-01-08
+05-q27:
+  articles:
+    4721/988: 72954c9b236f0cb8
+    4721/763: 19583dad84920ea3
+    4721/989: 252d104fa4af5261
+    4721/990: 6daba1cd5c2adb9f
+    4721/3: b32451b0c6f35814
+  fault: The first condition demands that the owner consented to the transferor's own possession. Someone to whom the entrusted possessor willingly hands the thing on is an entrusted possessor too, whether or not the owner agreed.
+05-q28:
+  articles:
+    4721/979: 75433745b486151c
+    4721/766: 3bf675dc1157f501
+  item: e8f54d8b66d19fb6
+  readBy: model-06b
+  readOn: 2027-01-08

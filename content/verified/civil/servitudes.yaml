@@ -37,3 +37,40 @@
   item: d003332037e8f3b6
   readBy: model-06a
   readOn: 2027-01-08
+05-d49:
+  articles:
+    4721/797: e056f76e43edea17
+  item: 7ed2b65baa23432f
+  readBy: model-06b
+  readOn: 2027-01-08
+05-d50:
+  articles:
+    4721/826: 57ddc9712ec2e050
+    4721/836: f8d8941ae0739c33
+  item: 293a56cc610be21d
+  readBy: model-06b
+  readOn: 2027-01-08
+05-q35:
+  articles:
+    4721/794: 4da9ec68cec0ff0b
+    4721/795: 3963627ce26045f4
+    4721/797: e056f76e43edea17
+    4721/806: c8079fbe8b7ba8fd
+    4721/823: 7d3757f13397d21b
+    4721/824: 6e157aababee919c
+  item: d84027d4bb4eb1b7
+  readBy: model-06b
+  readOn: 2027-01-08
+05-q36:
+  articles:
+    4721/826: 57ddc9712ec2e050
+    4721/828: 846d342cc34f61a2
+    4721/829: ce181ef02bcb7e52
+    4721/836: f8d8941ae0739c33
+    4721/726: e4561791f26bc44c
+    4721/729: 7e592007acff6a70
+    4721/780: 1bbb6c626f773470
+    4721/781: 555dd2f0923773d3
+  item: e2546a2c5f2ba770
+  readBy: model-06b
+  readOn: 2027-01-08

@@ -49,3 +49,25 @@
   item: 16c45ceca96699e1
   readBy: model-06a
   readOn: 2027-01-08
+06-q01:
+  articles:
+    6098/1: df24b8345aad7a11
+    6098/2: 3dd6cbe9a40a3d52
+    6098/3: 9e50891955ff96e0
+    6098/4: c7ef8ef7cfce9112
+    6098/5: 8b037fc9447e0732
+    6098/7: cc25fb7dd474d4be
+    6098/8: e929c1565cbf3c2b
+    6098/11: 356c04353a96cf32
+  item: 34d26ec51a85e512
+  readBy: model-06b
+  readOn: 2027-01-08
+06-q02:
+  articles:
+    6098/20: 3474bfb0f78d66af
+    6098/21: 85cec28d7bb45a1f
+    6098/22: 076e96a0a63c5e38
+    6098/23: 0382b62e747c4c96
+    6098/24: 5b543beb2626e907
+    6098/25: 6e0c8a6734fec76e
+  fault: 'The defining line is garbled: the comma makes "Hükümleri düzenleyen" the subject and leaves "hazırlayıp sunmuş" without an object.'
