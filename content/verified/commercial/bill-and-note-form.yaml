@@ -66,3 +66,37 @@
   item: fe4c75f8565e0e7e
   readBy: model-10a
   readOn: 2027-01-08
+07-d31:
+  articles:
+    6102/704: 1c84464588b88c08
+  item: dce759158e88f5f0
+  readBy: model-10b
+  readOn: 2027-01-08
+07-d32:
+  articles:
+    6102/693: dfee46dc4529e54b
+    6102/705: ae43144f6122f57a
+  item: 6c9c4f28364ba1a4
+  readBy: model-10b
+  readOn: 2027-01-08
+07-q25:
+  articles:
+    6102/776: fa8720e454b125d8
+    6102/777: 7a5097a90783d476
+    6102/778: 4bd9123294173f5c
+    6102/676: 113ca20a2f18f23f
+    6102/779: 7181edc121492062
+  item: b83cca0437ec9a91
+  readBy: model-10b
+  readOn: 2027-01-08
+07-q26:
+  articles:
+    6102/703: db7c113d703ed29a
+    6102/672: f9b6cc9dd01a8f55
+    6102/675: b9bd3ff7f7a3c52f
+    6102/679: 0ee24ae28ef148c1
+    6102/681: 21d5a67f210792c4
+    6102/706: 907de8517cdb9ec1
+  item: e6eb850338dfa9a3
+  readBy: model-10b
+  readOn: 2027-01-08

@@ -41,3 +41,55 @@
   item: 6f801b25a186d6bb
   readBy: model-10a
   readOn: 2027-01-08
+07-d37:
+  articles:
+    6102/796: 9ebfd56a52bc03b9
+    6102/816: d1a4b11477b83916
+  item: ab5df5c64eeec23a
+  readBy: model-10b
+  readOn: 2027-01-08
+07-d38:
+  articles:
+    6102/796: 9ebfd56a52bc03b9
+  item: 5be02316c78e57ac
+  readBy: model-10b
+  readOn: 2027-01-08
+07-d39:
+  articles:
+    6102/814: 41cf52a1d8a45652
+  item: b1c68c8535d75304
+  readBy: model-10b
+  readOn: 2027-01-08
+07-d40:
+  articles:
+    6102/732: 510636511ea2b72e
+    6102/818: d53a344716577771
+  item: a3194128a700736a
+  readBy: model-10b
+  readOn: 2027-01-08
+07-q29:
+  articles:
+    6102/780: 8d291c51180b9d74
+    6102/781: da3e50a22f5c7cbe
+    6102/782: 158ef00dbf3d9941
+    6102/784: b1f3555fd0c6caca
+    6102/785: 24c470aa507534e7
+    6102/786: 56c6b415e8af0814
+    6102/789: b2081d5759c58463
+    6102/794: fa7216a07666fd42
+    6102/795: 090e85e8b67d8cee
+    6102/799: 6c1479807f6f82a5
+    6102/800: 4ce8e1b46cd4ffae
+    5941/Geçici 3: a0fbfbed3c383b36
+  item: 6c60bf62052907cc
+  readBy: model-10b
+  readOn: 2027-01-08
+07-q30:
+  articles:
+    5941/5: 47d7fe01f78126ac
+    5941/6: 902ea0b2b8eac0ee
+    2004/347: 3862c1eae7cb0144
+    6102/783: 376f23df5a4cb623
+  item: edd95866ee212794
+  readBy: model-10b
+  readOn: 2027-01-08

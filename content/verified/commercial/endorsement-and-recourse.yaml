@@ -60,3 +60,54 @@
   item: fde0ff13867a1fb3
   readBy: model-10a
   readOn: 2027-01-08
+07-d33:
+  articles:
+    6102/714: 8bee9b06a7436886
+    6102/730: 0b06b6ea18add15b
+  item: 36cc3ddd2c5b8a73
+  readBy: model-10b
+  readOn: 2027-01-08
+07-d34:
+  articles:
+    6102/723: 7de0698948a5b0ff
+  item: ee4ba820df2fd110
+  readBy: model-10b
+  readOn: 2027-01-08
+07-d35:
+  articles:
+    6102/749: 9379e88df1f016b1
+    6102/750: 373cf375bca8c70a
+    6102/751: 13b506f1f2f962e6
+    6102/778: 4bd9123294173f5c
+    6102/779: 7181edc121492062
+  item: 744d8c1260a1575f
+  readBy: model-10b
+  readOn: 2027-01-08
+07-d36:
+  articles:
+    6102/749: 9379e88df1f016b1
+  item: 0a09f845b9081b6d
+  readBy: model-10b
+  readOn: 2027-01-08
+07-q27:
+  articles:
+    6102/682: 7b1116a67b59132d
+    6102/683: d60387607996f49d
+    6102/685: eba60673a456dcec
+    6102/688: 4a40281b4f4ee2f5
+    6102/689: 659d31d3bcc8e9db
+    6102/690: 4e4ae75102a2cd81
+    6102/778: 4bd9123294173f5c
+  item: 927a545093d94cbc
+  readBy: model-10b
+  readOn: 2027-01-08
+07-q28:
+  articles:
+    6102/700: faac3dbdd7559e45
+    6102/701: 1c24e61ba8dbc61c
+    6102/702: 8af1f522cb182451
+    6102/724: f9e400212a307a14
+    6102/778: 4bd9123294173f5c
+  item: 0b0ee8a3c4623c4d
+  readBy: model-10b
+  readOn: 2027-01-08

@@ -21,9 +21,10 @@
     6102/687: d706f3c4361272fa
     6102/778: 4bd9123294173f5c
     6102/779: 7181edc121492062
-  sheet: aa1e566e3052150d
-  solvedBy: [model-10a]
-  fault: A person buying furniture reads as a consumer, and TKHK 4/5 makes an order note void as to the consumer, even against an endorsee. The facts must exclude a consumer sale.
+    6502/4: eafeb36e6c545c93
+  sheet: aa1aa116cea76c3d
+  solvedBy: [model-10b]
+  fault: In the basis text of TTK 687, "kendi zararına davranmış olan hamil" reads as a holder who acted to his own harm. The test is acting knowingly to the harm of the debtor.
 07-060:
   articles:
     6102/763: 4b09b25ac896a096
@@ -32,4 +33,34 @@
   solvedBy: [model-10a]
   item: ae3b1ee94ee1f557
   readBy: model-10a
+  readOn: 2027-01-08
+07-d30:
+  articles:
+    6102/761: 18dc3057cd20c4ad
+    6102/764: b9f439559ce802eb
+  item: eebe5662fe25c1a4
+  readBy: model-10b
+  readOn: 2027-01-08
+07-q23:
+  articles:
+    6102/647: 4d66c66350f1ae6e
+    6102/654: 643966ebef42d446
+    6102/658: 78179e8fcad8e459
+    6102/659: 0d4b97396df4f2e5
+    6102/825: 140b31b83721cc83
+  item: 5dcb1eb11a4f71c7
+  readBy: model-10b
+  readOn: 2027-01-08
+07-q24:
+  articles:
+    6102/757: 335d868b05527f0e
+    6102/758: 32bde8277d076544
+    6102/759: efa48c51397a9a67
+    6102/761: 18dc3057cd20c4ad
+    6102/762: 27aec2c59a30f9bf
+    6102/763: 4b09b25ac896a096
+    6102/764: b9f439559ce802eb
+    6102/652: 0a9ebd016703f9f8
+  item: 8b1e9857b8e07c1f
+  readBy: model-10b
   readOn: 2027-01-08

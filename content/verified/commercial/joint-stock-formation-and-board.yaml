@@ -14,7 +14,9 @@
     6102/575: e1b5703eaa6286df
   sheet: 465ef5309afe87a4
   solvedBy: [model-10a]
-  fault: Marked as a case, but the founders only ask the notary what the rule is; no fact has to be weighed. It is a rule question.
+  item: a9cdb4a655b45fd8
+  readBy: model-10b
+  readOn: 2027-01-08
 07-040:
   articles:
     6102/390: a8d98fde3b566498
@@ -46,4 +48,48 @@
   solvedBy: [model-10a]
   item: e5f95e35c2c1b503
   readBy: model-10a
+  readOn: 2027-01-08
+07-d20:
+  articles:
+    6102/344: 2ddaaa8d5b29df1e
+  item: 6c0043727b4d26fc
+  readBy: model-10b
+  readOn: 2027-01-08
+07-d21:
+  articles:
+    6102/353: 662f73bd047a4f7b
+  item: a792e3e53ef04fbc
+  readBy: model-10b
+  readOn: 2027-01-08
+07-d22:
+  articles:
+    6102/396: aeb9ff74b3a7e480
+  item: 7a90d4d7bfe20d53
+  readBy: model-10b
+  readOn: 2027-01-08
+07-d41:
+  articles:
+    6102/560: ae47eafb7ab98610
+    6102/553: d00b298939b64843
+  item: afd9774f2741395f
+  readBy: model-10b
+  readOn: 2027-01-08
+07-q17:
+  articles:
+    6102/335: a602719ee4f33088
+    6102/337: 7abc677af63887a4
+    6102/338: 5295e10252145b00
+    6102/339: bc9c396402458edf
+    6102/342: 200610a9501f3ad0
+    6102/354: 5586b0d35942e09c
+    6102/355: 6f874ef905e2a720
+  item: e9379cedea819d63
+  readBy: model-10b
+  readOn: 2027-01-08
+07-q18:
+  articles:
+    6102/390: a8d98fde3b566498
+    6102/391: b09ee1ca81b69dd4
+  item: 7200481f59c06bbf
+  readBy: model-10b
   readOn: 2027-01-08

@@ -69,3 +69,56 @@
   item: a07269b952282d30
   readBy: model-10a
   readOn: 2027-01-08
+07-d23:
+  articles:
+    6102/445: e934cdb03bed712e
+    6102/448: 2988f8a154d6b05b
+  item: a70ec0b1d786e917
+  readBy: model-10b
+  readOn: 2027-01-08
+07-d24:
+  articles:
+    6102/409: c6b4e2200581e09c
+  item: 04761c4ee2385342
+  readBy: model-10b
+  readOn: 2027-01-08
+07-d25:
+  articles:
+    6102/414: 4ccb755efa148d13
+    6102/416: d26a069a74819a35
+  item: 4dce41b4462c7b4d
+  readBy: model-10b
+  readOn: 2027-01-08
+07-d26:
+  articles:
+    6102/438: 3b83dd7c711802ca
+    6102/439: c2d30ad778f89c56
+  item: 01b5323a26554978
+  readBy: model-10b
+  readOn: 2027-01-08
+07-d27:
+  articles:
+    6102/412: af196fb51a6de036
+  item: 765284194f3c56c9
+  readBy: model-10b
+  readOn: 2027-01-08
+07-q19:
+  articles:
+    6102/445: e934cdb03bed712e
+    6102/446: 65f784a69c68a438
+    6102/447: f4302d71f3f47a6f
+    6102/448: 2988f8a154d6b05b
+    6102/450: 477fbd62e6fadeeb
+  item: ff8ba6e157cc3fa5
+  readBy: model-10b
+  readOn: 2027-01-08
+07-q20:
+  articles:
+    6102/411: 6158b8705f1eb3a4
+    6102/420: 3683f9e8561febde
+    6102/439: c2d30ad778f89c56
+    6102/486: b46f336e6e9ceac3
+    6102/531: 1ca06105d6fa686c
+  item: dc8b7aee718410cb
+  readBy: model-10b
+  readOn: 2027-01-08

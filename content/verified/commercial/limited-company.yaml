@@ -29,9 +29,11 @@
 07-055:
   articles:
     6102/621: c46a844f9a59156c
-  sheet: a4f3a63cd997269b
-  missedBy: [model-10a]
-  fault: TTK 621/1 only says that the two majorities must be found together. If the capital majority is read as a meeting quorum, option B (63% present, 50% in favour) also passes. The basis text presents one reading as the wording.
+  sheet: ea7b05a8fef70761
+  solvedBy: [model-10b]
+  item: 9d6a58c8540e8245
+  readBy: model-10b
+  readOn: 2027-01-08
 07-056:
   articles:
     6102/623: 75384bdeff6b98b5
@@ -39,4 +41,39 @@
   solvedBy: [model-10a]
   item: 855acec7302e0197
   readBy: model-10a
+  readOn: 2027-01-08
+07-d28:
+  articles:
+    6102/595: bea492669ef25dfb
+  item: c1c72bf209d1b6b0
+  readBy: model-10b
+  readOn: 2027-01-08
+07-d29:
+  articles:
+    6102/640: 9a22475f0deb0898
+  item: b8705bc4a84fa81d
+  readBy: model-10b
+  readOn: 2027-01-08
+07-q21:
+  articles:
+    6102/595: bea492669ef25dfb
+    6102/596: 0c27ab0259e48b3f
+    6102/593: 5a66f9dc312f7d67
+  item: 8a0e363c65136bb6
+  readBy: model-10b
+  readOn: 2027-01-08
+07-q22:
+  articles:
+    6102/573: 0a89ee3057f404e0
+    6102/574: 52fa30612e2200f2
+    6102/575: e1b5703eaa6286df
+    6102/585: a7fe9d3d03e47b46
+    6102/587: 8ecfbf4d134c0e45
+    6102/588: 043315c718a6e030
+    6102/603: 279a9b050db564d6
+    6102/620: af75855bbba37e78
+    6102/621: c46a844f9a59156c
+    6102/623: 75384bdeff6b98b5
+  item: e2a6b633a0077043
+  readBy: model-10b
   readOn: 2027-01-08
