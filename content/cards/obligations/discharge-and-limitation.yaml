@@ -81,14 +81,14 @@ cards:
     kind: quick
     front: Takas
     conditions:
-      - Borçlar karşılıklı olmalı; konuları para veya özdeş başka edimler olmalıdır.
-      - Kural olarak iki borç da muaccel olmalıdır; alacaklardan birinin çekişmeli olması takası engellemez.
+      - Konusu para veya özdeş edim olan, karşılıklı ve kural olarak muaccel iki borç gerekir; birinin çekişmeli olması takası engellemez.
       - Takas kendiliğinden gerçekleşmez; takas iradesinin karşı tarafa bildirilmesi gerekir.
     deadlines:
       - Zamanaşımına uğramış alacak, takas imkânı doğduğunda zamanaşımı henüz dolmamış idiyse takas edilebilir.
     notes:
       - Bildirimle iki borç, takas imkânının doğduğu andan geçerli olarak küçük olanın tutarı kadar sona erer.
-      - Nafaka ve işçi ücreti gibi geçim için zorunlu alacakların takası, alacaklısının rızasına bağlıdır.
+      - Nafaka ve işçi ücreti gibi geçim için zorunlu alacakların takası, kural olarak alacaklısının rızasına bağlıdır.
+      - İşçinin kasten verdiği, yargı kararıyla sabit zarardan doğan alacak, ücretin haczedilebilir kısmıyla rızasız takas edilebilir.
       - Tevdi edilen, haksız alınan veya aldatmayla alıkonulan eşyaya ya da bedeline ilişkin alacağın takası, alacaklının rızasını gerektirir.
       - Takastan önceden feragat kural olarak mümkündür; kira sözleşmesinden doğan alacaklarda mümkün değildir.
     basis:
@@ -97,6 +97,7 @@ cards:
       - { law: '6098', article: '144' }
       - { law: '6098', article: '145' }
       - { law: '6098', article: '326' }
+      - { law: '6098', article: '407' }
 
   - id: 06-q18
     kind: quick

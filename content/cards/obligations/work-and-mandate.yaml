@@ -88,7 +88,7 @@ cards:
     kind: quick
     front: Vekâlet sözleşmesi
     conditions:
-      - Vekilin ücret isteyebilmesi, bu yönde sözleşme veya teamül bulunmasına bağlıdır.
+      - Vekilin ücreti kural olarak sözleşmeye veya teamüle dayanır; avukat ve işletmesiyle ilgili iş gören tacir, kanun gereği de ücret isteyebilir.
       - Dava açmak, sulh olmak, hakeme başvurmak, iflas veya konkordato istemek özel yetki gerektirir.
       - Kambiyo taahhüdü, bağışlama, kefalet, taşınmazın devri ve bir hakla sınırlandırılması özel yetki gerektirir.
     deadlines:
@@ -106,3 +106,5 @@ cards:
       - { law: '6098', article: '513' }
       - { law: '6098', article: '147' }
       - { law: '6098', article: '149' }
+      - { law: '1136', article: '164' }
+      - { law: '6102', article: '20' }

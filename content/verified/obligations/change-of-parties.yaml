@@ -36,3 +36,31 @@
   item: 2c3cc9ff6531571a
   readBy: model-08a
   readOn: 2027-01-08
+06-d13:
+  articles:
+    6098/202: b699488428da65ae
+  item: 974bf2286db50b15
+  readBy: model-08b
+  readOn: 2027-01-08
+06-q21:
+  articles:
+    6098/183: a5eefcc153622ce7
+    6098/184: bc96d39f1a33c1fb
+    6098/186: d87e015cf3a2f980
+    6098/188: 46e0b8c24ba4645c
+    6098/189: 9d7a7869c8062d5a
+    6098/191: 3db9bae70e34f4b5
+  item: 126e41834ab575ac
+  readBy: model-08b
+  readOn: 2027-01-08
+06-q22:
+  articles:
+    6098/195: 0719487bc0da7921
+    6098/196: c0ef468575955ee7
+    6098/197: 19e35524a8d5abb6
+    6098/198: d95211d1963b6cfa
+    6098/199: 21e2933c872184c4
+    6098/201: 8913786e163c4688
+  item: 700ee91989819e4a
+  readBy: model-08b
+  readOn: 2027-01-08

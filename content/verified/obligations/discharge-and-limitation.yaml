@@ -57,3 +57,49 @@
   item: 8fe163d9da51b567
   readBy: model-08a
   readOn: 2027-01-08
+06-d09:
+  articles:
+    6098/146: 487422584b8ed934
+    6098/149: cbeb5e94a13166b3
+    6098/148: 15e50d05d16e2d1b
+    6098/161: bd3d8b1133c7d7f4
+  item: 9fb5c882a0c26a13
+  readBy: model-08b
+  readOn: 2027-01-08
+06-d10:
+  articles:
+    6098/147: 8d5113431999362f
+    6098/149: cbeb5e94a13166b3
+  item: b9017816dbf2367b
+  readBy: model-08b
+  readOn: 2027-01-08
+06-d11:
+  articles:
+    6098/156: fe0d87df7bb8b33d
+    6098/154: 74844c3930bff230
+  item: 05998dd04ed8e748
+  readBy: model-08b
+  readOn: 2027-01-08
+06-d12:
+  articles:
+    6098/158: f86455eeb043a81c
+  item: bc077792d601806e
+  readBy: model-08b
+  readOn: 2027-01-08
+06-q17:
+  articles:
+    6098/139: 625d025d4ac54a74
+    6098/143: 5aeb97c16b55d61a
+    6098/144: 01a5b04c295571f2
+    6098/145: 4aab133832a7df9a
+    6098/326: 0f3a569049f488a1
+  fault: 'States that set-off against wages needs consent without the exception of TBK 407: intentional damage established by a judgment, up to the attachable part.'
+06-q18:
+  articles:
+    6098/153: c98898ee52e30a75
+    6098/154: 74844c3930bff230
+    6098/155: 87c533b43e30f18c
+    6098/156: fe0d87df7bb8b33d
+  item: 8a59dc6311b4127f
+  readBy: model-08b
+  readOn: 2027-01-08

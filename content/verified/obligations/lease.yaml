@@ -35,7 +35,9 @@
     6098/329: 9e7ae146d9bbdc8f
   sheet: 5eb0bd51bc3b8b62
   solvedBy: [model-08a]
-  fault: 'The basis text confines notice under the general provisions to open-ended leases. That holds only for ordinary notice: TBK 347/3 and 331 allow extraordinary notice in fixed-term leases too.'
+  item: 01f6ddbc9281917f
+  readBy: model-08b
+  readOn: 2027-01-08
 06-063:
   articles:
     6098/351: 8a1577cf793765f8
@@ -66,3 +68,72 @@
   item: fe9f2cf8ee52b695
   readBy: model-08a
   readOn: 2027-01-08
+06-d22:
+  articles:
+    6098/315: 9d8c4a6b90fde5bd
+  item: d36bd8f35de6f5aa
+  readBy: model-08b
+  readOn: 2027-01-08
+06-d23:
+  articles:
+    6098/347: e5fc7df397d54783
+    6098/348: cac46b849ee259ab
+  item: eeb4a3e71007e87e
+  readBy: model-08b
+  readOn: 2027-01-08
+06-d24:
+  articles:
+    6098/347: e5fc7df397d54783
+    6098/348: cac46b849ee259ab
+  fault: The first from reads as "the end of the lease term agreed for the extension", a wrong starting point; the ten years run from the end of the original term.
+06-d25:
+  articles:
+    6098/329: 9e7ae146d9bbdc8f
+    6098/328: adc1c381f53847e2
+    6098/347: e5fc7df397d54783
+  item: 512480df9d3d3688
+  readBy: model-08b
+  readOn: 2027-01-08
+06-d26:
+  articles:
+    6098/345: eae87ca621592043
+  item: 62fea8fe1345b452
+  readBy: model-08b
+  readOn: 2027-01-08
+06-d27:
+  articles:
+    6098/350: bf365e4694ce25f9
+    6098/353: 545c8b1b18a86388
+  item: 4178d369941a24e9
+  readBy: model-08b
+  readOn: 2027-01-08
+06-d28:
+  articles:
+    6098/351: 8a1577cf793765f8
+  item: 2b19f74bbdd5b70e
+  readBy: model-08b
+  readOn: 2027-01-08
+06-d29:
+  articles:
+    6098/352: 7b379b2549b3c686
+  fault: The note and basis text omit the window within which the two notices must fall (TBK 352/2), so any two notices over the life of the lease seem to suffice.
+06-d30:
+  articles:
+    6098/355: 838c27c8e6afd6e3
+  item: 7bc4fe2dbe7b5a60
+  readBy: model-08b
+  readOn: 2027-01-08
+06-q25:
+  articles:
+    6098/342: f2a5ac4f0fc13d0f
+    6098/344: 23cd5649ea7ce356
+    6098/345: eae87ca621592043
+    6098/346: 5c9649f661b0d2eb
+  fault: 'Says that an increase within the CPI rate is valid, without the exception of TBK 344/4: a foreign-currency rent cannot be changed for five years.'
+06-q26:
+  articles:
+    6098/350: bf365e4694ce25f9
+    6098/352: 7b379b2549b3c686
+    6098/354: 457d295898e1ec9a
+    6325/18/B: 6ab5f05d2e152b78
+  fault: The conditions of the two-notice ground omit the window within which the notices must fall (TBK 352/2).

@@ -41,9 +41,12 @@
 06-055:
   articles:
     6502/11: a15f5179fa1b5328
+    6502/56: 9b1a264fb2078523
   sheet: a4ea013a0356e1bc
   solvedBy: [model-08a]
-  fault: The why of option C says flatly that the statute gives no rescission against the producer. TKHK 56/3 makes the producer jointly liable for the other options after a failed repair; the stem steers around this, but the explanation does not name it and the basis does not cite it.
+  item: 7f14014e3f3f84cb
+  readBy: model-08b
+  readOn: 2027-01-08
 06-056:
   articles:
     6098/237: 6e5487038e040189
@@ -71,4 +74,78 @@
   solvedBy: [model-08a]
   item: a65c3366d56c8063
   readBy: model-08a
+  readOn: 2027-01-08
+06-d14:
+  articles:
+    6098/231: d3e910fc63f92844
+  item: 88e2dda09918c970
+  readBy: model-08b
+  readOn: 2027-01-08
+06-d15:
+  articles:
+    6098/244: 3c9fe7a2cf99a4f4
+    6098/478: 3fc4460fdae85412
+  item: e50fc2af5c9f08ab
+  readBy: model-08b
+  readOn: 2027-01-08
+06-d16:
+  articles:
+    6502/12: 9cbb71bedd99b722
+  item: 5a19b02c5e2f1db3
+  readBy: model-08b
+  readOn: 2027-01-08
+06-d17:
+  articles:
+    6502/10: 531fd9bdd643e7b9
+  item: 7a38477039cd91de
+  readBy: model-08b
+  readOn: 2027-01-08
+06-d18:
+  articles:
+    6502/11: a15f5179fa1b5328
+  item: e9b31b8aefaa208c
+  readBy: model-08b
+  readOn: 2027-01-08
+06-d19:
+  articles:
+    6098/238: a3225ca7a6ccc641
+    6098/239: e167fdd44fb4a59e
+  item: edab80a1adb5a571
+  readBy: model-08b
+  readOn: 2027-01-08
+06-d20:
+  articles:
+    6098/242: 2dcea8d6671f3a5f
+    6098/241: 5b66e0181ba033bd
+    4721/733: a38e9dcd216b2a4a
+  item: 5b844263275b6d86
+  readBy: model-08b
+  readOn: 2027-01-08
+06-d21:
+  articles:
+    6098/297: e12e190cba2b521f
+  item: ca34107ec10a47fa
+  readBy: model-08b
+  readOn: 2027-01-08
+06-q23:
+  articles:
+    6098/219: 71fca352bda8d9e8
+    6098/221: fe7897eb65797226
+    6098/222: 722853f379fd0ab4
+    6098/223: 39910182342b417d
+    6098/225: f5ea78e371d4eb95
+    6098/227: e4d6d44eb4bd9a6f
+    6098/231: d3e910fc63f92844
+    6098/244: 3c9fe7a2cf99a4f4
+  item: fbcb5ddc516c6ca7
+  readBy: model-08b
+  readOn: 2027-01-08
+06-q24:
+  articles:
+    6098/288: c395a4da933033a3
+    6098/289: 3a215a16374f4dc4
+    6098/295: eb5ee9d0294e3f05
+    6098/297: e12e190cba2b521f
+  item: 98e75b4d49cb94de
+  readBy: model-08b
   readOn: 2027-01-08

@@ -47,3 +47,23 @@
   item: e46f52487a82900e
   readBy: model-08a
   readOn: 2027-01-08
+06-q19:
+  articles:
+    6098/162: bba41a4beb15c171
+    6098/163: 70d555ee2c42a9cb
+    6098/164: 9fb1df986a0596ba
+    6098/166: 1ced9c4e2401b269
+    6098/167: f8d5c078a0bb884a
+    6098/168: 681dff65792d23b5
+  item: 28f9ce32549d625f
+  readBy: model-08b
+  readOn: 2027-01-08
+06-q20:
+  articles:
+    6098/179: 5c5779548a822176
+    6098/180: cacdb2365e310a5f
+    6098/182: ecde8eb20cfcbc3b
+    6102/22: 8d00c15c024aa27e
+  item: 7d5ed0c54dc9acf2
+  readBy: model-08b
+  readOn: 2027-01-08

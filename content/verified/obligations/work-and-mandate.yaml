@@ -10,9 +10,11 @@
   articles:
     6098/504: 87cd5f4f8f2a0f47
     1512/61/A: bafc0633a68b43e7
-  sheet: e7ea0c6795cf34e6
-  solvedBy: [model-08a]
-  fault: 'The first sentence of the stem is ungrammatical: the quoted datives ("... kiraya vermeye") cannot govern "yetkisi içeren".'
+  sheet: 80a3fd8c62a7b814
+  solvedBy: [model-08b]
+  item: 397483c37939cb7b
+  readBy: model-08b
+  readOn: 2027-01-08
 06-068:
   articles:
     6098/480: 723b22db562de68e
@@ -33,3 +35,49 @@
   item: 7b7ab265ac01ab03
   readBy: model-08a
   readOn: 2027-01-08
+06-d31:
+  articles:
+    6098/478: 3fc4460fdae85412
+    6098/477: 2c6893f20c9d3c19
+  item: eafd731c2d360e09
+  readBy: model-08b
+  readOn: 2027-01-08
+06-d32:
+  articles:
+    6098/478: 3fc4460fdae85412
+  item: 1ff77a6db0a05160
+  readBy: model-08b
+  readOn: 2027-01-08
+06-d33:
+  articles:
+    6098/445: b6cb7309a259fc67
+    6098/444: 9c4648ebc7a66389
+  item: 303e4b49b23a3d46
+  readBy: model-08b
+  readOn: 2027-01-08
+06-d34:
+  articles:
+    6098/420: 6167adaab73ab1ca
+  item: efd3ed92f6cd3eac
+  readBy: model-08b
+  readOn: 2027-01-08
+06-q27:
+  articles:
+    6098/474: b6f37114516e5f59
+    6098/475: f862bac1a6ea8de1
+    6098/477: 2c6893f20c9d3c19
+    6098/478: 3fc4460fdae85412
+    6098/480: 723b22db562de68e
+  item: 68c32c1c6360fb2b
+  readBy: model-08b
+  readOn: 2027-01-08
+06-q28:
+  articles:
+    6098/502: b0fd9727eee1296c
+    6098/504: 87cd5f4f8f2a0f47
+    6098/506: da6ef9e63ab3d8bb
+    6098/512: 292bdde53f895a77
+    6098/513: e97c985b8442806a
+    6098/147: 8d5113431999362f
+    6098/149: cbeb5e94a13166b3
+  fault: Makes agreement or custom a necessary condition of the fee. TBK 502/3 states a sufficient one; a lawyer (Av. K. 164/4) and a merchant (TTK 20) earn a fee by statute.
