@@ -53,8 +53,7 @@ cards:
     kind: quick
     front: 6325 sayılı Kanun'da dava şartı arabuluculuk
     conditions:
-      - Kira uyuşmazlıklarında zorunludur; kiralananın ilamsız icrayla tahliyesi bunun dışındadır.
-      - Paylaştırma ve ortaklığın giderilmesi, kat mülkiyeti ve komşu hakkı uyuşmazlıklarında da zorunludur.
+      - Kira (ilamsız icrayla tahliye hariç), paylaştırma, ortaklığın giderilmesi, kat mülkiyeti ve komşu hakkı davalarında zorunludur.
     deadlines:
       - Son tutanağı dava dilekçesine eklemeyen davacıya bir haftalık kesin süre verilir; yine sunmazsa dava usulden reddedilir.
       - Büroya başvurudan son tutanağa kadar zamanaşımı ve hak düşürücü süreler işlemez.
@@ -62,10 +61,12 @@ cards:
       - Zorunlu olduğu hâlde arabulucuya hiç gidilmeden açılan dava, süre verilmeksizin usulden reddedilir.
       - İlk toplantıya mazeretsiz gelmeyip süreci bitiren taraf, haklı çıksa da karşı tarafa düşen yargılama giderinin yarısını öder.
       - İki taraf da ilk toplantıya gelmediği için süreç biterse, davada herkes kendi yargılama giderine katlanır.
+      - İlk toplantıya gelmemenin yargılama giderine ilişkin sonuçları tüketici aleyhine uygulanmaz.
       - Tahkim sözleşmesi varsa dava şartı arabuluculuk uygulanmaz.
     basis:
       - { law: '6325', article: '18/A' }
       - { law: '6325', article: '18/B' }
+      - { law: '6502', article: '73/A' }
   - id: 08-q30
     kind: quick
     front: İç tahkim

@@ -24,7 +24,7 @@ cards:
       - Kural kendisine hatırlatılan karşı taraf açıkça muvafakat ederse tanık dinlenebilir.
       - Karşı taraftan veya temsilcisinden gelen ve işlemi muhtemel gösteren belge (delil başlangıcı) tanık yolunu açar.
       - Altsoy-üstsoy, eşler, kardeşler, kayınbaba veya kaynana ile gelin veya damat arasındaki senetsiz işlemde tanık dinlenebilir.
-      - Teamülen senede bağlanmayan veya deprem gibi senet almanın olağanüstü güç olduğu hâlde yapılan işlemde tanık dinlenebilir.
+      - Teamülen senede bağlanmayan veya deprem gibi senet almanın olağanüstü güç olduğu durumda yapılan işlemde tanık dinlenebilir.
       - İrade bozukluğu, aşırı yararlanma ve üçüncü kişinin muvazaa iddiası tanıkla ispatlanabilir.
       - Senedin beklenmeyen olay veya zorlayıcı nedenle kaybolduğuna dair güçlü emare varsa tanık dinlenebilir.
     basis:

@@ -20,7 +20,9 @@
     6100/350: 9c1828c9e1b24c7d
   sheet: 6b3313274ac6bdf5
   solvedBy: [model-12a]
-  fault: The why of A says that among rights in rem only immovables need a final judgment; ships do too (İİK 31/a).
+  item: 277a846b19846bcc
+  readBy: model-12b
+  readOn: 2027-01-08
 08-071:
   articles:
     6100/373: bd954c8961af6716
@@ -38,4 +40,55 @@
   solvedBy: [model-12a]
   item: 34d72db13c59e8bd
   readBy: model-12a
+  readOn: 2027-01-08
+08-d29:
+  articles:
+    6100/345: 4776dc15e58d5a3b
+  item: 74d47492e8f40f54
+  readBy: model-12b
+  readOn: 2027-01-08
+08-d30:
+  articles:
+    6100/347: e1fdc08b156e29a4
+    6100/348: 6b1f203d5dde512f
+  item: d133c0f55c9152b9
+  readBy: model-12b
+  readOn: 2027-01-08
+08-d31:
+  articles:
+    6100/346: 29468d8433dce3e8
+  item: 6654ac9b408a03d5
+  readBy: model-12b
+  readOn: 2027-01-08
+08-d32:
+  articles:
+    6100/361: 642179ac773c9d0f
+  item: 5151ec4e135305ee
+  readBy: model-12b
+  readOn: 2027-01-08
+08-d33:
+  articles:
+    6100/377: e3d828c12912c86d
+    6100/375: fd5266df1f259b3a
+  item: acfb7fb346b34177
+  readBy: model-12b
+  readOn: 2027-01-08
+08-q27:
+  articles:
+    6100/341: c585dcecd1dabb19
+    6100/345: 4776dc15e58d5a3b
+    6100/350: 9c1828c9e1b24c7d
+    6100/355: 6b93f867e0bd8b49
+    6100/357: 7876be07c845de89
+  item: 73d239f85ca22b2a
+  readBy: model-12b
+  readOn: 2027-01-08
+08-q28:
+  articles:
+    6100/361: 642179ac773c9d0f
+    6100/362: cbe6fe3909130351
+    6100/369: 0574c126cac25f01
+    6100/373: bd954c8961af6716
+  item: d3c2c8696622aeb7
+  readBy: model-12b
   readOn: 2027-01-08

@@ -22,7 +22,9 @@
     6100/303: 5b031584d098b078
   sheet: 1733aed683557de7
   solvedBy: [model-12a]
-  fault: The whys of A and C bind every later possessor without the good-faith exception of HMK 303/4, and do not say that later means after the judgment is final.
+  item: 02547b4a0fdd7b53
+  readBy: model-12b
+  readOn: 2027-01-08
 08-063:
   articles:
     6100/309: 31c45ed8f413d160
@@ -32,4 +34,37 @@
   solvedBy: [model-12a]
   item: 7aa897cbbbf23521
   readBy: model-12a
+  readOn: 2027-01-08
+08-d23:
+  articles:
+    6100/294: a4d428d35cdbe309
+    6100/298: 1cbe59d46664a3cc
+  item: 69c4f6391bc91ba4
+  readBy: model-12b
+  readOn: 2027-01-08
+08-d24:
+  articles:
+    6100/305/A: 7cb440608aa91327
+    6100/305: 350904b31f813b40
+  item: f24f95d4aa4b6fe9
+  readBy: model-12b
+  readOn: 2027-01-08
+08-q23:
+  articles:
+    6100/303: 5b031584d098b078
+  item: a598c2647e1dac87
+  readBy: model-12b
+  readOn: 2027-01-08
+08-q24:
+  articles:
+    6100/308: 29ac75689219f875
+    6100/309: 31c45ed8f413d160
+    6100/310: 74b95bd5bb2d0867
+    6100/311: 6ca3dcc49ae09b15
+    6100/312: 3f5f837bbfee6f03
+    6100/313: e5ab9b677435a2bd
+    6100/314: 2674f435145c37dc
+    6100/315: 4479acecf4b48dd5
+  item: 9436c856cd6a4edf
+  readBy: model-12b
   readOn: 2027-01-08

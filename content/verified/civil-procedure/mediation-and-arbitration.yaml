@@ -1,9 +1,11 @@
 08-073:
   articles:
     6325/18/B: 6ab5f05d2e152b78
-  sheet: bdc22d1a87352539
-  solvedBy: [model-12a]
-  fault: 'Option A is ungrammatical: "Kendisi oturmak istediği evdeki" lacks the genitive. The law is sound.'
+  sheet: d792ca2a1639f841
+  solvedBy: [model-12b]
+  item: 5894df481e32155f
+  readBy: model-12b
+  readOn: 2027-01-08
 08-074:
   articles:
     6325/18/B: 6ab5f05d2e152b78
@@ -20,4 +22,41 @@
   solvedBy: [model-12a]
   item: c5d2e43ade1ec15b
   readBy: model-12a
+  readOn: 2027-01-08
+08-d34:
+  articles:
+    6325/18/A: bbd957a53d91034d
+  item: 872eafcea2d4ffc7
+  readBy: model-12b
+  readOn: 2027-01-08
+08-d35:
+  articles:
+    6100/427: 13aad40f958c0c28
+    6100/439: d5f155fe26a0b721
+  item: fa7c903aec861a14
+  readBy: model-12b
+  readOn: 2027-01-08
+08-d36:
+  articles:
+    6100/439: d5f155fe26a0b721
+  item: ec54bba39315bedc
+  readBy: model-12b
+  readOn: 2027-01-08
+08-q29:
+  articles:
+    6325/18/A: bbd957a53d91034d
+    6325/18/B: 6ab5f05d2e152b78
+  fault: States the cost sanctions of HUAK 18/A(11) for every party; TKHK 73/A(2) bars them against a consumer.
+08-q30:
+  articles:
+    6100/407: 849519821043f0a1
+    6100/408: 0024383d7b0dda66
+    6100/412: 6bc61488aaa552da
+    6100/413: 29624a834887ea96
+    6100/415: 29bd4550f134469f
+    6100/422: 8e98f8d23499a7b0
+    6100/427: 13aad40f958c0c28
+    6100/439: d5f155fe26a0b721
+  item: 7d6f46944dc3b7ee
+  readBy: model-12b
   readOn: 2027-01-08

@@ -14,7 +14,9 @@
     6100/253: 82597d753a7cf2e4
   sheet: e83f7fd8d472f651
   solvedBy: [model-12a]
-  fault: The why of C and the text of HMK 231 extend the rule to anyone who is to swear; it covers only a party who is a natural person, not a representative.
+  item: 04d7d0ac09158c88
+  readBy: model-12b
+  readOn: 2027-01-08
 08-055:
   articles:
     6100/257: ae73e48071a02b8a
@@ -27,10 +29,13 @@
   articles:
     6100/251: a8b495e54411993b
     6100/248: ba99c6483e154d24
+    6100/250: 1b9edbefb20112fb
     4721/17: 49a859457c1687a6
-  sheet: 0994cac3fd960556
-  solvedBy: [model-12a]
-  fault: The facts accuse the father of deceit, so the son could still refuse under HMK 250/1-b, which HMK 251 leaves intact; the explanation does not name that exception.
+  sheet: 38e60064f6b5aadd
+  solvedBy: [model-12b]
+  item: 14e87682cd21743a
+  readBy: model-12b
+  readOn: 2027-01-08
 08-057:
   articles:
     6100/272: e210e87739488942
@@ -60,4 +65,43 @@
   solvedBy: [model-12a]
   item: bd161e66566eaf44
   readBy: model-12a
+  readOn: 2027-01-08
+08-d20:
+  articles:
+    6100/281: ef90ae8cf6c36f1a
+  item: 0737503e9338a611
+  readBy: model-12b
+  readOn: 2027-01-08
+08-d21:
+  articles:
+    6100/272: e210e87739488942
+  item: 7e68d52e489442f4
+  readBy: model-12b
+  readOn: 2027-01-08
+08-d22:
+  articles:
+    6100/274: d24a1a1cd4b02ed1
+  item: cbd2329d6a424a4c
+  readBy: model-12b
+  readOn: 2027-01-08
+08-q21:
+  articles:
+    6100/225: 1de2cdd2aec1ab32
+    6100/226: 1cb305632b2d9bf4
+    6100/227: ad9aad9d33ccff21
+    6100/228: 8652f365be27f700
+    6100/229: 41d5d93878514e96
+  item: f03c3ef273ea84dd
+  readBy: model-12b
+  readOn: 2027-01-08
+08-q22:
+  articles:
+    6100/240: dca03b29dcffae99
+    6100/243: 4f9b9a55e4c30548
+    6100/245: 07d5e8c6d60b0900
+    6100/248: ba99c6483e154d24
+    6100/251: a8b495e54411993b
+    6100/257: ae73e48071a02b8a
+  item: 94b8d00db7970ba9
+  readBy: model-12b
   readOn: 2027-01-08

@@ -60,3 +60,22 @@
   item: 3791f8c8a38a9296
   readBy: model-12a
   readOn: 2027-01-08
+08-d19:
+  articles:
+    6100/208: 5e73aa28d45ceca6
+  item: b1ceff23338b107d
+  readBy: model-12b
+  readOn: 2027-01-08
+08-q19:
+  articles:
+    6100/200: e4eb552c97151fab
+    6100/201: 10b639d529210d45
+    6100/202: e92f10a0a524c024
+    6100/203: 4ea0ddf2eaba8e40
+  fault: In the line on HMK 203/1-c, "güç olduğu hâlde" reads as "although it is hard", not as the condition.
+08-q20:
+  articles:
+    6100/193: 17fec106efc2e17a
+  item: 884c933d9a77adfe
+  readBy: model-12b
+  readOn: 2027-01-08

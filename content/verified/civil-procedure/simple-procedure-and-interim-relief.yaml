@@ -38,3 +38,50 @@
   item: b5bc0543b348f457
   readBy: model-12a
   readOn: 2027-01-08
+08-d25:
+  articles:
+    6100/393: cf266721c074c0ef
+  item: 194a0033c6672c2c
+  readBy: model-12b
+  readOn: 2027-01-08
+08-d26:
+  articles:
+    6100/394: 695fd9761c60d470
+  item: 37d3c267ce33ccd8
+  readBy: model-12b
+  readOn: 2027-01-08
+08-d27:
+  articles:
+    6100/397: ce7e4f2e4acebe82
+    6325/18/A: bbd957a53d91034d
+  item: 721cc01fc89747aa
+  readBy: model-12b
+  readOn: 2027-01-08
+08-d28:
+  articles:
+    6100/399: 4ea337164f04ded7
+    6100/392: 3491ab010731282a
+  item: eae59464baee6218
+  readBy: model-12b
+  readOn: 2027-01-08
+08-q25:
+  articles:
+    6100/316: a48a96b6f218010b
+    6100/317: 007232eb19442d9e
+    6100/319: 6e42b4a18b74ee15
+    6100/320: 2aac518e7b3012ea
+  item: d3e5a3cfa9c7c49e
+  readBy: model-12b
+  readOn: 2027-01-08
+08-q26:
+  articles:
+    6100/389: 1f52c77c16f1980a
+    6100/390: 369bc44c010ec777
+    6100/392: 3491ab010731282a
+    6100/393: cf266721c074c0ef
+    6100/394: 695fd9761c60d470
+    6100/397: ce7e4f2e4acebe82
+    6100/341: c585dcecd1dabb19
+  item: c6524a941737f30c
+  readBy: model-12b
+  readOn: 2027-01-08
