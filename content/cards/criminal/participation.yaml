@@ -4,7 +4,7 @@ cards:
     kind: quick
     front: Azmettirme
     conditions:
-      - Azmettiren, failde suç işleme kararını doğurmalıdır; var olan kararı güçlendirmek yardım etmedir.
+      - Azmettiren, failde suç işleme kararını kasten doğurmalıdır; var olan kararı güçlendirmek yardım etmedir.
       - Failin fiili kasıtlı ve hukuka aykırı olmalı, en azından teşebbüs aşamasına ulaşmalıdır.
     deadlines: []
     notes:
@@ -24,6 +24,7 @@ cards:
     conditions:
       - Manevi yardım; suça teşvik, kararı güçlendirme, fiilden sonrası için yardım vaadi ya da yol göstermedir.
       - Maddi yardım; suçta kullanılan aracı sağlama ya da suçtan önce veya suç sırasında icrayı kolaylaştırmadır.
+      - Yardım eden kasten hareket etmelidir; bir suça bilmeden katkı sağlayan kişi yardım eden sayılmaz.
       - Yardım edilen fiil kasıtlı ve hukuka aykırı olmalı, en azından teşebbüs aşamasına ulaşmalıdır.
     deadlines: []
     notes:
@@ -33,3 +34,4 @@ cards:
     basis:
       - { law: '5237', article: '39' }
       - { law: '5237', article: '40' }
+      - { doctrine: Ceza hukuku genel hükümler öğretisi, locus: Yardım kastı ile maddi ve manevi yardım ayrımı }

@@ -150,15 +150,16 @@ questions:
           Ağır netice için nedensellik bağı yetmez, en azından taksir gerekir. Ayrıca basit tıbbi müdahaleyle
           giderilebilen ve nitelikli hâli bulunmayan yaralama, yaralama sonucu ölüm hükmünün dışındadır.
       - text: Basit taksirle öldürmeden sorumludur.
-        why: Taksir neticenin öngörülebilir olmasını gerektirir; sağlıklı görünen bir gencin böyle bir darbeyle öleceği öngörülemez.
+        why: Taksir neticenin öngörülebilir olmasını gerektirir; sağlıklı görünen bir gencin, koluna aldığı tek hafif darbeyle öleceği öngörülemez.
       - text: Bilinçli taksirle öldürmeden sorumludur.
         why: Bilinçli taksirde fail neticeyi fiilen öngörür; Tolga ise hastalıktan habersizdir.
       - text: Olası kastla öldürmeden sorumludur.
         why: Olası kast, ölümün öngörülüp kabullenilmesini gerektirir; Tolga yalnızca can yakmak istemiştir.
     explanation: >-
       Fail, kastettiğinden ağır bir neticeden ancak o netice yönünden en azından taksiri varsa sorumlu olur.
-      Darbe hafif, hastalık gizli olduğundan ölüm öngörülebilir değildir ve Tolga'ya yüklenemez; fiili kasten
-      yaralama olarak kalır.
+      Genç ve sağlıklı görünen Efe'nin, koluna aldığı tek hafif darbeyle öleceği öngörülemez; Tolga'nın fiili
+      kasten yaralama olarak kalır. Mağdurun ileri yaşı ya da darbenin başa gelmesi gibi bir nedenle ölüm
+      öngörülebilir olsaydı Tolga, yara hafif olsa ve hastalığı bilmese de taksirle öldürmeden sorumlu olurdu.
     basis:
       - law: '5237'
         article: '23'

@@ -35,3 +35,18 @@
   item: e0270a5bbfcf735c
   readBy: model-14a
   readOn: 2027-01-08
+10-q07:
+  articles:
+    5237/35: 1ff56df5688a62fa
+    5237/66: 8dbb78950f1b5611
+  item: 832e1323a3d20da1
+  readBy: model-14b
+  readOn: 2027-01-08
+10-q08:
+  articles:
+    5237/36: 95a68e9abecbd67b
+    5237/35: 1ff56df5688a62fa
+    5237/41: 3add239afb9527ef
+  item: 2b06e664779fd84a
+  readBy: model-14b
+  readOn: 2027-01-08

@@ -44,3 +44,19 @@
   item: fdfb6af8d36a7201
   readBy: model-14a
   readOn: 2027-01-08
+10-q11:
+  articles:
+    5237/43: 9f953dbdec2dd8b2
+    5237/66: 8dbb78950f1b5611
+  item: 8d5e0b41801d1f7d
+  readBy: model-14b
+  readOn: 2027-01-08
+10-q12:
+  articles:
+    5237/44: 5e4534e64ae32ef4
+    5237/42: 74225882c2693d07
+    5237/148: 386a75b481707693
+    5326/15: daba04ed23d06fc7
+  item: e84013a45474dcdb
+  readBy: model-14b
+  readOn: 2027-01-08

@@ -1,9 +1,13 @@
 10-010:
   articles:
     5237/31: 30b388bd1e16d6a0
+    5395/11: b4106aef21d56be5
+    5395/7: f1c117a83ca01a5d
   sheet: 81a9efec7b6bed1d
   solvedBy: [model-14a]
-  fault: The key says that the prosecutor may request the measure; that power (ÇKK 7/1 with 11) is uncited.
+  item: 7da7a1beeefcddc6
+  readBy: model-14b
+  readOn: 2027-01-08
 10-011:
   articles:
     5237/25: 84b8d87952008068
@@ -60,4 +64,18 @@
   solvedBy: [model-14a]
   item: 38d99bf1e6bcd5aa
   readBy: model-14a
+  readOn: 2027-01-08
+10-q05:
+  articles:
+    5237/25: 84b8d87952008068
+    5237/27: 8479bbb501db6f17
+    5271/223: ef97f5f46b68c069
+  item: c0779bb5c517ed1e
+  readBy: model-14b
+  readOn: 2027-01-08
+10-q06:
+  articles:
+    5237/31: 30b388bd1e16d6a0
+  item: 52d01d116676ae0b
+  readBy: model-14b
   readOn: 2027-01-08

@@ -4,14 +4,19 @@
     5237/21: e037906b62604afd
   sheet: 01bf80b300cf75d5
   solvedBy: [model-14a]
-  fault: The basis text of TCK 21 defines olası kast by foresight alone, which fits Kemal and supports option D; the deciding test, acceptance of the result, is missing.
+  item: 967d1c4ddd1453af
+  readBy: model-14b
+  readOn: 2027-01-08
 10-006:
   articles:
     5237/21: e037906b62604afd
     5237/81: 8c577368ab7ffebf
+    5237/22: 60a3ba639e3efe5a
   sheet: 1f0fd48473901fe0
   solvedBy: [model-14a]
-  fault: 'The basis omits the deciding step: it neither states acceptance of the result nor cites TCK 22/3, which separates the key from option A.'
+  item: 6e16f7b190e7c47d
+  readBy: model-14b
+  readOn: 2027-01-08
 10-007:
   articles:
     5237/22: 60a3ba639e3efe5a
@@ -27,9 +32,11 @@
   articles:
     5237/23: b4617e6ed80e9a6c
     5237/22: 60a3ba639e3efe5a
+    5237/87: 7fba589356269e78
+    5237/86: 2b09ca0c03ca89dd
   sheet: 276a82147ff737a4
   solvedBy: [model-14a]
-  fault: TCK 87/4 is uncited, and the why of option B implies that negligence would bring it in, although a slight injury under 86/2 is outside it.
+  fault: The explanation infers unforeseeability from a slight blow and a hidden illness alone. Yargıtay finds simple negligence despite a slight injury when the blow is to the face (CGK 2018/354), and despite an unknown illness given the age of the victim (3. CD 2012/32108). The facts steer around this, but the explanation names neither the deciding facts nor the exception.
 10-009:
   articles:
     5237/88: 1d1ebf5e5096d3e3
@@ -39,4 +46,19 @@
   solvedBy: [model-14a]
   item: 338003c57ca8d991
   readBy: model-14a
+  readOn: 2027-01-08
+10-q03:
+  articles:
+    5237/21: e037906b62604afd
+    5237/22: 60a3ba639e3efe5a
+    5237/23: b4617e6ed80e9a6c
+  item: ffc2e31683841cb4
+  readBy: model-14b
+  readOn: 2027-01-08
+10-q04:
+  articles:
+    5237/22: 60a3ba639e3efe5a
+    5237/40: f1d4529a1b679713
+  item: 3d3828af3c114a38
+  readBy: model-14b
   readOn: 2027-01-08

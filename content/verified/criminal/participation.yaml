@@ -5,7 +5,9 @@
     5237/39: 18ab96c4f7800fca
   sheet: c214f8d897042f0e
   solvedBy: [model-14a]
-  fault: The why of option D says that anyone who knowingly joins a special-status offence is an accessory; read alone it is false for a participant who has the status.
+  item: 3704d9ddee3d6431
+  readBy: model-14b
+  readOn: 2027-01-08
 10-022:
   articles:
     5237/38: faffe566fdb52ddd
@@ -45,3 +47,14 @@
   item: e8a33444c21755be
   readBy: model-14a
   readOn: 2027-01-08
+10-q09:
+  articles:
+    5237/38: faffe566fdb52ddd
+    5237/39: 18ab96c4f7800fca
+    5237/40: f1d4529a1b679713
+  fault: The conditions require intent only of the perpetrator and omit that the instigator must also act intentionally.
+10-q10:
+  articles:
+    5237/39: 18ab96c4f7800fca
+    5237/40: f1d4529a1b679713
+  fault: The conditions omit the intent of the aider, so an unwitting supplier of the tool meets them all. The split into material and moral aid is not in TCK 39 and has no doctrine basis.

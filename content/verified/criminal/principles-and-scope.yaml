@@ -33,3 +33,18 @@
   item: b5e2f2a841a487db
   readBy: model-14a
   readOn: 2027-01-08
+10-q01:
+  articles:
+    5237/2: 241115832ad41a0e
+    5237/7: f0e3de804e3ce19a
+  item: b914c52d9ad7ec36
+  readBy: model-14b
+  readOn: 2027-01-08
+10-q02:
+  articles:
+    5237/8: 7b4981f29813798e
+    5237/9: bd83770d0f94d27b
+    5237/16: 89b4eb330b1af8e0
+  item: 1860132a19389e75
+  readBy: model-14b
+  readOn: 2027-01-08

@@ -38,3 +38,32 @@
   item: e1505836d0802d82
   readBy: model-14a
   readOn: 2027-01-08
+10-d01:
+  articles:
+    5326/27: b32221e653a111a9
+  fault: The basis text gives fifteen days for any administrative fine, and the card omits that this route yields to other statutes (Kab. K. 3/1-a; TKHK 78 gives thirty days in the administrative court).
+10-d02:
+  articles:
+    5237/58: 7695951458dc453a
+  item: 3266884c398eda91
+  readBy: model-14b
+  readOn: 2027-01-08
+10-d03:
+  articles:
+    5237/50: fcf6637a1f19a3a2
+  item: 1639acdd0b497bed
+  readBy: model-14b
+  readOn: 2027-01-08
+10-q13:
+  articles:
+    5237/51: dd0f2be650a9a8a1
+  item: 4f8e8133b65b2d18
+  readBy: model-14b
+  readOn: 2027-01-08
+10-q14:
+  articles:
+    5237/54: b4eabc2e540efe5a
+    5237/55: d9591b6894f06fcf
+  item: 1843d6b214a7401f
+  readBy: model-14b
+  readOn: 2027-01-08
