@@ -29,8 +29,9 @@ cards:
     periods:
       - { amount: 15, unit: day, from: Ret kararının tebliği }
     note: >-
-      İtiraz, kararı veren baro aracılığıyla Türkiye Barolar Birliğine yapılır. Dilekçenin ulaşmasından sonra bir ay
-      içinde karar verilmezse istem reddedilmiş sayılır ve itiraz süresi bu bir ayın bitiminden başlar.
+      İtiraz, kararı veren baro aracılığıyla Türkiye Barolar Birliğine yapılır. Baro yönetim kurulu, levhaya yazılma
+      dilekçesi ulaştıktan sonra bir ay içinde karar vermezse istem reddedilmiş sayılır ve itiraz süresi bu bir ayın
+      bitiminden başlar.
     basis:
       - law: '1136'
         article: '8'

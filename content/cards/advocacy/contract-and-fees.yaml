@@ -42,7 +42,8 @@ cards:
       - Avukat, ücret ve gideri ödenene dek müvekkilinden ya da onun adına aldığı para ve malları alacağı oranında elinde tutabilir.
       - Ücret, avukatın emeğiyle korunan ya da kazanılan mallar ve ilamla tahsil edilecek para üzerinde rüçhanlıdır.
       - Rüçhanın sırasını vekâletname tarihi, umumi vekâletnamede ise o iş için yapılan ilk resmî başvurunun tarihi belirler.
-      - Sulhle ya da anlaşmayla sonuçlanıp takipsiz bırakılan işte iki taraf da avukatlık ücretinden müteselsilen sorumludur.
+      - Kanun, sulhle ya da anlaşmayla bitip takipsiz bırakılan işte iki tarafı da avukatlık ücretinden müteselsilen sorumlu tutar.
+      - Yargıtayın içtihadı birleştirme kararına göre, sulh olan karşı tarafın müteselsil sorumluluğu akdi vekâlet ücretini kapsamaz.
       - Azledilen avukata ücretin tamamı verilir; azil onun kusuruna ya da ihmaline dayanıyorsa ücret ödenmesi gerekmez.
       - İşi haklı sebep olmadan bırakan avukat ücret isteyemez ve peşin aldığı ücreti geri verir.
     basis:

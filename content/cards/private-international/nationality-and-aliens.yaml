@@ -118,7 +118,8 @@ cards:
       - Mülteci ve şartlı mültecide ırk, din, tabiiyet, toplumsal grup ya da siyasi düşünce nedeniyle haklı zulüm korkusu aranır.
       - Zulüm korkusu, mültecide Avrupa ülkelerindeki, şartlı mültecide Avrupa dışındaki olaylardan kaynaklanır.
       - İkincil koruma, yalnızca mülteci ya da şartlı mülteci sayılamayan kişiye verilebilir.
-      - İkincil korumada dönüşte ölüm cezası, işkence, insanlık dışı veya onur kırıcı muamele ya da çatışmada ayrımsız şiddet tehdidi aranır.
+      - Dönüşte ölüm cezasıyla, işkenceyle, insanlık dışı ya da onur kırıcı ceza veya muameleyle karşılaşacak olmak ikincil koruma sebebidir.
+      - Uluslararası ya da ülke çapındaki silahlı çatışmada ayrımsız şiddetten doğan, kişiye yönelik ciddi tehdit de ikincil koruma sebebidir.
     deadlines: []
     notes:
       - Şartlı mülteci, üçüncü bir ülkeye yerleştirilene kadar Türkiye'de kalabilir.

@@ -53,3 +53,39 @@
   item: d6fc29a74fe88a2b
   readBy: model-19a
   readOn: 2027-01-08
+15-d01:
+  articles:
+    1136/15: 44e7116455ea1d91
+    1136/21: 23f4fbc955b1d0ed
+    1136/25: c4d89b6075b9fea5
+  item: 2f311c5e2a21e62f
+  readBy: model-19b
+  readOn: 2027-01-08
+15-d02:
+  articles:
+    1136/8: 0be95075a10acc5c
+    1136/7: 61bedda3171d9750
+  fault: The note names neither whose petition nor whose silence it means; after the sentence on the objection it reads as the Union staying silent on the objection (8/3), which starts no objection period.
+15-d03:
+  articles:
+    1136/14: 39b5532a6a6e073f
+  item: 36d10e938692bee6
+  readBy: model-19b
+  readOn: 2027-01-08
+15-q01:
+  articles:
+    1136/3: 5e7fc01ae41a7923
+    1136/4: b9de48c7e0baa35a
+    1136/5: c46f702d951ee1b7
+    1136/7: 61bedda3171d9750
+    1136/9: d5f95055f9da7281
+  item: e512f945c95a30f4
+  readBy: model-19b
+  readOn: 2027-01-08
+15-q02:
+  articles:
+    1136/11: 020a3a6e98369454
+    1136/12: a8230b5761052473
+  item: a079be0a84f77028
+  readBy: model-19b
+  readOn: 2027-01-08

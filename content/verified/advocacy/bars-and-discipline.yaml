@@ -13,7 +13,9 @@
     1136/135: 1fa8c024907f9d41
   sheet: 3f5e0c82f169386c
   solvedBy: [model-19a]
-  fault: The why of option A and basis.text state the one-step recurrence rule without 136/2, under which an earlier suspension leads straight to disbarment.
+  item: e7a58532f186f4d9
+  readBy: model-19b
+  readOn: 2027-01-08
 15-019:
   articles:
     1136/96: cd6707ca13c0e1fc
@@ -40,4 +42,48 @@
   solvedBy: [model-19a]
   item: 106e8eec3ed08a05
   readBy: model-19a
+  readOn: 2027-01-08
+15-d08:
+  articles:
+    1136/157: cbb831f039fab8e3
+  item: e50fc6987e3710a2
+  readBy: model-19b
+  readOn: 2027-01-08
+15-d09:
+  articles:
+    1136/142: ae4149f782f640cd
+  item: dec5bb95c329e3fa
+  readBy: model-19b
+  readOn: 2027-01-08
+15-d10:
+  articles:
+    1136/159: d9b11906da7015cc
+  item: 44d084bbdeb90723
+  readBy: model-19b
+  readOn: 2027-01-08
+15-q07:
+  articles:
+    1136/135: 1fa8c024907f9d41
+    1136/136: 1a28e1d9dc42fa5d
+    1136/107: a9b3e8b24ffb9738
+    1136/141: ed5a423c9eedb466
+    1136/153: 563e7120a6e6b638
+    1136/160: f14618c5b93b3887
+  item: 561923325b47dad9
+  readBy: model-19b
+  readOn: 2027-01-08
+15-q08:
+  articles:
+    1136/77: 3135564d3db0460a
+    1136/76: dac77646be443cba
+    1136/79: ffdb53ada15ecfc5
+    1136/80: 0efd8af7e0bb2c5c
+    1136/82: dec5418c0e77dd4e
+    1136/90: e3923edc94ccca0f
+    1136/91: c1296dd122d52bb7
+    1136/96: cd6707ca13c0e1fc
+    1136/105: e02e9d0bf688219f
+    1136/108: 8f21d12f351f906c
+  item: 91c07fa41569a6bf
+  readBy: model-19b
   readOn: 2027-01-08

@@ -24,3 +24,22 @@
   item: b34126391874f13e
   readBy: model-19a
   readOn: 2027-01-08
+15-d07:
+  articles:
+    1136/172: f5794c7980a019a8
+  item: d64e2bd2eb20a82e
+  readBy: model-19b
+  readOn: 2027-01-08
+15-q05:
+  articles:
+    1136/164: 2f14f2ba3da7b32b
+    1136/163: a6b5765188aec5b0
+  item: 24e09479e345e14a
+  readBy: model-19b
+  readOn: 2027-01-08
+15-q06:
+  articles:
+    1136/166: 16187fdec2a9bab8
+    1136/165: 18fd50a1c1768a40
+    1136/174: c801fb1d7ffc7625
+  fault: On a card about the agreed fee, the settlement line makes both parties liable without limit; the binding Yargıtay unification ruling of 5.10.2018 (E. 2017/6, K. 2018/9) excludes the agreed fee from that joint liability.

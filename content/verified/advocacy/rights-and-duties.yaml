@@ -20,16 +20,21 @@
   articles:
     1136/39: f771059a8bd6d855
     1136/41: 7bb72c7467b056da
+    6100/82: e9602789b4b9efd1
   sheet: a109898d9b1512ea
   solvedBy: [model-19a]
-  fault: The why of option A and the explanation say flatly that a lawyer who quits a lawsuit stays on for fifteen days; HMK 82 sets two weeks for civil suits and is not mentioned. The key is sound.
+  item: c63fa5c57d889dee
+  readBy: model-19b
+  readOn: 2027-01-08
 15-010:
   articles:
     1136/58: fa0e4f94e913d65e
     1136/61: 17a0606a7ca61d0b
   sheet: 784314639c8d5a6a
   solvedBy: [model-19a]
-  fault: The why of option A says that investigation without leave is peculiar to flagrant assize offences; CMK 161/8 also allows it for listed offences committed on duty.
+  item: 613ef0253c4cf2f8
+  readBy: model-19b
+  readOn: 2027-01-08
 15-011:
   articles:
     1136/58: fa0e4f94e913d65e
@@ -53,4 +58,38 @@
   solvedBy: [model-19a]
   item: ba1ce1a97bd8b3da
   readBy: model-19a
+  readOn: 2027-01-08
+15-d04:
+  articles:
+    1136/39: f771059a8bd6d855
+  item: a8b7d81c97535d48
+  readBy: model-19b
+  readOn: 2027-01-08
+15-d05:
+  articles:
+    1136/41: 7bb72c7467b056da
+    6100/82: e9602789b4b9efd1
+  item: 6ceeef64ca3bc212
+  readBy: model-19b
+  readOn: 2027-01-08
+15-d06:
+  articles:
+    1136/40: 832cff58dfe8ca84
+  item: a91f63acf4830078
+  readBy: model-19b
+  readOn: 2027-01-08
+15-q03:
+  articles:
+    1136/38: c7fce1c98b88be3a
+    1136/37: 368dc58175d88703
+  item: c5281131f0aba9e1
+  readBy: model-19b
+  readOn: 2027-01-08
+15-q04:
+  articles:
+    1136/58: fa0e4f94e913d65e
+    1136/59: 22ac5638a621ccc6
+    1136/61: 17a0606a7ca61d0b
+  item: c76bd9a9a6cc7355
+  readBy: model-19b
   readOn: 2027-01-08

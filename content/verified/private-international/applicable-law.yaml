@@ -23,7 +23,9 @@
     5718/20: 2ac78ed24dfe7fa9
   sheet: 39ee91766accc29a
   solvedBy: [model-19a]
-  fault: The whole estate lies in Turkey, yet neither explanation nor basis names 20/2 (opening, acquisition and partition follow the place of the estate), the exception that the facts steer around and that makes option A tempting.
+  item: c91bf41a57a2e578
+  readBy: model-19b
+  readOn: 2027-01-08
 19-008:
   articles:
     5718/24: fe81dec6962bf098
@@ -35,9 +37,11 @@
 19-009:
   articles:
     5718/27: ef1b65e05533b28a
-  sheet: a244396f222fe07f
-  solvedBy: [model-19a]
-  fault: Options A and B both denote Turkish law, so they cancel each other and do not match the other three; the explanation also omits the closer-connection exception of 27/4, which now reaches a chosen law.
+  sheet: c7e65d087a13440a
+  solvedBy: [model-19b]
+  item: 6a4a0364ec4f67e5
+  readBy: model-19b
+  readOn: 2027-01-08
 19-010:
   articles:
     5718/34: 64a2b32596d6e673
@@ -54,4 +58,21 @@
   solvedBy: [model-19a]
   item: 75246a26c4f2923a
   readBy: model-19a
+  readOn: 2027-01-08
+19-q03:
+  articles:
+    5718/13: c6bd61e558ac790f
+    5718/14: 4312fe45059f15d4
+    5718/15: 6589f1b8e7fbd23b
+  item: f772d3f941f50cd5
+  readBy: model-19b
+  readOn: 2027-01-08
+19-q04:
+  articles:
+    5718/24: fe81dec6962bf098
+    5718/25: 68307eaa0af8920d
+    5718/26: 1171cf30e16e840e
+    5718/27: ef1b65e05533b28a
+  item: 6881aa9c3ebeb8d7
+  readBy: model-19b
   readOn: 2027-01-08

@@ -38,3 +38,18 @@
   item: f18d76990628c85d
   readBy: model-19a
   readOn: 2027-01-08
+19-q01:
+  articles:
+    5718/2: ef9caa67eb1c0e3e
+    5718/5: 3ff1b9419cb2f1a4
+    5718/6: 0cbcb4abac3d3db5
+  item: 6ea1b376e8f17183
+  readBy: model-19b
+  readOn: 2027-01-08
+19-q02:
+  articles:
+    5718/4: 5239c9d422ecd55a
+    5718/3: '6142655400769236'
+  item: 3a67625a63f55132
+  readBy: model-19b
+  readOn: 2027-01-08

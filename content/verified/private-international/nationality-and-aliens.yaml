@@ -38,3 +38,56 @@
   item: fc6caf32eb314541
   readBy: model-19a
   readOn: 2027-01-08
+19-d02:
+  articles:
+    6458/53: 9198043f2585e618
+  item: 914129afbe6a6d64
+  readBy: model-19b
+  readOn: 2027-01-08
+19-d03:
+  articles:
+    6458/57: 90d84ac7448229e8
+  item: 8f552164be70c8be
+  readBy: model-19b
+  readOn: 2027-01-08
+19-d04:
+  articles:
+    5901/11: 3ae73c4a2bd3c360
+    5901/15: c51d394541ff9acc
+    5901/10: 70995e115235ed2a
+  item: a9a215fa97b8bcdb
+  readBy: model-19b
+  readOn: 2027-01-08
+19-d05:
+  articles:
+    5901/16: e298bae7395d78b4
+  item: 6b75a0172ae03727
+  readBy: model-19b
+  readOn: 2027-01-08
+19-d06:
+  articles:
+    5901/21: 243fdc998560c14d
+    5901/13: 138fe2128c3ed848
+  item: ae7cbb94cd0506a3
+  readBy: model-19b
+  readOn: 2027-01-08
+19-q07:
+  articles:
+    5901/25: 852e87151f837f60
+    5901/26: 100cb51931596d79
+    5901/27: cd8d45f57db5734a
+    5901/29: 5de4954d0fc5cac0
+    5901/30: 48a94442e977c154
+    5901/31: e264de903584e362
+    5901/32: 5803dd7828c235a6
+  item: 5290a7d04388af5f
+  readBy: model-19b
+  readOn: 2027-01-08
+19-q08:
+  articles:
+    6458/61: f5330f2ebe00d840
+    6458/62: 4ce43270ebb96f4d
+    6458/63: 70f985f55f8c8d11
+    6458/3: b999b95fa1e31dcf
+    6458/91: 415d312c0f735987
+  fault: 'The conflict ground of subsidiary protection drops both conditions of 63/1 (c): an international or country-wide armed conflict, and a serious threat to the person.'

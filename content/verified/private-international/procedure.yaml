@@ -56,3 +56,29 @@
   item: d18a69bece15c33f
   readBy: model-19a
   readOn: 2027-01-08
+19-d01:
+  articles:
+    4686/15: d89c4989c089f0f3
+  item: 9ecc3b554329fa4e
+  readBy: model-19b
+  readOn: 2027-01-08
+19-q05:
+  articles:
+    5718/54: 572ded6db4dcee91
+    5718/50: 68397d9ee72cc24e
+    5718/51: a71a06901e9ffb17
+    5718/57: 7cf5c040b1d47fba
+    5718/58: 42189e87fff425cf
+    5718/59: ed8d52a39b41889e
+  item: d01dee6cda7a49fd
+  readBy: model-19b
+  readOn: 2027-01-08
+19-q06:
+  articles:
+    5718/47: 731e0cee8d99be80
+    5718/44: c6dec4ad65f4ebe9
+    5718/45: 7da106a9208f5e59
+    5718/46: 2a17cca5518fffd9
+  item: e3281a01c0995764
+  readBy: model-19b
+  readOn: 2027-01-08
