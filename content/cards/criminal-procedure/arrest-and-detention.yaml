@@ -147,18 +147,18 @@ cards:
       - Kaçma, delil karartma veya tanığa baskı şüphesi gibi bir tutuklama nedeni gerekir; katalog suçlarda neden var sayılabilir.
       - Tedbir ölçülü olmalı, adli kontrol yetersiz kalmalıdır.
     deadlines:
-      - Soruşturmada tutukluluk en geç otuz günde bir incelenir.
-      - Azami süreler, fiil sırasında 15 yaşını doldurmamış çocuğa yarı, diğer çocuklara dörtte üç oranında uygulanır.
+      - Azami tutukluluk süreleri, fiil sırasında 15 yaşını doldurmamış çocuğa yarı, diğer çocuklara dörtte üç oranında uygulanır.
     notes:
       - Soruşturmada savcının istemiyle sulh ceza hâkimi, kovuşturmada istemle veya resen mahkeme karar verir; müdafi zorunludur.
       - Yalnız adli para cezası gerektiren veya hapsin üst sınırı iki yılı aşmayan suçlarda kural olarak tutuklama yasaktır.
-      - İki yıllık sınır, vücut dokunulmazlığına karşı kasıtlı suçlarda ve adli kontrole isteyerek uyulmadığında işlemez.
+      - İki yıllık ceza sınırına bağlı yasak, vücut dokunulmazlığına karşı kasıtlı suçlarda ve adli kontrole isteyerek uyulmazsa işlemez.
+      - On beş yaşını doldurmamış çocuk için tutuklama yasağı, hapsin üst sınırı en çok beş yıl olan fiilleri kapsar.
     basis:
       - { law: '5271', article: '100' }
       - { law: '5271', article: '101' }
       - { law: '5271', article: '102' }
-      - { law: '5271', article: '108' }
       - { law: '5271', article: '112' }
+      - { law: '5395', article: '21' }
 
   - id: 11-q08
     kind: quick
@@ -169,11 +169,11 @@ cards:
     deadlines:
       - Devamının gerekip gerekmediği en geç dört ayda bir incelenir.
       - Ağır cezalık olmayan işlerde yetişkin için sınır iki yıldır; zorunlu hâlde bir yıl eklenebilir.
-      - Ağır cezalık işlerde yetişkin için sınır üç yıldır; zorunlu hâlde üç, terör ve devlete karşı bazı suçlarda dört yıl eklenebilir.
+      - Ağır cezalık işlerde yetişkin için sınır üç yıldır; zorunlu hâlde üç, terör suçları ile devlete karşı bazı suçlarda dört yıl eklenebilir.
       - Azami süreler çocuklara yarı oranında uygulanır.
     notes:
       - Yükümlülüğüne isteyerek uymayan, hapis cezasının süresine bakılmadan tutuklanabilir.
-      - Yalnız tedavi veya muayene ile konutu terk etmeme altında geçen süre cezadan mahsup edilir; konutta geçen iki gün bir gün sayılır.
+      - Cezadan mahsup, yalnız tedavi veya muayene ve konutu terk etmeme yükümlülüklerinde yapılır; konutta geçen iki gün bir gün sayılır.
     basis:
       - { law: '5271', article: '109' }
       - { law: '5271', article: '110' }

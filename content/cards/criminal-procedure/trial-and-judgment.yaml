@@ -56,13 +56,13 @@ cards:
     conditions:
       - Hükmolunan ceza, iki yılı aşmayan hapis veya adli para cezası olmalıdır.
       - Sanığın kasıtlı suçtan mahkûmiyeti olmamalı, mahkeme yeniden suç işlemeyeceği kanısına varmalıdır.
-      - Yetişkin sanık zararı tamamen gidermelidir; hemen gideremiyorsa denetim süresinde aylık taksitle ödemesi şart koşulabilir.
+      - Zarar hemen, bu mümkün değilse denetim süresinde aylık taksitle tümüyle giderilmelidir; sanık çocuk ve zarar azsa bu aranmayabilir.
+      - Denetim süresi devam eden kişi, kasıtlı bir suç için bu karardan yeniden yararlanamaz.
     deadlines:
       - Denetim süresi yetişkinlerde beş, çocuklarda üç yıldır.
     notes:
       - İşkence, eziyet ve kamu görevlisinin görevi sebebiyle işlediği kötü muamele niteliğindeki suçlarda uygulanmaz.
-      - Denetim süresi kasıtlı suç işlenmeden ve yükümlülüklere uyularak geçerse hüküm kaldırılır, düşme kararı verilir.
-      - Denetim süresinde kasıtlı yeni bir suç işlenirse mahkeme hükmü açıklar.
+      - Denetim süresi kasıtlı suç işlenmeden ve yükümlülüklere uyularak geçerse dava düşer; bu sürede kasıtlı suç işlenirse hüküm açıklanır.
       - Geri bırakma kararı kural olarak istinafa, ihlal üzerine açıklanan veya yeniden kurulan hüküm ise itiraza tabidir.
     basis:
       - { law: '5271', article: '231' }

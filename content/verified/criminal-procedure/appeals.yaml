@@ -9,9 +9,11 @@
 11-037:
   articles:
     5271/308: ad1eb6f195f30980
-  sheet: cdc26bc5fa185cd2
-  solvedBy: [model-16a]
-  fault: In the stem, "ceza dairelerinin hukuka aykırı bulduğu beş kararını" reads as if the chambers, not the chief prosecutor, found the rulings unlawful. The law and the key are sound.
+  sheet: 5826e70f5740bc00
+  solvedBy: [model-16b]
+  item: f9c1f0e84382b1d9
+  readBy: model-16b
+  readOn: 2027-01-08
 11-038:
   articles:
     5271/309: 3276243876e50f27
@@ -29,4 +31,49 @@
   solvedBy: [model-16a]
   item: c8f9e1c8ba4f343b
   readBy: model-16a
+  readOn: 2027-01-08
+11-d29:
+  articles:
+    5271/268: 0e8cdddb434791e4
+    5271/35: 1f8d385e50817c74
+  item: 0e1a709dd9f99a51
+  readBy: model-16b
+  readOn: 2027-01-08
+11-d30:
+  articles:
+    5271/273: 9c8f86a911e8b687
+    5271/275: 5bb20f53b5ab915e
+  item: 9b16910c80672245
+  readBy: model-16b
+  readOn: 2027-01-08
+11-d31:
+  articles:
+    5271/291: 9e59b7c97eeee557
+    5271/294: 5f4a0b45796db6f5
+    5271/298: d4dc6188b078f0e9
+  item: 679fec337c74db79
+  readBy: model-16b
+  readOn: 2027-01-08
+11-d32:
+  articles:
+    5271/308: ad1eb6f195f30980
+  item: 0494dd4d3faccfa3
+  readBy: model-16b
+  readOn: 2027-01-08
+11-q17:
+  articles:
+    5271/272: c3227ee028684193
+    5271/273: 9c8f86a911e8b687
+    5271/280: e9c5b0590e63a4cd
+    5271/283: 48d41923026c0969
+    5271/284: 029347d97dda453e
+  item: f733a8018e082ce9
+  readBy: model-16b
+  readOn: 2027-01-08
+11-q18:
+  articles:
+    5271/309: 3276243876e50f27
+    5271/310: dcf5fc00d92ad75e
+  item: 5843848599c72d51
+  readBy: model-16b
   readOn: 2027-01-08

@@ -30,9 +30,12 @@
   articles:
     5271/100: 70e571070c83cc96
     5271/109: b61b374fc83f3a7a
+    5271/112: b8b42ca890007500
   sheet: 454258a22c5c9607
   solvedBy: [model-16a]
-  fault: The facts ("ilk kez") steer around CMK 112/1, under which wilful breach of judicial control allows detention whatever the prison term, but neither the explanation nor the basis names that exception to the ban.
+  item: a5e50fcaca602be2
+  readBy: model-16b
+  readOn: 2027-01-08
 11-019:
   articles:
     5271/142: c6857318cfd8867f
@@ -42,3 +45,67 @@
   item: e30e823ecc3439b8
   readBy: model-16a
   readOn: 2027-01-08
+11-d07:
+  articles:
+    5271/91: 5801a7b9bb57d9f5
+  item: 1c578ed05b995431
+  readBy: model-16b
+  readOn: 2027-01-08
+11-d08:
+  articles:
+    5271/91: 5801a7b9bb57d9f5
+  item: 2387ff869cf2a910
+  readBy: model-16b
+  readOn: 2027-01-08
+11-d09:
+  articles:
+    5271/102: fc944fbea4b155b9
+  item: 519f1d9c4ea543dc
+  readBy: model-16b
+  readOn: 2027-01-08
+11-d10:
+  articles:
+    5271/102: fc944fbea4b155b9
+  item: 7595364bed119364
+  readBy: model-16b
+  readOn: 2027-01-08
+11-d11:
+  articles:
+    5271/102: fc944fbea4b155b9
+  item: 2b2f4ad83570a99d
+  readBy: model-16b
+  readOn: 2027-01-08
+11-d12:
+  articles:
+    5271/108: d71c8d2c0381118e
+  item: 0179dbcf9839525b
+  readBy: model-16b
+  readOn: 2027-01-08
+11-d13:
+  articles:
+    5271/105: 239c1e4310fea839
+  item: f52dd410edad1613
+  readBy: model-16b
+  readOn: 2027-01-08
+11-d14:
+  articles:
+    5271/142: c6857318cfd8867f
+    5271/141: 93fea056efc52f07
+  item: 9ca765add08c90ad
+  readBy: model-16b
+  readOn: 2027-01-08
+11-q07:
+  articles:
+    5271/100: 70e571070c83cc96
+    5271/101: ea65c813abcae339
+    5271/102: fc944fbea4b155b9
+    5271/108: d71c8d2c0381118e
+    5271/112: b8b42ca890007500
+  fault: The card covers children, yet gives the detention ban as two years and lifts it for intentional injury without ÇKK 21, which bans detaining a child under fifteen up to a five-year maximum. Read alone, "İki yıllık sınır" can also be taken for the two-year maximum term.
+11-q08:
+  articles:
+    5271/109: b61b374fc83f3a7a
+    5271/110: 7471e0873ed3ad08
+    5271/110/A: a7436dc64ab1c5de
+    5271/112: b8b42ca890007500
+  fault: The set-off line lacks the noun "yükümlülük" and is ungrammatical, and "terör ve devlete karşı bazı suçlarda" reads as offences against terror.

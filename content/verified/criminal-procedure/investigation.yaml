@@ -36,3 +36,41 @@
   item: beddb1d074057a7a
   readBy: model-16a
   readOn: 2027-01-08
+11-d19:
+  articles:
+    5271/173: 4594cfa43b95d6bd
+  item: 0aaed6ed6c1fc483
+  readBy: model-16b
+  readOn: 2027-01-08
+11-d20:
+  articles:
+    5271/174: 7c80f868a963548a
+  item: 207a156f33bdcc57
+  readBy: model-16b
+  readOn: 2027-01-08
+11-d21:
+  articles:
+    5271/171: a1ca0f020d63711c
+    5395/19: 297644e01c69c4e1
+  fault: The starting point names two different events, the decision and its becoming final, so a candidate cannot tell which one to learn.
+11-d22:
+  articles:
+    5271/172: 8f64f396c677b780
+  item: 36515362a80b9cb7
+  readBy: model-16b
+  readOn: 2027-01-08
+11-q11:
+  articles:
+    5271/172: 8f64f396c677b780
+    5271/173: 4594cfa43b95d6bd
+    5271/171: a1ca0f020d63711c
+  item: a44d39a762a7836e
+  readBy: model-16b
+  readOn: 2027-01-08
+11-q12:
+  articles:
+    5271/174: 7c80f868a963548a
+    5271/170: e88bbdb10097b9de
+  item: dde3dacc9bc95f62
+  readBy: model-16b
+  readOn: 2027-01-08

@@ -36,3 +36,45 @@
   item: 0818b55820356266
   readBy: model-16a
   readOn: 2027-01-08
+11-d15:
+  articles:
+    5271/127: 6afbbf8e7ec7a121
+  item: bc11ea0381cb3c04
+  readBy: model-16b
+  readOn: 2027-01-08
+11-d16:
+  articles:
+    5271/135: c5aa53259bb5c531
+  item: 9a4cbc0e4dbd07fd
+  readBy: model-16b
+  readOn: 2027-01-08
+11-d17:
+  articles:
+    5271/140: daa0722350fee7ea
+  item: 003a9a57582c21e6
+  readBy: model-16b
+  readOn: 2027-01-08
+11-d18:
+  articles:
+    5271/137: 6985b8ffb9bec37e
+  item: a5100e7cb0e87730
+  readBy: model-16b
+  readOn: 2027-01-08
+11-q09:
+  articles:
+    5271/116: 1551232e1db8cff7
+    5271/118: 0841da34be2e2cce
+    5271/119: 462d77137aea841f
+    5271/122: 7f1dee0c95d3de78
+    5271/130: 861c75e563dc7105
+  item: 2e778355dca54d92
+  readBy: model-16b
+  readOn: 2027-01-08
+11-q10:
+  articles:
+    5271/135: c5aa53259bb5c531
+    5271/136: f4cd0d568c5da55a
+    5271/138: a5c7b4f651136c9b
+  item: 02300b5d4cebb064
+  readBy: model-16b
+  readOn: 2027-01-08

@@ -4,7 +4,9 @@
     5237/75: d9f1208192333854
   sheet: 1cc53d3330434d94
   solvedBy: [model-16a]
-  fault: The explanation and the TCK 75 text drop "karşı" from the term "kamu görevlisine karşı görevinden dolayı işlenen", which leaves both sentences ungrammatical.
+  item: b263120ad4cd39ed
+  readBy: model-16b
+  readOn: 2027-01-08
 11-034:
   articles:
     5271/250: bf4531bd7ddf69c0
@@ -22,4 +24,36 @@
   solvedBy: [model-16a]
   item: 685ea1526c03ee37
   readBy: model-16a
+  readOn: 2027-01-08
+11-d26:
+  articles:
+    5271/253: d48f3d241f00f1e3
+  item: 7ffb998c035bd7ae
+  readBy: model-16b
+  readOn: 2027-01-08
+11-d27:
+  articles:
+    5271/253: d48f3d241f00f1e3
+  item: e38ebb85a752fb52
+  readBy: model-16b
+  readOn: 2027-01-08
+11-d28:
+  articles:
+    5271/251: e37ae481e3acd1ce
+  item: 7a0c1f4bb0deaa4f
+  readBy: model-16b
+  readOn: 2027-01-08
+11-q15:
+  articles:
+    5271/253: d48f3d241f00f1e3
+    5271/254: 7093720b873415e5
+    5271/255: 185f816d970d7070
+  item: 10137e1f5171d8a8
+  readBy: model-16b
+  readOn: 2027-01-08
+11-q16:
+  articles:
+    5271/250: bf4531bd7ddf69c0
+  item: e00c2ea19fdd5355
+  readBy: model-16b
   readOn: 2027-01-08

@@ -3,7 +3,9 @@
     5271/196: 6480a08878630058
   sheet: cfdbfa9b25bd627a
   solvedBy: [model-16a]
-  fault: 'The why of option C misleads when read alone: "İstinabe cezası" reads as one noun phrase, and "ağır suçlara özgü değildir" implies that the commission is open for grave offences too.'
+  item: 181dee857130e106
+  readBy: model-16b
+  readOn: 2027-01-08
 11-029:
   articles:
     5271/227: e5af8ccd685be194
@@ -39,4 +41,35 @@
   solvedBy: [model-16a]
   item: aed5df470cdb25c1
   readBy: model-16a
+  readOn: 2027-01-08
+11-d23:
+  articles:
+    5271/176: 50c075b5b30a0b2e
+    5271/190: aa716d2e0c9d91af
+  item: 25677ed2d63be312
+  readBy: model-16b
+  readOn: 2027-01-08
+11-d24:
+  articles:
+    5271/231: 696e4e097db69819
+    5395/23: e99007ba49eee6c5
+  item: 539a929e8102f441
+  readBy: model-16b
+  readOn: 2027-01-08
+11-d25:
+  articles:
+    5271/232: 8ae5c5db487a7c88
+  item: 151095341800c6a3
+  readBy: model-16b
+  readOn: 2027-01-08
+11-q13:
+  articles:
+    5271/231: 696e4e097db69819
+    5395/23: e99007ba49eee6c5
+  fault: '"Yetişkin sanık zararı gidermelidir" teaches that children need not, but under ÇKK 23/1 and 23/3 the condition binds them too and may be waived only for small damage. The bar on a second deferral during supervision (CMK 231/8) is missing from the conditions.'
+11-q14:
+  articles:
+    5271/223: ef97f5f46b68c069
+  item: 0c8545334323e8c9
+  readBy: model-16b
   readOn: 2027-01-08
