@@ -30,7 +30,7 @@ const zones = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ['dist/', '**/.expo/', '**/generated/', 'test-results/'] },
+  { ignores: ['**/dist/', '**/.expo/', '**/generated/', 'test-results/'] },
   js.configs.recommended,
   expo,
   {

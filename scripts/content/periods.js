@@ -17,7 +17,8 @@ const UNIT_WORDS = {
 const AMOUNT = `(\\d+|(?:${NUMERAL})(?: ?(?:${NUMERAL}))*)(?: ?[ıiuü]?nc[ıiuü]|ş?[ae]r)?`;
 // In "üç veya altı ay" the first amount borrows the unit of the second.
 const SECOND_AMOUNT = `(?: (?:ve|veya|ila)(?: \\S+){0,10} ${AMOUNT})?`;
-const periodPattern = (unit) => new RegExp(`(?<=^| )${AMOUNT}(?=${SECOND_AMOUNT} ?(?:tam )?${UNIT_WORDS[unit]})`, 'g');
+const periodPattern = (unit) =>
+  new RegExp(`(?<=^| )${AMOUNT}(?=${SECOND_AMOUNT} ?(?:tam )?${UNIT_WORDS[unit]})`, 'g');
 
 const valueOf = (spelled) =>
   Number(spelled) ||

@@ -46,8 +46,9 @@ const Tabs = () => (
 
 // A phone has the bank on board. A browser fetches it now, so that going offline later breaks nothing.
 function* preloading(bank) {
+  if (IN_BROWSER)
+    yield () => Promise.all([...deferredLoaders.map((load) => load()), bank.load(bank.partNames)]);
   yield* deferredLoaders;
-  if (IN_BROWSER) yield () => bank.load(bank.partNames);
 }
 
 const RootNavigator = () => {

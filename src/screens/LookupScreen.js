@@ -4,6 +4,7 @@ import VerdictSheet from '../components/basis/VerdictSheet';
 import AppText from '../components/common/AppText';
 import Waiting from '../components/common/Waiting';
 import Screen from '../components/frame/Screen';
+import OptionList from '../components/question/OptionList';
 import QuestionBar from '../components/question/QuestionBar';
 import QuestionPage from '../components/question/QuestionPage';
 import { useApp } from '../contexts/AppContext';
@@ -38,7 +39,8 @@ const LookupScreen = ({ route }) => {
       {question ? (
         <>
           <QuestionBar questionId={questionId} label={bank.topic(question.topicId).name} />
-          <QuestionPage question={question} answer={answer} isRevealed={isRevealed} onChoose={handleChoose}>
+          <QuestionPage question={question}>
+            <OptionList question={question} answer={answer} isRevealed={isRevealed} onChoose={handleChoose} />
             <AppText variant="caption" color="muted" style={layout.centreText}>
               {t.notCounted}
             </AppText>

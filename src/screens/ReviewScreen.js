@@ -5,6 +5,7 @@ import ChipRow from '../components/common/ChipRow';
 import EmptyState from '../components/common/EmptyState';
 import Waiting from '../components/common/Waiting';
 import Screen from '../components/frame/Screen';
+import OptionList from '../components/question/OptionList';
 import QuestionBar from '../components/question/QuestionBar';
 import QuestionPage from '../components/question/QuestionPage';
 import StepButtons from '../components/question/StepButtons';
@@ -81,7 +82,9 @@ const ReviewScreen = ({ navigation, route }) => {
             questionId={question.id}
             label={`${session.question(index + 1)} · ${session.outcomes[outcomeOf(answer, result.keys[index])]}`}
           />
-          <QuestionPage question={question} answer={answer} isRevealed />
+          <QuestionPage question={question}>
+            <OptionList question={question} answer={answer} isRevealed />
+          </QuestionPage>
         </>
       )}
     </Screen>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Linking, View } from 'react-native';
 import { useApp } from '../../contexts/AppContext';
 import { useStrings } from '../../contexts/AppearanceContext';
@@ -92,4 +93,4 @@ const useStyles = makeStyles(({ colors }) => ({
   entry: { gap: SPACE.sm, paddingTop: SPACE.lg, borderTopWidth: 1, borderTopColor: colors.parchmentRule },
 }));
 
-export default BasisEntry;
+export default memo(BasisEntry);

@@ -12,7 +12,7 @@ import RewardGate from './RewardGate';
 const INK = { correct: 'inkSuccess', wrong: 'inkDanger', blank: 'citation' };
 
 /** A question's basis card: the verdict and the right option, the explanation, then the law. */
-const VerdictSheet = ({ question, answer, isDaily, onClose }) => {
+const VerdictSheet = ({ question, answer, isDaily, ...sheet }) => {
   const t = useStrings(sessionStrings);
   const { correctIndex, options, explanation, basis } = question;
   const outcome = outcomeOf(answer, correctIndex);
@@ -27,7 +27,7 @@ const VerdictSheet = ({ question, answer, isDaily, onClose }) => {
   );
 
   return (
-    <BasisSheet basis={basis} heading={verdict} onClose={onClose}>
+    <BasisSheet basis={basis} heading={verdict} {...sheet}>
       <View>
         <AppText variant="caption" color="citation">
           {t.rightAnswer}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { Activity, useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStrings } from '../../contexts/AppearanceContext';
 import commonStrings from '../../locales/common';
@@ -11,8 +11,7 @@ import IconButton from './IconButton';
 import Motion from './Motion';
 import Scrim from './Scrim';
 
-/** Rises over a screen's content, and leaves its header and footer in reach. Back closes it first. */
-const Sheet = ({ label, heading, isParchment, onClose, scrollRef, testID, children }) => {
+const OpenSheet = ({ label, heading, isParchment, onClose, scrollRef, testID, children }) => {
   const styles = useStyles();
   const navigation = useNavigation();
   const t = useStrings(commonStrings);
@@ -60,6 +59,16 @@ const Sheet = ({ label, heading, isParchment, onClose, scrollRef, testID, childr
     </View>
   );
 };
+
+/**
+ * Rises over a screen's content, and leaves its header and footer in reach. Back closes it first.
+ * While `isOpen` is false it is prepared out of sight in idle time, so that it opens at once.
+ */
+const Sheet = ({ isOpen = true, testID, ...props }) => (
+  <Activity mode={isOpen ? 'visible' : 'hidden'}>
+    <OpenSheet {...props} testID={isOpen ? testID : undefined} />
+  </Activity>
+);
 
 const useStyles = makeStyles(({ colors }) => ({
   layer: {

@@ -25,11 +25,21 @@ export const Page = (props) => (
  * The frame of every screen. `children` scroll as a page unless `isBare`; `footer` stays under the thumb;
  * `sheet` covers the content but not `toolbar`; `adPlacement` marks a list screen, where a banner may show.
  */
-const Screen = ({ title, start, end, toolbar, footer, sheet, adPlacement, isBare, children }) => {
+const Screen = ({
+  title,
+  start,
+  end,
+  toolbar,
+  footer,
+  sheet,
+  isCovered = Boolean(sheet),
+  adPlacement,
+  isBare,
+  children,
+}) => {
   const styles = useStyles();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const { bottom } = useSafeAreaInsets();
-  const isCovered = Boolean(sheet);
 
   return (
     <View style={[styles.screen, footer && styles.underFooter, !isTab && { paddingBottom: bottom }]}>

@@ -15,7 +15,7 @@ const LETTER_DISC = 28;
 const VERDICT_COLORS = { correct: 'success', wrong: 'danger' };
 
 /** Once the answer is revealed, the key and a wrong choice have a `verdict`, and each wrong option a `reason`. */
-const Option = ({ index, text, isChosen, isStruck, verdict, reason, onChoose, onStrike }) => {
+const Option = ({ index, text, isChosen, isStruck, isExplained, verdict, reason, onChoose, onStrike }) => {
   const styles = useStyles();
   const t = useStrings(sessionStrings);
   const letter = OPTION_LETTERS[index];
@@ -40,7 +40,7 @@ const Option = ({ index, text, isChosen, isStruck, verdict, reason, onChoose, on
           <AppText color={isStruck ? 'muted' : 'text'} style={isStruck && styles.struck} isTurkish>
             {text}
           </AppText>
-          {verdict && (
+          {isExplained && verdict && (
             <View style={layout.tightRow}>
               <Icon name={verdict} color={VERDICT_COLORS[verdict]} size={SIZE.smallIcon} />
               <AppText variant="label" color={VERDICT_COLORS[verdict]} style={layout.fill}>
@@ -48,7 +48,7 @@ const Option = ({ index, text, isChosen, isStruck, verdict, reason, onChoose, on
               </AppText>
             </View>
           )}
-          {reason && (
+          {isExplained && reason && (
             <AppText variant="small" color="muted" isTurkish>
               {reason}
             </AppText>

@@ -1,25 +1,12 @@
 import { useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isStruck } from '../../domain/session';
 import layout from '../../styles/layout';
 import { SPACE } from '../../styles/theme';
 import { Page } from '../frame/Screen';
-import Option from './Option';
 import Stem from './Stem';
 
-const ignore = () => {};
-
-/** The case and its five options. With no `onChoose` it is for reading only. */
-const QuestionPage = ({
-  question,
-  answer,
-  struck = 0,
-  isRevealed,
-  isExplained = isRevealed,
-  onChoose = ignore,
-  onStrike,
-  children,
-}) => {
+/** The case, over its options as `children`. */
+const QuestionPage = ({ question, children }) => {
   const scroller = useRef(null);
   const isScrolled = useRef(false);
 
@@ -32,11 +19,6 @@ const QuestionPage = ({
     isScrolled.current = nativeEvent.contentOffset.y !== 0;
   };
 
-  const verdictOn = (index) => {
-    if (index === question.correctIndex) return 'correct';
-    return index === answer ? 'wrong' : undefined;
-  };
-
   return (
     <Page
       ref={scroller}
@@ -45,22 +27,7 @@ const QuestionPage = ({
       contentContainerStyle={[layout.page, styles.page]}
     >
       <Stem question={question} />
-      <View style={styles.options}>
-        {question.options.map((text, index) => (
-          <Option
-            key={index}
-            index={index}
-            text={text}
-            isChosen={index === answer}
-            isStruck={isStruck(struck, index)}
-            verdict={isRevealed ? verdictOn(index) : undefined}
-            reason={isExplained ? question.reasons[index] : null}
-            onChoose={onChoose}
-            onStrike={onStrike}
-          />
-        ))}
-      </View>
-      {children}
+      <View style={styles.options}>{children}</View>
     </Page>
   );
 };

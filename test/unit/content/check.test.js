@@ -1,13 +1,29 @@
 const { mentionsPeriod } = require('../../../scripts/content/periods');
-const { aDeadline, aQuestion, ARTICLES, createContentFolder, optionsWithKey, QUESTIONS_FILE } = require('../../support/contentFolder');
+const {
+  aDeadline,
+  aQuestion,
+  ARTICLES,
+  createContentFolder,
+  optionsWithKey,
+  QUESTIONS_FILE,
+} = require('../../support/contentFolder');
 
 const citing = (changes) => ({ basis: [{ ...aQuestion().basis[0], ...changes }] });
 const withOptions = (...texts) => ({ options: optionsWithKey(0, texts) });
-const quick = (notes) => ({ id: '01-q01', kind: 'quick', front: 'Çit', notes, basis: [{ law: '9001', article: '1' }] });
+const quick = (notes) => ({
+  id: '01-q01',
+  kind: 'quick',
+  front: 'Çit',
+  notes,
+  basis: [{ law: '9001', article: '1' }],
+});
 
 const expectOneProblem = (folder, cause) => {
   const { code, output } = folder.run('check');
-  expect(output.split('\n')).toEqual([expect.stringMatching(/\.yaml:\d+: /), expect.stringContaining(' 1 problems')]);
+  expect(output.split('\n')).toEqual([
+    expect.stringMatching(/\.yaml:\d+: /),
+    expect.stringContaining(' 1 problems'),
+  ]);
   expect(output).toContain(cause);
   expect(code).toBe(1);
 };
@@ -32,8 +48,14 @@ test.each([
   ['BK 3 is repealed', citing({ article: '3' })],
   ['BK 1 has no paragraph 4', citing({ paragraphs: [4] })],
   ['paragraph 2 of BK 1 is repealed', citing({ paragraphs: [2] })],
-  ['copies "komşu çitin rengine', citing({ text: 'KOMŞU çitin rengine onbeş gün içinde itiraz edebilir; süre budur.' })],
-  ['copies "çit çekmek isteyen', { explanation: ARTICLES[0].paragraphs[2].split(' ').slice(2, 17).join(' ') }],
+  [
+    'copies "komşu çitin rengine',
+    citing({ text: 'KOMŞU çitin rengine onbeş gün içinde itiraz edebilir; süre budur.' }),
+  ],
+  [
+    'copies "çit çekmek isteyen',
+    { explanation: ARTICLES[0].paragraphs[2].split(' ').slice(2, 17).join(' ') },
+  ],
   ['two options are the same', withOptions('a', 'b', 'c', 'd', 'a')],
   ['none of the above', withOptions('a', 'b', 'c', 'd', 'Yukarıdakilerin hiçbiri')],
   ['numbers go in rising order', withOptions('500 TL', '1.500 TL', '900 TL', '2.000 TL', '3.000 TL')],
@@ -42,7 +64,10 @@ test.each([
   ['a ** is not closed', { stem: 'Kim itiraz **edemez?' }],
   ['only a stem may have **', { explanation: '**Bora** komşudur.' }],
   ['put a blank line between items', { stem: 'I. Ayşe II. Bora III. Cenk\nKimler komşudur?' }],
-  ['item III is in no option', { stem: 'I. Ayşe\nII. Bora\nIII. Cenk\nKimler?', ...withOptions('I', 'II', 'I ve II', 'x', 'y') }],
+  [
+    'item III is in no option',
+    { stem: 'I. Ayşe\nII. Bora\nIII. Cenk\nKimler?', ...withOptions('I', 'II', 'I ve II', 'x', 'y') },
+  ],
 ])('a question fails with: %s', (cause, changes) => {
   expectOneProblem(createContentFolder({ questions: [aQuestion(changes)] }), cause);
 });
@@ -55,7 +80,10 @@ test.each([
 });
 
 test.each([
-  ['no cited article has a period of 5 day', aDeadline({ periods: [{ amount: 5, unit: 'day', from: 'Boyama' }] })],
+  [
+    'no cited article has a period of 5 day',
+    aDeadline({ periods: [{ amount: 5, unit: 'day', from: 'Boyama' }] }),
+  ],
   ['1 to 8 lines, not 9', quick([...'abcdefghi'])],
   ['over 160 characters', quick(['uzun '.repeat(40)])],
 ])('a card fails with: %s', (cause, card) => {
@@ -88,7 +116,11 @@ test('the weights must make a whole exam', () => {
 
 test('a message gives the line of the value at fault', () => {
   const folder = createContentFolder({ questions: [aQuestion(citing({ article: '9' }))] });
-  const line = folder.read(QUESTIONS_FILE).split('\n').findIndex((text) => text.includes('article:')) + 1;
+  const line =
+    folder
+      .read(QUESTIONS_FILE)
+      .split('\n')
+      .findIndex((text) => text.includes('article:')) + 1;
   expect(folder.run('check').output).toContain(`fences.yaml:${line}: 01-001: `);
 });
 
@@ -96,11 +128,17 @@ describe('the shares', () => {
   const bankOf = (size, changesFor) =>
     createContentFolder({
       questions: Array.from({ length: size }, (_, index) =>
-        aQuestion({ id: `01-${100 + index}`, stem: `Olay ${index} kimindir?`, options: optionsWithKey(index % 5), ...changesFor(index) }),
+        aQuestion({
+          id: `01-${100 + index}`,
+          stem: `Olay ${index} kimindir?`,
+          options: optionsWithKey(index % 5),
+          ...changesFor(index),
+        }),
       ),
     }).run('check');
 
-  const longKey = (index) => optionsWithKey(index % 5).map((option) => (option.correct ? { ...option, text: 'Abdurrahman' } : option));
+  const longKey = (index) =>
+    optionsWithKey(index % 5).map((option) => (option.correct ? { ...option, text: 'Abdurrahman' } : option));
 
   test.each([
     ['A is the key in 28%', (index) => index < 10 && { options: optionsWithKey(0) }],
@@ -108,12 +146,17 @@ describe('the shares', () => {
     ['69% are cases', (index) => index < 31 && { form: 'rule' }],
   ])('apply from 100 questions: %s', (cause, changesFor) => {
     expect(bankOf(99, changesFor).code).toBe(0);
-    expect(bankOf(100, changesFor)).toEqual({ code: 1, output: expect.stringContaining(`in the whole bank, ${cause}`) });
+    expect(bankOf(100, changesFor)).toEqual({
+      code: 1,
+      output: expect.stringContaining(`in the whole bank, ${cause}`),
+    });
   });
 
   test('apply loosely to a subject', () => {
     expect(bankOf(100, () => ({})).code).toBe(0);
-    expect(bankOf(100, (index) => index < 30 && { options: optionsWithKey(0) }).output).toContain('in gardens, A is the key in 44%');
+    expect(bankOf(100, (index) => index < 30 && { options: optionsWithKey(0) }).output).toContain(
+      'in gardens, A is the key in 44%',
+    );
   });
 });
 

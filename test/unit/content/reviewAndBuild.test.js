@@ -1,4 +1,11 @@
-const { aDeadline, aQuestion, ARTICLES, createContentFolder, optionsWithKey, QUESTIONS_FILE } = require('../../support/contentFolder');
+const {
+  aDeadline,
+  aQuestion,
+  ARTICLES,
+  createContentFolder,
+  optionsWithKey,
+  QUESTIONS_FILE,
+} = require('../../support/contentFolder');
 
 const ID = '01-001';
 const RIGHT = { letter: 'B', basis: 'BK 1' };
@@ -15,13 +22,17 @@ const verifiedFolder = (questions = [aQuestion()]) => {
 describe('review', () => {
   test('nothing that is printed before the blind solve gives the key away', () => {
     const folder = createContentFolder();
-    expect(folder.run('review', 'sheet').output).toBe(`## 01-001\n${aQuestion().stem}\nA) Ayşe\nB) Bora\nC) Cenk\nD) Duru\nE) Emre\n\n1 questions to solve blind.`);
+    expect(folder.run('review', 'sheet').output).toBe(
+      `## 01-001\n${aQuestion().stem}\nA) Ayşe\nB) Bora\nC) Cenk\nD) Duru\nE) Emre\n\n1 questions to solve blind.`,
+    );
     expect(folder.run('review', 'pending').output).toBe('0 items to read through.');
   });
 
   test('a question ships after a blind solve and a read-through, and a card after a read-through', () => {
     const folder = createContentFolder({ cards: [aDeadline()] });
-    expect(folder.judge({ '01-d01': 'pass', [ID]: 'pass' }).output).toMatch(/verdicts.yaml:4: 01-001: it cannot pass before/);
+    expect(folder.judge({ '01-d01': 'pass', [ID]: 'pass' }).output).toMatch(
+      /verdicts.yaml:4: 01-001: it cannot pass before/,
+    );
     folder.solve('model-a', { [ID]: RIGHT });
     expect(folder.builtIds()).toEqual([]);
     folder.judge({ '01-d01': 'pass', [ID]: 'pass' });
@@ -29,15 +40,20 @@ describe('review', () => {
     expect(folder.run('stats').output).toMatch(/TOTAL +1 +1 +0 +1 +0 +0 +2\/2/);
   });
 
-  test.each([[{ ...RIGHT, letter: 'c' }], [{ ...RIGHT, alsoDefensible: 'A' }]])('the answer %j is a fault, with no second try', (answer) => {
-    const folder = verifiedFolder();
-    expect(folder.solve('model-b', { [ID]: answer }).output).toContain('0 agree, 1 faulted');
-    expect(folder.builtIds()).toEqual([]);
-    expect(folder.solve('model-b', { [ID]: RIGHT }).output).toContain('it takes a fresh reader');
-  });
+  test.each([[{ ...RIGHT, letter: 'c' }], [{ ...RIGHT, alsoDefensible: 'A' }]])(
+    'the answer %j is a fault, with no second try',
+    (answer) => {
+      const folder = verifiedFolder();
+      expect(folder.solve('model-b', { [ID]: answer }).output).toContain('0 agree, 1 faulted');
+      expect(folder.builtIds()).toEqual([]);
+      expect(folder.solve('model-b', { [ID]: RIGHT }).output).toContain('it takes a fresh reader');
+    },
+  );
 
   test('a doctrine question takes two different readers', () => {
-    const folder = verifiedFolder([aQuestion({ basis: [{ doctrine: 'Bahçe öğretisi', locus: 'Çit', text: 'Komşu karşı çıkabilir.' }] })]);
+    const folder = verifiedFolder([
+      aQuestion({ basis: [{ doctrine: 'Bahçe öğretisi', locus: 'Çit', text: 'Komşu karşı çıkabilir.' }] }),
+    ]);
     folder.solve('model-a', { [ID]: RIGHT });
     expect(folder.builtIds()).toEqual([]);
     folder.solve('model-b', { [ID]: RIGHT });
@@ -48,30 +64,46 @@ describe('review', () => {
     [{ explanation: 'Bora komşudur.' }, 0],
     [{ stem: 'Kim itiraz eder?' }, 1],
     [{ options: optionsWithKey(2) }, 1],
-  ])('the edit %# voids the pass, and the blind solve only if the sheet or key changed', (changes, unsolved) => {
-    const folder = verifiedFolder();
-    folder.setQuestions([aQuestion(changes)]);
-    expect(folder.builtIds()).toEqual([]);
-    expect(folder.run('review', 'sheet').output).toContain(`${unsolved} questions to solve`);
-  });
+  ])(
+    'the edit %# voids the pass, and the blind solve only if the sheet or key changed',
+    (changes, unsolved) => {
+      const folder = verifiedFolder();
+      folder.setQuestions([aQuestion(changes)]);
+      expect(folder.builtIds()).toEqual([]);
+      expect(folder.run('review', 'sheet').output).toContain(`${unsolved} questions to solve`);
+    },
+  );
 
   test('nothing can be recorded without the cited law', () => {
     const folder = createContentFolder();
     folder.removeLaw();
-    expect(folder.solve('model-a', { [ID]: RIGHT })).toEqual({ code: 1, output: expect.stringContaining('lacks 9001/1') });
+    expect(folder.solve('model-a', { [ID]: RIGHT })).toEqual({
+      code: 1,
+      output: expect.stringContaining('lacks 9001/1'),
+    });
   });
 });
 
 describe('when the law changes', () => {
-  const onTrees = aQuestion({ id: '01-002', stem: 'Düşen elma kimindir?', basis: [{ law: '9001', article: '2', text: 'Ürün malikindir.' }] });
+  const onTrees = aQuestion({
+    id: '01-002',
+    stem: 'Düşen elma kimindir?',
+    basis: [{ law: '9001', article: '2', text: 'Ürün malikindir.' }],
+  });
 
   test('exactly the items that cite a changed article are listed, and left out until verified again', () => {
     const folder = verifiedFolder([aQuestion(), onTrees]);
     const respaced = ARTICLES[0].paragraphs.map((text) => text.replace(' ', '  '));
-    folder.setLaw([{ ...ARTICLES[0], paragraphs: respaced }, { no: '2', paragraphs: ['Meyve, düştüğü bahçenindir.'] }]);
+    folder.setLaw([
+      { ...ARTICLES[0], paragraphs: respaced },
+      { no: '2', paragraphs: ['Meyve, düştüğü bahçenindir.'] },
+    ]);
 
     const { code, output } = folder.run('check');
-    expect([code, output.match(/01-\d+.*/g)]).toEqual([1, ['01-002: the law changed (9001/2); verify it again']]);
+    expect([code, output.match(/01-\d+.*/g)]).toEqual([
+      1,
+      ['01-002: the law changed (9001/2); verify it again'],
+    ]);
     folder.solve('model-b', { '01-002': RIGHT });
     expect(folder.builtIds()).toEqual([ID]);
     folder.judge({ '01-002': 'pass' });
@@ -100,7 +132,10 @@ describe('build', () => {
     folder.removeLaw();
     expect(folder.build()).toEqual({ items: [expect.objectContaining({ id: ID })], articles: {} });
     expect(folder.run('check').code).toBe(0);
-    expect(folder.run('build', '--store')).toEqual({ code: 1, output: expect.stringContaining('official wording of: 9001') });
+    expect(folder.run('build', '--store')).toEqual({
+      code: 1,
+      output: expect.stringContaining('official wording of: 9001'),
+    });
   });
 
   test('leaves out a withdrawn question', () => {

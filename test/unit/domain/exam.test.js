@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { seededRandom } from '../../../dev/seededRandom';
 import { createBank } from '../../../src/bank/createBank';
 import { catalogue, parts } from '../../../src/bank/generated/content';

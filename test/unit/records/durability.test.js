@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { seededRandom } from '../../../dev/seededRandom';
 import { contentWithout, createFakeServices } from '../../fakes/fakeServices';
 import { figuresOf } from '../../support/figures';

@@ -60,8 +60,8 @@ describe('scenario 6: with 50,000 answers, on Android’s limits', () => {
     services.storage.beforeWrite = (key, value) => (sizes[sizes.length - 1] += key.length + value.length);
     for (let index = 0; index < (mode === 'exam' ? 120 : 160); index += 1) {
       sizes.push(0);
-await app.perform(() => app.sessions.getState().goTo(mode, index));
-sizes.push(0);
+      await app.perform(() => app.sessions.getState().goTo(mode, index));
+      sizes.push(0);
       await app.perform(() => app.answer(mode, index, true));
     }
     expect(Math.max(...sizes)).toBeLessThanOrEqual(20_000);

@@ -1,0 +1,37 @@
+import { isStruck } from '../../domain/session';
+import Option from './Option';
+
+const ignore = () => {};
+
+/** `isRevealed` colours the choice, and `isExplained` adds the key and the reasons. With no `onChoose` it is read-only. */
+const OptionList = ({
+  question,
+  answer,
+  struck = 0,
+  isRevealed,
+  isExplained = isRevealed,
+  onChoose = ignore,
+  onStrike,
+}) => {
+  const verdictOn = (index) => {
+    if (index === question.correctIndex) return 'correct';
+    return index === answer ? 'wrong' : undefined;
+  };
+
+  return question.options.map((text, index) => (
+    <Option
+      key={index}
+      index={index}
+      text={text}
+      reason={question.reasons[index]}
+      isChosen={index === answer}
+      isStruck={isStruck(struck, index)}
+      isExplained={isExplained}
+      verdict={isExplained || (isRevealed && index === answer) ? verdictOn(index) : undefined}
+      onChoose={onChoose}
+      onStrike={onStrike}
+    />
+  ));
+};
+
+export default OptionList;
