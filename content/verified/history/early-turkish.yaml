@@ -1,24 +1,32 @@
 17-001:
   sheet: cb5a9659a8702a81
-  solvedBy: [model-22a]
+  solvedBy: [model-22a, model-22b]
   item: edaa05ed180c9e41
   readBy: model-22a
   readOn: 2027-01-08
 17-002:
   sheet: 24fa9e418e892ddd
-  solvedBy: [model-22a]
+  solvedBy: [model-22a, model-22b]
   item: 52a7dde891e91970
   readBy: model-22a
   readOn: 2027-01-08
 17-003:
   sheet: 582c5adad59ade6b
-  solvedBy: [model-22a]
+  solvedBy: [model-22a, model-22b]
   item: 7ce5eb7d38ab3dfb
   readBy: model-22a
   readOn: 2027-01-08
 17-004:
   sheet: 41ba250d62ec6422
-  solvedBy: [model-22a]
+  solvedBy: [model-22a, model-22b]
   item: 4eaacd0b999ad8a7
   readBy: model-22a
+  readOn: 2027-01-08
+17-q01:
+  item: d13f2697f455b136
+  readBy: model-22b
+  readOn: 2027-01-08
+17-q02:
+  item: 4160d24f26a0df73
+  readBy: model-22b
   readOn: 2027-01-08

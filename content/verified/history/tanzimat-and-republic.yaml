@@ -1,42 +1,50 @@
 17-015:
   sheet: 8220145a65ee19bd
-  solvedBy: [model-22a]
+  solvedBy: [model-22a, model-22b]
   item: a302a1e021150a88
   readBy: model-22a
   readOn: 2027-01-08
 17-016:
   sheet: ef80e5dacfaebbf0
-  solvedBy: [model-22a]
+  solvedBy: [model-22a, model-22b]
   item: 860f1b12466c3f28
   readBy: model-22a
   readOn: 2027-01-08
 17-017:
   sheet: 660be1ef5e6aeb8b
-  solvedBy: [model-22a]
+  solvedBy: [model-22a, model-22b]
   item: 6fb103584f3f919b
   readBy: model-22a
   readOn: 2027-01-08
 17-018:
   sheet: fae003eca7c59529
-  solvedBy: [model-22a]
+  solvedBy: [model-22a, model-22b]
   item: 0c7f4145ddbf2243
   readBy: model-22a
   readOn: 2027-01-08
 17-019:
   sheet: 0fdfd01b04b62dbb
-  solvedBy: [model-22a]
+  solvedBy: [model-22a, model-22b]
   item: e23d42851b85717e
   readBy: model-22a
   readOn: 2027-01-08
 17-020:
   sheet: f1139af533f556fe
-  solvedBy: [model-22a]
+  solvedBy: [model-22a, model-22b]
   item: 2214e690249fe6c4
   readBy: model-22a
   readOn: 2027-01-08
 17-021:
   sheet: bdb04fcd0024bc76
-  solvedBy: [model-22a]
+  solvedBy: [model-22a, model-22b]
   item: 6fe347c60a34ff82
   readBy: model-22a
+  readOn: 2027-01-08
+17-q07:
+  item: 49aa4d96d6761b97
+  readBy: model-22b
+  readOn: 2027-01-08
+17-q08:
+  item: cd9722289358c489
+  readBy: model-22b
   readOn: 2027-01-08

@@ -1,40 +1,50 @@
 16-001:
   sheet: b15100267f6c9810
-  solvedBy: [model-22a]
+  solvedBy: [model-22a, model-22b]
   item: 61885c351c655b73
   readBy: model-22a
   readOn: 2027-01-08
 16-002:
   sheet: ccb8771c6ce6f5e9
-  solvedBy: [model-22a]
+  solvedBy: [model-22a, model-22b]
   item: f67183ac57e55f40
   readBy: model-22a
   readOn: 2027-01-08
 16-003:
   sheet: 404bd15ff386edd1
-  solvedBy: [model-22a]
+  solvedBy: [model-22a, model-22b]
   item: 940d233ae5df3874
   readBy: model-22a
   readOn: 2027-01-08
 16-004:
   sheet: b68518330a1d5933
-  solvedBy: [model-22a]
+  solvedBy: [model-22a, model-22b]
   item: cb68fccce4e883e9
   readBy: model-22a
   readOn: 2027-01-08
 16-005:
-  sheet: 79cf98c630af3f4d
-  solvedBy: [model-22a]
-  fault: In the stem, "küçük esnafa benzer kazançlı diğer mesleklerden" reads as one phrase (trades resembling small tradesmen), so the sentence loses who bears the fee. It needs a comma after "esnafa".
+  sheet: c041463667d87ad8
+  solvedBy: [model-22b]
+  item: 740b1fbe374a6ae9
+  readBy: model-22b
+  readOn: 2027-01-08
 16-006:
   sheet: c20c3160d59abd09
-  solvedBy: [model-22a]
+  solvedBy: [model-22a, model-22b]
   item: 0cd080ee943063fd
   readBy: model-22a
   readOn: 2027-01-08
 16-007:
   sheet: 6edc522d346c7bb2
-  solvedBy: [model-22a]
+  solvedBy: [model-22a, model-22b]
   item: 41d66f7fbe112127
   readBy: model-22a
+  readOn: 2027-01-08
+16-q01:
+  item: e9dd1de00e4c6564
+  readBy: model-22b
+  readOn: 2027-01-08
+16-q02:
+  item: 49bde8195b3811c5
+  readBy: model-22b
   readOn: 2027-01-08

@@ -1,42 +1,50 @@
 16-015:
   sheet: b1a7b5cb6ed558b5
-  solvedBy: [model-22a]
+  solvedBy: [model-22a, model-22b]
   item: d3a22aa986f675ea
   readBy: model-22a
   readOn: 2027-01-08
 16-016:
   sheet: a3fc28d07fa94689
-  solvedBy: [model-22a]
+  solvedBy: [model-22a, model-22b]
   item: a75e22c80e290702
   readBy: model-22a
   readOn: 2027-01-08
 16-017:
   sheet: bb26fccca535c04f
-  solvedBy: [model-22a]
+  solvedBy: [model-22a, model-22b]
   item: 4e8adba001d1e796
   readBy: model-22a
   readOn: 2027-01-08
 16-018:
   sheet: 8b7dd2b8d0b946bf
-  solvedBy: [model-22a]
+  solvedBy: [model-22a, model-22b]
   item: 6962a4829bf5e430
   readBy: model-22a
   readOn: 2027-01-08
 16-019:
   sheet: 42afafc936b7a356
-  solvedBy: [model-22a]
+  solvedBy: [model-22a, model-22b]
   item: d5b5c1bd7fe9bfa5
   readBy: model-22a
   readOn: 2027-01-08
 16-020:
   sheet: 27944addb516028a
-  solvedBy: [model-22a]
+  solvedBy: [model-22a, model-22b]
   item: 33e71f26c284c3d2
   readBy: model-22a
   readOn: 2027-01-08
 16-021:
   sheet: 5ab09e26a9b0bb3e
-  solvedBy: [model-22a]
+  solvedBy: [model-22a, model-22b]
   item: eef47d24bad6b9fe
   readBy: model-22a
+  readOn: 2027-01-08
+16-q07:
+  item: 63a43fa131f01801
+  readBy: model-22b
+  readOn: 2027-01-08
+16-q08:
+  item: 67fab35648551e37
+  readBy: model-22b
   readOn: 2027-01-08
