@@ -23,7 +23,7 @@ cards:
     conditions:
       - Çekince; imza, onay, kabul, uygun bulma veya katılma sırasında ve yazılı olarak konur.
       - Andlaşma çekinceyi yasaklamamalı; yalnızca belirli çekincelere izin veriyorsa çekince bunlardan biri olmalıdır.
-      - Andlaşmada çekinceye ilişkin hüküm yoksa çekince, andlaşmanın konu ve amacıyla bağdaşmalıdır.
+      - İzin verilen çekinceler sınırlı olarak sayılmamışsa, yasaklanmamış bir çekince de andlaşmanın konu ve amacıyla bağdaşmalıdır.
     deadlines:
       - Bildirimden sonra 12 ay içinde (daha geçse kendi bağlanma tarihine dek) itiraz etmeyen devlet, kural olarak çekinceyi kabul etmiş sayılır.
     notes:

@@ -26,9 +26,9 @@ cards:
     notes:
       - Tam korumadan yararlanan ajan, kabul eden devlette yakalanamaz, tutuklanamaz ve o devletin ceza yargısından bağışıktır.
       - Ajan kural olarak hukuk ve idare yargısından da bağışıktır; tanıklık etmek zorunda değildir.
-      - O ülkedeki özel taşınmaza ilişkin ayni dava, özel sıfatla miras davası ve görev dışı mesleki veya ticari iş davası bağışıklık dışındadır.
-      - Bağışıklıktan ajan değil gönderen devlet feragat eder; feragat açık olmalıdır.
-      - Hukuk veya idare davasında yargı bağışıklığından feragat, hükmün icrasını kapsamaz; icra için ayrıca feragat gerekir.
+      - Ajan, kabul eden devletteki özel taşınmazı kendi devleti adına misyon için tutmuyorsa buna ilişkin ayni davada bağışık değildir.
+      - Ajan, özel sıfatla miras davasında ve kabul eden devletteki görev dışı mesleki veya ticari işine ilişkin davada bağışık değildir.
+      - Yargı bağışıklığından ajan değil gönderen devlet açıkça feragat eder; hukuk veya idare davasında bu feragat hükmün icrasını kapsamaz.
     basis:
       - { law: vcdr, article: '31' }
       - { law: vcdr, article: '29' }

@@ -4,7 +4,7 @@
     unclos/76: 95653255f5fc4c9b
     unclos/87: 9b99c4b0ba3d896d
   sheet: 77e3f826d894f540
-  solvedBy: [model-23a]
+  solvedBy: [model-23a, model-23b]
   item: b2714e2cc62c5bbf
   readBy: model-23a
   readOn: 2027-01-08
@@ -19,7 +19,7 @@
   readOn: 2027-01-08
 18-013:
   sheet: bfb48c598463132a
-  solvedBy: [model-23a]
+  solvedBy: [model-23a, model-23b]
   item: 697bb698a0419a41
   readBy: model-23a
   readOn: 2027-01-08
@@ -31,4 +31,22 @@
   solvedBy: [model-23a]
   item: c6d8fb158fd39560
   readBy: model-23a
+  readOn: 2027-01-08
+18-q05:
+  articles:
+    unclos/2: 2f9dc98f0b749db6
+    unclos/3: 418eb14670bb2ffc
+    unclos/17: cfee31edda346e41
+    unclos/33: 7e8010152ab91828
+    unclos/56: d6bc7d1446f9a78a
+    unclos/57: 92cf51345adab035
+    unclos/76: 95653255f5fc4c9b
+    unclos/77: 77849e3258c89e5b
+    2674/1: 9a2c8b3611a1c8e3
+  item: e1c883f54ea5b3b2
+  readBy: model-23b
+  readOn: 2027-01-08
+18-q06:
+  item: c7b2296db06d63e6
+  readBy: model-23b
   readOn: 2027-01-08

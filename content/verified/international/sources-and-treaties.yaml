@@ -51,3 +51,20 @@
   item: fb9371ffd4d4b5f5
   readBy: model-23a
   readOn: 2027-01-08
+18-q01:
+  articles:
+    icj-statute/38: 149428cd3f4b72fa
+    vclt/53: 77736b2d6729984c
+    vclt/64: 3e5caf2852276339
+    vclt/71: 52444ef5d2eeae6d
+  item: fac4a7db4a28114c
+  readBy: model-23b
+  readOn: 2027-01-08
+18-q02:
+  articles:
+    vclt/19: 6acad343876e2eeb
+    vclt/20: a06a1bed44fc5858
+    vclt/21: b5d9b59bb269bf70
+    vclt/22: eac0740893db4ce1
+    vclt/23: 7e9b7df9267c3764
+  fault: The conditions confine the object-and-purpose test to treaties that are silent on reservations. Article 19(c) applies it to every case outside (a) and (b), so also where the treaty bans only some reservations or allows them generally.

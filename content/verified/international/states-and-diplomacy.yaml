@@ -1,12 +1,12 @@
 18-007:
   sheet: d9dd60f81c43f1f1
-  solvedBy: [model-23a]
+  solvedBy: [model-23a, model-23b]
   item: 11360929ef5e99dd
   readBy: model-23a
   readOn: 2027-01-08
 18-008:
   sheet: 0bae8a4e7ed91a9d
-  solvedBy: [model-23a]
+  solvedBy: [model-23a, model-23b]
   item: 8d416f136e7351f1
   readBy: model-23a
   readOn: 2027-01-08
@@ -25,6 +25,22 @@
     vcdr/39: 0fe34600a2ee0677
     vcdr/29: 754361f1527411f0
     vcdr/9: 609eebe84a37ff1d
+    vcdr/1: 4baf7f424c68a8ca
   sheet: 5fc493e41fdfd3d4
   solvedBy: [model-23a]
-  fault: The why of option A ("kararını açıklamak zorunda değildir") reads as if the decision need not be announced; article 9 requires notice and waives only the reasons. The step that a counsellor is a diplomatic agent (article 1) is uncited.
+  item: 371272be2d095b0c
+  readBy: model-23b
+  readOn: 2027-01-08
+18-q03:
+  item: 768ba544715eeb27
+  readBy: model-23b
+  readOn: 2027-01-08
+18-q04:
+  articles:
+    vcdr/31: 6f99406b5511b581
+    vcdr/29: 754361f1527411f0
+    vcdr/1: 4baf7f424c68a8ca
+    vcdr/32: 3e5aed44106e652c
+    vcdr/38: e2e25e567fb68067
+    vcdr/39: 0fe34600a2ee0677
+  fault: The line on actions outside immunity omits the exception of article 31/1(a) (property held for the sending State for mission purposes), does not clearly confine (c) to activity in the receiving State, and its "O ülkedeki" has no antecedent.

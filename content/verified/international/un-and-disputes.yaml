@@ -2,7 +2,7 @@
   articles:
     un-charter/27: 76c6b95ae9a2ddf9
   sheet: bf201f9773892b47
-  solvedBy: [model-23a]
+  solvedBy: [model-23a, model-23b]
   item: e505a54890d59222
   readBy: model-23a
   readOn: 2027-01-08
@@ -11,7 +11,7 @@
     un-charter/18: 290d8471c1698782
     un-charter/4: 63de2ce489697bb9
   sheet: fef5dccb19b9e6ed
-  solvedBy: [model-23a]
+  solvedBy: [model-23a, model-23b]
   item: 68a03db63a991f38
   readBy: model-23a
   readOn: 2027-01-08
@@ -30,12 +30,14 @@
     un-charter/41: d2a4318a0545d18e
   sheet: d4313512db8113c3
   solvedBy: [model-23a]
-  fault: 'Marked as a case, but the facts do no work: it asks which measure article 41 does not list, so it is a rule.'
+  item: 5979f0faefd2ffbc
+  readBy: model-23b
+  readOn: 2027-01-08
 18-019:
   articles:
     un-charter/33: 27cae4c33fbd2296
   sheet: 5e5b36d3664e4469
-  solvedBy: [model-23a]
+  solvedBy: [model-23a, model-23b]
   item: 2b27860594d35422
   readBy: model-23a
   readOn: 2027-01-08
@@ -56,4 +58,30 @@
   solvedBy: [model-23a]
   item: 99cca118e6a47704
   readBy: model-23a
+  readOn: 2027-01-08
+18-q07:
+  articles:
+    un-charter/23: dd8df963ff8bdc9f
+    un-charter/27: 76c6b95ae9a2ddf9
+    un-charter/39: 2cf9c448be9ec790
+    un-charter/41: d2a4318a0545d18e
+    un-charter/42: e832698856b26d1e
+    un-charter/51: 89e555fee43e2a1d
+  item: 2a0c67d4733f6380
+  readBy: model-23b
+  readOn: 2027-01-08
+18-q08:
+  articles:
+    icj-statute/34: ab59e5d4caf1cd3f
+    icj-statute/36: 58a9dbe26339ac4d
+    icj-statute/3: 1e33f8f191c60415
+    icj-statute/4: 4ce2957e3c0a62cb
+    icj-statute/13: 069722d04a59ba82
+    icj-statute/31: d74385df59472dbe
+    icj-statute/59: 50f0b218abba0f7f
+    icj-statute/60: 52a8f88db5440489
+    icj-statute/61: 5aa9e920f37d0f7c
+    un-charter/96: 26ff5b86ba626520
+  item: 6ed93235763c12a8
+  readBy: model-23b
   readOn: 2027-01-08

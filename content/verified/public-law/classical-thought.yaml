@@ -1,18 +1,26 @@
 20-007:
   sheet: 31d48dca8277f958
-  solvedBy: [model-23a]
+  solvedBy: [model-23a, model-23b]
   item: 8153e32c2bf2ca8d
   readBy: model-23a
   readOn: 2027-01-08
 20-008:
   sheet: a0bd22d19a58ac3b
-  solvedBy: [model-23a]
+  solvedBy: [model-23a, model-23b]
   item: 5af4406b6d06382c
   readBy: model-23a
   readOn: 2027-01-08
 20-009:
   sheet: c436d42ccf54b10d
-  solvedBy: [model-23a]
+  solvedBy: [model-23a, model-23b]
   item: 8f8c91783a1afd94
   readBy: model-23a
+  readOn: 2027-01-08
+20-q03:
+  item: a403558891e58323
+  readBy: model-23b
+  readOn: 2027-01-08
+20-q04:
+  item: 92b36f984937f984
+  readBy: model-23b
   readOn: 2027-01-08

@@ -1,12 +1,12 @@
 20-017:
   sheet: b8fc6a746f2bd05e
-  solvedBy: [model-23a]
+  solvedBy: [model-23a, model-23b]
   item: f6a8a15f9ca25332
   readBy: model-23a
   readOn: 2027-01-08
 20-018:
   sheet: f16722663831db72
-  solvedBy: [model-23a]
+  solvedBy: [model-23a, model-23b]
   item: 62a4c740ff300e9f
   readBy: model-23a
   readOn: 2027-01-08
@@ -18,14 +18,16 @@
     echr/5: 9dab6f97175d1356
   sheet: 7b333d75261a1f5c
   solvedBy: [model-23a]
-  fault: Read alone, the why of option A says that the non-derogable right is the ban on slavery and servitude; that holds only within article 4, since articles 2, 3 and 7 are non-derogable too.
+  item: 6114fa6c3053c4db
+  readBy: model-23b
+  readOn: 2027-01-08
 20-020:
   articles:
     echr/35: 9de3981fc57edf3b
     echr/43: 3367e70539fe5350
     6216/47: aa2aef56f03f7e06
   sheet: cd5af8d3c9d0b420
-  solvedBy: [model-23a]
+  solvedBy: [model-23a, model-23b]
   item: 9b9608a0e78fbb4b
   readBy: model-23a
   readOn: 2027-01-08
@@ -39,4 +41,30 @@
   solvedBy: [model-23a]
   item: c88d03a5037a041d
   readBy: model-23a
+  readOn: 2027-01-08
+20-d01:
+  articles:
+    echr/35: 9de3981fc57edf3b
+  item: 51bf13378c039403
+  readBy: model-23b
+  readOn: 2027-01-08
+20-d02:
+  articles:
+    echr/43: 3367e70539fe5350
+    echr/44: ce97014b9ab931df
+  item: cafde373e6a37356
+  readBy: model-23b
+  readOn: 2027-01-08
+20-q07:
+  item: 98093f719d06f073
+  readBy: model-23b
+  readOn: 2027-01-08
+20-q08:
+  articles:
+    echr/34: fe935cd31b1b0041
+    echr/35: 9de3981fc57edf3b
+    echr/27: 50fdddfd7dbb9c2a
+    echr/46: c5bb58a87f41a814
+  item: c12b7e748d6e263e
+  readBy: model-23b
   readOn: 2027-01-08

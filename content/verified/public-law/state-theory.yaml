@@ -1,36 +1,44 @@
 20-001:
   sheet: fb36d775c0e7ac9f
-  solvedBy: [model-23a]
+  solvedBy: [model-23a, model-23b]
   item: b9e170d0b3e83740
   readBy: model-23a
   readOn: 2027-01-08
 20-002:
   sheet: 9716107b1236c5ca
-  solvedBy: [model-23a]
+  solvedBy: [model-23a, model-23b]
   item: 924f92edb70a2e28
   readBy: model-23a
   readOn: 2027-01-08
 20-003:
   sheet: 616068a136cd3483
-  solvedBy: [model-23a]
+  solvedBy: [model-23a, model-23b]
   item: f2aff2462f5541b0
   readBy: model-23a
   readOn: 2027-01-08
 20-004:
   sheet: 99dcee6122064f06
-  solvedBy: [model-23a]
+  solvedBy: [model-23a, model-23b]
   item: 5ac67b181c36554c
   readBy: model-23a
   readOn: 2027-01-08
 20-005:
   sheet: 870c77b5cf68a7f0
-  solvedBy: [model-23a]
+  solvedBy: [model-23a, model-23b]
   item: 3d8e269b74fa385e
   readBy: model-23a
   readOn: 2027-01-08
 20-006:
   sheet: 4139172e07665f17
-  solvedBy: [model-23a]
+  solvedBy: [model-23a, model-23b]
   item: f31b556ff5e2affe
   readBy: model-23a
+  readOn: 2027-01-08
+20-q01:
+  item: 65d0cd4347467568
+  readBy: model-23b
+  readOn: 2027-01-08
+20-q02:
+  item: 1ba5d2b18c3affe4
+  readBy: model-23b
   readOn: 2027-01-08
