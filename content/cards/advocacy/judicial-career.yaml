@@ -28,7 +28,7 @@ cards:
     conditions:
       - Aday, kural olarak giriş sınavı yılının 1 Ocak gününde otuz beş yaşını doldurmamış olmalıdır.
       - Avukatlara özgü sınavla geçişte en az üç yıllık fiilî avukatlık aranır ve yaş sınırı kırk beştir.
-      - Hukuk Mesleklerine Giriş Sınavı ya da İdari Yargı Ön Sınavı kazanılmış olmalıdır.
+      - Kural olarak hukuk mezunu Hukuk Mesleklerine Giriş Sınavını, başka alandan gelen idari yargı adayı İdari Yargı Ön Sınavını kazanmalıdır.
       - Yazılı yarışma sınavı ile mülakat kazanılmalıdır; hukuk doktorası olanlar yazılı yarışma sınavından muaftır.
     deadlines:
       - Yardımcılık üç yıl sürer; sırasıyla temel eğitim, görev ve son eğitim dönemleri geçirilir.
@@ -44,6 +44,8 @@ cards:
       - { law: '2802', article: '10' }
       - { law: '2802', article: '10/A' }
       - { law: '2802', article: '13' }
+      - { law: '2547', article: 'Ek 41' }
+      - { law: '2547', article: 'Geçici 80' }
 
   - id: 15-q16
     kind: quick
@@ -51,7 +53,7 @@ cards:
     conditions:
       - Birinci dereceye yükselmiş; bilimsel gücü, yeteneği ve mesleki başarısıyla emsali arasında öne çıkmış olmak gerekir.
       - Kural olarak on yıllık kıdem aranır; meslekle ilgili yüksek lisansta dokuz, doktorada sekiz yıl yeter.
-      - Meslekte fiilen üç terfi dönemi çalışılmış ve en az üç meslek içi eğitim programına katılınmış olmalıdır.
+      - Meslekte fiilen üç terfi dönemi çalışılmış ve kural olarak en az üç meslek içi eğitim programına katılınmış olmalıdır.
       - Tek bir yer değiştirme cezası bile birinci sınıfa ayrılmaya engeldir.
       - Kınama, kademe ilerlemesini durdurma ve derece yükselmesini durdurma cezalarından toplamda birden fazla almak engeldir.
       - Görev suçundan ya da meslek onurunu veya kişisel itibarı zedeleyen suçtan mahkûmiyet, affedilse de engeldir.
@@ -62,3 +64,4 @@ cards:
     basis:
       - { law: '2802', article: '32' }
       - { law: '2802', article: '15' }
+      - { law: '2802', article: 'Geçici 22' }

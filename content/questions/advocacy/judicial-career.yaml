@@ -90,20 +90,21 @@ questions:
         why: Kınama ve durdurma cezalarından toplam iki tane almak, türleri farklı olsa da birinci sınıfa ayrılmaya engeldir.
       - text: On iki yıl kıdemli, hukuk doktoralı ve bir yer değiştirme cezası almış olan
         why: Tek bir yer değiştirme cezası bile birinci sınıfa ayrılmaya engeldir.
-      - text: On üç yıl kıdemli ve toplam iki meslek içi eğitim programına katılmış olan
-        why: Birinci sınıfa ayrılmak için katılınması gereken meslek içi eğitim programı sayısı en az üçtür.
+      - text: On üç yıl kıdemli ve görevi ihmalden mahkûmiyeti affa uğramış olan
+        why: Görevle ilgili bir suçtan mahkûmiyet, affa uğrasa da birinci sınıfa ayrılmaya engeldir.
     explanation: >-
       Kural olarak on yıl olan kıdem koşulu, meslekle ilgili dalda doktora yapanlar için sekiz yıldır. Tek
-      kınama cezası da engel oluşturmaz; engel, kınama ve durdurma cezalarından birden fazlasının ya da bir
-      yer değiştirme cezasının alınmasıdır.
+      kınama cezası da engel oluşturmaz; disiplin yönünden engel, kınama ve durdurma cezalarından birden
+      fazlasının ya da bir yer değiştirme cezasının alınmasıdır.
     basis:
       - law: '2802'
         article: '32'
         text: >-
-          Birinci sınıfa ayrılmanın koşulları arasında birinci derece, on yıllık kıdem ve en az üç meslek içi
-          eğitim vardır. Meslekle ilgili yüksek lisansta dokuz, doktorada sekiz yıl yeter; her durumda üç terfi
+          Birinci sınıfa ayrılmanın koşulları arasında birinci dereceye yükselmiş olmak ve on yıllık kıdem
+          vardır. Meslekle ilgili yüksek lisansta dokuz, doktorada sekiz yıl yeter; her durumda üç terfi
           dönemi fiilen çalışılmalıdır. Yer değiştirme cezası alanlar ile kınama, kademe ilerlemesini durdurma
           ve derece yükselmesini durdurma cezalarından, türü farklı da olsa, birden fazla alanlar ayrılamaz.
+          Görevle ilgili bir suçtan mahkûmiyet de, affedilmiş olsa dahi engeldir.
 
   - id: 15-055
     form: case

@@ -35,3 +35,21 @@
   item: 150803b2ffbe4267
   readBy: model-21a
   readOn: 2027-01-08
+15-q21:
+  articles:
+    5235/5: d05aefda5f729432
+    5235/7: db5e431b36e1f29d
+    5235/9: 3e04660cb22b8df3
+    5235/15: fbfe883fec297e3c
+  item: 3defb408a1df5e92
+  readBy: model-21b
+  readOn: 2027-01-08
+15-q22:
+  articles:
+    5235/28: 4eaff8c4cfa9bdec
+    5235/29: 638337bc67407eac
+    5235/35: c9b2afdabf84201e
+    5235/46: 593e9d89f2bd4f21
+  item: 3bfcea02278244ba
+  readBy: model-21b
+  readOn: 2027-01-08

@@ -19,9 +19,7 @@
     2802/32: 2ec51d94fbbf7c88
   sheet: bb4988d4dd2da9e0
   solvedBy: [model-21a]
-  item: 91c30230c0b2927b
-  readBy: model-21a
-  readOn: 2027-01-08
+  fault: 'Option E can be defended: the stem has no date, and 2802 Geçici 22/3 lifts the three-programme condition for judges already in the first or second grade when it took effect, as a first-grade judge of thirteen years may have been.'
 15-055:
   articles:
     2802/43: 1572343836d6c7ae
@@ -73,3 +71,25 @@
   item: 604fe1a3acb03bf6
   readBy: model-21a
   readOn: 2027-01-08
+15-d14:
+  articles:
+    2802/42: 435b2b947f58b39e
+    2802/43: 1572343836d6c7ae
+  item: 6ab7e973ffdf37e6
+  readBy: model-21b
+  readOn: 2027-01-08
+15-q15:
+  articles:
+    2802/7: 25013fb1f5a420da
+    2802/8: 46b3b303775ee284
+    2802/9: c5c6847658a042a2
+    2802/9/A: 98a0af994b2a4153
+    2802/10: b2bf66e44aa91ef1
+    2802/10/A: 77d9fea0d9d5cc02
+    2802/13: f45ca273937ed6fe
+  fault: The entrance-exam condition is stated for everyone and as a free choice. 2547 Geçici 80 exempts earlier students, and under Ek 41/2 the degree decides which exam is taken.
+15-q16:
+  articles:
+    2802/32: 2ec51d94fbbf7c88
+    2802/15: d519a09f675d3ecf
+  fault: The three training programmes are stated without the exception in 2802 Geçici 22/3, for those in the first or second grade when the condition took effect.

@@ -51,3 +51,26 @@
   item: 689c998edb4aebe0
   readBy: model-21a
   readOn: 2027-01-08
+15-d17:
+  articles:
+    6087/33: 2e143bb079213314
+  item: d95c04b16e52740b
+  readBy: model-21b
+  readOn: 2027-01-08
+15-q19:
+  articles:
+    6087/3: f3cf1cd4155a3e81
+    6087/6: 4bc231ff89a1a326
+    6087/7: 59b853ee3dc6d428
+    6087/29: f475f021476b4208
+  item: 5555e9e736d9957d
+  readBy: model-21b
+  readOn: 2027-01-08
+15-q20:
+  articles:
+    6087/8: b2eb87ef4daa1dde
+    6087/9: 83445de490cabc6e
+    6087/30: d43ef33186b5c85d
+  item: 5f557dde7eedb95a
+  readBy: model-21b
+  readOn: 2027-01-08

@@ -60,11 +60,51 @@
     2802/89: 5e49bc60e27ecdfb
   sheet: a0bdeb6631ff77a4
   solvedBy: [model-21a]
-  fault: The why of option B gives the nearest assize court for every judge; regional court judges (5235 art. 47/2) and Ministry judges (2802 art. 89/1) are exceptions.
+  item: e7ce9dd34c0fd9ea
+  readBy: model-21b
+  readOn: 2027-01-08
 15-067:
   articles:
     2802/93: 110b8c6b962fd576
     2802/90: 7088b8e225698904
+    5235/47: cb5c4c19169461da
   sheet: 0481a57bd599e1d1
   solvedBy: [model-21a]
-  fault: The whys of options B and C state the forum for personal offences for all judges and prosecutors; those of a regional court are tried by a regional criminal chamber (5235 art. 47/3), which nothing mentions.
+  item: 16e12d4522991526
+  readBy: model-21b
+  readOn: 2027-01-08
+15-d15:
+  articles:
+    2802/72: 7cc39d4a44518fb7
+  fault: On the front, "yer değiştirmeden" reads as "without moving", which hides the penalty that limits the scope of both periods.
+15-d16:
+  articles:
+    2802/81: 1b1d7ae7905b16a8
+  item: 52f4443076744e4e
+  readBy: model-21b
+  readOn: 2027-01-08
+15-q17:
+  articles:
+    2802/63: 90696f541802bf3c
+    2802/64: e2fbb9800a884188
+    2802/65: f528c79eaa9ead55
+    2802/66: 0bf8a646b8720075
+    2802/67: 88c8103374b3d607
+    2802/68: 61c4381fa890e531
+    2802/69: fc418f6c06b959c6
+    2802/71: fd93b7be7e3a6f5b
+  item: cb9e11bb895458b7
+  readBy: model-21b
+  readOn: 2027-01-08
+15-q18:
+  articles:
+    2802/88: 4af891fc338224f5
+    2802/89: 5e49bc60e27ecdfb
+    2802/90: 7088b8e225698904
+    2802/91: 0b515de6c402f852
+    2802/93: 110b8c6b962fd576
+    2802/94: 58d0b5dad9bb7ab2
+    5235/47: cb5c4c19169461da
+  item: e07cbb69d97fc381
+  readBy: model-21b
+  readOn: 2027-01-08

@@ -34,3 +34,21 @@
   item: fe71c3f4624eb9f2
   readBy: model-21a
   readOn: 2027-01-08
+15-q23:
+  articles:
+    5235/16: 286c19764bf31c8a
+    5235/17: 9fe243502fd4e8e9
+    5235/18: c0eef4d7738502c4
+    5235/19: 7f3b66d428ccfac2
+    5235/20: fd1b2a1bc717c086
+    5235/22: 471301c376db5f2d
+  item: d3685598a3489711
+  readBy: model-21b
+  readOn: 2027-01-08
+15-q24:
+  articles:
+    5235/21: 7ae6f439beedc7bd
+    5271/161: 92d90fee8b459a62
+  item: 22769555b581c8f8
+  readBy: model-21b
+  readOn: 2027-01-08
