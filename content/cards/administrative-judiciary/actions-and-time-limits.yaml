@@ -114,7 +114,7 @@ cards:
     front: İdari eylemden zarar görenin, tam yargı davasından önce idareye başvurma süresi?
     periods:
       - { amount: 1, unit: year, from: Eylemin öğrenilmesi }
-      - { amount: 5, unit: year, from: Her hâlde eylem tarihi }
+      - { amount: 5, unit: year, from: Eylem tarihi (üst sınır) }
     note: >-
       İstek kısmen veya tamamen reddedilir ya da otuz gün cevapsız kalırsa dava süresi içinde dava açılır. Adli
       yargıda açılıp görevden reddedilen tam yargı davasından sonra idari yargıda bu ön başvuru aranmaz.

@@ -20,7 +20,7 @@ cards:
     front: Eksik kalan katılma alacağı için, karşılıksız kazandırmadan yararlanan üçüncü kişiye dava açma süresi?
     periods:
       - { amount: 1, unit: year, from: Hakkın zedelendiğinin öğrenilmesi }
-      - { amount: 5, unit: year, from: Her hâlde mal rejiminin sona ermesi }
+      - { amount: 5, unit: year, from: Mal rejiminin sona ermesi (üst sınır) }
     note: >-
       Süreler hak düşürücüdür. Dava, edinilmiş mallara eklenecek kazandırmalar için ve yalnız borçlu eşin
       malvarlığından ya da terekesinden karşılanamayan miktar kadar açılabilir.

@@ -77,7 +77,7 @@ cards:
     kind: quick
     front: Emin sıfatıyla zilyetten iyiniyetle kazanma
     conditions:
-      - Taşınır devredene, malikin veya başka bir emin sıfatıyla zilyedin rızasıyla (ör. kira, saklama) bırakılmış olmalıdır.
+      - Taşınır, malikin veya başka bir emin sıfatıyla zilyedin rızasıyla (ör. kira, saklama) devredene bırakılmış olmalıdır.
       - Edinen, zilyetliği mülkiyet veya sınırlı ayni hak kazanmak üzere devralmalıdır.
       - Edinen, devredenin yetkisizliğini bilmemeli ve beklenen özeni gösterseydi de bilecek durumda olmamalıdır.
     deadlines: []

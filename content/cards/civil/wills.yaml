@@ -5,7 +5,7 @@ cards:
     front: Vasiyetnamenin iptali davasını iyiniyetli davalıya karşı açma süresi?
     periods:
       - { amount: 1, unit: year, from: 'Tasarrufun, iptal sebebinin ve hak sahipliğinin öğrenilmesi' }
-      - { amount: 10, unit: year, from: Her hâlde vasiyetnamenin açılması }
+      - { amount: 10, unit: year, from: Vasiyetnamenin açılması (üst sınır) }
     note: >-
       Davalı iyiniyetli değilse on yıllık sürenin yerini yirmi yıl alır. Süreler hak düşürücüdür; hükümsüzlüğün def'i
       olarak ileri sürülmesi ise süreye bağlı değildir.

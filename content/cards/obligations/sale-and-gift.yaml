@@ -106,7 +106,7 @@ cards:
     front: Türk Borçlar Kanunu'na göre sözleşmeden doğan önalım hakkında dava açma süreleri?
     periods:
       - { amount: 3, unit: month, from: Satışın hak sahibine noter aracılığıyla bildirilmesi }
-      - { amount: 2, unit: year, from: Her hâlde satışın yapılması }
+      - { amount: 2, unit: year, from: Satışın yapılması (üst sınır) }
     note: >-
       Hak şerh edilmiş ve taşınmaz alıcı adına tescil edilmişse dava alıcıya, aksi hâlde satıcıya karşı açılır.
       Paydaşın yasal önalım hakkında ise satıştan işleyen süre bir yıldır.

@@ -78,9 +78,7 @@
 04-d08:
   articles:
     2577/13: d77b64e1bb3e45fe
-  item: d8498cbf9271e818
-  readBy: model-02b
-  readOn: 2027-01-08
+  fault: After the label "Başlangıç:", "Her hâlde eylem tarihi" reads as if time always runs from the act, against the line above; the five years are an upper limit (İYUK 13/1).
 04-d09:
   articles:
     2577/9: 9a2ee992f1c469c6

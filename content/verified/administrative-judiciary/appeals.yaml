@@ -27,7 +27,11 @@
 04-d19:
   articles:
     2577/45: 39c391f2ed1c34b8
-  fault: The exceptions leave out central-exam cases, which the sister cards name beside the urgent procedure; a candidate infers a thirty-day istinaf where İYUK 20/B-1-f gives a five-day temyiz.
+    2577/20/A: 3cd0e40a24476b77
+    2577/20/B: f54baa6089fc46a5
+  item: 4560c139cde7191c
+  readBy: model-c1
+  readOn: 2027-01-08
 04-d20:
   articles:
     2577/46: 050c54e40dbcb3a4
@@ -50,7 +54,10 @@
 04-q09:
   articles:
     2577/45: 39c391f2ed1c34b8
-  fault: The list of cases outside istinaf reads as complete but leaves out central-exam cases, which go straight to temyiz (İYUK 20/B-1-f).
+    2577/20/B: f54baa6089fc46a5
+  item: 36721b09bfd8bf78
+  readBy: model-c1
+  readOn: 2027-01-08
 04-q10:
   articles:
     2577/46: 050c54e40dbcb3a4

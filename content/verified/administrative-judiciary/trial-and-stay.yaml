@@ -45,7 +45,9 @@
 04-d15:
   articles:
     2577/28: 4ab24628c1978185
-  fault: It starts the thirty days at service for every judgment; for sums awarded, fees and costs they run from written notice of the bank account (İYUK 28/2, uncited).
+  item: 242c365f4e6dcb89
+  readBy: model-c1
+  readOn: 2027-01-08
 04-d16:
   articles:
     2577/20/A: 3cd0e40a24476b77

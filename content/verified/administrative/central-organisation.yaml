@@ -37,4 +37,6 @@
 03-q04:
   articles:
     2709/135: eb4061644c127683
-  fault: 'The ban on activity is given with its 24 and 48 hours but without its conditions (AY 135/7: listed grounds, danger in delay, an authority empowered by statute), so it reads as if any ban only needed a judge to approve it.'
+  item: 46d1cbd4006213b3
+  readBy: model-c1
+  readOn: 2027-01-08

@@ -100,7 +100,9 @@
 03-d10:
   articles:
     4483/9: 874fbb6228532e3f
-  fault: The note opens "İzin verilmesine hakkında inceleme yapılan görevli", which reads as a misprint of "verilmesi hakkında" and obscures who may object.
+  item: 0d5f72cc0215704e
+  readBy: model-c1
+  readOn: 2027-01-08
 03-q09:
   articles:
     657/125: eaa28d001272525f
@@ -116,6 +118,8 @@
     4483/2: 365f12613399482d
     4483/3: 9d0d7395dbd58ba4
     4483/4: 308a6976cc57a3d9
-    4483/7: 740163a2a3351d19
     4483/9: 874fbb6228532e3f
-  fault: 'The exceptions to the need for leave omit 4483 2/5: torture and ill-treatment, and abuse or neglect of judicial duties (CMK 161/5).'
+    5271/161: 92d90fee8b459a62
+  item: d7c267a35b5aacab
+  readBy: model-c1
+  readOn: 2027-01-08

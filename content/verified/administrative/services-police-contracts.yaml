@@ -39,7 +39,9 @@
   articles:
     4734/55: ac2cd808ca6a97c1
     4734/21: 6ba310c26681b4b4
-  fault: The card covers complaints about the notice and the tender documents but gives them the general starting point. Under KİK 55/1 they run from the first notice, and from the purchase of the documents for terms not in the notice.
+  item: 4de20ccda8e5546f
+  readBy: model-c1
+  readOn: 2027-01-08
 03-q11:
   articles:
     2577/2: ffcaf708b64d7c4b

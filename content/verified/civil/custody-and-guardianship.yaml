@@ -69,7 +69,9 @@
     4721/345: 112501465441773f
     4721/348: 8711ba7f26c17705
     4721/350: 8a52a8105e244ca4
-  fault: The TMK 337/2 line omits the test that decides between a guardian and the father, the interest of the child. The first line reads as if "Küçükler ile hâkim" were one subject.
+  item: a90c7027f89bbca5
+  readBy: model-c1
+  readOn: 2027-01-08
 05-q18:
   articles:
     4721/405: 3c241e3eceac230d

@@ -84,7 +84,9 @@
 05-d14:
   articles:
     4721/164: f0924600bb0bc831
-  fault: The two months are counted from "the notice", which reads as the day it is asked for or issued. They run from its service, as question 05-027 computes.
+  item: c085eec773133f65
+  readBy: model-c1
+  readOn: 2027-01-08
 05-d15:
   articles:
     4721/166: b7dce3e6de040197
@@ -122,4 +124,6 @@
     4721/176: 72ac8f8d1e97cfc8
     4721/178: 8a5728ec6f3a0474
     6100/26: 2e91460e2ee15bb0
-  fault: The conditions ask for no or lesser fault only for pecuniary damages, so an equally faulty spouse seems entitled to moral damages. Settled Yargıtay practice denies both (2. HD 2014/6415 E., 2017/4456 E.).
+  item: a0f2082bb268f70c
+  readBy: model-c1
+  readOn: 2027-01-08

@@ -84,9 +84,7 @@
 05-d35:
   articles:
     4721/639: 28a88b0b1a4e66e1
-  item: 50b39156757cda79
-  readBy: model-05b
-  readOn: 2027-01-08
+  fault: After the label "Başlangıç:", "Her hâlde mirasbırakanın ölümü…" reads as if limitation always runs from the death, against the line above; the ten years are an upper limit (TMK 639/1).
 05-d36:
   articles:
     4721/596: b6b61f483c83a61b

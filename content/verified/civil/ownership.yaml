@@ -21,9 +21,12 @@
 05-080:
   articles:
     4721/699: d0fa0fa1196af351
-  sheet: caf1459c14bfa526
-  solvedBy: [model-06a]
-  fault: Since July 2026, İİK 114/2 holds the first auction among the heirs alone, without anyone's consent, where all owners inherited. The stem does not say how the shares were acquired, so "herkese açık" is open to attack, and the why of B states the unanimity rule without this exception.
+    2004/114: 3f05d59c9a493b48
+  sheet: dfc10ee08e999bb8
+  solvedBy: [model-c1]
+  item: cd09af92ffff71ff
+  readBy: model-c1
+  readOn: 2027-01-08
 05-081:
   articles:
     634/31: 1ff136328fe781d6
@@ -42,7 +45,9 @@
   articles:
     634/33: 8bbac6cc74caef09
     6325/18/B: 6ab5f05d2e152b78
-  fault: Neither the front nor the back names the meeting, so "katılmayan" beside "karar" reads as the owner who disagrees with the decision. The periods are for the owner who was absent from the meeting.
+  item: ab1eafc65d06dacb
+  readBy: model-c1
+  readOn: 2027-01-08
 05-q31:
   articles:
     4721/690: 2ae1e5ba39c231d6

@@ -56,7 +56,9 @@
   articles:
     4721/300: daa6972c2f1be669
     4721/297: fb67bebe8fd9a879
-  fault: 'After the label, the start of the five years reads "Başlangıç: Her hâlde tanıma", which reads as a negative command and not as the date of the recognition.'
+  item: d41691043d57d38e
+  readBy: model-c1
+  readOn: 2027-01-08
 05-d24:
   articles:
     4721/303: 11075bd43dadb910
@@ -83,4 +85,6 @@
     4721/310: 63aa95bf760598f8
     4721/311: ce6e0501945183a5
     4721/315: bdedb1a9f6811578
-  fault: The line on an unmarried adopter is broken Turkish ("doldurmuşsa ve ancak tek başına"), which blurs its two rules, TMK 306/1 and 307/1.
+  item: 4536a7e0562987f1
+  readBy: model-c1
+  readOn: 2027-01-08

@@ -67,7 +67,9 @@
     4721/989: 252d104fa4af5261
     4721/990: 6daba1cd5c2adb9f
     4721/991: 4ed552dbaf59d658
-  fault: In the first basis text, "iyiniyetli edinene ödenen bedelin iadesi" reads as the price paid TO the acquirer; TMK 989/2 is about the price paid BY the acquirer.
+  item: 21d22fdf2174618e
+  readBy: model-c1
+  readOn: 2027-01-08
 05-d40:
   articles:
     4721/777: 20d2bd36fd498195
@@ -87,7 +89,7 @@
     4721/989: 252d104fa4af5261
     4721/990: 6daba1cd5c2adb9f
     4721/3: b32451b0c6f35814
-  fault: The first condition demands that the owner consented to the transferor's own possession. Someone to whom the entrusted possessor willingly hands the thing on is an entrusted possessor too, whether or not the owner agreed.
+  fault: The law is now right, but in the first condition "Taşınır devredene" reads as one phrase (to one who transfers a movable), which leaves the sentence without its subject.
 05-q28:
   articles:
     4721/979: 75433745b486151c

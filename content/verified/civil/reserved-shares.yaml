@@ -34,7 +34,9 @@
 05-d30:
   articles:
     4721/571: 6c77862a2688c04e
-  fault: The ten years are said to run "in every case" from the opening of the will; TMK 571/1 gives that start only for wills, and the line drops that qualifier.
+  item: af0f848b20671920
+  readBy: model-c1
+  readOn: 2027-01-08
 05-d31:
   articles:
     4721/565: 4df7bd36f7914dd5

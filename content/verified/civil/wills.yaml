@@ -60,9 +60,7 @@
 05-d27:
   articles:
     4721/559: baabf20187b2e5f0
-  item: 4b8104f131ad057e
-  readBy: model-05b
-  readOn: 2027-01-08
+  fault: After the label "Başlangıç:", "Her hâlde vasiyetnamenin açılması" reads as if time always runs from the opening of the will, against the line above; the ten years are an upper limit (TMK 559/1).
 05-d28:
   articles:
     4721/541: 5ae1f5730387776d

@@ -36,7 +36,9 @@
     2709/105: 7b5e3f5697323a48
     6216/57: bab7f1fb815ddf8f
     6216/58: 7c825053f609601d
-  fault: The condition excepts the President without giving his rule (AY 105), so read alone it contradicts AY 148/6, which names him first among those tried for offences of office.
+  item: 6208fb65a7721fba
+  readBy: model-c1
+  readOn: 2027-01-08
 02-q08:
   articles:
     2709/69: 9da74912d6be8c10

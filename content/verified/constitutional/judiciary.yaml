@@ -47,7 +47,10 @@
     2709/159: c7058b8f50228ba6
     2709/154: c8c9a34c79245a98
     2709/155: ddb4cf32bc5cbb0d
-  fault: 'Names the Müsteşar as ex officio member without saying that the post does not now exist: under Law 6087 Geçici 8 (2025) a deputy minister chosen by the Minister does that duty.'
+    6087/Geçici 8: 6b01d4817f94784f
+  item: 43867608a2891489
+  readBy: model-c1
+  readOn: 2027-01-08
 01-q16:
   articles:
     2709/138: 42b7221bd53d9188

@@ -64,9 +64,11 @@
   readOn: 2027-01-08
 01-d02:
   articles:
-    2709/21: 70f94b992ba9f702
-    2709/20: 313374e4b4c4fee6
-  fault: Repeats the 24 and 48 hour limits for a seizure without a judge, which card 11-d15 (CMK 127/3) already teaches, and gives the 24 hours a different start.
+    2709/74: dc8ccc2f45d9126c
+    6328/14: 1be6c5802c8fc786
+  item: 57f6fe5a80b5fba5
+  readBy: model-c1
+  readOn: 2027-01-08
 01-d03:
   articles:
     2709/33: 4d2231df517ad63b

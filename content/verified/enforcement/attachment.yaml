@@ -102,4 +102,6 @@
   articles:
     2004/100: 4591b7354627378a
     2004/101: d67d07d11567e53b
-  fault: The conditions omit the first one of ordinary joining (own proceedings that have reached the attachment stage), and the one-year limit is stated without the suspension during a suit or proceedings (İİK 101/1).
+  item: a61169e928f4b970
+  readBy: model-c1
+  readOn: 2027-01-08

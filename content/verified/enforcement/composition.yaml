@@ -67,4 +67,6 @@
     2004/305: 978d823509430897
     2004/308/b: c6931df0f2c8a250
     2004/308/c: bff4ecc2e846b910
-  fault: 'Turkish: "Proje bağlayıcılığı kesinleşmeye ertelememişse" reads as a noun compound with no object, and does not say whose finality is meant.'
+  item: c5e7a6e7112b990b
+  readBy: model-c1
+  readOn: 2027-01-08

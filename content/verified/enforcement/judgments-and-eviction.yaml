@@ -36,7 +36,9 @@
 09-d14:
   articles:
     2004/33: 462e27a04c65264f
-  fault: The front opens this remedy to any payment, respite or limitation before service. By settled practice only grounds arising after the judgment may be raised, and the card never says so.
+  item: 664299a060c21621
+  readBy: model-c1
+  readOn: 2027-01-08
 09-d15:
   articles:
     2004/39: 3aa41a7f249bd56f

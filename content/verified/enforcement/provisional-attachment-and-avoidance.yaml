@@ -58,7 +58,9 @@
     2004/261: 8421fdcc62fc1488
     2004/264: 16c2bd4ee95a837d
     2004/265: 03a9544d28148a69
-  fault: 'The grounds before maturity are given as a closed list ("ancak") that differs from İİK 257/2: concealing goods is missing, and mere preparation to flee or remove goods suffices, while fraud must actually be committed.'
+  item: a2af23811eda8723
+  readBy: model-c1
+  readOn: 2027-01-08
 09-q14:
   articles:
     2004/277: e748839dc84ea21c

@@ -93,7 +93,10 @@
     6098/144: 01a5b04c295571f2
     6098/145: 4aab133832a7df9a
     6098/326: 0f3a569049f488a1
-  fault: 'States that set-off against wages needs consent without the exception of TBK 407: intentional damage established by a judgment, up to the attachable part.'
+    6098/407: 96174b456cc5468b
+  item: 0f28e564c38b64aa
+  readBy: model-c1
+  readOn: 2027-01-08
 06-q18:
   articles:
     6098/153: c98898ee52e30a75

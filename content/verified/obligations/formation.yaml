@@ -70,4 +70,6 @@
     6098/23: 0382b62e747c4c96
     6098/24: 5b543beb2626e907
     6098/25: 6e0c8a6734fec76e
-  fault: 'The defining line is garbled: the comma makes "Hükümleri düzenleyen" the subject and leaves "hazırlayıp sunmuş" without an object.'
+  item: faecd80c2085f6ba
+  readBy: model-c1
+  readOn: 2027-01-08

@@ -85,7 +85,9 @@
   articles:
     6098/347: e5fc7df397d54783
     6098/348: cac46b849ee259ab
-  fault: The first from reads as "the end of the lease term agreed for the extension", a wrong starting point; the ten years run from the end of the original term.
+  item: db876611b6e114cb
+  readBy: model-c1
+  readOn: 2027-01-08
 06-d25:
   articles:
     6098/329: 9e7ae146d9bbdc8f
@@ -116,7 +118,9 @@
 06-d29:
   articles:
     6098/352: 7b379b2549b3c686
-  fault: The note and basis text omit the window within which the two notices must fall (TBK 352/2), so any two notices over the life of the lease seem to suffice.
+  item: 3285abdabaff19d9
+  readBy: model-c1
+  readOn: 2027-01-08
 06-d30:
   articles:
     6098/355: 838c27c8e6afd6e3
@@ -129,11 +133,15 @@
     6098/344: 23cd5649ea7ce356
     6098/345: eae87ca621592043
     6098/346: 5c9649f661b0d2eb
-  fault: 'Says that an increase within the CPI rate is valid, without the exception of TBK 344/4: a foreign-currency rent cannot be changed for five years.'
+  item: 132b01060070307c
+  readBy: model-c1
+  readOn: 2027-01-08
 06-q26:
   articles:
     6098/350: bf365e4694ce25f9
     6098/352: 7b379b2549b3c686
     6098/354: 457d295898e1ec9a
     6325/18/B: 6ab5f05d2e152b78
-  fault: The conditions of the two-notice ground omit the window within which the notices must fall (TBK 352/2).
+  item: 3bff97a4ecde2148
+  readBy: model-c1
+  readOn: 2027-01-08

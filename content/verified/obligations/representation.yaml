@@ -38,4 +38,6 @@
   articles:
     6098/46: b2ef087861ff73b9
     6098/47: fd29824c6bf92eda
-  fault: The first note says without exception that an unratified act does not bind the principal; once authority has ended, TBK 42/3 and 45 bind him without ratification.
+  item: 48f092b3f569f2df
+  readBy: model-c1
+  readOn: 2027-01-08

@@ -118,9 +118,7 @@
     6098/242: 2dcea8d6671f3a5f
     6098/241: 5b66e0181ba033bd
     4721/733: a38e9dcd216b2a4a
-  item: 5b844263275b6d86
-  readBy: model-08b
-  readOn: 2027-01-08
+  fault: After the label "Başlangıç:", "Her hâlde satışın yapılması" reads as if time always runs from the sale, against the line above; the two years are an upper limit (TBK 242).
 06-d21:
   articles:
     6098/297: e12e190cba2b521f

@@ -46,11 +46,15 @@
 06-d04:
   articles:
     6098/72: 02cab1c5efd7c0af
-  fault: After the label "Başlangıç:", "Her hâlde fiilin işlenmesi" reads as if limitation always starts with the act, against the line above; the qualifier belongs to the ten-year period.
+  item: 8f60f2417ead70ff
+  readBy: model-c1
+  readOn: 2027-01-08
 06-d05:
   articles:
     6098/73: d9e475b5524a502c
-  fault: After the label "Başlangıç:", "Her hâlde tazminatın tamamının ödenmesi" says that limitation always starts with full payment, which TBK 73/2 and the note of the card contradict.
+  item: a373e9d730a530b1
+  readBy: model-c1
+  readOn: 2027-01-08
 06-d06:
   articles:
     6098/75: b83a9365422862a0

@@ -26,7 +26,9 @@
 06-d07:
   articles:
     6098/82: 92e0f97b586e0190
-  fault: After the label "Başlangıç:", "Her hâlde zenginleşmenin gerçekleşmesi" reads as if limitation always starts with the enrichment, against the line above; the qualifier belongs to the ten-year period.
+  item: 3d826263a2cc6f05
+  readBy: model-c1
+  readOn: 2027-01-08
 06-q11:
   articles:
     6098/77: 46efdcc688e9d319

@@ -80,4 +80,8 @@
     6098/513: e97c985b8442806a
     6098/147: 8d5113431999362f
     6098/149: cbeb5e94a13166b3
-  fault: Makes agreement or custom a necessary condition of the fee. TBK 502/3 states a sufficient one; a lawyer (Av. K. 164/4) and a merchant (TTK 20) earn a fee by statute.
+    1136/164: 2f14f2ba3da7b32b
+    6102/20: 976865b7a330f8e0
+  item: 7abb379e70bc9dae
+  readBy: model-c1
+  readOn: 2027-01-08
