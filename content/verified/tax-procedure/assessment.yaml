@@ -1,13 +1,16 @@
 14-005:
   articles:
     213/22: 6e8109b6f73895d9
+    213/Mükerrer 30: 35ef8c97230aa4a2
     213/19: f028b1373d9af3d7
     213/20: 0428d3ea813e4345
     213/21: aa8c7f95cac7fb5c
     213/23: c6233ca297155e8b
   sheet: cfc6acbe916ae3e6
   solvedBy: [model-18a]
-  fault: The deciding step, that the tax accrues when the time to sue passes unused, is in no cited article and no basis text.
+  item: e75338d94707a9b5
+  readBy: model-18b
+  readOn: 2027-01-08
 14-006:
   articles:
     213/29: 714a40f6b3a15ab2
@@ -26,7 +29,9 @@
     6183/55: b177fa2c922ed9d4
   sheet: 6e43c73610446b6a
   solvedBy: [model-18a]
-  fault: The why of option E states VUK 30/4 without its exception for a return filed after an inspection began or after referral to the valuation commission.
+  item: 9b793916443d0d6d
+  readBy: model-18b
+  readOn: 2027-01-08
 14-008:
   articles:
     213/108: c81b51c7dd65fd17
@@ -49,8 +54,50 @@
   articles:
     213/102: 7408a27a40851080
     213/101: 2ad76320995d0772
+    213/94: d6cced6ffadfe6b6
     213/18: 3aa4ef59f5b82971
     213/106: 0f88190d0c4c365c
   sheet: 3f4a036211724e51
   solvedBy: [model-18a]
-  fault: 'The why of option A is false when read alone: under VUK 94/3 service is made on an adult at the home if the addressee is absent. The facts steer around this, but the explanation and basis omit it.'
+  item: 87f267855beeea15
+  readBy: model-18b
+  readOn: 2027-01-08
+14-d03:
+  articles:
+    213/107/A: b32af74223d3c176
+  item: d67a64756a4e7869
+  readBy: model-18b
+  readOn: 2027-01-08
+14-d04:
+  articles:
+    213/106: 0f88190d0c4c365c
+  item: c927be3df560b1cd
+  readBy: model-18b
+  readOn: 2027-01-08
+14-d05:
+  articles:
+    213/112: efa8cb494711f499
+  item: e1ee39dfde2b19e6
+  readBy: model-18b
+  readOn: 2027-01-08
+14-q03:
+  articles:
+    213/20: 0428d3ea813e4345
+    213/25: 3daf38e67682de0d
+    213/29: 714a40f6b3a15ab2
+    213/30: 78f15f68f9f45a66
+    213/Mükerrer 30: 35ef8c97230aa4a2
+    213/34: 9950505574f72707
+  item: 9e3b62ffe6c5fc60
+  readBy: model-18b
+  readOn: 2027-01-08
+14-q04:
+  articles:
+    213/93: 857be43c7c83603a
+    213/94: d6cced6ffadfe6b6
+    213/101: 2ad76320995d0772
+    213/102: 7408a27a40851080
+    213/103: c7a2d2d4c2136ebf
+  item: 0c37360b466aa796
+  readBy: model-18b
+  readOn: 2027-01-08

@@ -32,3 +32,54 @@
   item: 60f8a1d14aadc69e
   readBy: model-18a
   readOn: 2027-01-08
+14-d06:
+  articles:
+    213/168: ac1204d14c655c5d
+    213/153: 572b3bd3c0b1cc37
+  item: 6a3df2e5e3bed61b
+  readBy: model-18b
+  readOn: 2027-01-08
+14-d07:
+  articles:
+    213/168: ac1204d14c655c5d
+    213/157: d7c34224939229b2
+    213/161: 10ffb59f5528d50f
+  item: 80c6d5b08677c6f8
+  readBy: model-18b
+  readOn: 2027-01-08
+14-d08:
+  articles:
+    213/231: 873ef166b238e4bd
+  item: c43158f2e44f407a
+  readBy: model-18b
+  readOn: 2027-01-08
+14-d09:
+  articles:
+    213/253: 57711becad215fd2
+    213/256: 9f5f3cf428ce049c
+    6102/82: ea0e13bf35cbcfe3
+  item: 17feca8754f31066
+  readBy: model-18b
+  readOn: 2027-01-08
+14-q05:
+  articles:
+    213/127: 6c625d1fc16f9e51
+    213/128: 431270b0a32e7246
+    213/130: b00f1414f4965a5b
+    213/134: 0c55c4f318d5d42c
+    213/135: ffa18c816b583d2d
+    213/138: fcb62dc5b3a50f6e
+    213/139: d3ce15da33c208e6
+    213/140: 5d65145334799160
+  item: a2fbc91b0a5ea98b
+  readBy: model-18b
+  readOn: 2027-01-08
+14-q06:
+  articles:
+    213/142: 49327f9a50ded6d9
+    213/144: ed49c4200bde909d
+    213/145: b0ee83f967cc3deb
+    213/147: 8924c6ebe01be1ed
+  item: 27d95b83c6abc636
+  readBy: model-18b
+  readOn: 2027-01-08

@@ -25,3 +25,46 @@
   item: 2fe8aa2f55ffa968
   readBy: model-18a
   readOn: 2027-01-08
+14-d13:
+  articles:
+    213/114: 86a41463ed4caada
+    213/113: 72ae1e640c9c0d0b
+  item: 5731aa43b1fb6844
+  readBy: model-18b
+  readOn: 2027-01-08
+14-d14:
+  articles:
+    213/Ek 1: b2ada1cd2f39603b
+  item: 59bee849d92d88b0
+  readBy: model-18b
+  readOn: 2027-01-08
+14-d15:
+  articles:
+    213/Ek 7: 1bc6ea998315ccc9
+  item: c30cb0388738b1d7
+  readBy: model-18b
+  readOn: 2027-01-08
+14-q09:
+  articles:
+    213/116: 38debb3b074b71d4
+    213/117: 245724e83be95c23
+    213/118: 37750613e06a682b
+    213/120: 4afe3e799ec00d65
+    213/121: 9e817f8aee835483
+    213/122: eeb891f197cad8f6
+    213/124: da06d90dc20839b7
+    213/126: b9462de0fdf1855c
+    213/114: 86a41463ed4caada
+  item: 684f815e583430ca
+  readBy: model-18b
+  readOn: 2027-01-08
+14-q10:
+  articles:
+    213/Ek 1: b2ada1cd2f39603b
+    213/Ek 6: fac41b2992a00398
+    213/Ek 7: 1bc6ea998315ccc9
+    213/Ek 9: 58866090d17b4b37
+    213/Ek 11: 3f6571e22330cbf6
+  item: edbe2383906e50af
+  readBy: model-18b
+  readOn: 2027-01-08

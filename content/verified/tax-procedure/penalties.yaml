@@ -22,7 +22,9 @@
     213/371: 626b372ca8dbdc71
   sheet: dcaaed2d2da7c662
   solvedBy: [model-18a]
-  fault: The basis text gives the conditions of VUK 371 as complete, but omits that the petition must precede any finding of an evasion offence, which also limits the why of option A.
+  item: b7b387c7ceb33402
+  readBy: model-18b
+  readOn: 2027-01-08
 14-018:
   articles:
     213/367: 443a90ed19c8c1ca
@@ -31,4 +33,37 @@
   solvedBy: [model-18a]
   item: 47b851b6bd131d40
   readBy: model-18a
+  readOn: 2027-01-08
+14-d10:
+  articles:
+    213/371: 626b372ca8dbdc71
+  item: 56b8f053f1006122
+  readBy: model-18b
+  readOn: 2027-01-08
+14-d11:
+  articles:
+    213/376: c9101c8599053e68
+  fault: 'The note says that the penalty is halved, without the exception in VUK Ek 1: for irregularity penalties too small for settlement the reduction is raised by half, to three quarters.'
+14-d12:
+  articles:
+    213/374: a9a45d7b97a03a14
+  item: a490bfa2ad5c0773
+  readBy: model-18b
+  readOn: 2027-01-08
+14-q07:
+  articles:
+    213/341: ddee6552de6bd00b
+    213/344: 73d0765f687d0c93
+    213/336: 624875b2dec2625a
+    213/339: f22cd2c365438026
+    213/374: a9a45d7b97a03a14
+  item: 169a2b3875607cf9
+  readBy: model-18b
+  readOn: 2027-01-08
+14-q08:
+  articles:
+    213/371: 626b372ca8dbdc71
+    213/359: e11958d20e3b2a84
+  item: 10a4a38dc4920e14
+  readBy: model-18b
   readOn: 2027-01-08

@@ -37,3 +37,36 @@
   item: ec0c65f314f9146c
   readBy: model-18a
   readOn: 2027-01-08
+14-d01:
+  articles:
+    213/16: ee5fdb109027db7b
+    193/92: ff24a7d63a4cd1d6
+  item: a9b3c706daa1b4e5
+  readBy: model-18b
+  readOn: 2027-01-08
+14-d02:
+  articles:
+    213/14: 3b7a8d6dd36f38d4
+    213/18: 3aa4ef59f5b82971
+  item: b2c41ae9795e3046
+  readBy: model-18b
+  readOn: 2027-01-08
+14-q01:
+  articles:
+    213/8: ffdd3759ef700188
+    213/9: 88caec3dcadbbb78
+    213/10: b5e0e2780512e7e8
+    213/11: cbd4e3e021965a87
+    213/12: c33d5bc4ad31cd32
+    213/372: e498a30ac883498b
+  item: 57f007a56699c40b
+  readBy: model-18b
+  readOn: 2027-01-08
+14-q02:
+  articles:
+    213/13: e3804f2256e89667
+    213/15: 091205f620a752ca
+    213/373: b4629bf3750404db
+  item: 92c7dde69769d594
+  readBy: model-18b
+  readOn: 2027-01-08

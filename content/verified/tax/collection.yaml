@@ -31,3 +31,45 @@
   item: 37255b23bbc7fdaa
   readBy: model-18a
   readOn: 2027-01-08
+13-d04:
+  articles:
+    6183/58: 1830a1105628ba59
+    2576/13: de53e55642ae3d84
+    2577/27: afb3111c8ae13e9c
+  item: a36490e0255757b2
+  readBy: model-18b
+  readOn: 2027-01-08
+13-d05:
+  articles:
+    6183/55: b177fa2c922ed9d4
+    6183/60: 51a0d0e15b62c1bb
+  fault: 'The note states coercive imprisonment without its exception: under AATUHK 58/7 a debtor who contests the whole debt declares assets only within 15 days of service of the dismissal.'
+13-d06:
+  articles:
+    6183/15: 2cfab93140e9f661
+    2576/13: de53e55642ae3d84
+    2577/7: 9e0151d649d9c94f
+  item: 99ca4ae857cadec5
+  readBy: model-18b
+  readOn: 2027-01-08
+13-d07:
+  articles:
+    6183/102: 4b503184e565b3dd
+    6183/103: 950394352f3019b0
+  item: f580ac433d9d5809
+  readBy: model-18b
+  readOn: 2027-01-08
+13-q09:
+  articles:
+    6183/35: 7918e1d15e53366e
+    6183/Mükerrer 35: ca5da56588fdfe00
+  item: 57f8128130b64fe0
+  readBy: model-18b
+  readOn: 2027-01-08
+13-q10:
+  articles:
+    6183/13: 1c7a60d5303ddcd2
+    6183/15: 2cfab93140e9f661
+    6183/16: 483bbd0a72412707
+    6183/10: 1cd13e5b62f46d38
+  fault: The last note reads as excluding only the movable that is to be provisionally attached, as if another movable would do. AATUHK 16 excludes all movables of article 10, bent 5.

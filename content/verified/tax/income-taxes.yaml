@@ -65,3 +65,32 @@
   item: b329e4c2a845706b
   readBy: model-18a
   readOn: 2027-01-08
+13-d01:
+  articles:
+    193/92: ff24a7d63a4cd1d6
+  fault: 'The note gives 1-25 March as the time when returns are ordinarily filed. That is only the statutory time: the revenue administration may move the last day under VUK Mükerrer 28.'
+13-d02:
+  articles:
+    193/Mükerrer 80: f6d38b4b82ad64b7
+  item: 68bfe79ddf74f754
+  readBy: model-18b
+  readOn: 2027-01-08
+13-q03:
+  articles:
+    193/1: 0ca33f814849caae
+    193/2: 99cf638723e47cbf
+    193/3: 8057bbca47532a35
+    193/4: d806e9e6f8a53062
+    193/5: b56bcac58e3417a3
+    193/6: 731b812b158092fb
+  item: 00e106686efaf697
+  readBy: model-18b
+  readOn: 2027-01-08
+13-q04:
+  articles:
+    5520/1: e170535bdfed0ff2
+    5520/2: c8d84427c479f122
+    5520/3: 948c0552011a575c
+  item: e744edca0de1daa7
+  readBy: model-18b
+  readOn: 2027-01-08

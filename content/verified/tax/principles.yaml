@@ -33,3 +33,19 @@
   item: dbea4231cc27b251
   readBy: model-18a
   readOn: 2027-01-08
+13-q01:
+  articles:
+    2709/73: b5de1f3dabfef3ae
+    2575/40: d5d7c491a4d934bc
+    213/413: 81ca8ef42a7c5ca8
+    213/369: 69e141bb19d299da
+  item: daae553f709ea608
+  readBy: model-18b
+  readOn: 2027-01-08
+13-q02:
+  articles:
+    213/3: 64ae5492271c3a1a
+    2709/73: b5de1f3dabfef3ae
+  item: efe660029eb26fcc
+  readBy: model-18b
+  readOn: 2027-01-08

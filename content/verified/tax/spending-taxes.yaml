@@ -25,3 +25,27 @@
   item: 7c06a015cbb2270c
   readBy: model-18a
   readOn: 2027-01-08
+13-q05:
+  articles:
+    3065/1: f9c48bd413cb9619
+    3065/2: c149b287162600f0
+    3065/3: 0f66719405af5740
+    3065/8: 5563ff933862ba23
+    3065/10: 456ac4120ca15c3b
+    3065/20: f4628856158d1623
+    3065/24: 57f72bf3dd82c12a
+    3065/29: 6750c10494a1626b
+  item: 1c84430b2e841fec
+  readBy: model-18b
+  readOn: 2027-01-08
+13-q06:
+  articles:
+    488/1: c7a751a14a518189
+    488/3: 8b5431d41646cff6
+    488/5: 8b1f26d6b397399a
+    488/6: 099a62b51eebd22c
+    488/24: 8a5ab34c6fcd8215
+    488/27: 1434ac4dd6264782
+  item: bece0c60236f1476
+  readBy: model-18b
+  readOn: 2027-01-08
