@@ -3,8 +3,8 @@ steps:
   - id: judge-01
     title: HMGS
     text: >-
-      Hâkim ve savcı yardımcılığı sınavına girecek hukuk mezunu, kural olarak önce HMGS'de 100 üzerinden en az 70 puan
-      almalıdır.
+      Hâkim ve savcı yardımcılığı sınavına girmek için HMGS'de 100 üzerinden en az 70 puan gerekir. Hukuk fakültesine
+      24.10.2019'a kadar kaydolan veya 31.3.2024'ten önce mezun olan HMGS'den muaftır.
     basis:
       - { law: '2547', article: 'Ek 41' }
       - { law: '2547', article: 'Geçici 80' }
@@ -12,16 +12,17 @@ steps:
   - id: judge-02
     title: Yardımcılık şartları
     text: >-
-      Başlıca: Türk vatandaşlığı, engel mahkûmiyet olmaması, yardımcılık sınavı yılının ilk günü 35 (avukatlıktan
-      geçişte 45) yaşını doldurmamış olmak.
+      Başlıca: Türk vatandaşlığı; mesleğe engel mahkûmiyet, soruşturma veya kovuşturma olmaması; yardımcılık sınavı
+      yılının ilk günü 35 yaşını doldurmamış olmak. Fiilen en az üç yıl çalışmış avukatların ayrı sınavında sınır
+      45'tir.
     basis:
       - { law: '2802', article: '8' }
 
   - id: judge-03
     title: Yarışma sınavı ve mülakat
     text: >-
-      Yazılıda ve mülakatta en az 70'er puan gerekir; yardımcılığa başarı sırasıyla, kadro kadar atama yapılır. Hukuk
-      doktorası olan yazılıya girmez.
+      Yazılıda en az 70 alanlardan, puan sırasıyla kadronun iki katı aday mülakata çağrılır. Mülakatta da en az 70
+      gerekir; atama başarı sırasıyla, kadro kadar yapılır. Hukuk doktorası olan yazılıya girmez.
     basis:
       - { law: '2802', article: '9/A' }
       - { law: '2802', article: '9', paragraphs: [2, 3] }
@@ -37,17 +38,17 @@ steps:
   - id: judge-05
     title: Akademi sınavları
     text: >-
-      Yardımcılıkta her eğitimin sonunda yazılı, en sonda sözlü sınav vardır. Değerlendirme puanlarıyla birlikte
-      ağırlıklı toplam en az 70 olmalıdır.
+      Her eğitimin sonunda yazılı, en sonda sözlü sınav vardır. Sözlüye, son yazılısı da yazılı nihai puanı da en az 70
+      olan girer. Değerlendirme puanlarıyla birlikte ağırlıklı toplam da en az 70 olmalıdır.
     basis:
-      - { law: '2802', article: '10', paragraphs: [5, 9, 10, 14] }
+      - { law: '2802', article: '10', paragraphs: [5, 9, 10, 11, 14] }
       - { law: '2802', article: '11', paragraphs: [1] }
 
   - id: judge-06
     title: Mesleğe kabul ve atama
     text: >-
-      Başarılı olan ve engeli bulunmayan yardımcıyı HSK mesleğe kabul edip atar. Görev yeri ad çekmeyle belirlenir; ilk
-      üçe girenler listeden seçer.
+      Başarılı olan, engeli ve (erkekse) askerlik borcu bulunmayan yardımcıyı HSK mesleğe kabul edip atar. Görev yeri ad
+      çekmeyle belirlenir; ilk üçe girenler listeden seçer.
     basis:
       - { law: '2802', article: '13', paragraphs: [1, 2, 3, 4] }
       - { law: '2709', article: '159', paragraphs: [8] }

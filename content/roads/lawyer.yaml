@@ -3,7 +3,8 @@ steps:
   - id: lawyer-01
     title: HMGS
     text: >-
-      Avukatlık stajına başlayacak hukuk mezunu, kural olarak önce HMGS'de 100 üzerinden en az 70 puan almalıdır.
+      Avukatlık stajına başlamak için HMGS'de 100 üzerinden en az 70 puan gerekir. Hukuk fakültesine 24.10.2019'a kadar
+      kaydolan veya 31.3.2024'ten önce mezun olan HMGS'den muaftır.
     basis:
       - { law: '2547', article: 'Ek 41' }
       - { law: '2547', article: 'Geçici 80' }

@@ -10,9 +10,12 @@
 15-032:
   articles:
     1512/89: 981a1a49acc33736
+    4721/856: c22f27ac3e7b3cce
   sheet: c2b2681a030ff797
   solvedBy: [model-20a]
-  fault: The deciding step, that a mortgage is created in the land register (TMK 856), is uncited.
+  item: 79bbf20e74ee87f3
+  readBy: model-20b
+  readOn: 2027-01-08
 15-033:
   articles:
     1512/84: 7470445a9075b3a4
@@ -76,7 +79,9 @@
     1512/71/C: 5e283b7481081b2c
   sheet: 5b448a9f450e5571
   solvedBy: [model-20a]
-  fault: 'Labelled a case, but the stem names the objection and asks only for its forum: a rule.'
+  item: e5bf91224f2e8500
+  readBy: model-20b
+  readOn: 2027-01-08
 15-040:
   articles:
     1512/65: e093553d157979be
@@ -117,4 +122,34 @@
     1512/106: 13b2997a3a43a421
   sheet: 52a7f6965c8b16dc
   solvedBy: [model-20a]
-  fault: 'Labelled a case, but every option is true or false whoever wrote the notice and whether or not it was served: a rule.'
+  item: c8fa225998ca9629
+  readBy: model-20b
+  readOn: 2027-01-08
+15-d12:
+  articles:
+    1512/65: e093553d157979be
+    1512/66: df0e5f833d356910
+  item: 974b483f5fb84f0a
+  readBy: model-20b
+  readOn: 2027-01-08
+15-q11:
+  articles:
+    1512/82: ccc410c042e773b4
+    1512/84: 7470445a9075b3a4
+    1512/87: e3992d23ea9550d1
+    1512/89: 981a1a49acc33736
+    1512/90: e0110110dd885cb3
+    1512/91: d788cda54b44571c
+    1512/92: 8b9b32adc43d5706
+  item: 8908cd885b153d6d
+  readBy: model-20b
+  readOn: 2027-01-08
+15-q12:
+  articles:
+    1512/71/A: 9ce701002772b7e9
+    1512/71/B: 48fa5b5b324e24f5
+    1512/71/C: 5e283b7481081b2c
+    4721/598: c38f9d2796277fa5
+  item: 3dccf9eafcc35ba9
+  readBy: model-20b
+  readOn: 2027-01-08

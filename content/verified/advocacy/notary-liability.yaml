@@ -27,9 +27,12 @@
   articles:
     1512/154: e323713563b91bb3
     1512/153: 215861ede7d0553d
+    1512/156: b5c0db12a3389717
   sheet: 88a9d74ff4fd5c5b
   solvedBy: [model-20a]
-  fault: The facts steer around the flagrante exception (Not. K. 156), which neither the explanation nor the basis names.
+  item: 0a71a8912422b0a8
+  readBy: model-20b
+  readOn: 2027-01-08
 15-049:
   articles:
     1512/142: f8d9f723432f2e85
@@ -48,7 +51,9 @@
     1512/130: e2d085fca56ced7f
   sheet: d20a5257be046359
   solvedBy: [model-20a]
-  fault: 'Labelled a case, but the stem names the measure and asks only for its authority and length: a rule.'
+  item: 695fb3db36a92d0b
+  readBy: model-20b
+  readOn: 2027-01-08
 15-051:
   articles:
     1512/182: 85907f04176952be
@@ -58,4 +63,32 @@
   solvedBy: [model-20a]
   item: 87fa3b2a5eb9b62f
   readBy: model-20a
+  readOn: 2027-01-08
+15-d13:
+  articles:
+    1512/127: 2ff7aef08d336fe5
+  item: c24f5dd94a2cad1f
+  readBy: model-20b
+  readOn: 2027-01-08
+15-q13:
+  articles:
+    1512/162: c1eeb518e47451ff
+    1512/151: fe2420f0c53cc2fd
+    1512/153: 215861ede7d0553d
+    1512/154: e323713563b91bb3
+    1512/156: b5c0db12a3389717
+  item: a222368ef9b0889b
+  readBy: model-20b
+  readOn: 2027-01-08
+15-q14:
+  articles:
+    1512/126: ac8dcd2a67522445
+    1512/127: 2ff7aef08d336fe5
+    1512/128: 533d05513b4f6613
+    1512/130: e2d085fca56ced7f
+    1512/140: 594096d2ffec8309
+    1512/141: e8e61f45164fa6ee
+    1512/142: f8d9f723432f2e85
+  item: e28fd5667b1d2292
+  readBy: model-20b
   readOn: 2027-01-08

@@ -81,3 +81,31 @@
   item: 814b1f3ef923309f
   readBy: model-20a
   readOn: 2027-01-08
+15-d11:
+  articles:
+    1512/38: 0580aa1d521d33b7
+  item: f8e30245917ff03a
+  readBy: model-20b
+  readOn: 2027-01-08
+15-q09:
+  articles:
+    1512/7: 0421cb00acd34929
+    1512/4/a: 1798840b486acde1
+    1512/6: c7b64578996bb4aa
+    1512/9: 7d4f763f9c93933d
+    1512/13: 00972dc9c32bf4ae
+    1512/15: 36cea1c1d2c1027e
+    1512/17: e7afb0431d228929
+  item: c96a0e28405e0beb
+  readBy: model-20b
+  readOn: 2027-01-08
+15-q10:
+  articles:
+    1512/50: 46af85fcb91061ef
+    1512/30: 11234d1879f6b051
+    1512/53: bcfce743c07b8f69
+    1512/54: 173368beba6694d3
+    1512/58: cac9bb3bfaae22dd
+  item: 4c7d514d0d50a7f5
+  readBy: model-20b
+  readOn: 2027-01-08
