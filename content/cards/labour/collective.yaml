@@ -94,7 +94,8 @@ cards:
       - Amaç, işçilerin ekonomik ve sosyal durumunu ve çalışma şartlarını korumak ya da geliştirmek olmalıdır.
       - İş veya işyeri grev yasağına girmemelidir; örneğin can ve mal kurtarma ile cenaze işlerinde grev yasaktır.
     deadlines:
-      - Grev, uyuşmazlık tutanağının tebliğinden itibaren 60 gün içinde kararlaştırılır ve 6 iş günü önce bildirilerek başlatılır.
+      - Uyuşmazlık tutanağının tebliğinden itibaren 60 gün içinde hem grev kararı alınmalı hem de grev başlatılmalıdır.
+      - Grevin başlayacağı gün karşı tarafa 6 iş günü önceden bildirilir.
       - Grev ilanı günündeki işçilerin en az dörtte biri, ilandan itibaren 6 iş günü içinde grev oylaması isteyebilir.
     notes:
       - Grev oylamasına katılanların salt çoğunluğu hayır derse grev kararı uygulanamaz.

@@ -36,7 +36,8 @@ cards:
     front: Belirli süreli iş sözleşmesi
     conditions:
       - İşin süreli olması, belli bir işin bitirilmesi veya belirli bir olgunun doğması gibi objektif bir koşul bulunmalıdır.
-      - Süresi 1 yıl veya daha uzun olan sözleşme yazılı yapılmak zorundadır.
+      - İş K. 11 belirli süreli sözleşmeyi yazılı yapılan bir sözleşme olarak tanımlar.
+      - İş K. 8, süresi 1 yıl veya daha uzun olan sözleşmede yazılı şekli zorunlu tutar.
       - Sözleşmenin üst üste (zincirleme) yapılabilmesi için esaslı bir neden gerekir.
     deadlines: []
     notes:

@@ -75,7 +75,7 @@ cards:
     kind: quick
     front: İş kazası (5510 sayılı Kanun)
     conditions:
-      - Olay, sigortalıyı hemen veya sonradan bedence ya da ruhça zarara uğratmalıdır.
+      - Olay, sigortalıyı hemen veya sonradan bedenen ya da ruhen engelli hâle getirmelidir.
       - Sigortalı işyerindeyken veya yürütülen iş nedeniyle meydana gelen kaza kapsamdadır.
       - İşçinin, görevle başka yere gönderildiği için asıl işini yapmadığı sırada veya süt izninde geçirdiği kaza kapsamdadır.
       - İşverenin sağladığı taşıtla işe gidip gelirken geçirilen kaza kapsamdadır.

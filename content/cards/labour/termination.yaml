@@ -91,15 +91,17 @@ cards:
     conditions:
       - 'Sağlık: örneğin işçinin kusuruna dayanmayan hastalığının, bildirim süresini 6 hafta aşması.'
       - 'Ahlak ve iyi niyete aykırılık: örneğin hırsızlık veya izinsiz ve mazeretsiz art arda 2 iş günü devamsızlık.'
-      - 'Zorlayıcı sebep: işçinin bu yüzden 1 haftadan uzun süre çalışamaması.'
+      - 'Zorlayıcı sebep: işçinin, kendi çevresinde doğan böyle bir sebeple 1 haftadan uzun süre çalışamaması.'
       - 'Gözaltı veya tutukluluk: devamsızlığın işçinin bildirim süresini aşması.'
     deadlines:
       - Ahlak ve iyi niyete aykırılıkta fesih, öğrenmeden itibaren 6 iş günü içinde yapılmalıdır.
       - Ahlak ve iyi niyete aykırılıkta üst süre fiilden itibaren 1 yıldır; işçi maddi çıkar sağlamışsa bu sınır uygulanmaz.
     notes:
       - Bu dört fesih nedeninden yalnız ahlak ve iyi niyete aykırılık kıdem tazminatını ortadan kaldırır.
+      - İşyerinde işi 1 haftadan uzun süre durduran zorlayıcı sebep, işçinin haklı fesih nedenidir (İş K. 24/III).
     basis:
       - { law: '4857', article: '25' }
       - { law: '4857', article: '26' }
+      - { law: '4857', article: '24' }
       - { law: '1475', article: '14' }
       - { law: '4857', article: 'Geçici 1' }

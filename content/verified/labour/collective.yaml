@@ -42,3 +42,44 @@
   item: 4cb44b42487874e2
   readBy: model-17a
   readOn: 2027-01-08
+12-d20:
+  articles:
+    6356/19: e59983f7bf4bce79
+  item: 7995eb0594153eed
+  readBy: model-17b
+  readOn: 2027-01-08
+12-d21:
+  articles:
+    6356/43: 99c434f7542473f9
+  item: 84b5eb91c8e132ea
+  readBy: model-17b
+  readOn: 2027-01-08
+12-d22:
+  articles:
+    6356/60: 4dccc6fe8b4e5d44
+  item: cbef6f41d5d4655f
+  readBy: model-17b
+  readOn: 2027-01-08
+12-d23:
+  articles:
+    6356/63: 40a1bae79591adea
+  item: 372acc0123f87d08
+  readBy: model-17b
+  readOn: 2027-01-08
+12-q13:
+  articles:
+    6356/41: 4f0ee7eec9ee6bee
+    6356/43: 99c434f7542473f9
+    6356/46: 737a90d2922b973a
+    6356/35: 4d19238887722ea5
+  item: 3d41d79ffcd3fd49
+  readBy: model-17b
+  readOn: 2027-01-08
+12-q14:
+  articles:
+    6356/58: e5441ce7569629d5
+    6356/60: 4dccc6fe8b4e5d44
+    6356/61: ad4a54160963fb15
+    6356/62: 6dadc36890f38e48
+    6356/67: 24174c3171c1a745
+  fault: The 60 days read as a limit on the decision alone; article 60/1 also requires the strike to begin within them.

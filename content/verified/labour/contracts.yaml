@@ -24,3 +24,28 @@
   item: 515df02ec201ee66
   readBy: model-17a
   readOn: 2027-01-08
+12-d04:
+  articles:
+    4857/15: e4f8ecdc594f2c44
+  item: 3704955d127f4304
+  readBy: model-17b
+  readOn: 2027-01-08
+12-d05:
+  articles:
+    4857/14: 8ff6a0998d2607dd
+  item: 085c5e7b466ca335
+  readBy: model-17b
+  readOn: 2027-01-08
+12-q03:
+  articles:
+    4857/11: a85c5556dc23e75d
+    4857/8: 4b2bc5495bfa8adf
+    4857/12: 07ccabfdd95dd2b6
+  fault: The card ties written form only to terms of a year or more, and leaves out that article 11 defines the fixed-term contract as a written one.
+12-q04:
+  articles:
+    4857/13: d886b034a9540ac9
+    4857/14: 8ff6a0998d2607dd
+  item: 3bf3b9d7f6ebf883
+  readBy: model-17b
+  readOn: 2027-01-08

@@ -11,7 +11,9 @@
     4857/53: 6a500bd5e284203e
   sheet: 9820ca868dbeb6fe
   solvedBy: [model-17a]
-  fault: The basis gives the minimum leave periods as universal, without the four extra days for underground work.
+  item: befd5282ff58202b
+  readBy: model-17b
+  readOn: 2027-01-08
 12-013:
   articles:
     4857/74: 5e7e71774ef40ee2
@@ -36,4 +38,43 @@
   solvedBy: [model-17a]
   item: 1d2e3643a3ec622d
   readBy: model-17a
+  readOn: 2027-01-08
+12-d08:
+  articles:
+    4857/41: 8d701ce4a1d24f51
+  item: 417543d398e9172a
+  readBy: model-17b
+  readOn: 2027-01-08
+12-d09:
+  articles:
+    4857/64: f492709b5d6500eb
+  item: 884f25059451cb55
+  readBy: model-17b
+  readOn: 2027-01-08
+12-d10:
+  articles:
+    4857/74: 5e7e71774ef40ee2
+  item: a5f2c45d00442c03
+  readBy: model-17b
+  readOn: 2027-01-08
+12-d11:
+  articles:
+    4857/53: 6a500bd5e284203e
+    4857/54: 7d9a5128c22443cf
+  item: efef1c3977686226
+  readBy: model-17b
+  readOn: 2027-01-08
+12-q07:
+  articles:
+    4857/41: 8d701ce4a1d24f51
+  item: c8ef86e238692aa9
+  readBy: model-17b
+  readOn: 2027-01-08
+12-q08:
+  articles:
+    4857/53: 6a500bd5e284203e
+    4857/56: 72e636f3c131990c
+    4857/59: 0c996b5ea74c7938
+  item: dbc9d70343657a0e
+  readBy: model-17b
   readOn: 2027-01-08

@@ -32,3 +32,43 @@
   item: 3cb313049f97577a
   readBy: model-17a
   readOn: 2027-01-08
+12-d16:
+  articles:
+    4857/20: a663f0c08c142267
+  item: 71c2b270cf43aedc
+  readBy: model-17b
+  readOn: 2027-01-08
+12-d17:
+  articles:
+    4857/20: a663f0c08c142267
+  item: c5bba64cda85d8a4
+  readBy: model-17b
+  readOn: 2027-01-08
+12-d18:
+  articles:
+    4857/21: d117a51ae7adae3c
+  item: 7d528c78728902d5
+  readBy: model-17b
+  readOn: 2027-01-08
+12-d19:
+  articles:
+    4857/22: 66294b02f4d1e037
+  item: eb198d1316e2bdaa
+  readBy: model-17b
+  readOn: 2027-01-08
+12-q11:
+  articles:
+    4857/18: f111f515cd5a62d9
+    4857/19: 55d1d1c38cb7728c
+  item: bf49bc0f4507e65c
+  readBy: model-17b
+  readOn: 2027-01-08
+12-q12:
+  articles:
+    4857/20: a663f0c08c142267
+    4857/21: d117a51ae7adae3c
+    7036/3: a9367f047181768c
+    7036/8: 4f60c9b4874458c6
+  item: c24a655979b4fdd7
+  readBy: model-17b
+  readOn: 2027-01-08

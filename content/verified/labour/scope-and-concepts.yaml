@@ -3,7 +3,9 @@
     4857/4: 61605e0be1daf102
   sheet: 8c6453bed813bd0f
   solvedBy: [model-17a]
-  fault: The why of B, the explanation and the basis put all farm building work under the Act, without the family-economy exception of 4/1-c.
+  item: 3bc90f599a6d2e8d
+  readBy: model-17b
+  readOn: 2027-01-08
 12-002:
   articles:
     4857/2: 47e0a03e026da219
@@ -29,4 +31,38 @@
   solvedBy: [model-17a]
   item: de632fd593896853
   readBy: model-17a
+  readOn: 2027-01-08
+12-d01:
+  articles:
+    4857/6: 8b8eef178c9fce83
+    1475/14: b803c16005c020b0
+  item: 11cf5cba956cfe2a
+  readBy: model-17b
+  readOn: 2027-01-08
+12-d02:
+  articles:
+    4857/3: 37e236b3c3c85c91
+  item: c70a6ff61fbbc710
+  readBy: model-17b
+  readOn: 2027-01-08
+12-d03:
+  articles:
+    4857/7: 436e5a26227dcc15
+  item: 43002b5da0f46375
+  readBy: model-17b
+  readOn: 2027-01-08
+12-q01:
+  articles:
+    4857/2: 47e0a03e026da219
+    4857/3: 37e236b3c3c85c91
+  item: 5e98fe815edc2261
+  readBy: model-17b
+  readOn: 2027-01-08
+12-q02:
+  articles:
+    4857/5: 8fdd364bc5f6234c
+    4857/Ek 3: ea08a7c446ebeae4
+    6356/25: 26523698043aafcd
+  item: 2a67db6c59431693
+  readBy: model-17b
   readOn: 2027-01-08

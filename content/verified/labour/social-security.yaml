@@ -1,15 +1,21 @@
 12-032:
   articles:
     5510/4: 9327346d08c090f6
+    5510/6: 889cb66c62756753
   sheet: 6477e64053fb3263
   solvedBy: [model-17a]
-  fault: The explanation says that being a limited company member suffices, without the exceptions of article 6 (minors, old-age pensioners) that the facts steer around.
+  item: 3d7c2d45993e5e7b
+  readBy: model-17b
+  readOn: 2027-01-08
 12-033:
   articles:
     5510/13: 2fc3a969eab2bcd1
+    5510/11: fb25d32da31a36f4
   sheet: 5655aec7406e3f22
   solvedBy: [model-17a]
-  fault: Ruling out Fatma needs article 11/2, which counts the yard as workplace; it is not cited.
+  item: e5955679ee38a9e9
+  readBy: model-17b
+  readOn: 2027-01-08
 12-034:
   articles:
     5510/21: 956e7c529ff76d5e
@@ -48,4 +54,42 @@
   solvedBy: [model-17a]
   item: 990d3a2a2d98fbf2
   readBy: model-17a
+  readOn: 2027-01-08
+12-d24:
+  articles:
+    5510/13: 2fc3a969eab2bcd1
+    5510/21: 956e7c529ff76d5e
+  item: 052a4cc5a9c079a4
+  readBy: model-17b
+  readOn: 2027-01-08
+12-d25:
+  articles:
+    4447/48: c68dc077e59332ef
+  item: 1b933250ca0fdc6d
+  readBy: model-17b
+  readOn: 2027-01-08
+12-d26:
+  articles:
+    5510/86: c58b06f5b04a9372
+  item: d69cc562e7482e00
+  readBy: model-17b
+  readOn: 2027-01-08
+12-d27:
+  articles:
+    5510/93: 9249cb2a44f928ac
+  item: 3bea20e0290535ac
+  readBy: model-17b
+  readOn: 2027-01-08
+12-q15:
+  articles:
+    5510/13: 2fc3a969eab2bcd1
+    5510/18: 7b7f9a438d1a0400
+    5510/19: 67fc10c7973da2ce
+  fault: The definition replaces the statutory term "engelli hâle getiren" with "zarara uğratan", so it is memorised in words that article 13 does not use.
+12-q16:
+  articles:
+    5510/25: d3143b97ae916acf
+    5510/26: d7f7c21a9004cdd7
+  item: 7af494aa7aae6c4f
+  readBy: model-17b
   readOn: 2027-01-08

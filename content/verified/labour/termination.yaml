@@ -1,9 +1,12 @@
 12-016:
   articles:
     4857/17: f5954595ae565d65
+    4857/24: a488f87d5baacc64
   sheet: a2e1083a024650fb
   solvedBy: [model-17a]
-  fault: The step that a better job is no just cause rests on article 24, which is not cited.
+  item: a01c3cb46c2495c4
+  readBy: model-17b
+  readOn: 2027-01-08
 12-017:
   articles:
     4857/24: a488f87d5baacc64
@@ -44,7 +47,9 @@
     4857/29: 0c5ec45f409eaa59
   sheet: 8de91fbad3d0078e
   solvedBy: [model-17a]
-  fault: The facts steer around the exception for seasonal and campaign work, but neither the explanation nor the basis names it.
+  item: fca0bb5464581f41
+  readBy: model-17b
+  readOn: 2027-01-08
 12-022:
   articles:
     4857/25: 6398a7ebeba715c0
@@ -56,3 +61,43 @@
   item: e18231e0cdb2c767
   readBy: model-17a
   readOn: 2027-01-08
+12-d12:
+  articles:
+    4857/17: f5954595ae565d65
+  item: f38e8aaa53003628
+  readBy: model-17b
+  readOn: 2027-01-08
+12-d13:
+  articles:
+    4857/26: 2f40d917bde8db5a
+  item: 95cc6213c74af5bc
+  readBy: model-17b
+  readOn: 2027-01-08
+12-d14:
+  articles:
+    4857/29: 0c5ec45f409eaa59
+  item: b2b08128416f2796
+  readBy: model-17b
+  readOn: 2027-01-08
+12-d15:
+  articles:
+    1475/14: b803c16005c020b0
+  item: 64bf5ee67186019e
+  readBy: model-17b
+  readOn: 2027-01-08
+12-q09:
+  articles:
+    1475/14: b803c16005c020b0
+    4857/Geçici 1: 2f8189dc340e7374
+    4857/25: 6398a7ebeba715c0
+    4857/Ek 3: ea08a7c446ebeae4
+  item: 70e197c8bf24e70f
+  readBy: model-17b
+  readOn: 2027-01-08
+12-q10:
+  articles:
+    4857/25: 6398a7ebeba715c0
+    4857/26: 2f40d917bde8db5a
+    1475/14: b803c16005c020b0
+    4857/Geçici 1: 2f8189dc340e7374
+  fault: The force majeure line also covers a stoppage of the workplace itself, which is a just cause for the worker (24/III) and not for the employer.

@@ -1,9 +1,11 @@
 12-008:
   articles:
     4857/32: d8c6a1fff5f55c81
-  sheet: c78125dce66ec619
-  solvedBy: [model-17a]
-  fault: Option C is ruled out only by a head-count for compulsory bank payment that a regulation outside the corpus sets and changes; the explanation does not name that exception.
+  sheet: eb9043e953499f83
+  solvedBy: [model-17b]
+  item: 8c4e761aa8006197
+  readBy: model-17b
+  readOn: 2027-01-08
 12-009:
   articles:
     4857/34: 6d954fb8ef73bf68
@@ -19,4 +21,34 @@
   solvedBy: [model-17a]
   item: a372ffbe0b32ae71
   readBy: model-17a
+  readOn: 2027-01-08
+12-d06:
+  articles:
+    4857/34: 6d954fb8ef73bf68
+  item: 84de4aed8070608f
+  readBy: model-17b
+  readOn: 2027-01-08
+12-d07:
+  articles:
+    4857/32: d8c6a1fff5f55c81
+    6098/149: cbeb5e94a13166b3
+    4857/Ek 3: ea08a7c446ebeae4
+    4857/59: 0c996b5ea74c7938
+  item: 01e428dc960cef4a
+  readBy: model-17b
+  readOn: 2027-01-08
+12-q05:
+  articles:
+    4857/32: d8c6a1fff5f55c81
+    4857/35: d27e4d9aa9ad8a45
+    4857/38: 1edd3229929b73f9
+  item: a2d77c5def3f73ec
+  readBy: model-17b
+  readOn: 2027-01-08
+12-q06:
+  articles:
+    4857/34: 6d954fb8ef73bf68
+    4857/24: a488f87d5baacc64
+  item: 8cda6290c0dcbcee
+  readBy: model-17b
   readOn: 2027-01-08
