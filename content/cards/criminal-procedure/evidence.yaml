@@ -43,9 +43,13 @@ cards:
     front: Ceza muhakemesinde tanıklıktan çekinme
     conditions:
       - Şüpheli veya sanığın nişanlısı, eşi, eski eşi ve onunla evlatlık bağı olanlar çekinebilir.
-      - Şüpheli veya sanığın kan ya da kayın üstsoyu ve altsoyu, derece sınırı olmadan çekinebilir.
-      - Yansoyda şüpheli veya sanığın üçüncü derece dâhil kan, ikinci derece dâhil kayın hısımları çekinebilir.
-      - Avukat, sağlık mesleği mensubu, mali müşavir ve noter, hizmet verdiği kişi hakkında bu sıfatla öğrendiği konularda çekinebilir.
+      - >-
+        Şüpheli veya sanığın her dereceden kan ya da kayın üstsoyu ve altsoyu; yansoyda üçüncü derece dâhil kan, ikinci
+        derece dâhil kayın hısımları çekinebilir.
+      - Avukat, mesleği veya üstlendiği yargı görevi dolayısıyla öğrendiği konularda çekinebilir.
+      - >-
+        Sağlık mesleği mensubu, hastası ve onun yakınları; mali müşavir ve noter ise hizmet verdiği kişi hakkında bu
+        sıfatla öğrendiği konularda çekinebilir.
     deadlines:
       - Yakınlık nedeniyle çekinme hakkı dinlemeden önce bildirilir ve dinleme sırasında da her an kullanılabilir.
     notes:

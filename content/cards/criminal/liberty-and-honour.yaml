@@ -5,7 +5,8 @@ cards:
     front: Cinsel saldırı
     conditions:
       - Vücut dokunulmazlığı cinsel bir davranışla ihlal edilmelidir; cinsel tacizde bu ihlal aranmaz.
-      - Mağdur yetişkindir; aynı fiil çocuğa karşı işlenirse cinsel istismar hükümleri uygulanır.
+      - Mağdurun cinsel davranışa geçerli bir rızası bulunmamalıdır.
+      - Mağdur yetişkindir; çocukların cinsel istismarı ayrı bir suçtur.
     deadlines: []
     notes:
       - Temel hâl ile daha az ceza gerektiren sarkıntılık, nitelikli bir hâl yoksa şikâyete bağlıdır.

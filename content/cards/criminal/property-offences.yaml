@@ -13,7 +13,9 @@ cards:
       - Hırsızlık için işlenen konut dokunulmazlığının ihlali ve mala zarar verme, şikâyet beklenmeden ayrıca takip edilir.
       - Malın değeri azsa ceza indirilebilir; suçun işleniş şekli ve özelliklerine göre hiç ceza verilmeyebilir.
       - Paydaşı olunan malda veya hukuki ilişkiden doğan alacağı tahsil için hırsızlık şikâyete bağlıdır ve cezası daha azdır.
-      - Üstsoyunun, altsoyunun veya aynı konutta yaşadığı kardeşinin malını çalana hırsızlıktan ceza verilmez.
+      - >-
+        Eşe (ayrılık kararı yoksa), kan veya kayın üstsoy ve altsoya, evlat edinene, evlatlığa ya da aynı konutta
+        yaşayan kardeşe karşı hırsızlık cezalandırılmaz.
     basis:
       - { law: '5237', article: '141' }
       - { law: '5237', article: '142' }

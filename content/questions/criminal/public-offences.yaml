@@ -51,8 +51,8 @@ questions:
       unsurları taşıyan emre yazılı bir bono hazırlar. Bonoyu gerçekmiş gibi Sibel'e verir ve karşılığında onun
       piyanosunu alıp ortadan kaybolur. Durum, bononun vadesinde anlaşılır.
 
-      5237 sayılı Türk Ceza Kanunu'na göre Cumhuriyet savcısı, Harun'un hangi suç veya suçlara ilişkin hükümlerle
-      cezalandırılmasını istemelidir?
+      5237 sayılı Türk Ceza Kanunu'na göre Cumhuriyet savcısı, Harun'un fiillerini hangi suç veya suçlara ilişkin
+      hükümler kapsamında değerlendirmelidir?
     options:
       - text: Özel belgede sahtecilik ve dolandırıcılık
         why: Emre yazılı kambiyo senedi özel kişilerce düzenlense de sahteciliğinde resmî belge hükümleri uygulanır.

@@ -28,7 +28,9 @@
     5235/9: 3e04660cb22b8df3
   sheet: f11fe7459fde324c
   solvedBy: [model-15a]
-  fault: Read alone, the why of option B puts every ground learnt later under the seven days; CMK 25 limits only grounds of doubted impartiality, not exclusion.
+  item: f751d5c222f0a616
+  readBy: model-15b
+  readOn: 2027-01-08
 11-004:
   articles:
     5271/42: c79211f9a1bc7ef4
@@ -38,4 +40,40 @@
   solvedBy: [model-15a]
   item: 73ce280e1bd6c6f9
   readBy: model-15a
+  readOn: 2027-01-08
+11-d01:
+  articles:
+    5271/25: d475417c5de90f80
+    5271/31: c6a2b899f2924c22
+  item: 70f04af8376c40de
+  readBy: model-15b
+  readOn: 2027-01-08
+11-d02:
+  articles:
+    5271/41: 44c22164cacc96ac
+    5271/42: c79211f9a1bc7ef4
+  item: 5509451224fc1441
+  readBy: model-15b
+  readOn: 2027-01-08
+11-d03:
+  articles:
+    5271/331: 8e5c5b2592dba061
+  fault: The card omits that periods do not run in the recess, and so teaches three days even for service made during it; in settled Yargıtay practice the whole period then starts after the recess.
+11-q01:
+  articles:
+    5271/12: 9fcb718314087bfb
+    5271/13: aa6c86e0b0e9dee5
+    5271/17: c73bbae92a087048
+    5271/18: 1923166000f8b9e6
+    5271/20: a45aa75bd6f33e81
+  fault: The line on an unknown place of offence does not say whose domicile and address count (the suspect or accused, CMK 13), while the next line names the victim.
+11-q02:
+  articles:
+    5271/24: 2eced2a97c221f93
+    5271/25: d475417c5de90f80
+    5271/27: 80a0ea3cd8aeb917
+    5271/28: d215995981e082bc
+    5271/31: c6a2b899f2924c22
+  item: ff7cf0e03beee88a
+  readBy: model-15b
   readOn: 2027-01-08

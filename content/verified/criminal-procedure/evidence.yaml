@@ -37,3 +37,31 @@
   item: 6032fb381cfdec91
   readBy: model-15a
   readOn: 2027-01-08
+11-d05:
+  articles:
+    5271/74: 52efe8933e2d81ab
+  item: 5d0d0fc8067b1ba5
+  readBy: model-15b
+  readOn: 2027-01-08
+11-d06:
+  articles:
+    5271/75: 6c240724e27b1810
+    5271/76: 9a2c92e59e8329e6
+  item: 065c60794b330f58
+  readBy: model-15b
+  readOn: 2027-01-08
+11-q05:
+  articles:
+    5271/45: e23e95c1c15acdd3
+    5271/46: 582364c89e9973af
+    5271/48: 09725a1a7c632faf
+    5271/210: 9bdf5a826456e78d
+  fault: It confines every professional privilege to facts about the client. CMK 46 does so only for accountants and notaries; it covers relatives of patients, and all that a lawyer learns as such.
+11-q06:
+  articles:
+    5271/75: 6c240724e27b1810
+    5271/78: 92b0e5b013c8fdb7
+    5271/79: be25498e326f2425
+  item: 0320be6167f93126
+  readBy: model-15b
+  readOn: 2027-01-08

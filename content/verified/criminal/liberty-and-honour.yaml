@@ -39,3 +39,20 @@
   item: aa951e10e2f3cdcc
   readBy: model-15a
   readOn: 2027-01-08
+10-q19:
+  articles:
+    5237/102: 78d8a29ded88fb21
+    5237/103: 9d3279c70718243e
+    5237/105: 156647af7e9fda43
+  fault: The conditions omit the lack of consent, so the next line also makes every sexual contact with a child abuse, against TCK 103/1-b.
+10-q20:
+  articles:
+    5237/125: 6f459c3d915341d2
+    5237/129: 0cc7014b0ec57a52
+    5237/131: 4061f02dd60bcf29
+    5237/73: 80b01efd5d83168a
+    5237/75: d9f1208192333854
+    5271/253: d48f3d241f00f1e3
+  item: 6ef2ca8bf090f2a3
+  readBy: model-15b
+  readOn: 2027-01-08

@@ -34,3 +34,18 @@
   item: 95e3985576ec2eac
   readBy: model-15a
   readOn: 2027-01-08
+10-q17:
+  articles:
+    5237/82: b14c3272cfff2513
+    5237/81: 8c577368ab7ffebf
+  item: 4c6f454c65d657c6
+  readBy: model-15b
+  readOn: 2027-01-08
+10-q18:
+  articles:
+    5237/94: 20af0d0960adc0f1
+    5237/95: 4cd0e06907ec4b4e
+    5237/96: 170c83deacf2b0aa
+  item: bbd21cc2efd48b21
+  readBy: model-15b
+  readOn: 2027-01-08

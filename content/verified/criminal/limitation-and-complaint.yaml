@@ -2,9 +2,11 @@
   articles:
     5237/67: c7548ba33361fa61
     5237/66: 8dbb78950f1b5611
-  sheet: 9637a5f370c9a677
-  solvedBy: [model-15a]
-  fault: Simple theft must go to mediation (CMK 253/1), which suspends limitation (253/21), so on these facts the period need not end in March 2025. The offence should lie outside mediation.
+  sheet: 4c27417015a57800
+  solvedBy: [model-15b]
+  item: f2f34f53e8d0a7ad
+  readBy: model-15b
+  readOn: 2027-01-08
 10-037:
   articles:
     5237/73: 80b01efd5d83168a
@@ -23,4 +25,65 @@
   solvedBy: [model-15a]
   item: f37f58c53888a3f1
   readBy: model-15a
+  readOn: 2027-01-08
+10-d04:
+  articles:
+    5237/73: 80b01efd5d83168a
+  item: 9a23b08846c0d9f8
+  readBy: model-15b
+  readOn: 2027-01-08
+10-d05:
+  articles:
+    5237/73: 80b01efd5d83168a
+  item: 6ac7d61c6ac7d729
+  readBy: model-15b
+  readOn: 2027-01-08
+10-d06:
+  articles:
+    5237/66: 8dbb78950f1b5611
+    5237/67: c7548ba33361fa61
+  item: 4a0cad43656c71a0
+  readBy: model-15b
+  readOn: 2027-01-08
+10-d07:
+  articles:
+    5237/66: 8dbb78950f1b5611
+    5237/94: 20af0d0960adc0f1
+  item: eb209f47a700230f
+  readBy: model-15b
+  readOn: 2027-01-08
+10-d08:
+  articles:
+    5237/66: 8dbb78950f1b5611
+    5237/67: c7548ba33361fa61
+    5237/76: a4e4cfd1b8f9404d
+    5237/77: cfddf1b80eb6c1dc
+  item: c308c5b7e26cd483
+  readBy: model-15b
+  readOn: 2027-01-08
+10-d09:
+  articles:
+    5237/68: a944658e53aca8d8
+  item: 8cbdb16accf37663
+  readBy: model-15b
+  readOn: 2027-01-08
+10-d10:
+  articles:
+    5237/75: d9f1208192333854
+  item: fc89771bd12369db
+  readBy: model-15b
+  readOn: 2027-01-08
+10-q15:
+  articles:
+    5237/67: c7548ba33361fa61
+    5237/72: 175f3495ddf949a3
+  item: 8c1d5b91968da156
+  readBy: model-15b
+  readOn: 2027-01-08
+10-q16:
+  articles:
+    5237/73: 80b01efd5d83168a
+    5237/74: 4ca8900327fc9121
+  item: f4db831e6cd1e7c2
+  readBy: model-15b
   readOn: 2027-01-08

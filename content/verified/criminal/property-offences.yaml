@@ -3,9 +3,12 @@
     5237/142: 7c269e860d75ff7c
     5237/116: 2f59028ab3a5ad0e
     5237/151: 6bb43a2f3e653db8
+    5271/253: d48f3d241f00f1e3
   sheet: 766eac8b36319a67
   solvedBy: [model-15a]
-  fault: Trespass is subject to mediation whether or not a complaint is needed (CMK 253/1-b); the prosecutor may indict directly only through 253/3, a step neither explained nor cited.
+  item: cb3db5523b3d4dc8
+  readBy: model-15b
+  readOn: 2027-01-08
 10-048:
   articles:
     5237/148: 386a75b481707693
@@ -41,4 +44,24 @@
   solvedBy: [model-15a]
   item: 9735dcd75a71df01
   readBy: model-15a
+  readOn: 2027-01-08
+10-q21:
+  articles:
+    5237/141: 672ebab247d275d7
+    5237/142: 7c269e860d75ff7c
+    5237/143: 5c9a622201f350c0
+    5237/144: e1b158368e9d2e3e
+    5237/145: a3f5030d45557625
+    5237/167: 7f4e53a53d79085d
+    5237/168: 6ff6f7956468cb75
+  fault: The family immunity line reads as the whole list but drops the spouse, lineal in-laws and adoptive relatives (TCK 167/1).
+10-q22:
+  articles:
+    5237/148: 386a75b481707693
+    5237/149: 5129369b23cd07d6
+    5237/150: 0b7f167115be3143
+    5237/167: 7f4e53a53d79085d
+    5237/168: 6ff6f7956468cb75
+  item: a9d4f888901adb55
+  readBy: model-15b
   readOn: 2027-01-08

@@ -16,9 +16,7 @@
     5237/209: a7c2b091a171fcb4
   sheet: a3ae76c1e1db1f1a
   solvedBy: [model-15a]
-  item: 1a2ed058305caf72
-  readBy: model-15a
-  readOn: 2027-01-08
+  fault: The stem asks what punishment the prosecutor must seek, but simple fraud goes to mediation first (CMK 253/1-b); 253/3 bars it only for offences against the same victim, and forgery is against the public. The stem should ask for the classification only.
 10-054:
   articles:
     5237/252: 69eb1fc69b1f4937
@@ -47,4 +45,20 @@
   solvedBy: [model-15a]
   item: 1402871be19acda6
   readBy: model-15a
+  readOn: 2027-01-08
+10-q23:
+  articles:
+    5237/247: e04fb39fd29b5a6b
+    5237/248: 60dfbf81bde2b22d
+    5237/249: 178f20d859889cc3
+    5237/251: ca881dd026537d34
+  item: 9cc01d872094b31d
+  readBy: model-15b
+  readOn: 2027-01-08
+10-q24:
+  articles:
+    5237/252: 69eb1fc69b1f4937
+    5237/254: ca15cd38672497c0
+  item: 571ac12fd72dbcb5
+  readBy: model-15b
   readOn: 2027-01-08
