@@ -65,7 +65,9 @@
   articles:
     1136/8: 0be95075a10acc5c
     1136/7: 61bedda3171d9750
-  fault: The note names neither whose petition nor whose silence it means; after the sentence on the objection it reads as the Union staying silent on the objection (8/3), which starts no objection period.
+  item: 10c96491d95f500e
+  readBy: model-c3
+  readOn: 2027-01-08
 15-d03:
   articles:
     1136/14: 39b5532a6a6e073f

@@ -42,4 +42,6 @@
     1136/166: 16187fdec2a9bab8
     1136/165: 18fd50a1c1768a40
     1136/174: c801fb1d7ffc7625
-  fault: On a card about the agreed fee, the settlement line makes both parties liable without limit; the binding Yargıtay unification ruling of 5.10.2018 (E. 2017/6, K. 2018/9) excludes the agreed fee from that joint liability.
+  item: 4b162314ea55f144
+  readBy: model-c3
+  readOn: 2027-01-08

@@ -17,9 +17,11 @@
 15-054:
   articles:
     2802/32: 2ec51d94fbbf7c88
-  sheet: bb4988d4dd2da9e0
-  solvedBy: [model-21a]
-  fault: 'Option E can be defended: the stem has no date, and 2802 Geçici 22/3 lifts the three-programme condition for judges already in the first or second grade when it took effect, as a first-grade judge of thirteen years may have been.'
+  sheet: 8ee631b46adfd410
+  solvedBy: [model-c3]
+  item: de3669bd130f28d5
+  readBy: model-c3
+  readOn: 2027-01-08
 15-055:
   articles:
     2802/43: 1572343836d6c7ae
@@ -87,9 +89,16 @@
     2802/10: b2bf66e44aa91ef1
     2802/10/A: 77d9fea0d9d5cc02
     2802/13: f45ca273937ed6fe
-  fault: The entrance-exam condition is stated for everyone and as a free choice. 2547 Geçici 80 exempts earlier students, and under Ek 41/2 the degree decides which exam is taken.
+    2547/Ek 41: 68d8cee5f3dbae08
+    2547/Geçici 80: a0ceb4171bf3cf3e
+  item: bd446b91fd64a2dd
+  readBy: model-c3
+  readOn: 2027-01-08
 15-q16:
   articles:
     2802/32: 2ec51d94fbbf7c88
     2802/15: d519a09f675d3ecf
-  fault: The three training programmes are stated without the exception in 2802 Geçici 22/3, for those in the first or second grade when the condition took effect.
+    2802/Geçici 22: cc6eae3f4f3b6adc
+  item: 6b7300875d82549d
+  readBy: model-c3
+  readOn: 2027-01-08

@@ -76,7 +76,9 @@
 15-d15:
   articles:
     2802/72: 7cc39d4a44518fb7
-  fault: On the front, "yer değiştirmeden" reads as "without moving", which hides the penalty that limits the scope of both periods.
+  item: e07291a12a2881ac
+  readBy: model-c3
+  readOn: 2027-01-08
 15-d16:
   articles:
     2802/81: 1b1d7ae7905b16a8

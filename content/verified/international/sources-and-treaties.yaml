@@ -67,4 +67,6 @@
     vclt/21: b5d9b59bb269bf70
     vclt/22: eac0740893db4ce1
     vclt/23: 7e9b7df9267c3764
-  fault: The conditions confine the object-and-purpose test to treaties that are silent on reservations. Article 19(c) applies it to every case outside (a) and (b), so also where the treaty bans only some reservations or allows them generally.
+  item: 14064e0478f914f5
+  readBy: model-c3
+  readOn: 2027-01-08

@@ -43,4 +43,6 @@
     vcdr/32: 3e5aed44106e652c
     vcdr/38: e2e25e567fb68067
     vcdr/39: 0fe34600a2ee0677
-  fault: The line on actions outside immunity omits the exception of article 31/1(a) (property held for the sending State for mission purposes), does not clearly confine (c) to activity in the receiving State, and its "O ülkedeki" has no antecedent.
+  item: 1cfce57571ae8663
+  readBy: model-c3
+  readOn: 2027-01-08

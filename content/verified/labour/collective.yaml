@@ -82,4 +82,6 @@
     6356/61: ad4a54160963fb15
     6356/62: 6dadc36890f38e48
     6356/67: 24174c3171c1a745
-  fault: The 60 days read as a limit on the decision alone; article 60/1 also requires the strike to begin within them.
+  item: 2b6f8e598fce385a
+  readBy: model-c3
+  readOn: 2027-01-08

@@ -41,7 +41,9 @@
     4857/11: a85c5556dc23e75d
     4857/8: 4b2bc5495bfa8adf
     4857/12: 07ccabfdd95dd2b6
-  fault: The card ties written form only to terms of a year or more, and leaves out that article 11 defines the fixed-term contract as a written one.
+  item: 3b17ff2fdc35786a
+  readBy: model-c3
+  readOn: 2027-01-08
 12-q04:
   articles:
     4857/13: d886b034a9540ac9

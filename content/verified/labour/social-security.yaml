@@ -85,7 +85,9 @@
     5510/13: 2fc3a969eab2bcd1
     5510/18: 7b7f9a438d1a0400
     5510/19: 67fc10c7973da2ce
-  fault: The definition replaces the statutory term "engelli hâle getiren" with "zarara uğratan", so it is memorised in words that article 13 does not use.
+  item: 56cdb55588d6f769
+  readBy: model-c3
+  readOn: 2027-01-08
 12-q16:
   articles:
     5510/25: d3143b97ae916acf

@@ -98,6 +98,9 @@
   articles:
     4857/25: 6398a7ebeba715c0
     4857/26: 2f40d917bde8db5a
+    4857/24: a488f87d5baacc64
     1475/14: b803c16005c020b0
     4857/Geçici 1: 2f8189dc340e7374
-  fault: The force majeure line also covers a stoppage of the workplace itself, which is a just cause for the worker (24/III) and not for the employer.
+  item: e40025437ed20825
+  readBy: model-c3
+  readOn: 2027-01-08

@@ -24,7 +24,7 @@
   readOn: 2027-01-08
 16-005:
   sheet: c041463667d87ad8
-  solvedBy: [model-22b]
+  solvedBy: [model-22b, model-c3]
   item: 740b1fbe374a6ae9
   readBy: model-22b
   readOn: 2027-01-08

@@ -90,4 +90,6 @@
     6458/63: 70f985f55f8c8d11
     6458/3: b999b95fa1e31dcf
     6458/91: 415d312c0f735987
-  fault: 'The conflict ground of subsidiary protection drops both conditions of 63/1 (c): an international or country-wide armed conflict, and a serious threat to the person.'
+  item: bce958d996e53ba3
+  readBy: model-c3
+  readOn: 2027-01-08

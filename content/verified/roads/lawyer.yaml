@@ -2,7 +2,9 @@ lawyer-01:
   articles:
     2547/Ek 41: 68d8cee5f3dbae08
     2547/Geçici 80: a0ceb4171bf3cf3e
-  fault: 'A rule without its exception: "kural olarak" does not tell those enrolled by 24.10.2019 or graduated before 31.3.2024 that they need no HMGS (2547 Geçici 80).'
+  item: cfb511a2079c08f7
+  readBy: model-c3
+  readOn: 2027-01-08
 lawyer-02:
   articles:
     1136/16: 5da4eab841276be0

@@ -43,7 +43,10 @@
 14-d11:
   articles:
     213/376: c9101c8599053e68
-  fault: 'The note says that the penalty is halved, without the exception in VUK Ek 1: for irregularity penalties too small for settlement the reduction is raised by half, to three quarters.'
+    213/Ek 1: b2ada1cd2f39603b
+  item: d8d847ed04bfd134
+  readBy: model-c3
+  readOn: 2027-01-08
 14-d12:
   articles:
     213/374: a9a45d7b97a03a14

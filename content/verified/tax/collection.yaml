@@ -43,7 +43,10 @@
   articles:
     6183/55: b177fa2c922ed9d4
     6183/60: 51a0d0e15b62c1bb
-  fault: 'The note states coercive imprisonment without its exception: under AATUHK 58/7 a debtor who contests the whole debt declares assets only within 15 days of service of the dismissal.'
+    6183/58: 1830a1105628ba59
+  item: 07fbf0250bbfcc10
+  readBy: model-c3
+  readOn: 2027-01-08
 13-d06:
   articles:
     6183/15: 2cfab93140e9f661
@@ -72,4 +75,6 @@
     6183/15: 2cfab93140e9f661
     6183/16: 483bbd0a72412707
     6183/10: 1cd13e5b62f46d38
-  fault: The last note reads as excluding only the movable that is to be provisionally attached, as if another movable would do. AATUHK 16 excludes all movables of article 10, bent 5.
+  item: 39fe96ddbfffb915
+  readBy: model-c3
+  readOn: 2027-01-08

@@ -68,7 +68,10 @@
 13-d01:
   articles:
     193/92: ff24a7d63a4cd1d6
-  fault: 'The note gives 1-25 March as the time when returns are ordinarily filed. That is only the statutory time: the revenue administration may move the last day under VUK Mükerrer 28.'
+    213/Mükerrer 28: c512d733f1c4aa8e
+  item: 50553c7b144a2d34
+  readBy: model-c3
+  readOn: 2027-01-08
 13-d02:
   articles:
     193/Mükerrer 80: f6d38b4b82ad64b7
