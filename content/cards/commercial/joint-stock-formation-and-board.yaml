@@ -36,7 +36,7 @@ cards:
     front: Rekabet yasağını çiğneyen yönetim kurulu üyesine karşı anonim şirketin seçimlik haklarının zamanaşımı süreleri?
     periods:
       - { amount: 3, unit: month, from: Diğer üyelerin aykırılığı öğrenmesi }
-      - { amount: 1, unit: year, from: Aykırılığın gerçekleşmesi (her hâlde) }
+      - { amount: 1, unit: year, from: Aykırılığın gerçekleşmesi (üst sınır) }
     note: >-
       Hangi hakkın kullanılacağını, yasağı çiğneyen dışındaki üyeler seçer. Üyelerin sorumluluğuna ilişkin hükümler
       saklıdır.
@@ -54,7 +54,7 @@ cards:
     front: Anonim şirkette kuruculara ve yönetim kurulu üyelerine karşı sorumluluk davasında zamanaşımı süreleri?
     periods:
       - { amount: 2, unit: year, from: Davacının zararı ve sorumluyu öğrenmesi }
-      - { amount: 5, unit: year, from: Zararı doğuran fiilin gerçekleşmesi (her hâlde) }
+      - { amount: 5, unit: year, from: Zararı doğuran fiilin gerçekleşmesi (kural olarak üst sınır) }
     note: >-
       Fiil suç oluşturuyor ve Türk Ceza Kanunu'ndaki dava zamanaşımı daha uzunsa tazminat davasında da o süre
       uygulanır.

@@ -121,7 +121,7 @@ cards:
     front: Koruma tedbirleri nedeniyle Devletten tazminat isteme süreleri?
     periods:
       - { amount: 3, unit: month, from: Karar veya hükmün kesinleştiğinin ilgiliye tebliği }
-      - { amount: 1, unit: year, from: Karar veya hükmün kesinleşmesi (her hâlde) }
+      - { amount: 1, unit: year, from: Karar veya hükmün kesinleşmesi (üst sınır) }
     note: >-
       Kural olarak ağır ceza mahkemesine başvurulur. Kanuna uygun tutuklamanın ardından beraat gibi bazı nedenlere
       dayanan istemlere ise Tazminat Komisyonu bakar.

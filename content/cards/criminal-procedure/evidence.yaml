@@ -48,8 +48,8 @@ cards:
         derece dâhil kayın hısımları çekinebilir.
       - Avukat, mesleği veya üstlendiği yargı görevi dolayısıyla öğrendiği konularda çekinebilir.
       - >-
-        Sağlık mesleği mensubu, hastası ve onun yakınları; mali müşavir ve noter ise hizmet verdiği kişi hakkında bu
-        sıfatla öğrendiği konularda çekinebilir.
+        Sağlık mesleği mensubu, hastası ve onun yakınları hakkında; mali müşavir ve noter ise hizmet verdiği kişi
+        hakkında bu sıfatla öğrendiği konularda çekinebilir.
     deadlines:
       - Yakınlık nedeniyle çekinme hakkı dinlemeden önce bildirilir ve dinleme sırasında da her an kullanılabilir.
     notes:

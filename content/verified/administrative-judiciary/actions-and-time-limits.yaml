@@ -78,7 +78,9 @@
 04-d08:
   articles:
     2577/13: d77b64e1bb3e45fe
-  fault: After the label "Başlangıç:", "Her hâlde eylem tarihi" reads as if time always runs from the act, against the line above; the five years are an upper limit (İYUK 13/1).
+  item: a26c1c1008eb1081
+  readBy: model-c2
+  readOn: 2027-01-08
 04-d09:
   articles:
     2577/9: 9a2ee992f1c469c6

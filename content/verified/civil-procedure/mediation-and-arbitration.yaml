@@ -46,7 +46,10 @@
   articles:
     6325/18/A: bbd957a53d91034d
     6325/18/B: 6ab5f05d2e152b78
-  fault: States the cost sanctions of HUAK 18/A(11) for every party; TKHK 73/A(2) bars them against a consumer.
+    6502/73/A: b7d32a5e2e1cd46b
+  item: b5d7982c4eda2510
+  readBy: model-c2
+  readOn: 2027-01-08
 08-q30:
   articles:
     6100/407: 849519821043f0a1

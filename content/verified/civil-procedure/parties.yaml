@@ -60,7 +60,9 @@
     6100/58: 127eee858ec1618c
     6100/59: 78d4085518ed0cf4
     6100/60: 5fe657ec1b06b2ac
-  fault: 'The line on compulsory joinder lacks its subject: read alone it says that substantive law is compulsory.'
+  item: 4cc8e673f6b40d9c
+  readBy: model-c2
+  readOn: 2027-01-08
 08-q08:
   articles:
     6100/65: d691595375fe1f4e

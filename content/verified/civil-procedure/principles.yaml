@@ -32,7 +32,9 @@
     6100/26: 2e91460e2ee15bb0
     6100/31: ca414256fee18445
     6100/33: 16cf0c6ebf322179
-  fault: The last two lines state HMK 31 and 33, separate principles, with no label, under a front that names three other principles; a candidate would match them to the wrong one.
+  item: a08d09bb4f86d1a2
+  readBy: model-c2
+  readOn: 2027-01-08
 08-q04:
   articles:
     6100/27: 80e5c3d3893a6b26

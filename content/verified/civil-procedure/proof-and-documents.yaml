@@ -72,7 +72,9 @@
     6100/201: 10b639d529210d45
     6100/202: e92f10a0a524c024
     6100/203: 4ea0ddf2eaba8e40
-  fault: In the line on HMK 203/1-c, "güç olduğu hâlde" reads as "although it is hard", not as the condition.
+  item: 245d897f86846a43
+  readBy: model-c2
+  readOn: 2027-01-08
 08-q20:
   articles:
     6100/193: 17fec106efc2e17a

@@ -48,7 +48,9 @@
   articles:
     6100/96: 8c9cda6f5c0643ac
     6100/97: 198991e899e8db05
-  fault: 'The two weeks are given without the outer limit of HMK 96/2: as a rule the request is barred once the final decision is given, even inside the two weeks.'
+  item: 839b82f6a8401fa9
+  readBy: model-c2
+  readOn: 2027-01-08
 08-d07:
   articles:
     6100/104: e5f1e01cd7fa601f

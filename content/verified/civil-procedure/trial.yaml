@@ -61,7 +61,9 @@
 08-d15:
   articles:
     6100/150: 70c118cff6f48b7d
-  fault: 'The front is broken Turkish: "harçsız ve en geç yenileme süreleri" does not name two periods. The law is sound.'
+  item: 5e73012cfccbed3b
+  readBy: model-c2
+  readOn: 2027-01-08
 08-d16:
   articles:
     6100/180: ebf2dd937f053422
@@ -86,11 +88,15 @@
     6100/177: c26a7e3cea2f8c10
     6100/178: bd29ff769ae7b57a
     6100/179: 6432c99668387655
-  fault: Says that admissions, testimony and reports survive ıslah without the exception in HMK 179/3.
+  item: 799b2b0077da08eb
+  readBy: model-c2
+  readOn: 2027-01-08
 08-q18:
   articles:
     6100/169: f11f81099bc4d377
     6100/170: f0aaf73e6c7dde29
     6100/171: 617da8c5b93bcb0d
     6100/173: 3ad2031d449ccaa5
-  fault: Without a comma, "İsticvap edilen soruları" reads as one noun phrase and the line loses its subject. The law is sound.
+  item: 946581016d252fe4
+  readBy: model-c2
+  readOn: 2027-01-08

@@ -84,7 +84,9 @@
 05-d35:
   articles:
     4721/639: 28a88b0b1a4e66e1
-  fault: After the label "Başlangıç:", "Her hâlde mirasbırakanın ölümü…" reads as if limitation always runs from the death, against the line above; the ten years are an upper limit (TMK 639/1).
+  item: 92657b3f2109b4aa
+  readBy: model-c2
+  readOn: 2027-01-08
 05-d36:
   articles:
     4721/596: b6b61f483c83a61b

@@ -60,7 +60,9 @@
 05-d20:
   articles:
     4721/241: 4d5dd62e55e13f4f
-  fault: After the label "Başlangıç:", "Her hâlde mal rejiminin sona ermesi" reads as if time always runs from the end of the regime, against the line above; the five years are an upper limit (TMK 241/2).
+  item: a9fc118cf1569a3c
+  readBy: model-c2
+  readOn: 2027-01-08
 05-q13:
   articles:
     4721/194: 0e16ddff9636c141

@@ -89,7 +89,9 @@
     4721/989: 252d104fa4af5261
     4721/990: 6daba1cd5c2adb9f
     4721/3: b32451b0c6f35814
-  fault: The law is now right, but in the first condition "Taşınır devredene" reads as one phrase (to one who transfers a movable), which leaves the sentence without its subject.
+  item: a0a22df6ad13f98f
+  readBy: model-c2
+  readOn: 2027-01-08
 05-q28:
   articles:
     4721/979: 75433745b486151c

@@ -60,7 +60,9 @@
 05-d27:
   articles:
     4721/559: baabf20187b2e5f0
-  fault: After the label "Başlangıç:", "Her hâlde vasiyetnamenin açılması" reads as if time always runs from the opening of the will, against the line above; the ten years are an upper limit (TMK 559/1).
+  item: d7acd01c9b546557
+  readBy: model-c2
+  readOn: 2027-01-08
 05-d28:
   articles:
     4721/541: 5ae1f5730387776d

@@ -81,4 +81,6 @@
     6098/549: b1585604290c877d
     6098/551: ccce8765b7f38e51
     6098/554: 9bd99b6139493d8f
-  fault: '"Tescilli şube ve birlikte imza sınırı" reads as a registered branch, and so as if joint signature bound third parties unregistered; under TBK 549/3 each limit must itself be registered.'
+  item: 09d707c158385dbc
+  readBy: model-c2
+  readOn: 2027-01-08

@@ -64,16 +64,12 @@
 07-d22:
   articles:
     6102/396: aeb9ff74b3a7e480
-  item: 7a90d4d7bfe20d53
-  readBy: model-10b
-  readOn: 2027-01-08
+  fault: After the label "Başlangıç:", "(her hâlde)" reads as if time always runs from the breach, against the line above; the year is an upper limit (TTK 396/3).
 07-d41:
   articles:
     6102/560: ae47eafb7ab98610
     6102/553: d00b298939b64843
-  item: afd9774f2741395f
-  readBy: model-10b
-  readOn: 2027-01-08
+  fault: After the label "Başlangıç:", "(her hâlde)" reads as if time always runs from the act, against the line above; the five years are as a rule an upper limit (TTK 560).
 07-q17:
   articles:
     6102/335: a602719ee4f33088

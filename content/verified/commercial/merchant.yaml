@@ -59,7 +59,10 @@
   articles:
     6102/23: cc938fd8299f25a5
     6098/223: 39910182342b417d
-  fault: The TBK 223 basis says that failing to give notice never means accepting a hidden defect; it does once the defect is found and not reported at once. TBK 225 (grossly negligent or professional seller), which matters most between merchants, is neither named nor cited.
+    6098/225: f5ea78e371d4eb95
+  item: 8f680734ff62df3d
+  readBy: model-c2
+  readOn: 2027-01-08
 07-d05:
   articles:
     6102/23: cc938fd8299f25a5

@@ -47,7 +47,10 @@
 07-d19:
   articles:
     6102/264: baa8860811ab1c95
-  fault: 'The three years are given without the exception in TTK 265/2: two years for partners who leave because the enterprise is taken over.'
+    6102/265: 6296f56c5810a69a
+  item: aeb28911521ab5b3
+  readBy: model-c2
+  readOn: 2027-01-08
 07-q15:
   articles:
     6098/620: 4d4470e9d5f5c911

@@ -39,9 +39,7 @@
 07-d09:
   articles:
     6102/60: 76b72648ef3758e8
-  item: f364ce127ba08736
-  readBy: model-09b
-  readOn: 2027-01-08
+  fault: After the label "Başlangıç:", "Her hâlde dava hakkının doğumu" reads as if time always runs from accrual, against the line above; the three years are as a rule an upper limit (TTK 60).
 07-d10:
   articles:
     6102/61: 2262c3996507afc7

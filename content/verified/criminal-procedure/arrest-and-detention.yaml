@@ -91,21 +91,23 @@
   articles:
     5271/142: c6857318cfd8867f
     5271/141: 93fea056efc52f07
-  item: 9ca765add08c90ad
-  readBy: model-16b
-  readOn: 2027-01-08
+  fault: After the label "Başlangıç:", "(her hâlde)" reads as if time always runs from finality, against the line above; the year is an upper limit (CMK 142/1).
 11-q07:
   articles:
     5271/100: 70e571070c83cc96
     5271/101: ea65c813abcae339
     5271/102: fc944fbea4b155b9
-    5271/108: d71c8d2c0381118e
     5271/112: b8b42ca890007500
-  fault: The card covers children, yet gives the detention ban as two years and lifts it for intentional injury without ÇKK 21, which bans detaining a child under fifteen up to a five-year maximum. Read alone, "İki yıllık sınır" can also be taken for the two-year maximum term.
+    5395/21: bbd911d08d425079
+  item: def5571022ac97b0
+  readBy: model-c2
+  readOn: 2027-01-08
 11-q08:
   articles:
     5271/109: b61b374fc83f3a7a
     5271/110: 7471e0873ed3ad08
     5271/110/A: a7436dc64ab1c5de
     5271/112: b8b42ca890007500
-  fault: The set-off line lacks the noun "yükümlülük" and is ungrammatical, and "terör ve devlete karşı bazı suçlarda" reads as offences against terror.
+  item: 2d5ac0fd107038da
+  readBy: model-c2
+  readOn: 2027-01-08

@@ -58,7 +58,9 @@
 11-d03:
   articles:
     5271/331: 8e5c5b2592dba061
-  fault: The card omits that periods do not run in the recess, and so teaches three days even for service made during it; in settled Yargıtay practice the whole period then starts after the recess.
+  item: 3543b1805f0a940a
+  readBy: model-c2
+  readOn: 2027-01-08
 11-q01:
   articles:
     5271/12: 9fcb718314087bfb
@@ -66,7 +68,9 @@
     5271/17: c73bbae92a087048
     5271/18: 1923166000f8b9e6
     5271/20: a45aa75bd6f33e81
-  fault: The line on an unknown place of offence does not say whose domicile and address count (the suspect or accused, CMK 13), while the next line names the victim.
+  item: fc9f7a2abcda115b
+  readBy: model-c2
+  readOn: 2027-01-08
 11-q02:
   articles:
     5271/24: 2eced2a97c221f93

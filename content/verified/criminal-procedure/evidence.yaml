@@ -56,7 +56,7 @@
     5271/46: 582364c89e9973af
     5271/48: 09725a1a7c632faf
     5271/210: 9bdf5a826456e78d
-  fault: It confines every professional privilege to facts about the client. CMK 46 does so only for accountants and notaries; it covers relatives of patients, and all that a lawyer learns as such.
+  fault: The law is now right, but "Sağlık mesleği mensubu, hastası ve onun yakınları;" reads as a list of three who may refuse to testify. The patient and relatives are the subject matter of the privilege (CMK 46/1-b).
 11-q06:
   articles:
     5271/75: 6c240724e27b1810

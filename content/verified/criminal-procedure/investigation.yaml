@@ -52,7 +52,7 @@
   articles:
     5271/171: a1ca0f020d63711c
     5395/19: 297644e01c69c4e1
-  fault: The starting point names two different events, the decision and its becoming final, so a candidate cannot tell which one to learn.
+  fault: The starting point rests only on practice that could not be confirmed for CMK 171; the article names no starting point.
 11-d22:
   articles:
     5271/172: 8f64f396c677b780

@@ -66,7 +66,9 @@
   articles:
     5271/231: 696e4e097db69819
     5395/23: e99007ba49eee6c5
-  fault: '"Yetişkin sanık zararı gidermelidir" teaches that children need not, but under ÇKK 23/1 and 23/3 the condition binds them too and may be waived only for small damage. The bar on a second deferral during supervision (CMK 231/8) is missing from the conditions.'
+  item: 63ca8a7f67a14361
+  readBy: model-c2
+  readOn: 2027-01-08
 11-q14:
   articles:
     5271/223: ef97f5f46b68c069

@@ -36,7 +36,9 @@
     5237/86: 2b09ca0c03ca89dd
   sheet: 276a82147ff737a4
   solvedBy: [model-14a]
-  fault: The explanation infers unforeseeability from a slight blow and a hidden illness alone. Yargıtay finds simple negligence despite a slight injury when the blow is to the face (CGK 2018/354), and despite an unknown illness given the age of the victim (3. CD 2012/32108). The facts steer around this, but the explanation names neither the deciding facts nor the exception.
+  item: 01d8e2fafa6eaf31
+  readBy: model-c2
+  readOn: 2027-01-08
 10-009:
   articles:
     5237/88: 1d1ebf5e5096d3e3

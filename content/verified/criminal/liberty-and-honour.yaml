@@ -44,7 +44,9 @@
     5237/102: 78d8a29ded88fb21
     5237/103: 9d3279c70718243e
     5237/105: 156647af7e9fda43
-  fault: The conditions omit the lack of consent, so the next line also makes every sexual contact with a child abuse, against TCK 103/1-b.
+  item: 9db3b8ca59dcd070
+  readBy: model-c2
+  readOn: 2027-01-08
 10-q20:
   articles:
     5237/125: 6f459c3d915341d2

@@ -52,9 +52,13 @@
     5237/38: faffe566fdb52ddd
     5237/39: 18ab96c4f7800fca
     5237/40: f1d4529a1b679713
-  fault: The conditions require intent only of the perpetrator and omit that the instigator must also act intentionally.
+  item: e23c170bb9286546
+  readBy: model-c2
+  readOn: 2027-01-08
 10-q10:
   articles:
     5237/39: 18ab96c4f7800fca
     5237/40: f1d4529a1b679713
-  fault: The conditions omit the intent of the aider, so an unwitting supplier of the tool meets them all. The split into material and moral aid is not in TCK 39 and has no doctrine basis.
+  item: 6d4f5dfdc40c9db1
+  readBy: model-c2
+  readOn: 2027-01-08

@@ -54,7 +54,9 @@
     5237/145: a3f5030d45557625
     5237/167: 7f4e53a53d79085d
     5237/168: 6ff6f7956468cb75
-  fault: The family immunity line reads as the whole list but drops the spouse, lineal in-laws and adoptive relatives (TCK 167/1).
+  item: d8adc888a513eb45
+  readBy: model-c2
+  readOn: 2027-01-08
 10-q22:
   articles:
     5237/148: 386a75b481707693

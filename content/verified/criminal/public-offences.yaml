@@ -14,9 +14,11 @@
     5237/212: 09653de57aa16547
     5237/157: 1f7c5e8af20f63ea
     5237/209: a7c2b091a171fcb4
-  sheet: a3ae76c1e1db1f1a
-  solvedBy: [model-15a]
-  fault: The stem asks what punishment the prosecutor must seek, but simple fraud goes to mediation first (CMK 253/1-b); 253/3 bars it only for offences against the same victim, and forgery is against the public. The stem should ask for the classification only.
+  sheet: 218fa33b0d3b8691
+  solvedBy: [model-c2]
+  item: f86074fd8454b317
+  readBy: model-c2
+  readOn: 2027-01-08
 10-054:
   articles:
     5237/252: 69eb1fc69b1f4937

@@ -41,7 +41,10 @@
 10-d01:
   articles:
     5326/27: b32221e653a111a9
-  fault: The basis text gives fifteen days for any administrative fine, and the card omits that this route yields to other statutes (Kab. K. 3/1-a; TKHK 78 gives thirty days in the administrative court).
+    5326/3: c1c3012283215215
+  item: 08fa03f9014d1d32
+  readBy: model-c2
+  readOn: 2027-01-08
 10-d02:
   articles:
     5237/58: 7695951458dc453a

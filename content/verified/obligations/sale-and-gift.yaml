@@ -118,7 +118,9 @@
     6098/242: 2dcea8d6671f3a5f
     6098/241: 5b66e0181ba033bd
     4721/733: a38e9dcd216b2a4a
-  fault: After the label "Başlangıç:", "Her hâlde satışın yapılması" reads as if time always runs from the sale, against the line above; the two years are an upper limit (TBK 242).
+  item: 30b009d643f8410f
+  readBy: model-c2
+  readOn: 2027-01-08
 06-d21:
   articles:
     6098/297: e12e190cba2b521f
