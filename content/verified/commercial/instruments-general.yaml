@@ -24,7 +24,9 @@
     6502/4: eafeb36e6c545c93
   sheet: aa1aa116cea76c3d
   solvedBy: [model-10b]
-  fault: The last fault is mended, but the basis text now says that personal defences run only ("ancak") against a holder who knowingly harms the debtor. TTK 687/2 also keeps them against an assignee, the exception that the endorsement in the facts steers around.
+  item: 0833b8598013ecda
+  readBy: model-d1
+  readOn: 2027-01-08
 07-060:
   articles:
     6102/763: 4b09b25ac896a096

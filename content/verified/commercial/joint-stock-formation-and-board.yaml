@@ -64,12 +64,16 @@
 07-d22:
   articles:
     6102/396: aeb9ff74b3a7e480
-  fault: After the label "Başlangıç:", "(her hâlde)" reads as if time always runs from the breach, against the line above; the year is an upper limit (TTK 396/3).
+  item: 7acdaceaa24c7447
+  readBy: model-d1
+  readOn: 2027-01-08
 07-d41:
   articles:
     6102/560: ae47eafb7ab98610
     6102/553: d00b298939b64843
-  fault: After the label "Başlangıç:", "(her hâlde)" reads as if time always runs from the act, against the line above; the five years are as a rule an upper limit (TTK 560).
+  item: 3d891fffde178ab8
+  readBy: model-d1
+  readOn: 2027-01-08
 07-q17:
   articles:
     6102/335: a602719ee4f33088

@@ -39,7 +39,9 @@
 07-d09:
   articles:
     6102/60: 76b72648ef3758e8
-  fault: After the label "Başlangıç:", "Her hâlde dava hakkının doğumu" reads as if time always runs from accrual, against the line above; the three years are as a rule an upper limit (TTK 60).
+  item: 25a1a2f60588482e
+  readBy: model-d1
+  readOn: 2027-01-08
 07-d10:
   articles:
     6102/61: 2262c3996507afc7

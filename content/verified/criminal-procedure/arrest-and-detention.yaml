@@ -91,7 +91,9 @@
   articles:
     5271/142: c6857318cfd8867f
     5271/141: 93fea056efc52f07
-  fault: After the label "Başlangıç:", "(her hâlde)" reads as if time always runs from finality, against the line above; the year is an upper limit (CMK 142/1).
+  item: e3f0abdc665d3804
+  readBy: model-d1
+  readOn: 2027-01-08
 11-q07:
   articles:
     5271/100: 70e571070c83cc96

@@ -56,7 +56,9 @@
     5271/46: 582364c89e9973af
     5271/48: 09725a1a7c632faf
     5271/210: 9bdf5a826456e78d
-  fault: The law is now right, but "Sağlık mesleği mensubu, hastası ve onun yakınları;" reads as a list of three who may refuse to testify. The patient and relatives are the subject matter of the privilege (CMK 46/1-b).
+  item: 071b506a12d25a82
+  readBy: model-d1
+  readOn: 2027-01-08
 11-q06:
   articles:
     5271/75: 6c240724e27b1810

@@ -52,7 +52,9 @@
   articles:
     5271/171: a1ca0f020d63711c
     5395/19: 297644e01c69c4e1
-  fault: The starting point rests only on practice that could not be confirmed for CMK 171; the article names no starting point.
+  item: 98238edd6ec50471
+  readBy: model-d1
+  readOn: 2027-01-08
 11-d22:
   articles:
     5271/172: 8f64f396c677b780
