@@ -13,13 +13,13 @@ questions:
     options:
       - text: Bağımsız bir başvuru gibi esastan incelemelidir.
         why: Katılma yoluyla başvuru bağımsız değildir; asıl başvurudan feragat edilince incelenmez.
-      - text: İstinaf süresi geçtikten sonra yapıldığı için reddetmelidir.
+      - text: İstinaf süresi geçirildiği için reddetmelidir.
         why: İstinaf süresini geçiren taraf da cevap dilekçesiyle katılma yoluyla başvurabilir.
       - text: Davacı feragate rıza göstermezse esastan incelemelidir.
         why: Asıl başvurudan feragatin sonuç doğurması, katılan tarafın rızasına bağlı değildir.
       - text: Yalnızca kamu düzenine aykırılık yönünden incelemelidir.
         why: Asıl başvurudan feragat edilince katılma yoluyla başvuru sınırlı olarak da incelenmez.
-      - text: Asıl başvurudan feragat edildiği için reddetmelidir.
+      - text: Bağlı olduğu asıl başvurudan feragat edildiği için reddetmelidir.
         correct: true
     explanation: >-
       Davacı kendi süresini kaçırmış olsa da cevap dilekçesiyle katılma yoluyla istinafa başvurabilirdi. Ancak bu
@@ -148,11 +148,11 @@ questions:
     options:
       - text: Kesinleşmiş bir ceza mahkûmiyeti bulunmadığından iade istenemez.
         why: Mahkûmiyet, ölüm gibi delil yokluğu dışındaki bir sebeple verilememişse ceza kararı aranmaz.
-      - text: Hükmün kesinleşmesinden itibaren bir yıl geçtiğinden iade istenemez.
+      - text: Kesinleşmeden itibaren bir yıl geçtiğinden iade istenemez.
         why: Yalan tanıklık sebebinde, hükmün kesinleşmesinden işleyen üst süre bir yıl değil on yıldır.
-      - text: İade istenebilir; ceza davası açıldığından yalan tanıklık sabit sayılır.
+      - text: İade istenebilir; ceza davasının açılmış olması ispata yeter.
         why: Ceza davasının açılması ispat yerine geçmez; mahkûmiyet yoksa sebep iade davasında ispatlanır.
-      - text: İade istenebilir; yalan tanıklık önce iade davasında ispatlanmalıdır.
+      - text: İade istenebilir; yalan tanıklık, iade davasında öncelikle ispatlanmalıdır.
         correct: true
       - text: İade istenebilir; talep, hükmün icrasını kendiliğinden durdurur.
         why: İade davası icrayı kendiliğinden durdurmaz; bunun için talep üzerine mahkeme kararı gerekir.

@@ -195,7 +195,7 @@ questions:
     options:
       - text: (B)'de aksi yönde kayıt olmadığından (A)'nın defterleri satışı ispatlar.
         why: Karşı tarafın usulüne uygun defterlerinde hiç kayıt bulunmaması da lehe delil olmayı engeller.
-      - text: (A)'nın defterleri bu satış için kendi lehine delil olamaz.
+      - text: (A)'nın defterleri, usulüne uygun olsa da bu satış için kendi lehine delil olamaz.
         correct: true
       - text: (B), defterlerini ibrazdan kaçınmış gibi işlem görür.
         why: Kayıt içermeyen usulüne uygun defteri sunmak, defteri hiç sunmamakla bir tutulmaz.

@@ -90,13 +90,13 @@ questions:
     options:
       - text: Çeki hemen ibraz edip karşılıksızdır işlemi yaptırmalıdır.
         why: 31 Aralık 2028'e kadar, çekin üzerindeki tarihten önce ödeme için bankaya ibrazı geçersizdir.
-      - text: Çeki 15 Nisan'a göre süresinde ibraz edip karşılıksızdır işlemi yaptırmalıdır.
+      - text: Çeki 15 Nisan'a göre hesaplanan sürede ibraz edip karşılıksızdır işlemi yaptırmalıdır.
         correct: true
       - text: Çeki hemen noterde protesto ettirip ardından takip başlatmalıdır.
         why: Erken çekilen protesto, ileri tarihli çekin takibi için aranan süresinde ibrazın ve karşılıksızdır işleminin yerini tutmaz.
       - text: 15 Nisan'ı bekleyip çeki bankaya ibraz etmeden takip başlatmalıdır.
         why: İleri tarihli çekte takip için tarihin gelmesi yetmez; süresinde ibraz ve karşılıksızdır işlemi de gerekir.
-      - text: Çeki hemen ibraz edip yeni bir ibraz yapmadan 15 Nisan'dan sonra takip başlatmalıdır.
+      - text: Çeki hemen ibraz edip bu ibrazla 15 Nisan'dan sonra takip başlatmalıdır.
         why: Çekte yazılı tarihten önce yapılan ibraz, o tarih geldikten sonra da takibe dayanak olmaz.
     explanation: >-
       Türk Ticaret Kanunu ileri tarihli çekin ibraz edildiği gün ödenmesini öngörse de Çek Kanunu, 31 Aralık 2028'e

@@ -186,7 +186,7 @@ questions:
     options:
       - text: Genel kurulu İpek adına doğrudan toplantıya çağırmalıdır.
         why: Azlığın doğrudan çağrı yapması, yönetim kurulunun istemi kabul edip toplantıyı kırk beş gün içinde yapılacak şekilde çağırmamasına bağlıdır.
-      - text: Şirket merkezindeki asliye ticaret mahkemesine başvurmalıdır.
+      - text: Şirket merkezinin bulunduğu yerdeki asliye ticaret mahkemesine başvurmalıdır.
         correct: true
       - text: Mahkemeye başvurmak için kırk beş günün dolmasını beklemelidir.
         why: Kırk beş gün cevap süresi değil, istem kabul edildiğinde toplantının yapılacağı azami süredir.

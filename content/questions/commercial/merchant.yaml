@@ -159,7 +159,7 @@ questions:
 
       6102 sayılı Türk Ticaret Kanunu'na göre aşağıdakilerden hangisi doğrudur?
     options:
-      - text: İpek, yazının sözleşmeye uygun olduğunu kabul etmiş sayılır.
+      - text: İpek, geç itiraz ettiğinden yazının sözleşmeye uygunluğunu kabul etmiş sayılır.
         correct: true
       - text: İpek'in itirazı, on beş gün dolmadan yapıldığı için süresindedir.
         why: Teyit mektubuna itiraz süresi on beş gün değil, mektubun alınmasından itibaren sekiz gündür.

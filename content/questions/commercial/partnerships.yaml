@@ -51,11 +51,11 @@ questions:
         correct: true
       - text: Funda'ya karşı doğrudan icra takibi başlatılabilir.
         why: Kollektif şirket borcu için ortağın takibi, şirkete karşı takibin semeresiz kalmasına veya şirketin sona ermesine bağlıdır.
-      - text: Funda'ya karşı şirketle birlikte alacak davası açılabilir.
+      - text: Funda'ya şirketle birlikte alacak davası açılabilir.
         why: Şirket sona ermemiş ve hakkındaki takip semeresiz kalmamışken ortağa, şirketle birlikte de olsa alacak davası açılamaz.
-      - text: Borç girişinden önce doğduğu için Funda'ya hiç başvurulamaz.
+      - text: Şirkete sonradan giren Funda'ya hiç başvurulamaz.
         why: Kollektif şirkete giren ortak, girişinden önce doğan borçlardan da müteselsilen ve bütün malvarlığıyla sorumludur.
-      - text: Şirket sözleşmesindeki kayıt nedeniyle Funda'ya hiç başvurulamaz.
+      - text: Sözleşme kaydı nedeniyle Funda'ya hiç başvurulamaz.
         why: Yeni ortağı eski borçlardan kurtaran sözleşme kaydı üçüncü kişilere karşı geçerli değildir.
     explanation: >-
       Funda eski borçtan da sorumludur ve şirket sözleşmesindeki aksi kayıt (S)'ye karşı ileri sürülemez. Sorumluluğu
@@ -124,7 +124,7 @@ questions:
         why: Kollektif ortaklar için öngörülen rekabet yasağı komanditere uygulanmadığından ihlal edilmiş bir yasak yoktur.
       - text: Gökhan, olağanüstü işlerdeki oy hakkını kaybeder.
         why: Rakip işletme açmak, komanditerin olağanüstü işlerdeki oy hakkını ortadan kaldırmaz.
-      - text: Gökhan, şirketin defterlerini inceleme hakkını kaybeder.
+      - text: Gökhan, şirketin belgelerini ve defterlerini inceleme hakkını kaybeder.
         correct: true
       - text: Gökhan, şirket borçlarından komandite gibi sorumlu olur.
         why: Kendi adına rakip işletme açmak, komanditerin sınırlı sorumluluğunu kaldıran hâllerden değildir.

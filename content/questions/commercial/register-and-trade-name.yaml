@@ -38,15 +38,15 @@ questions:
 
       6102 sayılı Türk Ticaret Kanunu'na göre “Mavi Fener” adının korunması hakkında hangisi doğrudur?
     options:
-      - text: Uzun süredir kullanıldığından unvana özgü korumadan yararlanır.
+      - text: Uzun kullanım nedeniyle unvana özgü korumadan yararlanır.
         why: İşletme adına unvana özgü korumayı kazandıran, kullanım süresi değil tescildir.
-      - text: Leyla'nın unvanı tescilli olduğundan unvana özgü korumadan yararlanır.
+      - text: Unvan tescilli olduğundan unvana özgü korumadan yararlanır.
         why: Ticaret unvanının tescili, ondan ayrı olan işletme adının tescili yerine geçmez.
       - text: Tescil edilmediğinden hiçbir hükme dayanılarak korunamaz.
         why: Başkasının işleriyle karıştırılmaya yol açmak, kullanılan ad tescilli olmasa da haksız rekabet oluşturabilir.
       - text: Unvana özgü korumadan değil, haksız rekabet hükümlerinden yararlanır.
         correct: true
-      - text: Ticaret siciline tescil edilemeyeceğinden ancak marka tesciliyle korunur.
+      - text: Ticaret siciline yazılamaz; ancak marka tesciliyle korunur.
         why: İşletme adı ticaret siciline tescil edilebilir; kullanılıyorsa tescil ettirilmesi de gerekir.
     explanation: >-
       “Mavi Fener” taciri değil işletmeyi tanıttığından işletme adıdır ve ticaret unvanına tanınan özel korumadan
@@ -114,7 +114,7 @@ questions:
         why: İlana güvenin korunması, yanlışlığın tacirin kusurundan doğmasına bağlanmamıştır.
       - text: Ancak Banu sonradan onay verirse (T)'yi bağlar.
         why: İlanda yer almayan birlikte imza koşulu, onu bilmeyen Ceyda'ya karşı ileri sürülemez.
-      - text: Ceyda'nın ilana güveni korunduğundan (T)'yi bağlar.
+      - text: Kaydı bilmeyen Ceyda'nın ilana güveni korunduğundan (T)'yi bağlar.
         correct: true
     explanation: >-
       Sicil kaydı ile ilan çelişmekte, Ceyda ise yalnız ilanı bilmektedir. (T), Ceyda'nın birlikte imza kaydını
