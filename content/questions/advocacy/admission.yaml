@@ -207,7 +207,7 @@ questions:
     options:
       - text: Avukatlık yapma hakkı, silme kararının tebliğiyle sona ermiştir.
         why: Levhadan silme kararı avukatlık yapma hakkını tebliğ edilmekle değil, kesinleşmekle sona erdirir.
-      - text: Disiplin kurulunca işten yasaklanmadıkça avukatlık yapabilir.
+      - text: Baro disiplin kurulunca geçici olarak işten yasaklanmadıkça avukatlık yapabilir.
         correct: true
       - text: Doğrudan yönetim kurulunun kararıyla işten yasaklanabilir.
         why: Yönetim kurulu geçici yasağı yalnızca isteyebilir; kararı baro disiplin kurulu verir.

@@ -153,7 +153,7 @@ questions:
     options:
       - text: Tedbir, Kurulca bir kez daha iki ay uzatılabilir.
         why: Disiplin soruşturmasına dayanan uzaklaştırma, uzatmayla birlikte en çok beş ay sürer.
-      - text: Soruşturma sürse de Nil göreve başlatılır.
+      - text: Soruşturma sürse de tedbir sona erer ve Nil göreve başlatılır.
         correct: true
       - text: Tedbir, iki ayda bir incelenmek kaydıyla sürer.
         why: En çok iki aylık aralarla inceleme, ceza soruşturması veya kovuşturmasına dayanan uzaklaştırmaya özgüdür.

@@ -132,7 +132,7 @@ questions:
         why: İlgilinin huzurda kabul ettiği imzanın onaylanması için bilirkişi incelemesi aranmaz.
       - text: İmzayı değil, yalnızca kâğıdın tarihini onaylamalıdır.
         why: İmzanın dışarıda atılmış olması noteri tarih onaylamasıyla sınırlamaz.
-      - text: Sibel'in kabulünü şerhe yazarak imzayı onaylamalıdır.
+      - text: Sibel'in huzurdaki kabul beyanını şerhe yazarak imzayı onaylamalıdır.
         correct: true
     explanation: >-
       Onaylama için imzanın noter önünde atılması şart değildir; ilgilinin imzayı huzurda kabul etmesi de yeter.

@@ -11,9 +11,9 @@ questions:
 
       1512 sayılı Noterlik Kanunu'na göre Nalan'ın Poyraz'a karşı sorumluluğuyla ilgili hangisi doğrudur?
     options:
-      - text: Sorumludur; ödediğini Okan'dan isteyemez.
+      - text: Sorumludur; ancak Okan'a rücu edemez.
         why: Noter, ödediği tazminat için işin yapılmamasına sebep olan personeline rücu edebilir.
-      - text: Sorumludur; ödediğini Okan'dan isteyebilir.
+      - text: Sorumludur; ödediği tazminat için Okan'a rücu edebilir.
         correct: true
       - text: Özenini ispat ettiği için sorumlu değildir.
         why: Noterlik Kanunu, personelini özenle seçip denetlediğini ispat eden notere kurtuluş imkânı tanımaz.

@@ -11,9 +11,9 @@ questions:
 
       5235 sayılı Kanun'a göre savcı ne yapmalıdır?
     options:
-      - text: İddianame düzenleyip doğrudan (L) Ağır Ceza Mahkemesine vermelidir.
+      - text: İddianame düzenleyip (L) Ağır Ceza Mahkemesine vermelidir.
         why: Bağlı ilçe savcısı, ağır cezalık suçun evrakını mahkemeye değil o mahkemenin yanındaki başsavcılığa gönderir.
-      - text: Evrakı düşünce yazısıyla (L) Başsavcılığına göndermelidir.
+      - text: Soruşturma evrakını düşünce yazısıyla (L) Başsavcılığına göndermelidir.
         correct: true
       - text: Evrakı yetkisizlik kararıyla (L) Başsavcılığına göndermelidir.
         why: İlçe savcısı kendi ilçesinde işlenen yağmayı soruşturmaya yetkili olduğundan yetkisizlik kararı vermez.

@@ -11,7 +11,7 @@ questions:
 
       1136 sayılı Avukatlık Kanunu'na göre Nihan'ın tanıklığı hakkında hangisi doğrudur?
     options:
-      - text: Tanıklık edebilir; çekinirse de sorumlu tutulamaz.
+      - text: Tanıklık edebilir; çekinirse de hukuki veya cezai sorumluluğu doğmaz.
         correct: true
       - text: Tanıklık etmek zorundadır; çekinme hakkı kalmamıştır.
         why: Sır sahibinin izni kural olarak çekinme hakkını kaldırır, ancak avukatlar bu kuralın dışında tutulmuştur.
@@ -207,7 +207,7 @@ questions:
     options:
       - text: Dosyayı inceleyebilir ve fotokopiyi harçsız alabilir.
         why: Onaysız örnekler harca tabi değildir, ancak vekâletname sunmayan avukata örnek ya da fotokopi verilmez.
-      - text: Dosyayı inceleyebilir, ancak fotokopi alamaz.
+      - text: Dosyayı inceleyebilir, ancak vekâletname sunmadan fotokopi alamaz.
         correct: true
       - text: Dosyayı inceleyemez, fotokopi de alamaz.
         why: Avukatın dava ve takip dosyalarını incelemesi vekâletname sunmasına bağlı değildir.

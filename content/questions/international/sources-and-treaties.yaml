@@ -45,7 +45,7 @@ questions:
     options:
       - text: Andlaşma, K ile M arasında 12. maddesiyle birlikte uygulanır.
         why: İtiraz, çekince koyan devleti geçerli bir çekinceyle dışladığı hükümle bağlı kılmaz.
-      - text: Andlaşma, K ile M arasında 12. maddesi dışında uygulanır.
+      - text: Andlaşma, K ile M arasında yürürlüğe girer; ancak 12. madde aralarında uygulanmaz.
         correct: true
       - text: Andlaşma, K ile M arasında yürürlüğe girmez.
         why: İtirazın iki devlet arasında yürürlüğü engellemesi için itiraz edenin bu niyetini kesin biçimde açıklaması gerekir.
@@ -136,7 +136,7 @@ questions:
 
       1969 tarihli Viyana Andlaşmalar Hukuku Sözleşmesi'ne göre K'nin istemi hakkında aşağıdakilerden hangisi doğrudur?
     options:
-      - text: Andlaşmanın konusu gereği bu nedene dayanamaz.
+      - text: Andlaşmanın konusu gereği, koşulların köklü değişmesi nedenine dayanamaz.
         correct: true
       - text: Değişiklik öngörülmediği için andlaşmayı sona erdirebilir.
         why: Değişiklik öngörülmemiş olsa da sınır çizen andlaşma koşulların köklü değişmesi nedeniyle sona erdirilemez.
@@ -172,7 +172,7 @@ questions:
         why: Süresi bir yılı aşmayan ticari andlaşmalara tanınan bu kolaylık, kanunlarda değişiklik getirenlere uygulanmaz.
       - text: Cumhurbaşkanınca onaylanması yeterlidir; yayımı gerekmez.
         why: Kanunda değişiklik getiren bir andlaşma, TBMM uygun bulmadan onaylanamaz.
-      - text: Onaylanmasını TBMM'nin kanunla uygun bulması gerekir.
+      - text: Onaylanabilmesi için önce TBMM'nin bir uygun bulma kanunu çıkarması gerekir.
         correct: true
       - text: Onaylanmasına TBMM'nin parlamento kararıyla izin vermesi gerekir.
         why: TBMM, andlaşmaların onaylanmasını parlamento kararıyla değil kanunla uygun bulur.

@@ -98,7 +98,7 @@ questions:
         why: Yabancı hukukun bilinmemesi, ancak bütün araştırmalar sonuçsuz kalırsa Türk hukukunun uygulanmasına yol açar.
       - text: Eşlere hukuk seçimi yaptırıp seçilen hukuku uygulamalıdır.
         why: Kanun, boşanma sebepleri ve hükümleri için eşlere hukuk seçme imkânı tanımaz.
-      - text: X hukukunun içeriğini kendiliğinden araştırmalıdır.
+      - text: X hukukunu kendiliğinden araştırmalıdır; taraflardan yardım da isteyebilir.
         correct: true
     explanation: >-
       Boşanmada bağlama kuralı eşlerin müşterek millî hukuku olan X hukukunu gösterir ve hâkim bunu resen gözetir.

@@ -133,7 +133,7 @@ questions:
       6458 sayılı Yabancılar ve Uluslararası Koruma Kanunu'na göre sınır dışı etme kararı ve bu karara karşı yargı yolu
       hakkında aşağıdakilerden hangisi **yanlıştır**?
     options:
-      - text: Mahkemenin kararına karşı istinaf yolu açıktır.
+      - text: Mahkemenin başvuru üzerine verdiği karara karşı istinaf yolu açıktır.
         correct: true
       - text: Sınır dışı etme kararını valilik alır.
         why: Sınır dışı etme kararını valilik, kendiliğinden ya da merkezin talimatı üzerine alır.
