@@ -17,9 +17,9 @@ questions:
         why: Tanıma soybağını kurar, fakat anayla evli olmayan babaya kendiliğinden velayet vermez.
       - text: Velayet Onur'a verilemeyeceğinden vasi atanması zorunludur.
         why: Ana ölmüşse hâkim, çocuğun menfaatine uygunsa velayeti anayla evlenmemiş babaya verebilir.
-      - text: Ada'nın yararına göre vasi atanır veya velayet Onur'a verilir.
+      - text: Ada'nın menfaatine göre ya vasi atanır ya da velayet Onur'a verilir.
         correct: true
-      - text: Velayet, ancak anneannenin rızası bulunursa Onur'a verilebilir.
+      - text: Velayet, ancak anneannenin rızasıyla Onur'a verilebilir.
         why: Velayetin babaya verilmesinde ölçüt hısımların rızası değil, çocuğun menfaatidir.
     explanation: >-
       Ana ve baba evli olmadığından velayet yalnız Melis'e aitti ve onun ölümüyle kendiliğinden Onur'a geçmez.

@@ -18,7 +18,7 @@ questions:
         why: Evlenmekten kaçınmaya bağlanan cayma tazminatı veya ceza şartı dava yoluyla istenemez.
       - text: Tazminat istemleri, bozmadan bir yıl sonra zamanaşımına uğrar.
         why: Nişanlılığın sona ermesinden doğan davalarda zamanaşımı, sona ermeden itibaren bir yıldır.
-      - text: Emre, kusurlu olduğu için otomobili geri isteyemez.
+      - text: Emre, nişanı kendi kusuruyla bozduğu için hediye ettiği otomobili geri isteyemez.
         correct: true
     explanation: >-
       Kusur tazminatın koşuludur; hediyelerin geri istenmesinde aranmaz. Nişanlılık evlenme olmadan sona erdiği ve

@@ -10,7 +10,7 @@ questions:
 
       4721 sayılı Türk Medeni Kanunu'na göre Rıza'nın istemiyle ilgili aşağıdakilerden hangisi doğrudur?
     options:
-      - text: İlgisini inanılır kıldığından istemi tümüyle karşılanır.
+      - text: Sayfayı ve dayanak belgeyi görebilir, bunlardan örnek de alabilir.
         correct: true
       - text: Malik izin vermediğinden istemi tümüyle reddedilir.
         why: İlgisini inanılır kılan kişinin sicili incelemesi malikin iznine bağlı değildir.
@@ -49,7 +49,7 @@ questions:
         why: Korunan, yolsuzluğu bilen Can'ın değil, iyiniyetli bankanın kazanımıdır.
       - text: Ne arsayı geri alabilir ne de ipoteği terkin ettirebilir.
         why: Tescilin yolsuz olduğunu bilen Can sicile güvenden yararlanamaz; arsa ondan geri alınır.
-      - text: Arsayı ipotekle yüklü olarak adına tescil ettirir.
+      - text: Arsayı, bankanın ipoteğiyle yüklü olarak yeniden adına tescil ettirir.
         correct: true
       - text: Arsayı ancak Can'ın ödediği bedeli karşılayarak geri alır.
         why: Yolsuz tescilin düzeltilmesi, kötüniyetli alıcının ödediği bedelin karşılanmasına bağlı değildir.

@@ -155,9 +155,9 @@ questions:
 
       4721 sayılı Türk Medeni Kanunu'na göre noter ne yapmalıdır?
     options:
-      - text: Mallar vekâletnamede belirlenmediği için işlemi yapmamalıdır.
+      - text: Özgülenecek mallar vekâletnamede belirlenmediği için işlemi yapmamalıdır.
         correct: true
-      - text: Vakıf temsilci aracılığıyla kurulamayacağı için işlemi yapmamalıdır.
+      - text: Vakıf temsilciyle kurulamayacağı için işlemi yapmamalıdır.
         why: Kanundaki koşulları taşıyan bir yetki belgesi varsa resmî senetle vakıf, temsilci aracılığıyla kurulabilir.
       - text: Amaç vekâletnamede gösterildiği için senedi düzenlemelidir.
         why: Yetki belgesinde amacın yanında özgülenecek mal ve hakların da belirlenmiş olması gerekir.

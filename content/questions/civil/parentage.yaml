@@ -13,7 +13,7 @@ questions:
     options:
       - text: DNA raporunu ekleyerek tanıma senedini düzenlemelidir.
         why: DNA raporu babalık karinesini kendiliğinden kaldırmaz; karine soybağının reddi davasıyla çürütülür.
-      - text: Cem ile soybağı kaldırılmadıkça senedi düzenlememelidir.
+      - text: Çocuğun Cem ile soybağı geçersiz kılınmadıkça senedi düzenlememelidir.
         correct: true
       - text: Elif ile Cem'in yazılı rızalarını alarak senedi düzenlemelidir.
         why: Ananın ve eski kocanın rızası, babalık karinesiyle kurulmuş soybağını ortadan kaldırmaz.

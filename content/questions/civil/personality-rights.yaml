@@ -80,9 +80,9 @@ questions:
     options:
       - text: Devir yazılı yapıldığı için Veli'ye geçmiştir.
         why: Manevi tazminat isteminin devri için yazılı şekil yetmez; istemin karşı tarafça kabul edilmiş olması gerekir.
-      - text: Hasan sağlığında ileri sürdüğü için Ece'ye geçmiştir.
+      - text: Hasan sağlığında ileri sürdüğü için miras yoluyla Ece'ye geçmiştir.
         correct: true
-      - text: Dava açıldıktan sonra devredildiği için Veli'ye geçmiştir.
+      - text: Dava sürerken devredildiği için Veli'ye geçmiştir.
         why: Manevi tazminat isteminin ileri sürülmüş olması mirasçılara geçmesine yeter, devredilmesine yetmez.
       - text: Kişiye bağlı olduğu için Hasan'ın ölümüyle sona ermiştir.
         why: Mirasbırakanın sağlığında ileri sürdüğü manevi tazminat istemi ölümle sona ermez.

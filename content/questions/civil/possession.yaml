@@ -147,7 +147,7 @@ questions:
         why: Üstün hakkın derhâl ispat edilip edilmediği, ancak süresinde açılmış bir gasp davasında önem taşır.
       - text: Kemal tapuda malik görünmediği için davayı reddetmelidir.
         why: Taşınmaza fiilen hâkim olan kişi, adına tescil bulunmasa da gasp sebebiyle dava açabilir.
-      - text: Fiilin üzerinden bir yıl geçtiği için davayı reddetmelidir.
+      - text: Fiilden başlayan bir yıllık hak düşürücü süre geçtiği için davayı reddetmelidir.
         correct: true
     explanation: >-
       Kemal davayı öğrenmeden itibaren iki ay içinde açmış, fakat bu arada gasbın üzerinden bir yıldan fazla

@@ -135,7 +135,7 @@ questions:
         why: İrtifakın yerinin kütükte gösterilmiş olması, koşulları varsa naklini istemeye engel değildir.
       - text: Aslı razı olmadığından nakil isteyemez.
         why: Kanundaki koşullar gerçekleşmişse nakil istemi irtifak hakkı sahibinin rızasına bağlı değildir.
-      - text: Geçidin arsanın kenarına naklini isteyebilir.
+      - text: Aslı'nın rızası olmasa da geçidin arsa kenarına naklini isteyebilir.
         correct: true
       - text: Nakil masrafının yarısını Aslı'dan geri isteyebilir.
         why: İrtifakın naklini isteyen yüklü taşınmaz maliki, giderleri kendisi üstlenmek zorundadır.

@@ -126,7 +126,7 @@ questions:
         why: İzne bağlı uzmanlık işleri dışında, yardımcıların fiilinden sorumluluk kural olarak önceden anlaşmayla kaldırılabilir.
       - text: Çalışanının kusuru ağır olduğundan yalnız (A) sorumludur.
         why: Ağır kusur için sorumsuzluk anlaşması yasağı, yardımcının değil, borçlunun kendi kusuruna ilişkindir.
-      - text: Mesleğinin niteliği sebebiyle yalnız (B) sorumludur.
+      - text: İşi izne bağlı bir uzmanlık mesleği olduğundan yalnız (B) sorumludur.
         correct: true
       - text: Gerekli özeni gösterdiklerinden ikisi de sorumlu değildir.
         why: Seçim ve denetimdeki özen adam çalıştıranın kurtuluş kanıtıdır; yardımcı kişinin fiilinden doğan sözleşme sorumluluğunu kaldırmaz.

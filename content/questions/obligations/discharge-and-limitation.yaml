@@ -175,11 +175,11 @@ questions:
 
       6098 sayılı Türk Borçlar Kanunu'na göre bu istemle ilgili aşağıdakilerden hangisi doğrudur?
     options:
-      - text: Yalnız ikinci parti için uyarlama istenebilir.
+      - text: Yalnız henüz teslim edilmeyen ikinci parti için uyarlama istenebilir.
         correct: true
       - text: Her iki parti için de uyarlama istenebilir.
         why: İfa edilmiş edimin uyarlanabilmesi, aşırı ifa güçlüğünden doğan hakların saklı tutulmuş olmasına bağlıdır.
-      - text: Yalnız ilk parti için uyarlama istenebilir.
+      - text: Yalnız teslim edilen ilk parti için uyarlama istenebilir.
         why: Uyarlama için önce ifa etmek gerekmez; tersine, çekincesiz ifa o edim bakımından uyarlama yolunu kapatır.
       - text: Fiyat sabit olduğundan uyarlama istenemez.
         why: Fiyatın sabit belirlenmesi, öngörülemeyen olağanüstü durumlarda uyarlamayı tek başına engellemez.

@@ -146,9 +146,9 @@ questions:
 
       6098 sayılı Türk Borçlar Kanunu'na göre aşağıdakilerden hangisi **yanlıştır**?
     options:
-      - text: Şirket, daraltma kaydı olmadan sözleşme yapmayacağını kanıtlarsa sözleşmeyle bağlı olmaz.
+      - text: Şirket, daraltma kaydı olmasaydı sözleşmeyi yapmayacağını kanıtlarsa diğer hükümlerle de bağlı olmaz.
         correct: true
-      - text: Tartışılarak kabul kaydı, maddeleri genel işlem koşulu olmaktan çıkarmaya tek başına yetmez.
+      - text: Tartışılarak kabul kaydı, maddeleri tek başına genel işlem koşulu olmaktan çıkarmaz.
         why: Önceden tek yanlı hazırlanan koşullar, metne yalnızca tartışıldıkları yazılmakla bu niteliğini yitirmez.
       - text: Hande metni okumuş olsa da hizmetleri daraltma kaydı yazılmamış sayılır.
         why: Düzenleyene karşı taraf aleyhine tek yanlı değişiklik yetkisi veren kayıt, okunmuş olsa da yazılmamış sayılır.

@@ -65,7 +65,7 @@ questions:
         why: Üç aylık bildirim süresi olağan feshe ilişkindir; iflasta güvence verilmemesine dayanan fesihte aranmaz.
       - text: Ancak kira yılı sonunda dava yoluyla sona erdirilebilir.
         why: İflasta güvence verilmemesi, kira yılının sonu beklenmeden kullanılabilen bir fesih hakkı doğurur.
-      - text: Bildirim süresine uyulmadan hemen feshedilebilir.
+      - text: Handan tarafından, bildirim süresine uyulmadan hemen feshedilebilir.
         correct: true
     explanation: >-
       Cemil teslimden sonra iflas etmiş, Handan da hem ona hem iflas masasına yazılı olarak uygun süre vermiştir.

@@ -98,7 +98,7 @@ questions:
         why: Gecikme cezası ifanın yerine değil yanında istenir; teknenin geri verilmesi düşen cezayı yeniden doğurmaz.
       - text: Rıza kusurlu olduğundan cezanın tamamını isteyebilir.
         why: Borçlunun kusurlu olması, ifayı çekincesiz kabul eden alacaklının gecikme cezası hakkını korumaz.
-      - text: İfayı çekincesiz kabul ettiğinden cezayı isteyemez.
+      - text: Gecikmiş ifayı çekince koymadan kabul ettiğinden cezayı isteyemez.
         correct: true
     explanation: >-
       Gecikme için kararlaştırılan ceza ifayla birlikte istenebilir; fakat ifayı çekincesiz kabul eden alacaklı bu
@@ -136,7 +136,7 @@ questions:
         why: Sözleşmenin hüküm doğurması gerçekleşeceği belli olmayan bir olguya bırakılmışsa koşul geciktiricidir.
       - text: Başvuru kabul edilirse bekleme dönemindeki süt geliri Zehra'da kalır.
         why: Şeyi koşuldan önce teslim alan alacaklı, koşul gerçekleşince o zamana kadarki yararların sahibi olur.
-      - text: Başvuru kabul edilirse satış marttan itibaren hüküm doğurur.
+      - text: Başvuru kabul edilirse satış, kurulduğu mart ayından itibaren hüküm doğurmuş sayılır.
         correct: true
       - text: Başvuru reddedilirse Zehra elde ettiği yararları geri verir.
         why: Geciktirici koşul gerçekleşmezse, şeyi önceden teslim almış olan alacaklı sağladığı yararları iade eder.

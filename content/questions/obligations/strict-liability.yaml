@@ -10,15 +10,15 @@ questions:
 
       6098 sayılı Türk Borçlar Kanunu'na göre Sevgi'nin sorumluluğu hakkında aşağıdakilerden hangisi doğrudur?
     options:
-      - text: İspatladığı hususlar, sorumluluktan kurtulması için tek başına yeterlidir.
+      - text: İspatladığı hususlar, sorumluluktan kurtulması için yeterlidir.
         why: İşletme faaliyetinden doğan zararda seçim, talimat ve gözetimdeki özenin ispatı tek başına yetmez.
-      - text: Ancak Ufuk, mağazadaki iş düzeninin bozuk olduğunu ispatlarsa sorumlu olur.
+      - text: Ancak Ufuk, çalışma düzeninin bozuk olduğunu ispatlarsa sorumlu olur.
         why: Çalışma düzeni konusunda ispat yükü zarar görende değil, işletmede adam çalıştırandadır.
-      - text: Kanun kurtuluş kanıtı tanımadığından, neyi ispatlarsa ispatlasın sorumludur.
+      - text: Kanun kurtuluş kanıtı tanımadığından sorumluluktan kurtulamaz.
         why: Adam çalıştıranın sorumluluğu kusura dayanmaz, fakat kanun ona kurtuluş kanıtı getirme imkânı tanır.
-      - text: Zararın ancak Tolga'dan tahsil edilemeyen kısmından sorumlu tutulabilir.
+      - text: Zararın ancak Tolga'dan tahsil edilemeyen kısmından sorumludur.
         why: Adam çalıştıranın sorumluluğu ikinci derecede değildir; zarar gören doğrudan ona başvurabilir.
-      - text: İş düzeninin zararı önlemeye elverişli olduğunu da ispatlarsa kurtulur.
+      - text: Çalışma düzeninin zararı önlemeye elverişli olduğunu da ispatlarsa sorumlu olmaz.
         correct: true
     explanation: >-
       Zarar bir işletmenin faaliyeti dolayısıyla doğduğundan Sevgi'nin seçim, talimat ve gözetimde özen gösterdiğini

@@ -116,13 +116,13 @@ questions:
     options:
       - text: Sözleşmeyi Tuğba feshettiği için yasak sürmektedir.
         why: İşçinin feshi işverene yüklenebilen bir nedene dayanıyorsa rekabet yasağı sona erer.
-      - text: Tuğba yasaktan ancak kararlaştırılan cezayı ödeyerek kurtulabilir.
+      - text: Tuğba yasaktan ancak cezayı ödeyerek kurtulabilir.
         why: Cezayı ödeyerek kurtulma, devam eden bir yasak için söz konusudur; Tuğba'nın yasağı fesihle kalkmıştır.
       - text: Süresi altı ayı aştığı için yasak baştan geçersizdir.
         why: Rekabet yasağında süre sınırı altı ay değil, özel durum ve koşullar dışında iki yıldır.
       - text: Fesih nedeni işverene yüklenebildiği için yasak sona ermiştir.
         correct: true
-      - text: İşveren bir karşı edim üstlenmediği için yasak baştan geçersizdir.
+      - text: Karşı edim öngörülmediği için yasak baştan geçersizdir.
         why: Karşı edim rekabet yasağının geçerlilik koşulu değildir; aşırı yasak sınırlanırken hâkimce gözetilir.
     explanation: >-
       Tuğba sözleşmeyi, ücretinin ödenmemesi gibi işverene yüklenebilen bir nedenle feshetmiştir. Rekabet yasağı
