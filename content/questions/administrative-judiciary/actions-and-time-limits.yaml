@@ -77,13 +77,13 @@ questions:
 
       2577 sayılı İdari Yargılama Usulü Kanunu'na göre Rıza'nın durumuyla ilgili aşağıdakilerden hangisi doğrudur?
     options:
-      - text: Olaydan itibaren bir yıl içinde önce idareye başvurmalıdır.
+      - text: Dava açmadan önce, olaydan itibaren bir yıl içinde idareye başvurmalıdır.
         correct: true
       - text: Olaydan itibaren bir yıl içinde doğrudan dava açmalıdır.
         why: İdari eylemden doğan zararda bir yıllık süre, dava açmak için değil, davadan önce idareye başvurmak için öngörülmüştür.
       - text: Altmış günlük süreyi geçirdiğinden artık tazminat isteyemez.
         why: İdari eylemlerde dava süresi olayla değil, idareye yapılan başvurunun açıkça veya zımnen reddiyle başlar.
-      - text: Olaydan itibaren beş yıl içinde dilediği zaman idareye başvurabilir.
+      - text: Olaydan itibaren beş yıl içinde idareye başvurması yeterlidir.
         why: Beş yıl üst sınırdır; eylemi öğrenen kişi öğrenmeden itibaren bir yıl içinde başvurmak zorundadır.
       - text: Tazminat istemeden önce müdahalenin iptali için dava açmalıdır.
         why: İptal davası idari işlemlere karşı açılır; su sıkılması ise bir idari eylemdir.

@@ -13,9 +13,9 @@ questions:
         why: Süre aşımı, ilk inceleme sırasında görev ve yetkiden sonra gelir; bunu yetkili mahkeme değerlendirir.
       - text: Hasmı düzeltip dilekçeyi belediyeye tebliğ etmelidir.
         why: Yanlış hasım gösterilmişse dilekçe gerçek hasma tebliğ edilir, ancak husumet yetkiden sonra incelenir.
-      - text: Otuz gün içinde eksiği giderilip yenilenmek üzere dilekçeyi reddetmelidir.
+      - text: Otuz gün içinde yenilenmek üzere dilekçeyi reddetmelidir.
         why: Dilekçenin şekil şartlarına uygunluğu ilk incelemenin son basamağıdır.
-      - text: Davayı yetki yönünden reddedip dosyayı Antalya'ya göndermelidir.
+      - text: Davayı yetki yönünden reddedip dosyayı Antalya idare mahkemesine göndermelidir.
         correct: true
       - text: Yetki itirazı gelip gelmeyeceğini görmek için savunmayı beklemelidir.
         why: İdari yargıda yetki kamu düzenindendir ve itiraz beklenmeden ilk incelemede gözetilir.

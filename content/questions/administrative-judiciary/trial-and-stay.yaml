@@ -94,7 +94,7 @@ questions:
         why: Savunma beklenmeden durdurma, uygulanmakla etkisi tükenecek işlemlere özgüdür; kamu görevlisinin naklen atanması bunlardan sayılmaz.
       - text: Savunmayı beklemeden, Zehra teminat yatırdığında
         why: Teminat gösterilmesi, naklen atama davasında savunmayı veya savunma süresini bekleme şartını kaldırmaz.
-      - text: Savunma alındığında veya savunma süresi geçtiğinde
+      - text: İdarenin ilk savunması alındığında veya savunma süresi geçtiğinde
         correct: true
       - text: İdarenin ikinci savunmasıyla dosya tekemmül ettiğinde
         why: Yürütmenin durdurulması için dosyanın tekemmülü gerekmez; ilk savunmanın alınması veya süresinin geçmesi yeter.

@@ -81,7 +81,7 @@ questions:
 
       1982 Anayasası'na göre yönetim kurulunun görevine aşağıdaki yollardan hangisiyle son verilebilir?
     options:
-      - text: Cumhuriyet savcısının istemi üzerine mahkeme kararıyla
+      - text: Kanunda gösterilen merciin veya savcının istemi üzerine mahkeme kararıyla
         correct: true
       - text: Denetim raporu üzerine ilgili bakanın kararıyla
         why: Devletin meslek kuruluşları üzerindeki idari ve mali denetimi, bakana amaç dışı faaliyet nedeniyle organın görevine son verme yetkisi tanımaz.

@@ -231,7 +231,7 @@ questions:
     options:
       - text: Kurul, kademe ilerlemesinin durdurulması cezasını doğrudan kendisi verir.
         why: Yüksek disiplin kurulu, istenen cezanın yerine daha hafif de olsa başka bir ceza belirleyemez.
-      - text: Kurul istemi reddeder; atamaya yetkili amir 15 gün içinde başka ceza verebilir.
+      - text: Kurul istemi reddeder; atamaya yetkili amir 15 gün içinde başka bir disiplin cezası verebilir.
         correct: true
       - text: Kurul istemi reddeder; atamaya yetkili amir 30 gün içinde çıkarma cezası verebilir.
         why: Ret üzerine amire tanınan yetki, reddedilen cezayı değil, 15 gün içinde başka bir disiplin cezasını vermektir.

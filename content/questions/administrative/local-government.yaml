@@ -93,7 +93,7 @@ questions:
         why: Görevi terk hâlinde İçişleri Bakanlığı karar veren değil, Danıştaya başvuran makamdır.
       - text: İçişleri Bakanlığının başvurusu üzerine Danıştay kararıyla sona erer.
         correct: true
-      - text: Belediye meclisinin dörtte üç çoğunlukla alacağı kararla doğrudan sona erer.
+      - text: Belediye meclisinin dörtte üç oyuyla doğrudan sona erer.
         why: Dörtte üç çoğunluk yetersizlik kararında aranır; o karar da ancak Danıştay uygun görürse başkanı düşürür.
       - text: Terk süresi otuz günü aşmadığından sona erdirilemez.
         why: Mazeretsiz ve kesintisiz terkin yirmi günü aşması yeterlidir; otuz günlük bir eşik yoktur.

@@ -130,9 +130,9 @@ questions:
         why: Cumhurbaşkanının onayı, bakanlık yönetmeliğini Cumhurbaşkanlığı kararnamesine dönüştürmez.
       - text: Doğmaz; bunun tek yolu kanun çıkarılmasıdır.
         why: Kanun tek yol değildir; Anayasa, Cumhurbaşkanlığı kararnamesiyle de kamu tüzel kişiliği kurulmasına izin verir.
-      - text: Doğmaz; kanun veya Cumhurbaşkanı yönetmeliği çıkarılması gerekir.
+      - text: Doğmaz; kanun veya Cumhurbaşkanı yönetmeliği gerekir.
         why: Anayasa'nın kanun yanında saydığı işlem Cumhurbaşkanının yönetmeliği değil, Cumhurbaşkanlığı kararnamesidir.
-      - text: Doğmaz; kanun veya Cumhurbaşkanlığı kararnamesi gerekir.
+      - text: Doğmaz; kanun veya Cumhurbaşkanlığı kararnamesi çıkarılması gerekir.
         correct: true
     explanation: >-
       Bakanlık, görev alanında yönetmelik çıkarabilir; fakat yalnızca yönetmeliğe dayanarak yeni bir kamu tüzel

@@ -117,7 +117,7 @@ questions:
         why: Tedbirden sonra esas karar için öngörülen süre bir yıl değil, altı aydır.
       - text: Ancak idarenin istemiyle kaldırılabilir.
         why: Altı aylık sürenin dolmasıyla tedbirin kalkması, idarenin istemde bulunmasına bağlı değildir.
-      - text: Kendiliğinden kalkmıştır.
+      - text: Altı ayın dolmasıyla kendiliğinden ortadan kalkmıştır.
         correct: true
     explanation: >-
       Bölüm, Y istemese de tedbir kararı verebilirdi. Ancak tedbirden sonraki altı ay içinde esas hakkında karar
@@ -173,13 +173,13 @@ questions:
     options:
       - text: Doğrudan kanun hükmüne karşı başvurmalıdır.
         why: Yasama işlemleri doğrudan bireysel başvuru konusu yapılamaz.
-      - text: İşleme karşı dava ve olağan kanun yollarını tüketip başvurmalıdır.
+      - text: İşleme karşı dava açıp olağan kanun yollarını tükettikten sonra başvurmalıdır.
         correct: true
       - text: Doğrudan yönetmelik hükmüne karşı başvurmalıdır.
         why: Yönetmelik gibi düzenleyici idari işlemlere karşı doğrudan bireysel başvuru yolu kapalıdır.
-      - text: Dava açmadan, tebliğden itibaren otuz gün içinde işleme karşı başvurmalıdır.
+      - text: Dava açmadan, otuz gün içinde işleme karşı başvurmalıdır.
         why: Ruhsat iptaline karşı idari yargı yolu açık olduğundan bu yol tüketilmeden bireysel başvuru yapılamaz.
-      - text: İşleme karşı açacağı dava reddedilirse istinafa gitmeden başvurmalıdır.
+      - text: Açacağı dava reddedilirse istinafa gitmeden başvurmalıdır.
         why: İlk derece kararı yetmez; açık olan olağan kanun yollarının da tüketilmesi gerekir.
     explanation: >-
       Kanuna ve yönetmeliğe karşı doğrudan başvuru yapılamaz; başvuruya konu olabilecek olan, bunların Nermin'e

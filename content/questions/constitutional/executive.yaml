@@ -243,7 +243,7 @@ questions:
         why: Anayasa, Meclisin olağanüstü hâl kararnamesini görüşmemesine onay sonucu bağlamaz.
       - text: Olağanüstü hâl sona erene kadar yürürlükte kalır.
         why: Olağanüstü hâlin sürmesi, kararnamenin Mecliste üç ay içinde karara bağlanması şartını kaldırmaz.
-      - text: Kendiliğinden yürürlükten kalkmıştır.
+      - text: Süresinde karara bağlanmadığı için kendiliğinden yürürlükten kalkmıştır.
         correct: true
       - text: Deprem mücbir sebep olduğundan görüşülene kadar yürürlükte kalır.
         why: Mücbir sebep istisnası, ancak Meclis bu sebeple toplanamıyorsa uygulanır.

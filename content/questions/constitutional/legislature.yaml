@@ -82,7 +82,7 @@ questions:
 
       1982 Anayasası'na göre aşağıdakilerden hangisi doğrudur?
     options:
-      - text: Salt çoğunluk sağlandığından Cumhurbaşkanı kanunu yayımlamak zorundadır.
+      - text: Salt çoğunluk sağlandığından kanunun yayımlanması zorunludur.
         why: Geri gönderilen kanunu yayımlama zorunluluğu, metin üye tamsayısının salt çoğunluğuyla aynen kabul edilirse doğar.
       - text: Beşte üç çoğunluk sağlanmadığından kanun reddedilmiş sayılır.
         why: Geri gönderilen olağan bir kanunun yeniden kabulü için beşte üç çoğunluk aranmaz.
@@ -90,7 +90,7 @@ questions:
         why: Cumhurbaşkanı yalnızca Anayasa değişikliğine ilişkin kanunları halkoyuna sunabilir.
       - text: Cumhurbaşkanı yayımlamazsa kanunu TBMM Başkanı yayımlar.
         why: Anayasa, TBMM Başkanına Cumhurbaşkanının yerine kanun yayımlama yetkisi vermez.
-      - text: Cumhurbaşkanı kanunu Meclise bir kez daha geri gönderebilir.
+      - text: Cumhurbaşkanı, değiştirilen kanunu Meclise bir kez daha geri gönderebilir.
         correct: true
     explanation: >-
       320 oy üye tamsayısının salt çoğunluğunu aşsa da Meclis kanunu aynen kabul etmemiş, değiştirmiştir.
@@ -264,13 +264,13 @@ questions:
 
       1982 Anayasası'na göre yeni bütçe kanunu kabul edilinceye kadar harcamalar neye göre yapılır?
     options:
-      - text: Cumhurbaşkanlığı kararnamesiyle yürürlüğe konulacak geçici bütçeye
+      - text: Cumhurbaşkanının kararnameyle çıkaracağı geçici bütçeye
         why: Geçici bütçe kararnameyle değil, kanunla çıkarılır.
-      - text: Önceki yılın, ödenekleri hiç artırılmadan uygulanan bütçesine
+      - text: Önceki yılın, artırılmadan uygulanan bütçesine
         why: Geçici bütçe de çıkarılamazsa önceki yılın bütçesi aynen değil, yeniden değerleme oranında artırılarak uygulanır.
-      - text: Önceki yılın, yeniden değerleme oranında artırılan bütçesine
+      - text: Önceki yılın, yeniden değerleme oranına göre artırılan bütçesine
         correct: true
-      - text: Önceki yılın, tüketici fiyatlarındaki artış kadar artırılan bütçesine
+      - text: Önceki yılın, TÜFE'deki değişime göre artırılan bütçesine
         why: Önceki yıl bütçesinin artırılmasında ölçü tüketici fiyat endeksi değil, yeniden değerleme oranıdır.
       - text: Cumhurbaşkanının Meclise sunmuş olduğu bütçe teklifine
         why: Meclisin kabul etmediği bütçe teklifi, malî yılın başlamasıyla kendiliğinden yürürlüğe girmez.

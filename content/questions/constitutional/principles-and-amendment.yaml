@@ -10,13 +10,13 @@ questions:
 
       1982 Anayasası'na göre bu değişiklikle ilgili aşağıdakilerden hangisi doğrudur?
     options:
-      - text: İmza sayısı yetersiz olduğundan usulünce teklif edilmemiştir.
+      - text: İmza sayısı yetersiz olduğundan teklif geçersizdir.
         why: Anayasa değişikliği teklifi için üye tamsayısının üçte biri, yani 200 imza yeterlidir.
       - text: Oy sayısı yetersiz olduğundan reddedilmiş sayılır.
         why: Anayasa değişikliği teklifinin kabulü için üye tamsayısının beşte üçü, yani 360 oy yeterlidir.
-      - text: Halkoyuna sunulup sunulmaması Cumhurbaşkanının takdirindedir.
+      - text: Halkoyuna sunulması Cumhurbaşkanının takdirindedir.
         why: Halkoylaması, ancak en az üçte iki çoğunlukla (400 oy) kabul edilen değişikliklerde Cumhurbaşkanının takdirindedir.
-      - text: Halkoyuna sunulmak üzere yayımlanması zorunludur.
+      - text: Halkoyuna sunulmak üzere Resmî Gazete'de yayımlanması zorunludur.
         correct: true
       - text: Halkoylamasına gerek olmadan yayımlanarak yürürlüğe girer.
         why: Bir Anayasa değişikliğinin halkoylaması yapılmadan yürürlüğe girebilmesi için en az 400 oyla kabulü gerekir.

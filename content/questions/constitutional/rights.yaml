@@ -159,7 +159,7 @@ questions:
         why: Genel sağlığın korunması, toplantı ve gösteri yürüyüşü hakkı için Anayasa'da sayılan sınırlama sebeplerindendir.
       - text: Cumhurbaşkanlığı kararnamesiyle yapılmadığı için Anayasa'ya aykırıdır.
         why: Olağan dönemde temel haklar Cumhurbaşkanlığı kararnamesiyle de sınırlanamaz.
-      - text: Kanunla öngörülmediği için Anayasa'ya aykırıdır.
+      - text: Kanuni dayanağı olmayan bir idari işlemle getirildiği için Anayasa'ya aykırıdır.
         correct: true
     explanation: >-
       Genel sağlık, gösteri yürüyüşü hakkı için geçerli bir sınırlama sebebidir; ancak olağan dönemde sınırlama

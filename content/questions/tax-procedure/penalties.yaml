@@ -123,7 +123,7 @@ questions:
 
       213 sayılı Vergi Usul Kanunu'na göre savcı, sahte belge düzenleme suçu bakımından ne yapmalıdır?
     options:
-      - text: Vergi dairesinden inceleme isteyip dava için sonucunu beklemelidir.
+      - text: Vergi dairesinden inceleme isteyip kamu davası için sonucunu beklemelidir.
         correct: true
       - text: Hemen kamu davası açıp durumu vergi dairesine bildirmelidir.
         why: Savcının kendisinin öğrendiği sahte belge suçunda deliller yeterli olsa da inceleme sonucu bildirilmeden dava açılamaz.

@@ -123,7 +123,7 @@ questions:
         why: Sürelerin durması için mücbir sebebin ya malum olması ya da ilgilisince kanıtlanması veya belgelenmesi gerekir.
       - text: Mücbir sebep sürdükçe beyanname verme süresi işlemez.
         why: Vergi ödevlerine ilişkin süreler, mücbir sebep ortadan kalkana kadar durur.
-      - text: Mücbir sebep tarh zamanaşımı süresini etkilemez.
+      - text: Mücbir sebep yüzünden işlemeyen süreler tarh zamanaşımına eklenmez.
         correct: true
     explanation: >-
       Mücbir sebep, mükellefin ödevlerine ilişkin süreleri durdururken idareye de zaman kazandırır. Tarh zamanaşımı,

@@ -48,7 +48,7 @@ questions:
         why: Zamanaşımı, ödeme emrine karşı ileri sürülebilecek üç sebepten biridir.
       - text: Borcun bir kısmının ödendiği
         why: Kısmi ödeme, itiraz edilen kısım ve miktarı açıkça gösterilerek ödeme emrine karşı ileri sürülebilir.
-      - text: Matrahın yüksek takdir edildiği
+      - text: Matrahın olduğundan yüksek takdir edildiği
         correct: true
       - text: Borcun tamamının daha önce ödendiği
         why: Borcun tümüyle ödendiği savunması, böyle bir borcun bulunmadığı iddiası kapsamındadır.

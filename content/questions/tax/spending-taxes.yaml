@@ -79,11 +79,11 @@ questions:
     options:
       - text: Kalan vergi yatırılınca cezayı aramadan sureti vermelidir.
         why: Noterin suret verebilmesi için eksik verginin yanında cezasının da ödenmesi gerekir.
-      - text: Kalan vergi ve cezası ödenene kadar suret vermemelidir.
+      - text: Verginin kalan kısmı ile cezası ödenene kadar sureti vermemelidir.
         correct: true
       - text: Onay istenmediğinden ödeme aramadan sureti vermelidir.
         why: Damga vergisi eksik ödenmiş kâğıtlara ilişkin yasak, tasdik kadar suret vermeyi de kapsar.
-      - text: Eksikliği tutanakla tespit ettikten sonra sureti vermelidir.
+      - text: Eksikliği tutanakla tespit edip sureti vermelidir.
         why: Tutanakla tespit resmî daire memurlarının ödevidir; tutanak tutmak noterin suret verme yasağını kaldırmaz.
       - text: Levent'ten yazılı ödeme taahhüdü alarak sureti vermelidir.
         why: Ödeme taahhüdü yetmez; kanun, suretten önce vergi ile cezanın ödenmiş olmasını arar.
