@@ -87,7 +87,7 @@ questions:
         why: Kanun yararına bozmada daire, ancak hükümlünün cezasını kaldırmak veya hafifletmek için doğrudan hüküm kurar.
       - text: Mahkeme bozmaya uymak ile direnmek arasında seçim yapar.
         why: Kanun yararına bozma kararına karşı direnme olanağı yoktur.
-      - text: Suat yeniden yargılanmaz ve cezalandırılmaz.
+      - text: Bozma Suat aleyhine sonuç doğurmaz ve yeniden yargılama yapılmaz.
         correct: true
       - text: Savcı aynı fiil için yeni bir iddianame düzenler.
         why: Esası çözen beraatin kanun yararına bozulması aleyhe sonuç doğurmadığından yeni bir davaya dayanak olamaz.

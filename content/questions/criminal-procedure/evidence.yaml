@@ -153,7 +153,7 @@ questions:
         why: İlk kararla verilebilecek gözlem süresi en çok üç haftadır.
       - text: Yetki savcıya ait olduğundan hukuka aykırıdır.
         why: Soruşturmada gözlem altına alma kararını savcı değil, sulh ceza hâkimi verir.
-      - text: İtirazla birlikte yerine getirilmesi durur.
+      - text: İtiraz üzerine yerine getirilmesi kendiliğinden durur.
         correct: true
     explanation: >-
       Karar yetkili hâkimce, usulüne ve üç haftalık sınıra uygun olarak verilmiştir. Bununla birlikte gözlem altına

@@ -88,7 +88,7 @@ questions:
       5271 sayılı Ceza Muhakemesi Kanunu'na göre mahkeme, Tolga'yı yaralamadan mahkûm etmeden önce ne
       yapmalıdır?
     options:
-      - text: Değişikliği bildirip ek savunma olanağı tanımalıdır.
+      - text: Suçun niteliğindeki değişikliği bildirip ek savunma olanağı tanımalıdır.
         correct: true
       - text: Savcılıktan yeni bir iddianame düzenlemesini istemelidir.
         why: Yeni iddianame, dava konusu yapılmamış bir fiil için gerekir; burada aynı fiilin yalnız hukuki niteliği değişmektedir.

@@ -10,9 +10,9 @@ questions:
 
       5237 sayılı Türk Ceza Kanunu'nun içtima hükümlerine göre Kadir nasıl cezalandırılır?
     options:
-      - text: Yalnızca cezası en ağır olan suçtan ceza alır.
+      - text: Fikri içtima nedeniyle yalnızca cezası en ağır olan suçtan ceza alır.
         correct: true
-      - text: Her iki suçtan ayrı ayrı ceza alır.
+      - text: Gerçek içtima nedeniyle her iki suçtan ayrı ayrı ceza alır.
         why: Camın kırılması ile yaralama ayrı fiillerden doğsaydı iki ceza verilirdi; burada fiil tektir.
       - text: Zincirleme suç nedeniyle artırılmış tek ceza alır.
         why: Zincirleme suç aynı suçun birden çok işlenmesini gerektirir; yaralama ile mala zarar verme farklı suçlardır.
@@ -89,7 +89,7 @@ questions:
         why: Fiilin suç olarak da tanımlanması, suçtan yaptırım uygulanamayan hâllerde kabahat yaptırımını engellemez.
       - text: Şikâyetten vazgeçme kabahati de düşürdüğünden verilemez.
         why: Vazgeçme suçun takibini engeller; kabahat sorumluluğunu ortadan kaldırmaz.
-      - text: Suçtan dolayı yaptırım uygulanamadığı için verilir.
+      - text: Suçtan dolayı yaptırım uygulanamadığı için kabahat nedeniyle verilir.
         correct: true
       - text: Verilir; suçtan ceza alsaydı da ayrıca verilecekti.
         why: Kabahatler Kanunu'nun genel kuralına göre suçtan yaptırım uygulanan fiile ayrıca kabahat yaptırımı uygulanmaz.

@@ -14,7 +14,7 @@ questions:
         why: Fiil sırasında on iki yaşını doldurmamış çocuğun, algılama yeteneği bulunsa da ceza sorumluluğu yoktur.
       - text: Kamu davası açmalı, cezanın yarı oranında indirilmesini istemelidir.
         why: Yarı oranındaki indirim, fiil sırasında on iki ile on beş yaş arasında olup kusur yeteneği bulunanlara ilişkindir.
-      - text: Kamu davası açamaz; çocuklara özgü güvenlik tedbiri isteyebilir.
+      - text: Kamu davası açamaz; çocuklara özgü güvenlik tedbiri uygulanmasını isteyebilir.
         correct: true
       - text: Kamu davası açamaz; herhangi bir güvenlik tedbiri de isteyemez.
         why: Ceza sorumluluğunun bulunmaması, çocuklara özgü güvenlik tedbirlerine engel değildir.

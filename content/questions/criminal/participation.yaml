@@ -125,7 +125,7 @@ questions:
         why: Gönüllü vazgeçme sorumluluğu teşebbüse indirmez; vazgeçen ortak teşebbüsten de ceza almaz.
       - text: Müşterek fail olarak cezalandırılır.
         why: Onur fiili Sinan'la birlikte gerçekleştirmemiş, verdiği anahtarı da geri almıştır.
-      - text: Gönüllü vazgeçmeden yararlanır ve cezalandırılmaz.
+      - text: Gönüllü vazgeçmeden yararlanır ve hırsızlıktan cezalandırılmaz.
         correct: true
       - text: Etkin pişmanlıktan yararlanır ve indirimli ceza alır.
         why: Hırsızlıkta etkin pişmanlık, suç tamamlandıktan sonra zararın giderilmesidir; Onur suçtan önce vazgeçmiştir.

@@ -11,7 +11,7 @@ questions:
         why: Bir fiilin cezalandırılabilmesi, kanunda açıkça suç olarak gösterilmesine bağlıdır.
       - text: Kanunda yer almayan bir güvenlik tedbirine hükmedilemez.
         why: Kanunilik ilkesi cezalar gibi güvenlik tedbirlerini de kapsar.
-      - text: Olağan dönem Cumhurbaşkanlığı kararnamesiyle suç konulabilir.
+      - text: Olağan dönemde çıkarılan Cumhurbaşkanlığı kararnamesiyle suç ve ceza konulabilir.
         correct: true
       - text: Yönetmelikle, adli para cezası gerektiren bir suç dahi oluşturulamaz.
         why: İdare, cezanın türü ne olursa olsun düzenleyici işlemle suç ve ceza yaratamaz.

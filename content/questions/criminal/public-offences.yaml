@@ -171,7 +171,7 @@ questions:
 
       5237 sayılı Türk Ceza Kanunu'na göre aşağıdakilerden hangisi **yanlıştır**?
     options:
-      - text: (M), yalnızca denetim görevini ihmalden sorumludur.
+      - text: (M), zimmetten değil, yalnızca denetim görevinin ihmalinden sorumludur.
         correct: true
       - text: (V)'nin paraları harcaması zimmet suçunu oluşturur.
         why: Kamu görevlisinin görevi nedeniyle elinde bulunan parayı mal edinmesi zimmettir.

@@ -119,9 +119,9 @@ questions:
 
       2004 sayılı İcra ve İflas Kanunu'na göre avukat, bu tebliğden itibaren ne yapmalıdır?
     options:
-      - text: On beş günde menfi tespit davası açmalı, belgesini yirmi günde icra dairesine vermelidir.
+      - text: On beş günde menfi tespit davası açmalı, davanın belgesini yirmi günde icra dairesine vermelidir.
         correct: true
-      - text: Yedi günde icra dairesine başvurmalı, Zafer'in takip borçlusuna borcu olmadığını bildirmelidir.
+      - text: Yedi günde icra dairesine başvurmalı, Zafer'in borcu olmadığını bildirmelidir.
         why: İcra dairesine yedi gün içinde itiraz, birinci ve ikinci haciz ihbarnamelerine karşı tanınmıştır; üçüncü bildirime karşı bu yol yoktur.
       - text: Üç günde icra mahkemesine başvurmalı, gecikmiş itirazda bulunmalıdır.
         why: Gecikmiş itiraz kusursuz bir engel gerektirir; ihbarnameyi önemsememek böyle bir engel değildir.

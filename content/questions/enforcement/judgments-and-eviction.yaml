@@ -75,9 +75,9 @@ questions:
 
       2004 sayılı İcra ve İflas Kanunu'na göre aşağıdakilerden hangisi doğrudur?
     options:
-      - text: Fazla ödeme, yeni bir hüküm gerekmeden Melis'ten geri alınır.
+      - text: Ödemenin borcu aşan kısmı, yeni bir hüküm gerekmeden Melis'ten geri alınır.
         correct: true
-      - text: Fazla ödeme, ancak istirdat davası kazanılırsa Melis'ten geri alınır.
+      - text: Fazla ödeme, ancak istirdat davasıyla Melis'ten geri alınır.
         why: Borcun daha az olduğu kesin ilamla belirlendiğinde icranın iadesi için ayrı bir dava gerekmez.
       - text: Ödemenin tamamı, yeni bir hüküm gerekmeden Melis'ten geri alınır.
         why: Kesin ilam borcun bir kısmının varlığını saptamışsa icra yalnız fazlası bakımından iade edilir.

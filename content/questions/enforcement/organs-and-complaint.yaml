@@ -50,7 +50,7 @@ questions:
 
       2004 sayılı İcra ve İflas Kanunu'na göre hâkim ne yapmalıdır?
     options:
-      - text: Şikâyeti inceleyip karara bağlamalıdır.
+      - text: Şikâyeti tarafların yokluğunda inceleyip karara bağlamalıdır.
         correct: true
       - text: Dosyayı yenileninceye kadar işlemden kaldırmalıdır.
         why: Hukuk davalarında iki tarafın da gelmemesine bağlanan işlemden kaldırma, şikâyet duruşmasında uygulanmaz.

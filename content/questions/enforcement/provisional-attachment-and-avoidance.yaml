@@ -106,7 +106,7 @@ questions:
         why: İptal davasını kazanan alacaklı malın mülkiyetini değil, alacağını o maldan cebrî icrayla alma yetkisini kazanır.
       - text: Dairenin tüm değerinin Zeki tarafından kendisine ödenmesini
         why: Nakden tazmin, üçüncü kişinin malı elden çıkardığı durum içindir ve davacının alacağını aşamaz.
-      - text: Dairenin Zeki adına kayıtlıyken haczedilip satılmasını
+      - text: Dairenin, Zeki adına olan tapu kaydı düzeltilmeden haczedilip satılmasını
         correct: true
       - text: Daire yerine Zeki'nin diğer mallarının haczedilip satılmasını
         why: Mal üçüncü kişinin elindeyken iptal kararı, takip konusu alacak için yalnız o mal üzerinde cebrî icra yetkisi verir.

@@ -10,13 +10,13 @@ questions:
 
       2004 sayılı İcra ve İflas Kanunu'na göre bu tarihte hukuki durum nedir?
     options:
-      - text: Haciz sürer; satış süresinde istendiği için giderler şimdi yatırılabilir.
+      - text: Haciz sürer; satış süresinde istenmiş sayılır.
         why: Giderleri peşin yatırılmayan satış talebi hiç yapılmamış sayılır ve süreyi korumaz.
-      - text: Haciz kalkmıştır; takip ise varlığını sürdürür.
+      - text: Makine üzerindeki haciz kalkmıştır; takip ise varlığını sürdürür.
         correct: true
       - text: Haciz sürer; giderler için Dilek'e on beş gün süre verilir.
         why: On beş günlük tamamlama süresi, peşin yatırılan tutarın satış işlemleri sırasında yetersiz kalması hâlinde verilir.
-      - text: Haciz kalkmıştır; takip de bütünüyle düşmüştür.
+      - text: Makine üzerindeki haciz kalkmıştır; takip de düşmüştür.
         why: Haciz yoluyla takipte satışın süresinde istenmemesi takibi düşürmez, o mal üzerindeki haczi kaldırır.
       - text: Haciz sürer; satış isteme süresi bir yıl uzamıştır.
         why: Bir yıllık uzama, satışı süresinde ve usulünce istenen malın artırmada satılamaması hâline özgüdür.

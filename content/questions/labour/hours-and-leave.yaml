@@ -134,9 +134,9 @@ questions:
 
       4857 sayılı İş Kanunu'na göre yaptırılacak bu çalışmayla ilgili aşağıdakilerden hangisi **yanlıştır**?
     options:
-      - text: Üç saati aşmamak üzere pazar günleri yaptırılabilir.
+      - text: Günde üç saati aşmamak üzere pazar günleri de yaptırılabilir.
         correct: true
-      - text: Fabrikanın kapalı kalmasını izleyen üçüncü ayda yaptırılabilir.
+      - text: Bu iki günü izleyen üçüncü ayda yaptırılabilir.
         why: Telafi çalışması için kanunun tanıdığı süre dört ay olduğundan üçüncü ayda yaptırılması mümkündür.
       - text: Günlük çalışmaya üç saat eklenerek yaptırılabilir.
         why: Üç saat telafi çalışmasının günlük sınırıdır; toplam on buçuk saat de on bir saatlik üst sınırın altındadır.

@@ -126,7 +126,7 @@ questions:
         why: Değişiklik önerisinin kabul edilmemesi sözleşmeyi sona erdirmez; bunun için ayrıca fesih gerekir.
       - text: İşveren sözleşmeyi haklı nedenle derhal feshedebilir.
         why: Öneriyi kabul etmemek haklı neden değildir; işveren geçerli nedeni yazılı açıklayıp bildirim süresine uyarak fesih yapabilir.
-      - text: Değişiklik, yazılı kabulü olmadığı için Sevgi'yi bağlamaz.
+      - text: Değişiklik, süresinde yazılı olarak kabul edilmediği için Sevgi'yi bağlamaz.
         correct: true
       - text: Sevgi'nin bir aylık kanuni cevap süresi henüz dolmamıştır.
         why: Esaslı değişiklik önerisini kabul süresi bir ay değil, altı iş günüdür.

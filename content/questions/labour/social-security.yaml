@@ -89,7 +89,7 @@ questions:
     options:
       - text: Kurum öder; bildirim süresinde yapıldığından işverene başvuramaz.
         why: İşverenin Kuruma bildirim süresi kazayı izleyen üç iş günüdür; kolluğa haber verilmesi bunun yerini tutmaz.
-      - text: Kurum öder; bildirime kadarki kısmını işverenden tahsil eder.
+      - text: Kurum öder; bildirim tarihine kadar işleyen kısmını işverenden tahsil eder.
         correct: true
       - text: Kurum öder; kırk günlük tutarın tamamını işverenden tahsil eder.
         why: Geç bildirim, işvereni ödeneğin yalnızca bildirim tarihine kadar işleyen kısmından sorumlu kılar.

@@ -81,9 +81,9 @@ questions:
 
       4857 sayılı İş Kanunu'na göre avukat hangi görüşü bildirmelidir?
     options:
-      - text: Olayın üzerinden bir yıl geçtiği için fesih hakkı düşmüştür.
+      - text: Fesih hakkı olaydan bir yıl sonra düşmüştür.
         why: İşçi olaydan maddi çıkar sağlamışsa fiilden itibaren işleyen bir yıllık süre uygulanmaz.
-      - text: Fesih hakkı hiçbir süreye bağlı olmadan kullanılabilir.
+      - text: Fesih hakkı bu olayda süreye bağlı değildir.
         why: İşçinin maddi çıkar sağlaması yalnız bir yıllık süreyi kaldırır; altı iş günlük süre yine işler.
       - text: Fesih için öğrenmeden itibaren altı iş günü süre vardır.
         correct: true
