@@ -2,10 +2,10 @@
   articles:
     4721/337: a72983ab4c1233b2
     4721/336: 892467fc58d71c51
-  sheet: 74de86d6be913568
-  solvedBy: [model-05a]
-  item: e1ff6d1abc32fcc7
-  readBy: model-05a
+  sheet: f31247ea044fe9f2
+  solvedBy: [model-e2]
+  item: 0f519357b502422b
+  readBy: model-e2
   readOn: 2027-01-08
 05-044:
   articles:

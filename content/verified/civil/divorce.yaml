@@ -3,10 +3,10 @@
     4721/161: 4043fc87ab4ea932
     4721/162: a2d34bdfca7b6539
     4721/163: 35650371c55a9f7f
-  sheet: 5b8e735bf90e776e
-  solvedBy: [model-04a]
-  item: a04efc6b05e9cd99
-  readBy: model-04a
+  sheet: 522593a2f2dd9a7f
+  solvedBy: [model-e2]
+  item: 1ba7da1583b6f96e
+  readBy: model-e2
   readOn: 2027-01-08
 05-027:
   articles:
@@ -35,10 +35,10 @@
 05-030:
   articles:
     4721/166: b7dce3e6de040197
-  sheet: 8dfc33e92adf99bb
-  solvedBy: [model-04a]
-  item: 27ea810d2cde8e16
-  readBy: model-04a
+  sheet: 2f8a79daf2391690
+  solvedBy: [model-e2]
+  item: 1444e62f06d5eaec
+  readBy: model-e2
   readOn: 2027-01-08
 05-031:
   articles:

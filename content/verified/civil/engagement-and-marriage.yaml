@@ -4,10 +4,10 @@
     4721/120: 9d6a4b41d318862a
     4721/119: da9fe463bb2ea72d
     4721/123: 11b64b2636d8862a
-  sheet: 4fed271316d09532
-  solvedBy: [model-04a]
-  item: c7371bf5669920ce
-  readBy: model-04a
+  sheet: 7aec13b2afd35dd3
+  solvedBy: [model-e2]
+  item: 119a5858806b0339
+  readBy: model-e2
   readOn: 2027-01-08
 05-021:
   articles:

@@ -1,20 +1,20 @@
 05-074:
   articles:
     4721/1020: 188c801360b1f77e
-  sheet: a65bfe3116967be9
-  solvedBy: [model-06a]
-  item: 0e5444162cb43b6f
-  readBy: model-06a
+  sheet: 8a19cc71689e31e1
+  solvedBy: [model-e2]
+  item: a3342c5e1520873b
+  readBy: model-e2
   readOn: 2027-01-08
 05-075:
   articles:
     4721/1025: 1fffba4390d33fff
     4721/1023: e7c72d34e6ac6500
     4721/1024: 72931ddc3b54bea0
-  sheet: c3cbef83d46aeeb2
-  solvedBy: [model-06a]
-  item: 82a9c3aebddf1472
-  readBy: model-06a
+  sheet: 34dc7d7b0a88bc71
+  solvedBy: [model-e2]
+  item: 73770a88ff821f66
+  readBy: model-e2
   readOn: 2027-01-08
 05-076:
   articles:

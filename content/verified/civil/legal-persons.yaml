@@ -41,10 +41,10 @@
     4721/102: 199c31362b6e9685
     1512/53: bcfce743c07b8f69
     1512/89: 981a1a49acc33736
-  sheet: dbf788e7fdd96e32
-  solvedBy: [model-04a]
-  item: a690eab1561052be
-  readBy: model-04a
+  sheet: e3f1755691020dee
+  solvedBy: [model-e2]
+  item: ad61d51b009dcbf6
+  readBy: model-e2
   readOn: 2027-01-08
 05-019:
   articles:

@@ -4,10 +4,10 @@
     4721/285: b5ecdd32513b9b43
     4721/290: c8bb157e1e42a219
     4721/286: 0edc790c5bdb0b37
-  sheet: 435295da056bd729
-  solvedBy: [model-05a]
-  item: d3f44870eca19d86
-  readBy: model-05b
+  sheet: f345256f4091e863
+  solvedBy: [model-e2]
+  item: 9cff59a81d5cef9c
+  readBy: model-e2
   readOn: 2027-01-08
 05-040:
   articles:

@@ -18,10 +18,10 @@
 05-013:
   articles:
     4721/25: 88c591f7cca65d50
-  sheet: b8cd8bfdb42946ed
-  solvedBy: [model-04a]
-  item: 1caa55ad22ab2e13
-  readBy: model-04a
+  sheet: c4ca1836196033a2
+  solvedBy: [model-e2]
+  item: 1879114d97c1fca0
+  readBy: model-e2
   readOn: 2027-01-08
 05-d04:
   articles:

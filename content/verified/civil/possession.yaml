@@ -31,10 +31,10 @@
     4721/984: b43f41280c3a3677
     4721/982: 8411d210e882d366
     4721/992: c7ff13ca7a2b8969
-  sheet: a391fb22b43eefc0
-  solvedBy: [model-06a]
-  item: f787a8d6e62354a0
-  readBy: model-06a
+  sheet: 44be60a74a1e454f
+  solvedBy: [model-e2]
+  item: 7b67f601a6e5ecbc
+  readBy: model-e2
   readOn: 2027-01-08
 05-072:
   articles:

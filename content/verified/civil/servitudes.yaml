@@ -32,10 +32,10 @@
   articles:
     4721/791: 9d0a7113e5be270b
     4721/785: 126803f5d3e332d0
-  sheet: ca97a54c3f63f8bd
-  solvedBy: [model-06a]
-  item: d003332037e8f3b6
-  readBy: model-06a
+  sheet: 2b6eb5a6d5ea9ed7
+  solvedBy: [model-e2]
+  item: b88c542046bab6f5
+  readBy: model-e2
   readOn: 2027-01-08
 05-d49:
   articles:

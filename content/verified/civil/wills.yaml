@@ -2,10 +2,11 @@
   articles:
     4721/502: 5538fea7f27e9c9d
     4721/503: 55c32d436a1c7a3e
-  sheet: 9ad10a0c25c81db0
-  solvedBy: [model-05a]
-  item: b22478a75097e44d
-  readBy: model-05a
+    4721/12: 75d0f3bed3a0cf3a
+  sheet: 5f24ed51bc83883c
+  solvedBy: [model-e2]
+  item: eeee1ed1e8cb01a3
+  readBy: model-e2
   readOn: 2027-01-08
 05-054:
   articles:
@@ -24,10 +25,10 @@
     4721/538: 57361b34af894a02
     4721/544: 047cb24e212a301f
     4721/542: 9cd33a3efc0958c8
-  sheet: 8e8c04928677d439
-  solvedBy: [model-05a]
-  item: 03f1c8f01d848462
-  readBy: model-05a
+  sheet: 38e9ea1d1955c1f2
+  solvedBy: [model-e2]
+  item: 61e5b38e14fd05f8
+  readBy: model-e2
   readOn: 2027-01-08
 05-056:
   articles:
@@ -52,10 +53,10 @@
     4721/535: 34dd2dcfd4589350
     4721/534: 57afd9072118dfae
     4721/539: e2d477fd595744b0
-  sheet: 13d9b50b06944587
-  solvedBy: [model-05a]
-  item: f8beea2fab5f7912
-  readBy: model-05a
+  sheet: 67f8fdb52f1c7df4
+  solvedBy: [model-e2]
+  item: 01957ab4258df5aa
+  readBy: model-e2
   readOn: 2027-01-08
 05-d27:
   articles:

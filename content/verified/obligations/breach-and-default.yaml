@@ -32,10 +32,10 @@
     6098/116: fe6bf67e02bdf1e9
     6098/115: be85e0f9c9a53c55
     6098/66: a12998603bad2ab1
-  sheet: 671ec42c4caad312
-  solvedBy: [model-07a]
-  item: 23c3aec646eec898
-  readBy: model-07a
+  sheet: 7a574a3d4de24e76
+  solvedBy: [model-e2]
+  item: d4c918275d86856c
+  readBy: model-e2
   readOn: 2027-01-08
 06-035:
   articles:

@@ -42,10 +42,10 @@
   articles:
     6098/138: 3add7b5d78f049c6
     6098/136: 9fe0d3f6aaab7926
-  sheet: 682d2b676bccb50c
-  solvedBy: [model-08a]
-  item: 1a9b995f25ce66e0
-  readBy: model-08a
+  sheet: f2f5fce3a9c8ea34
+  solvedBy: [model-e2]
+  item: d39a19a83ee2f560
+  readBy: model-e2
   readOn: 2027-01-08
 06-041:
   articles:

@@ -35,10 +35,10 @@
     6098/24: 5b543beb2626e907
     6098/20: 3474bfb0f78d66af
     6098/23: 0382b62e747c4c96
-  sheet: 5e60f13ba57b59c2
-  solvedBy: [model-06a]
-  item: 8736e9de8e868088
-  readBy: model-06a
+  sheet: 61267b68a50f2661
+  solvedBy: [model-e2]
+  item: 0a534f537d055b71
+  readBy: model-e2
   readOn: 2027-01-08
 06-005:
   articles:

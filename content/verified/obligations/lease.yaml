@@ -15,10 +15,10 @@
     6098/332: 782fdbc7a20132f1
     6098/347: e5fc7df397d54783
     6098/329: 9e7ae146d9bbdc8f
-  sheet: 9273143f11282952
-  solvedBy: [model-08a]
-  item: f6217b9efdbfd3d3
-  readBy: model-08a
+  sheet: 1cb74adadef20afa
+  solvedBy: [model-e2]
+  item: 3e3980c7d285dcd8
+  readBy: model-e2
   readOn: 2027-01-08
 06-061:
   articles:

@@ -10,11 +10,12 @@
 06-013:
   articles:
     6098/43: 295a787a9ee22ba6
+    4721/14: 018d16685653a25d
     1512/79: be14397a9c957a01
-  sheet: 63cdc382d1be5cd0
-  solvedBy: [model-07a]
-  item: 09a29a088c62ef7f
-  readBy: model-07a
+  sheet: d72b00f36194a18a
+  solvedBy: [model-e2]
+  item: 8449635c4abfd3dc
+  readBy: model-e2
   readOn: 2027-01-08
 06-014:
   articles:

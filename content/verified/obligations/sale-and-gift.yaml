@@ -24,10 +24,10 @@
     6098/231: d3e910fc63f92844
     6098/222: 722853f379fd0ab4
     6098/227: e4d6d44eb4bd9a6f
-  sheet: c90459d3cddcebf3
-  solvedBy: [model-08a]
-  item: 0359a9a28731cc7d
-  readBy: model-08a
+  sheet: e3afeb31c6fa77da
+  solvedBy: [model-e2]
+  item: 3f348f2f7badf7bc
+  readBy: model-e2
   readOn: 2027-01-08
 06-054:
   articles:
@@ -49,13 +49,12 @@
   readOn: 2027-01-08
 06-056:
   articles:
-    6098/237: 6e5487038e040189
-    1512/89: 981a1a49acc33736
-    1512/90: e0110110dd885cb3
-  sheet: d57952c1eabb6570
-  solvedBy: [model-08a]
-  item: bb9340013d95d3a9
-  readBy: model-08a
+    6098/239: e167fdd44fb4a59e
+    4721/736: 8490fc9ce430d469
+  sheet: 3966215ba13826ec
+  solvedBy: [model-e2]
+  item: 4c47cd3483ddd362
+  readBy: model-e2
   readOn: 2027-01-08
 06-057:
   articles:

@@ -23,20 +23,20 @@
     6098/179: 5c5779548a822176
     6098/131: d9678c31be80caf9
     6098/180: cacdb2365e310a5f
-  sheet: 38c950d536f45067
-  solvedBy: [model-08a]
-  item: f3b133cc338a5688
-  readBy: model-08a
+  sheet: 56b1599b9427e575
+  solvedBy: [model-e2]
+  item: 956f021d1cc59748
+  readBy: model-e2
   readOn: 2027-01-08
 06-045:
   articles:
     6098/170: 0ef1c1507118cc42
     6098/172: 64cd659dbc4e0450
     6098/175: ff6de390e41275c8
-  sheet: 593f30040703227e
-  solvedBy: [model-08a]
-  item: 54af971cb1af2a86
-  readBy: model-08a
+  sheet: b09d987c7678c28d
+  solvedBy: [model-e2]
+  item: acaa9c2ddc462919
+  readBy: model-e2
   readOn: 2027-01-08
 06-046:
   articles:

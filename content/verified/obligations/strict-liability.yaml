@@ -1,10 +1,10 @@
 06-020:
   articles:
     6098/66: a12998603bad2ab1
-  sheet: 9fcd01e49c67b5d3
-  solvedBy: [model-07a]
-  item: 8978f2628f200fc0
-  readBy: model-07a
+  sheet: e6e064d11bc7fc78
+  solvedBy: [model-e2]
+  item: 155a4c239fc3af4e
+  readBy: model-e2
   readOn: 2027-01-08
 06-021:
   articles:

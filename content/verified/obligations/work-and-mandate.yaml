@@ -30,10 +30,10 @@
     6098/444: 9c4648ebc7a66389
     6098/445: b6cb7309a259fc67
     6098/446: 9fabddbf22ed5cac
-  sheet: 8f37cd8ba53bb7dc
-  solvedBy: [model-08a]
-  item: 7b7ab265ac01ab03
-  readBy: model-08a
+  sheet: 95fba10d0b6d4873
+  solvedBy: [model-e2]
+  item: a4a2f60fa0598875
+  readBy: model-e2
   readOn: 2027-01-08
 06-d31:
   articles:
