@@ -1,10 +1,10 @@
 08-068:
   articles:
     6100/348: 6b1f203d5dde512f
-  sheet: cb1699c9fa43d7c8
-  solvedBy: [model-12a]
-  item: b1dde2c862f1568f
-  readBy: model-12a
+  sheet: 48f06a2a6ccb3ee9
+  solvedBy: [model-e3]
+  item: e008c0395391fc40
+  readBy: model-e3
   readOn: 2027-01-08
 08-069:
   articles:
@@ -36,10 +36,10 @@
     6100/375: fd5266df1f259b3a
     6100/377: e3d828c12912c86d
     6100/381: d632b90714be7bf3
-  sheet: a71725a39196b8b8
-  solvedBy: [model-12a]
-  item: 34d72db13c59e8bd
-  readBy: model-12a
+  sheet: 1fd2a9e24a86d939
+  solvedBy: [model-e3]
+  item: 7c4e1066554b61c6
+  readBy: model-e3
   readOn: 2027-01-08
 08-d29:
   articles:

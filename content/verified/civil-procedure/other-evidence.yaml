@@ -1,10 +1,10 @@
 08-053:
   articles:
     6100/227: ad9aad9d33ccff21
-  sheet: a53163af5356580d
-  solvedBy: [model-12a]
-  item: db353e1dfdf46805
-  readBy: model-12a
+  sheet: 5e4eb9d19a3e119c
+  solvedBy: [model-e3]
+  item: 36460a3f519b4e10
+  readBy: model-e3
   readOn: 2027-01-08
 08-054:
   articles:

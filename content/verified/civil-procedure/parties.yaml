@@ -19,10 +19,10 @@
     6100/59: 78d4085518ed0cf4
     6098/638: 683a6c068291d197
     6098/163: 70d555ee2c42a9cb
-  sheet: 6a9caf160f6fca88
-  solvedBy: [model-11a]
-  item: 30b4c7ecc9b394e2
-  readBy: model-11a
+  sheet: c51b412fba49206e
+  solvedBy: [model-e3]
+  item: 4c821f54b9734c31
+  readBy: model-e3
   readOn: 2027-01-08
 08-015:
   articles:
@@ -40,10 +40,10 @@
     6100/65: d691595375fe1f4e
     6100/66: ae24d58e5f68c8af
     6100/61: 6e84d2d474cc2145
-  sheet: 0e2c67993e97390c
-  solvedBy: [model-11a]
-  item: 6c92971dfa18f094
-  readBy: model-11a
+  sheet: 7eb02a3340d6d3cb
+  solvedBy: [model-e3]
+  item: 1bfbbbe56e0cb8ed
+  readBy: model-e3
   readOn: 2027-01-08
 08-017:
   articles:

@@ -45,10 +45,10 @@
 08-051:
   articles:
     6100/222: 06660cda8f1c069c
-  sheet: 813c292e2d96f66f
-  solvedBy: [model-12a]
-  item: cb7572304381508a
-  readBy: model-12a
+  sheet: 67538beda2f228e5
+  solvedBy: [model-e3]
+  item: b6778a5feb886d50
+  readBy: model-e3
   readOn: 2027-01-08
 08-052:
   articles:

@@ -19,18 +19,18 @@
 08-041:
   articles:
     6100/157: 39d998ae29c25008
-  sheet: 76fde56778d3c04e
-  solvedBy: [model-12a]
-  item: dfcc5c1e31a9751b
-  readBy: model-12a
+  sheet: d8cbb1811b844370
+  solvedBy: [model-e3]
+  item: 5183b27a83d5d348
+  readBy: model-e3
   readOn: 2027-01-08
 08-042:
   articles:
     6100/165: b923a45b8256034b
-  sheet: 144295494aae8fa0
-  solvedBy: [model-12a]
-  item: d38dcf7214802905
-  readBy: model-12a
+  sheet: bf27cf13ea5334ae
+  solvedBy: [model-e3]
+  item: 4920c36d4e0bd635
+  readBy: model-e3
   readOn: 2027-01-08
 08-043:
   articles:
@@ -45,18 +45,18 @@
   articles:
     6100/180: ebf2dd937f053422
     6100/176: 68e2669fc42cfe4a
-  sheet: d085dcbb39294216
-  solvedBy: [model-12a]
-  item: adbce02ce339b8ee
-  readBy: model-12a
+  sheet: 089566403d2765fb
+  solvedBy: [model-e3]
+  item: 8c39085daa246725
+  readBy: model-e3
   readOn: 2027-01-08
 08-045:
   articles:
     6100/179: 6432c99668387655
-  sheet: e8b7480407752c9f
-  solvedBy: [model-12a]
-  item: 8d64c700c364a55e
-  readBy: model-12a
+  sheet: bc062f3a07c2ad32
+  solvedBy: [model-e3]
+  item: 6f2a9fb33d2da4ff
+  readBy: model-e3
   readOn: 2027-01-08
 08-d15:
   articles:

@@ -25,10 +25,10 @@
     5941/3: 4b51449e396ae266
     5941/Geçici 3: a0fbfbed3c383b36
     6102/795: 090e85e8b67d8cee
-  sheet: ea971316283620f4
-  solvedBy: [model-10a]
-  item: 54a847cd58164d30
-  readBy: model-10a
+  sheet: d43f2db7256c830a
+  solvedBy: [model-e3]
+  item: 3ee8399c9b1b13db
+  readBy: model-e3
   readOn: 2027-01-08
 07-077:
   articles:

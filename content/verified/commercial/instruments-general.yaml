@@ -2,10 +2,10 @@
   articles:
     2004/167: 8d33aa796d2dd26b
     6102/831: 1ebbaf562f64c334
-  sheet: 2c30d0d21aed8ad1
-  solvedBy: [model-10a]
-  item: fe10fb2014e2fa41
-  readBy: model-10a
+  sheet: f4e6c926545f989d
+  solvedBy: [model-e3]
+  item: b3883dc105d928f7
+  readBy: model-e3
   readOn: 2027-01-08
 07-058:
   articles:
@@ -22,10 +22,10 @@
     6102/778: 4bd9123294173f5c
     6102/779: 7181edc121492062
     6502/4: eafeb36e6c545c93
-  sheet: aa1aa116cea76c3d
-  solvedBy: [model-10b]
-  item: 0833b8598013ecda
-  readBy: model-d1
+  sheet: 43745605d72679d1
+  solvedBy: [model-e3]
+  item: 08bf2f6643f0e9f5
+  readBy: model-e3
   readOn: 2027-01-08
 07-060:
   articles:

@@ -46,10 +46,10 @@
   articles:
     6102/412: af196fb51a6de036
     6102/411: 6158b8705f1eb3a4
-  sheet: 7b13973037cc6af7
-  solvedBy: [model-10a]
-  item: 57a9eb48838384d3
-  readBy: model-10a
+  sheet: d953e228037a7aef
+  solvedBy: [model-e3]
+  item: e2cfb7c5c43fa52f
+  readBy: model-e3
   readOn: 2027-01-08
 07-050:
   articles:

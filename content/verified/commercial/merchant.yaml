@@ -38,10 +38,10 @@
   articles:
     6102/21: bef1d6c51bdcfba4
     6102/94: e033331ee469246c
-  sheet: ea8c069437cf8786
-  solvedBy: [model-09a]
-  item: 75db0a0c8b331af6
-  readBy: model-09a
+  sheet: 502607c8b46980c6
+  solvedBy: [model-e3]
+  item: dac204e13a6e7203
+  readBy: model-e3
   readOn: 2027-01-08
 07-d02:
   articles:

@@ -11,10 +11,10 @@
   articles:
     6102/237: 317c1ce2cc23df8d
     6102/236: 26fa8fefb550c34e
-  sheet: 21b19bc18686e472
-  solvedBy: [model-09a]
-  item: 22530e0b654ac48f
-  readBy: model-09a
+  sheet: 5621cd6cfe7fdd5e
+  solvedBy: [model-e3]
+  item: 042a2b36d4f2baba
+  readBy: model-e3
   readOn: 2027-01-08
 07-035:
   articles:
@@ -30,10 +30,10 @@
     6102/311: 655bd2ffc84e9cfb
     6102/231: ba515bdeda794ddb
     6102/309: 93bae7f90af9b7c8
-  sheet: f598b9fb6f97e6b1
-  solvedBy: [model-09a]
-  item: a380e0fd27654dc2
-  readBy: model-09a
+  sheet: 6885086ac0cddc9e
+  solvedBy: [model-e3]
+  item: b2bd8cb586310335
+  readBy: model-e3
   readOn: 2027-01-08
 07-037:
   articles:

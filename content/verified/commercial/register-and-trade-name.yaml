@@ -10,10 +10,10 @@
   articles:
     6102/53: 7030a4fb761bf50d
     6102/55: 8dab049960ee68a9
-  sheet: c0422c0ce2e6a888
-  solvedBy: [model-09a]
-  item: 7afd773fc172549d
-  readBy: model-09a
+  sheet: 3101aca237a6fe97
+  solvedBy: [model-e3]
+  item: 55480b68e5bbfa37
+  readBy: model-e3
   readOn: 2027-01-08
 07-013:
   articles:
@@ -28,10 +28,10 @@
   articles:
     6102/37: fec3d21e0eb17d6b
     6098/549: b1585604290c877d
-  sheet: d807a8ca59b606e6
-  solvedBy: [model-09a]
-  item: 9eb4a7ff32bd2ba6
-  readBy: model-09a
+  sheet: 3948fea28351072a
+  solvedBy: [model-e3]
+  item: b95ce9e80613df36
+  readBy: model-e3
   readOn: 2027-01-08
 07-015:
   articles:
