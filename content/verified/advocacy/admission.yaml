@@ -48,10 +48,10 @@
 15-006:
   articles:
     1136/71: 3368cc02fa1c7b85
-  sheet: fa1d3f040195cc85
-  solvedBy: [model-19a]
-  item: d6fc29a74fe88a2b
-  readBy: model-19a
+  sheet: 745b0ea04378d8b8
+  solvedBy: [model-e5]
+  item: 4763f1b0759f6807
+  readBy: model-e5
   readOn: 2027-01-08
 15-d01:
   articles:

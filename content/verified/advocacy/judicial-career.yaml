@@ -34,10 +34,10 @@
   articles:
     2802/45: 76d4734139a4ddc0
     2802/44: fa935c82be95a9f3
-  sheet: 5a0cb97a58b8601e
-  solvedBy: [model-21a]
-  item: f0f06fc976d0614c
-  readBy: model-21a
+  sheet: 17fab36203a69f91
+  solvedBy: [model-e5]
+  item: 7b6093ef0cefc7e7
+  readBy: model-e5
   readOn: 2027-01-08
 15-057:
   articles:
@@ -50,10 +50,10 @@
 15-058:
   articles:
     2802/51: f61fdb33e333d98c
-  sheet: fb61e6d1c4408694
-  solvedBy: [model-21a]
-  item: 872fef432bfd94df
-  readBy: model-21a
+  sheet: 893676de407289b1
+  solvedBy: [model-e5]
+  item: d12c8db20c7e0747
+  readBy: model-e5
   readOn: 2027-01-08
 15-059:
   articles:

@@ -36,10 +36,10 @@
 15-064:
   articles:
     2802/81: 1b1d7ae7905b16a8
-  sheet: 16f200fb152c2a9e
-  solvedBy: [model-21a]
-  item: 1e54dbaa79addcb5
-  readBy: model-21a
+  sheet: cf6755d69464f363
+  solvedBy: [model-e5]
+  item: 3ad16a904beb0684
+  readBy: model-e5
   readOn: 2027-01-08
 15-065:
   articles:

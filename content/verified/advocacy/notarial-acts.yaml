@@ -31,10 +31,10 @@
   articles:
     1512/91: d788cda54b44571c
     1512/92: 8b9b32adc43d5706
-  sheet: 3a488e094be438ba
-  solvedBy: [model-20a]
-  item: 19a5dca096737f42
-  readBy: model-20a
+  sheet: eafd7b169a8409a8
+  solvedBy: [model-e5]
+  item: 55f8e2af5bbb7519
+  readBy: model-e5
   readOn: 2027-01-08
 15-035:
   articles:

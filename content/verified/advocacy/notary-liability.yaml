@@ -1,10 +1,10 @@
 15-045:
   articles:
     1512/162: c1eeb518e47451ff
-  sheet: 68464e5a1d055a62
-  solvedBy: [model-20a]
-  item: de2a36b4bfdb6ce7
-  readBy: model-20a
+  sheet: cdb3254f991bdd16
+  solvedBy: [model-e5]
+  item: 9ad49c67fa7d6378
+  readBy: model-e5
   readOn: 2027-01-08
 15-046:
   articles:

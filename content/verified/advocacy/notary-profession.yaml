@@ -15,11 +15,9 @@
 15-023:
   articles:
     1512/6: c7b64578996bb4aa
-  sheet: 0ad9c9c5f3e2dcdd
-  solvedBy: [model-20a]
-  item: 4092754a8cb6b08d
-  readBy: model-20a
-  readOn: 2027-01-08
+  sheet: 62f7f3b93552a026
+  solvedBy: [model-e5]
+  fault: The why of option C says that any appointment as prosecutor suffices; Not. K. 6/1 also requires a law degree of prosecutors in the administrative judiciary.
 15-024:
   articles:
     1512/7: 0421cb00acd34929
@@ -67,10 +65,10 @@
   articles:
     1512/55: 23c1eef1a4ad0145
     1512/54: 173368beba6694d3
-  sheet: 0e175bb1f56e4d00
-  solvedBy: [model-20a]
-  item: f3cc7a6d5e2a8252
-  readBy: model-20a
+  sheet: af92c9ac3b7e1f1b
+  solvedBy: [model-e5]
+  item: 42cfee9e9c4f32bb
+  readBy: model-e5
   readOn: 2027-01-08
 15-030:
   articles:

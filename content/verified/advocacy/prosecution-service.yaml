@@ -2,10 +2,10 @@
   articles:
     5235/21: 7ae6f439beedc7bd
     5235/12: 93587254c6d84fc6
-  sheet: cac9557d38e73d54
-  solvedBy: [model-21a]
-  item: 9abf9732ed4e3262
-  readBy: model-21a
+  sheet: e65644671e374338
+  solvedBy: [model-e5]
+  item: 5d86a53b87b705c9
+  readBy: model-e5
   readOn: 2027-01-08
 15-079:
   articles:

@@ -2,10 +2,10 @@
   articles:
     1136/36: 7686ca921021b855
     6100/249: 3048596de03d0d0d
-  sheet: fd08968dcc872079
-  solvedBy: [model-19a]
-  item: ec6bbf9228a94e48
-  readBy: model-19a
+  sheet: 1a9f6d7575d70c55
+  solvedBy: [model-e5]
+  item: 4d7da4074308ece9
+  readBy: model-e5
   readOn: 2027-01-08
 15-008:
   articles:
@@ -46,10 +46,10 @@
 15-012:
   articles:
     1136/46: cf53ef65672e7927
-  sheet: 86f85309004565ad
-  solvedBy: [model-19a]
-  item: 16603e707de8017b
-  readBy: model-19a
+  sheet: 033d63fb4840426d
+  solvedBy: [model-e5]
+  item: d94a6f26158706ff
+  readBy: model-e5
   readOn: 2027-01-08
 15-013:
   articles:

@@ -11,10 +11,10 @@
     vclt/21: b5d9b59bb269bf70
     vclt/20: a06a1bed44fc5858
     vclt/19: 6acad343876e2eeb
-  sheet: 613d061d1eabc502
-  solvedBy: [model-23a]
-  item: f1c9d26a6e32c1fb
-  readBy: model-23a
+  sheet: 33c23cdc094f90d6
+  solvedBy: [model-e5]
+  item: fd098cc0f7ec3817
+  readBy: model-e5
   readOn: 2027-01-08
 18-003:
   articles:
@@ -30,18 +30,18 @@
 18-004:
   articles:
     vclt/62: 29b49590237c662e
-  sheet: cc50a9ccde6e00c2
-  solvedBy: [model-23a]
-  item: a46fdd69f37ee347
-  readBy: model-23a
+  sheet: b4485d027661c3c5
+  solvedBy: [model-e5]
+  item: 17e25199ae27ece3
+  readBy: model-e5
   readOn: 2027-01-08
 18-005:
   articles:
     2709/90: 55eae3758e1f86f3
-  sheet: 28f23e3480ee3fe4
-  solvedBy: [model-23a]
-  item: d8482605650a963b
-  readBy: model-23a
+  sheet: d1f33edd6fd08b14
+  solvedBy: [model-e5]
+  item: 7f7943d6fc30e88b
+  readBy: model-e5
   readOn: 2027-01-08
 18-006:
   articles:

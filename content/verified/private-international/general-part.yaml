@@ -21,10 +21,10 @@
   articles:
     5718/2: ef9caa67eb1c0e3e
     5718/14: 4312fe45059f15d4
-  sheet: eb4422ca862e52d8
-  solvedBy: [model-19a]
-  item: 058f964b02e05fb1
-  readBy: model-19a
+  sheet: ff7f11ec238f8a94
+  solvedBy: [model-e5]
+  item: 6fbcfedebad706d3
+  readBy: model-e5
   readOn: 2027-01-08
 19-004:
   articles:

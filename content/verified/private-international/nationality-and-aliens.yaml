@@ -33,10 +33,10 @@
   articles:
     6458/53: 9198043f2585e618
     6458/57: 90d84ac7448229e8
-  sheet: 12ba5064c35007b2
-  solvedBy: [model-19a]
-  item: fc6caf32eb314541
-  readBy: model-19a
+  sheet: faaebf9c71dae174
+  solvedBy: [model-e5]
+  item: 6d84002925e3c645
+  readBy: model-e5
   readOn: 2027-01-08
 19-d02:
   articles:

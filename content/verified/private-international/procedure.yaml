@@ -12,19 +12,20 @@
     5718/47: 731e0cee8d99be80
     5718/44: c6dec4ad65f4ebe9
     5718/45: 7da106a9208f5e59
+    5718/46: 2a17cca5518fffd9
     5718/26: 1171cf30e16e840e
-  sheet: 1dbc83d399a2075e
-  solvedBy: [model-19a]
-  item: 8896493ab87c3ab2
-  readBy: model-19a
+  sheet: 5db9283622da3375
+  solvedBy: [model-e5]
+  item: 9e321abd24c5e40c
+  readBy: model-e5
   readOn: 2027-01-08
 19-014:
   articles:
     5718/48: 3d565eefed3d6a9c
-  sheet: 0dd740790a59d4bd
-  solvedBy: [model-19a]
-  item: d6832cb3bf567aff
-  readBy: model-19a
+  sheet: f08cba7ac6723937
+  solvedBy: [model-e5]
+  item: eb64ad9811838e4b
+  readBy: model-e5
   readOn: 2027-01-08
 19-015:
   articles:
