@@ -17,10 +17,10 @@
 11-038:
   articles:
     5271/309: 3276243876e50f27
-  sheet: 68bf1e306a71d10d
-  solvedBy: [model-16a]
-  item: f6ea6b106c1b12e6
-  readBy: model-16a
+  sheet: 4620611a9cd1ddf5
+  solvedBy: [model-e4]
+  item: d7295025ff013e1b
+  readBy: model-e4
   readOn: 2027-01-08
 11-039:
   articles:

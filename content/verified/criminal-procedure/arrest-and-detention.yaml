@@ -1,11 +1,11 @@
 11-015:
   articles:
-    5271/91: 5801a7b9bb57d9f5
-    5271/2: c56859b7bcedf368
-  sheet: 545a13ed92df8a7a
-  solvedBy: [model-16a]
-  item: b501743615b8e473
-  readBy: model-16a
+    5271/98: ff7551dd03f8782e
+    5271/94: 1d828815c88a14cc
+  sheet: 67a26e1d40e17233
+  solvedBy: [model-e4]
+  item: b6dde08a341c1b63
+  readBy: model-e4
   readOn: 2027-01-08
 11-016:
   articles:
@@ -21,20 +21,20 @@
     5271/103: a486713fe9cb61d8
     5271/108: d71c8d2c0381118e
     5271/127: 6afbbf8e7ec7a121
-  sheet: 4897eb77d5775a24
-  solvedBy: [model-16a]
-  item: 13d6d4ed2fd80aec
-  readBy: model-16a
+  sheet: 90f3fe6cd4828af5
+  solvedBy: [model-e4]
+  item: 94c08226ce5c085b
+  readBy: model-e4
   readOn: 2027-01-08
 11-018:
   articles:
     5271/100: 70e571070c83cc96
     5271/109: b61b374fc83f3a7a
     5271/112: b8b42ca890007500
-  sheet: 454258a22c5c9607
-  solvedBy: [model-16a]
-  item: a5e50fcaca602be2
-  readBy: model-16b
+  sheet: 00cf39fa54befc91
+  solvedBy: [model-e4]
+  item: f6e83807fc51de54
+  readBy: model-e4
   readOn: 2027-01-08
 11-019:
   articles:

@@ -32,10 +32,10 @@
 11-014:
   articles:
     5271/74: 52efe8933e2d81ab
-  sheet: 7797c27511442cef
-  solvedBy: [model-15a]
-  item: 6032fb381cfdec91
-  readBy: model-15a
+  sheet: 27f7581ff6a489d9
+  solvedBy: [model-e4]
+  item: c13c3e36fc106177
+  readBy: model-e4
   readOn: 2027-01-08
 11-d05:
   articles:

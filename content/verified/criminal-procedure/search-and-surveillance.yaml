@@ -21,10 +21,10 @@
 11-022:
   articles:
     5271/130: 861c75e563dc7105
-  sheet: 1c1f956336d3bc79
-  solvedBy: [model-16a]
-  item: 28cffb784c7fdb06
-  readBy: model-16a
+  sheet: 8aa0da4ff59e7ee0
+  solvedBy: [model-e4]
+  item: ca33b30f3207d469
+  readBy: model-e4
   readOn: 2027-01-08
 11-023:
   articles:

@@ -19,10 +19,10 @@
     5271/226: d29e46dff45f70ae
     5271/225: 2550aff0af04cd81
     5271/174: 7c80f868a963548a
-  sheet: 08ee524f0333b0b2
-  solvedBy: [model-16a]
-  item: 93ef3985317a14ea
-  readBy: model-16a
+  sheet: b72233459315c9db
+  solvedBy: [model-e4]
+  item: 05fab8171aa0797a
+  readBy: model-e4
   readOn: 2027-01-08
 11-031:
   articles:

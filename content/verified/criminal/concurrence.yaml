@@ -3,11 +3,9 @@
     5237/44: 5e4534e64ae32ef4
     5237/43: 9f953dbdec2dd8b2
     5237/42: 74225882c2693d07
-  sheet: 7e34a9a2e35c2a10
-  solvedBy: [model-14a]
-  item: 0198c82e8a95ed7d
-  readBy: model-14a
-  readOn: 2027-01-08
+  sheet: b8c051af475aa129
+  solvedBy: [model-e4]
+  fault: The basis text for TCK 43 states the chain-offence increase without the exception in 43/3, which excludes intentional injury, the very offence in the facts. With the why of option C it teaches that repeated injuries would be a chain offence.
 10-027:
   articles:
     5237/66: 8dbb78950f1b5611
@@ -20,10 +18,10 @@
 10-028:
   articles:
     5326/15: daba04ed23d06fc7
-  sheet: d4ca66afa97f0601
-  solvedBy: [model-14a]
-  item: bbedb307dc960339
-  readBy: model-14a
+  sheet: dc250aa50c273603
+  solvedBy: [model-e4]
+  item: 9960cdfdab5cbee4
+  readBy: model-e4
   readOn: 2027-01-08
 10-029:
   articles:

@@ -3,10 +3,10 @@
     5237/31: 30b388bd1e16d6a0
     5395/11: b4106aef21d56be5
     5395/7: f1c117a83ca01a5d
-  sheet: 81a9efec7b6bed1d
-  solvedBy: [model-14a]
-  item: 7da7a1beeefcddc6
-  readBy: model-14b
+  sheet: 2a859fa83bf4bff5
+  solvedBy: [model-e4]
+  item: 4ecc54dee613f0d5
+  readBy: model-e4
   readOn: 2027-01-08
 10-011:
   articles:

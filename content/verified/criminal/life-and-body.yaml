@@ -21,10 +21,10 @@
 10-041:
   articles:
     5237/94: 20af0d0960adc0f1
-  sheet: 83675f15f19b5bbb
-  solvedBy: [model-15a]
-  item: a086e7f8d0324941
-  readBy: model-15a
+  sheet: 482161034b62b73d
+  solvedBy: [model-e4]
+  item: 8eb52843dd35a913
+  readBy: model-e4
   readOn: 2027-01-08
 10-042:
   articles:

@@ -31,10 +31,10 @@
   articles:
     5237/41: 3add239afb9527ef
     5237/36: 95a68e9abecbd67b
-  sheet: 6279418e7e901951
-  solvedBy: [model-14a]
-  item: d649b03408381f17
-  readBy: model-14a
+  sheet: 15e7f03bbf81f124
+  solvedBy: [model-e4]
+  item: 4a4e64304527730d
+  readBy: model-e4
   readOn: 2027-01-08
 10-025:
   articles:

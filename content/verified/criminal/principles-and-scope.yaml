@@ -3,10 +3,10 @@
     5237/2: 241115832ad41a0e
     2709/38: 338e32107cfe724f
     2709/104: 71c1e7a649e336e0
-  sheet: 5fe96641cb19a5a4
-  solvedBy: [model-14a]
-  item: de3c3a5e5408bcab
-  readBy: model-14a
+  sheet: cd8fa9ce1fea9f03
+  solvedBy: [model-e4]
+  item: f953ec9a36493ed8
+  readBy: model-e4
   readOn: 2027-01-08
 10-002:
   articles:

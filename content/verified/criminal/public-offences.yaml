@@ -43,10 +43,10 @@
     5237/251: ca881dd026537d34
     5237/247: e04fb39fd29b5a6b
     5237/248: 60dfbf81bde2b22d
-  sheet: 536b2beabf705224
-  solvedBy: [model-15a]
-  item: 1402871be19acda6
-  readBy: model-15a
+  sheet: e1ec9dd674a76153
+  solvedBy: [model-e4]
+  item: 7876318072a48c52
+  readBy: model-e4
   readOn: 2027-01-08
 10-q23:
   articles:

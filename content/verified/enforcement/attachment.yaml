@@ -28,10 +28,10 @@
   articles:
     2004/89: 6c913442ce020629
     2004/69: 2bfffa3cca2b0479
-  sheet: 5daa8bb9782523bd
-  solvedBy: [model-13a]
-  item: 3ebb8e9198779f2c
-  readBy: model-13a
+  sheet: 9f96cb5231c6e2dc
+  solvedBy: [model-e4]
+  item: 2662008f33be2854
+  readBy: model-e4
   readOn: 2027-01-08
 09-019:
   articles:

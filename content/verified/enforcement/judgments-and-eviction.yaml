@@ -18,10 +18,10 @@
 09-013:
   articles:
     2004/40: 3ecbfa300742caa7
-  sheet: 0a4e0c5488fb386b
-  solvedBy: [model-13a]
-  item: c003b76b0a479f87
-  readBy: model-13a
+  sheet: f4162eaa00423e10
+  solvedBy: [model-e4]
+  item: 36bf3a65c52bee20
+  readBy: model-e4
   readOn: 2027-01-08
 09-014:
   articles:

@@ -10,10 +10,10 @@
   articles:
     2004/18: d734422444bcb839
     6100/150: 70c118cff6f48b7d
-  sheet: 66c61b7938974267
-  solvedBy: [model-13a]
-  item: f72fe921a67ca54e
-  readBy: model-13a
+  sheet: fb4bfd167b13b254
+  solvedBy: [model-e4]
+  item: 27d000cbbff6f817
+  readBy: model-e4
   readOn: 2027-01-08
 09-003:
   articles:

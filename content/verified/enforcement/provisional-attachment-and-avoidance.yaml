@@ -22,10 +22,10 @@
 09-030:
   articles:
     2004/283: 6b8a6fe473df9a1e
-  sheet: 8945cdb843e5580d
-  solvedBy: [model-13a]
-  item: 9ccab21daf89fbcb
-  readBy: model-13a
+  sheet: f4e854082fc302db
+  solvedBy: [model-e4]
+  item: 7cab7dd5d7d62087
+  readBy: model-e4
   readOn: 2027-01-08
 09-d33:
   articles:

@@ -2,10 +2,10 @@
   articles:
     2004/106: e4d15038464593e5
     2004/110: 5eaf35c00e377897
-  sheet: 46958d55a083c660
-  solvedBy: [model-13a]
-  item: d7809c07a29333d6
-  readBy: model-13a
+  sheet: 43f4157db746ae20
+  solvedBy: [model-e4]
+  item: f92ed8c3e26adf89
+  readBy: model-e4
   readOn: 2027-01-08
 09-022:
   articles:

@@ -1,10 +1,10 @@
 12-027:
   articles:
     6356/17: e3084e5255bbc634
-  sheet: a23878293db99d1b
-  solvedBy: [model-17a]
-  item: 50a8164a829f483d
-  readBy: model-17a
+  sheet: 746a43dfefddbce8
+  solvedBy: [model-e4]
+  item: d37d9428e1552a27
+  readBy: model-e4
   readOn: 2027-01-08
 12-028:
   articles:
@@ -37,10 +37,10 @@
   articles:
     6356/61: ad4a54160963fb15
     6356/51: 79e7cb223050aafb
-  sheet: 4cea23ae41025eda
-  solvedBy: [model-17a]
-  item: 4cb44b42487874e2
-  readBy: model-17a
+  sheet: b2fd9ea37179a592
+  solvedBy: [model-e4]
+  item: cd2e40abd685c121
+  readBy: model-e4
   readOn: 2027-01-08
 12-d20:
   articles:

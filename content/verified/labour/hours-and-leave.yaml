@@ -34,10 +34,10 @@
   articles:
     4857/64: f492709b5d6500eb
     4857/63: d44ba6646743104f
-  sheet: c60ebc43b0d37cd2
-  solvedBy: [model-17a]
-  item: 1d2e3643a3ec622d
-  readBy: model-17a
+  sheet: 60a73229e2f553bb
+  solvedBy: [model-e4]
+  item: 80641768c04e663b
+  readBy: model-e4
   readOn: 2027-01-08
 12-d08:
   articles:

@@ -27,10 +27,10 @@
 12-026:
   articles:
     4857/22: 66294b02f4d1e037
-  sheet: e4dc4ee43793c958
-  solvedBy: [model-17a]
-  item: 3cb313049f97577a
-  readBy: model-17a
+  sheet: 1533fc45ad2c601d
+  solvedBy: [model-e4]
+  item: eb906e573c26b9ba
+  readBy: model-e4
   readOn: 2027-01-08
 12-d16:
   articles:

@@ -21,10 +21,10 @@
     5510/21: 956e7c529ff76d5e
     5510/13: 2fc3a969eab2bcd1
     5510/18: 7b7f9a438d1a0400
-  sheet: 9430286f6b62df85
-  solvedBy: [model-17a]
-  item: 713c9f5043673be2
-  readBy: model-17a
+  sheet: 6baa5a12fd4913ff
+  solvedBy: [model-e4]
+  item: d2bc3b89a96edb57
+  readBy: model-e4
   readOn: 2027-01-08
 12-035:
   articles:

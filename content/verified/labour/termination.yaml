@@ -20,10 +20,10 @@
   articles:
     4857/26: 2f40d917bde8db5a
     4857/25: 6398a7ebeba715c0
-  sheet: 58ddb550febaf1b8
-  solvedBy: [model-17a]
-  item: 0c9017059636faca
-  readBy: model-17a
+  sheet: d992d1a71a8627eb
+  solvedBy: [model-e4]
+  item: 05784bf90e6cc66f
+  readBy: model-e4
   readOn: 2027-01-08
 12-019:
   articles:
