@@ -20,11 +20,9 @@
   articles:
     2577/13: d77b64e1bb3e45fe
     2577/2: ffcaf708b64d7c4b
-  sheet: 7234b0c1361ae290
-  solvedBy: [model-02a]
-  item: fe795484866506e5
-  readBy: model-02a
-  readOn: 2027-01-08
+  sheet: c5222450bccc6327
+  solvedBy: [model-e1]
+  fault: The facts steer around İYUK 13/2 (no prior application after a civil court has declined jurisdiction), but neither the explanation nor the basis names it, so the basis states the duty to apply without its exception.
 04-010:
   articles:
     2577/7: 9e0151d649d9c94f

@@ -13,10 +13,10 @@
   articles:
     2575/24: e60300a7c59dd912
     2576/5: 306eeb8259ad43a3
-  sheet: 0a2d8c9dc8727973
-  solvedBy: [model-02a]
-  item: 1fc829d92e2c4221
-  readBy: model-02a
+  sheet: 6eb3d0b4e69dab3a
+  solvedBy: [model-e1]
+  item: 7324dc11f57c25c5
+  readBy: model-e1
   readOn: 2027-01-08
 04-003:
   articles:
@@ -51,10 +51,10 @@
   articles:
     2247/19: 4b61e986d990f656
     2247/10: f8e8088ed36de9fd
-  sheet: 6a526fb9fd28b728
-  solvedBy: [model-02a]
-  item: 4fb621d5b411fd24
-  readBy: model-02a
+  sheet: a150351051f862c9
+  solvedBy: [model-e1]
+  item: 867e8ecdfab57fe9
+  readBy: model-e1
   readOn: 2027-01-08
 04-d01:
   articles:

@@ -4,10 +4,10 @@
     2577/15: cf526d1c18e36073
     2577/34: 217cb163067ee12e
     2577/32: 33baff81f50c30b4
-  sheet: 57d3fe770bce27b5
-  solvedBy: [model-02a]
-  item: 60e0a6e9d194d965
-  readBy: model-02a
+  sheet: 5eb10aa7acbe913d
+  solvedBy: [model-e1]
+  item: a51f1dfc566022c5
+  readBy: model-e1
   readOn: 2027-01-08
 04-013:
   articles:

@@ -20,10 +20,10 @@
 04-017:
   articles:
     2577/27: afb3111c8ae13e9c
-  sheet: 8ff0591fabf902d1
-  solvedBy: [model-02a]
-  item: 47464b73f8f70a9a
-  readBy: model-02a
+  sheet: c2272f45362c4c31
+  solvedBy: [model-e1]
+  item: 8f53ef3a8dda6a1f
+  readBy: model-e1
   readOn: 2027-01-08
 04-018:
   articles:

@@ -19,10 +19,10 @@
   articles:
     2709/135: eb4061644c127683
     2709/127: 5c5014cd6f5ecf45
-  sheet: aa4ab0e18a8ac1b3
-  solvedBy: [model-03a]
-  item: f882035941a46e17
-  readBy: model-03a
+  sheet: cc65ef3c45e7c85e
+  solvedBy: [model-e1]
+  item: e550cec6366cd2f9
+  readBy: model-e1
   readOn: 2027-01-08
 03-q03:
   articles:

@@ -55,10 +55,10 @@
 03-024:
   articles:
     657/126: 76371cb94f3dd4a8
-  sheet: 93edafe13fed5390
-  solvedBy: [model-03a]
-  item: 20fd10f6e5476857
-  readBy: model-03a
+  sheet: e8dad91795ef1c78
+  solvedBy: [model-e1]
+  item: 53b6678dfab9fa8b
+  readBy: model-e1
   readOn: 2027-01-08
 03-d04:
   articles:

@@ -20,10 +20,10 @@
   articles:
     5393/44: 1b226b549d90a120
     5393/26: 6f2fda57f27b5ae1
-  sheet: e18099dd06049f66
-  solvedBy: [model-03a]
-  item: 6ac5583fdfe884ed
-  readBy: model-03a
+  sheet: 47ad3e372794d78a
+  solvedBy: [model-e1]
+  item: 96cf9999f34c8796
+  readBy: model-e1
   readOn: 2027-01-08
 03-011:
   articles:

@@ -28,10 +28,10 @@
   articles:
     2709/123: 6297a9b4c7578d58
     2709/124: 5d7df329e6af9996
-  sheet: 6f207d263a4b0ad8
-  solvedBy: [model-03a]
-  item: 84e337405b4b2d6c
-  readBy: model-03a
+  sheet: bb987f6a01ead071
+  solvedBy: [model-e1]
+  item: 485266a0775252d1
+  readBy: model-e1
   readOn: 2027-01-08
 03-q01:
   articles:

@@ -26,10 +26,10 @@
 02-016:
   articles:
     6216/49: 9f191065c1f563de
-  sheet: 36fde8fc2c2e4b19
-  solvedBy: [model-02a]
-  item: e55b5e519f005b45
-  readBy: model-02a
+  sheet: adc48c4479877e0c
+  solvedBy: [model-e1]
+  item: 51dc5ab51c81cbe2
+  readBy: model-e1
   readOn: 2027-01-08
 02-017:
   articles:
@@ -43,10 +43,10 @@
   articles:
     6216/45: d46dd11114ad0b10
     2709/148: 9034fdb2757ef343
-  sheet: 359eb30b79f4a8e7
-  solvedBy: [model-02a]
-  item: 0b8e752a9637ab67
-  readBy: model-02a
+  sheet: 85015d3798ab7b75
+  solvedBy: [model-e1]
+  item: 58def6ea4de06b82
+  readBy: model-e1
   readOn: 2027-01-08
 02-d08:
   articles:

@@ -3,10 +3,10 @@
     6216/35: 20d7340cb1778480
     2709/148: 9034fdb2757ef343
     2709/75: 10b63d95f1090a71
-  sheet: d522ea9c2f4403b2
-  solvedBy: [model-02a]
-  item: 982e91e7248862b9
-  readBy: model-02a
+  sheet: db150cba4d9802c1
+  solvedBy: [model-e1]
+  item: a13c7ee3cc7089bd
+  readBy: model-e1
   readOn: 2027-01-08
 02-007:
   articles:
@@ -19,11 +19,14 @@
   readOn: 2027-01-08
 02-008:
   articles:
+    6216/36: 45b3297b42266eb7
+    2709/148: 9034fdb2757ef343
     6216/40: 3867990f4f948eb3
-  sheet: 9a493839cb8c638d
-  solvedBy: [model-02a]
-  item: df2eb83f3659ee10
-  readBy: model-02a
+    6216/35: 20d7340cb1778480
+  sheet: f860aab8fdaac25f
+  solvedBy: [model-e1]
+  item: 39fa349eec67835d
+  readBy: model-e1
   readOn: 2027-01-08
 02-009:
   articles:

@@ -2,10 +2,10 @@
   articles:
     2709/67: 97a9fc0f16f4c8a9
     298/7: fc53ef0e64ebd19e
-  sheet: 2ddbd00d4a13535a
-  solvedBy: [model-01a]
-  item: 99939aadaf4e9dcf
-  readBy: model-01a
+  sheet: 1cabfeff639f2cb4
+  solvedBy: [model-e1]
+  item: 3e3c241b4f0a6211
+  readBy: model-e1
   readOn: 2027-01-08
 01-018:
   articles:

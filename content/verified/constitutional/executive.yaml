@@ -58,10 +58,10 @@
   articles:
     2709/119: f02aae5eb83c8ff6
     2709/104: 71c1e7a649e336e0
-  sheet: 91abf904018894a5
-  solvedBy: [model-01a]
-  item: 4cb031ef6b6df406
-  readBy: model-01a
+  sheet: 9d587b8f15f5ff90
+  solvedBy: [model-e1]
+  item: f836d93365378909
+  readBy: model-e1
   readOn: 2027-01-08
 01-d14:
   articles:

@@ -20,10 +20,10 @@
   articles:
     2709/89: 6e6e70d9aa23bd2b
     2709/104: 71c1e7a649e336e0
-  sheet: ec11460b345c873c
-  solvedBy: [model-01a]
-  item: 8354dbd17c302934
-  readBy: model-01a
+  sheet: 305e86c634d9de33
+  solvedBy: [model-e1]
+  item: 427837e36d183bba
+  readBy: model-e1
   readOn: 2027-01-08
 01-024:
   articles:
@@ -63,10 +63,10 @@
 01-028:
   articles:
     2709/161: e4c9739b59c66d63
-  sheet: 5fb8b0f0fabc41f4
-  solvedBy: [model-01a]
-  item: 16bd3f3e91059389
-  readBy: model-01a
+  sheet: b7ad39e9f2b0520c
+  solvedBy: [model-e1]
+  item: 74769c64c86c3181
+  readBy: model-e1
   readOn: 2027-01-08
 01-d08:
   articles:

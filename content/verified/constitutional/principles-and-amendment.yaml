@@ -2,10 +2,10 @@
   articles:
     2709/175: 2679f57ecc3990f6
     2709/75: 10b63d95f1090a71
-  sheet: 7a8fca15be26fbdd
-  solvedBy: [model-01a]
-  item: c4e9315a2551154b
-  readBy: model-01a
+  sheet: 3b6b7ffa9c0e7821
+  solvedBy: [model-e1]
+  item: 9a4f7373c0839d7d
+  readBy: model-e1
   readOn: 2027-01-08
 01-009:
   articles:

@@ -38,10 +38,10 @@
   articles:
     2709/13: a0e8c221f3113307
     2709/34: f0ff53bbccb4aab3
-  sheet: c4c26076f33b0b49
-  solvedBy: [model-01a]
-  item: c6006f67e2b265bd
-  readBy: model-01a
+  sheet: f85da45983c64d0e
+  solvedBy: [model-e1]
+  item: 585f02fcd199f312
+  readBy: model-e1
   readOn: 2027-01-08
 01-016:
   articles:

@@ -29,10 +29,10 @@
   articles:
     213/367: 443a90ed19c8c1ca
     213/359: e11958d20e3b2a84
-  sheet: 223bd54a20ddd195
-  solvedBy: [model-18a]
-  item: 47b851b6bd131d40
-  readBy: model-18a
+  sheet: 09f2c845c4daaf09
+  solvedBy: [model-e1]
+  item: 9324303a5c2f17a2
+  readBy: model-e1
   readOn: 2027-01-08
 14-d10:
   articles:

@@ -32,10 +32,10 @@
   articles:
     213/15: 091205f620a752ca
     213/13: e3804f2256e89667
-  sheet: 120a5425f220ee93
-  solvedBy: [model-18a]
-  item: ec0c65f314f9146c
-  readBy: model-18a
+  sheet: a0e5b4d43b353bc1
+  solvedBy: [model-e1]
+  item: aae3abec9e326021
+  readBy: model-e1
   readOn: 2027-01-08
 14-d01:
   articles:

@@ -9,10 +9,10 @@
 13-019:
   articles:
     6183/58: 1830a1105628ba59
-  sheet: 11d127932570785a
-  solvedBy: [model-18a]
-  item: 4b6fca10c426e330
-  readBy: model-18a
+  sheet: 219c218e9d685172
+  solvedBy: [model-e1]
+  item: fa2d11baa570e4db
+  readBy: model-e1
   readOn: 2027-01-08
 13-020:
   articles:

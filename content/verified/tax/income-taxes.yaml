@@ -59,11 +59,13 @@
 13-011:
   articles:
     193/94: 8d04638ed733c9db
+    193/61: 8099485cf4637b72
+    193/23: e685c2f85b5ad474
     193/70: 0eaa599fb68bb980
-  sheet: 452c99e8c9c7cb4e
-  solvedBy: [model-18a]
-  item: b329e4c2a845706b
-  readBy: model-18a
+  sheet: 112b7b3293946700
+  solvedBy: [model-e1]
+  item: 1a8324120b499a68
+  readBy: model-e1
   readOn: 2027-01-08
 13-d01:
   articles:

@@ -20,10 +20,10 @@
   articles:
     488/27: 1434ac4dd6264782
     488/26: b3f451df0119f833
-  sheet: a81ae29e8d23344e
-  solvedBy: [model-18a]
-  item: 7c06a015cbb2270c
-  readBy: model-18a
+  sheet: 17f8c3db0826991a
+  solvedBy: [model-e1]
+  item: 2a6228e79a35efdf
+  readBy: model-e1
   readOn: 2027-01-08
 13-q05:
   articles:
