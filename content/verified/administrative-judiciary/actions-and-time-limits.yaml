@@ -22,7 +22,9 @@
     2577/2: ffcaf708b64d7c4b
   sheet: c5222450bccc6327
   solvedBy: [model-e1]
-  fault: The facts steer around İYUK 13/2 (no prior application after a civil court has declined jurisdiction), but neither the explanation nor the basis names it, so the basis states the duty to apply without its exception.
+  item: 729226363bd1ab2d
+  readBy: model-f1
+  readOn: 2027-01-08
 04-010:
   articles:
     2577/7: 9e0151d649d9c94f

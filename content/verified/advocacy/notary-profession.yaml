@@ -17,7 +17,9 @@
     1512/6: c7b64578996bb4aa
   sheet: 62f7f3b93552a026
   solvedBy: [model-e5]
-  fault: The why of option C says that any appointment as prosecutor suffices; Not. K. 6/1 also requires a law degree of prosecutors in the administrative judiciary.
+  item: 8d8ff4545a99be92
+  readBy: model-f1
+  readOn: 2027-01-08
 15-024:
   articles:
     1512/7: 0421cb00acd34929

@@ -5,7 +5,9 @@
     5237/42: 74225882c2693d07
   sheet: b8c051af475aa129
   solvedBy: [model-e4]
-  fault: The basis text for TCK 43 states the chain-offence increase without the exception in 43/3, which excludes intentional injury, the very offence in the facts. With the why of option C it teaches that repeated injuries would be a chain offence.
+  item: 7bfbe8b11427a8bd
+  readBy: model-f1
+  readOn: 2027-01-08
 10-027:
   articles:
     5237/66: 8dbb78950f1b5611
