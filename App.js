@@ -20,16 +20,16 @@ const App = ({ services }) => {
     <AppContext value={app}>
       <AppearanceProvider>
         <TapGuardProvider>
-          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <StatusBar style="light" />
-            <RecoveryBoundary>
-              <LaunchGate>
+          <StatusBar style="light" />
+          <RecoveryBoundary>
+            <LaunchGate>
+              <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                 <RootNavigator />
                 <ToastHost />
                 <DialogHost />
-              </LaunchGate>
-            </RecoveryBoundary>
-          </SafeAreaProvider>
+              </SafeAreaProvider>
+            </LaunchGate>
+          </RecoveryBoundary>
         </TapGuardProvider>
       </AppearanceProvider>
     </AppContext>

@@ -1,12 +1,14 @@
-import { DateTime } from 'luxon';
+import { DateTime, Settings } from 'luxon';
 
 // A day is a calendar date, counted from 1970-01-01. It has no zone, so a clock change or a flight cannot move it.
 const DAY_MS = 86_400_000;
 const DAYS_IN_WEEK = 7;
 const FIRST_MONDAY = 4;
 
-// Naming a locale spares luxon a slow Intl lookup at launch.
-const at = (time, zone) => DateTime.fromMillis(time, { zone, locale: 'en' });
+// Luxon writes no words here, and naming a locale spares it a slow Intl lookup at launch.
+Settings.defaultLocale = 'en';
+
+const at = (time, zone) => DateTime.fromMillis(time, { zone });
 
 export const localDay = (time, zone) => Math.floor((time + at(time, zone).offset * 60_000) / DAY_MS);
 
@@ -16,7 +18,7 @@ export const dateOfDay = (day) => at(day * DAY_MS, 'utc');
 
 export const isoOfDay = (day) => dateOfDay(day).toISODate();
 
-export const dayOfIso = (iso) => DateTime.fromISO(iso, { zone: 'utc', locale: 'en' }).toMillis() / DAY_MS;
+export const dayOfIso = (iso) => DateTime.fromISO(iso, { zone: 'utc' }).toMillis() / DAY_MS;
 
 /** The seven days, from Monday, of the week that holds `day`. */
 export const weekOf = (day) => {

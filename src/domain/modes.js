@@ -46,5 +46,3 @@ export const MODES = {
     pick: (_, { bank, today }) => [questionOfTheDay(bank.examQuestions, today)],
   },
 };
-
-export const MODE_NAMES = Object.keys(MODES);

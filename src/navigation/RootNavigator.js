@@ -4,6 +4,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { hideAsync } from 'expo-splash-screen';
 import { useCallback, useEffect } from 'react';
 import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { deferredLoaders } from '../components/common/deferred';
 import { useApp } from '../contexts/AppContext';
 import { useLanguage, useStrings, useTheme } from '../contexts/AppearanceContext';
@@ -14,6 +15,9 @@ import commonStrings from '../locales/common';
 import layout from '../styles/layout';
 import { OnboardingScreen, STACK_SCREENS, TAB_SCREENS } from './screens';
 import TabBar from './TabBar';
+
+// On by default on a phone. In a browser it keeps the keyboard's focus out of tabs that are not shown.
+enableScreens();
 
 const Stack = createStackNavigator();
 const Tab = createBottomTabNavigator();

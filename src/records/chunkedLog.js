@@ -3,11 +3,20 @@ import { sumOf } from '../domain/lists';
 /** A list that only grows, kept as numbered chunks so that no value, and no write, grows with it. */
 export const chunkedLog = (series, kind, { capacity, weightOf = () => 1 }) => {
   const nameOf = (chunk) => `${series}/${chunk}`;
-  const chunks = (shelf) => shelf.numbersIn(series);
+  const chunks = (shelf) =>
+    shelf
+      .namesIn(series)
+      .map(Number)
+      .sort((a, b) => a - b);
   const readChunk = async (shelf, chunk) => ({ chunk, ...(await shelf.read(nameOf(chunk), kind)) });
-  const tail = (shelf) => readChunk(shelf, chunks(shelf).at(-1) ?? 0);
 
-  /** Adds the records in one write, so all or none of them land. A damaged chunk is left as it is. */
+  const tail = (shelf) => {
+    const chunk = chunks(shelf).at(-1) ?? 0;
+    return readChunk(shelf, chunk).catch(() => ({ chunk, records: [], isDamaged: true }));
+  };
+  const latest = async (shelf) => (await tail(shelf)).records;
+
+  /** Adds the records in one write, so all or none of them land. A damaged or unreadable chunk is left alone. */
   const append = async (shelf, records) => {
     if (records.length === 0) return;
     const last = await tail(shelf);
@@ -39,5 +48,5 @@ export const chunkedLog = (series, kind, { capacity, weightOf = () => 1 }) => {
     for (const [chunk, batch] of batches.entries()) await shelf.write(nameOf(chunk), kind, batch);
   };
 
-  return { kind, chunks, readChunk, tail, append, readAll, writeAll };
+  return { kind, chunks, readChunk, latest, append, readAll, writeAll };
 };

@@ -1,5 +1,4 @@
 import { foldReviews, NO_CARD_PROGRESS } from '../domain/cards';
-import { MODE_NAMES } from '../domain/modes';
 import { foldAnswers, NO_PROGRESS } from '../domain/progress';
 import { chunkedLog } from './chunkedLog';
 import { logSummary } from './logSummary';
@@ -27,15 +26,16 @@ export const reviews = chunkedLog('reviews', schemas.review, ROWS);
 export const exams = chunkedLog('exams', schemas.result, RESULTS);
 export const tests = chunkedLog('tests', schemas.result, RESULTS);
 
-/** Holds the one unfinished session of a mode. */
-export const sessionSlot = (mode) => singleValue(`session/${mode}`, schemas.session);
+// Named by its id, so that a new session never has to read, or overwrite, an earlier one.
+export const storedSession = (id) => singleValue(`sessions/${id}`, schemas.session);
 
 export const sessions = {
   kind: schemas.session,
+  ids: (shelf) => shelf.namesIn('sessions'),
   readAll: async (shelf) =>
-    (await Promise.all(MODE_NAMES.map((mode) => sessionSlot(mode).readAll(shelf)))).flat(),
+    (await Promise.all(sessions.ids(shelf).map((id) => storedSession(id).readAll(shelf)))).flat(),
   writeAll: async (shelf, records) => {
-    for (const session of records) await sessionSlot(session.mode).writeAll(shelf, [session]);
+    for (const session of records) await storedSession(session.id).writeAll(shelf, [session]);
   },
 };
 

@@ -55,7 +55,6 @@ export const createRecords = (storage, { onDrained }) => {
   };
 
   return {
-    read,
     flush: queue.flush,
 
     open: async () => {

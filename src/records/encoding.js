@@ -28,6 +28,6 @@ export const decode = (kind, text) => {
   return { records, stamp, isDamaged: records.length < value.rows.length };
 };
 
-export const keyedById = (records) => Object.fromEntries(records.map(({ id, ...rest }) => [id, rest]));
+export const keyedById = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
 
 export const listedWithIds = (keyed) => Object.entries(keyed).map(([id, rest]) => ({ id, ...rest }));

@@ -25,8 +25,11 @@ export const createGenerations = (storage) => {
   const open = async () => {
     if (opened) return opened.shelf;
     const keys = await storage.keys();
-    const present = keys.map(generationOf).filter(Number.isInteger);
-    const pointer = decode(generation, keys.includes(POINTER) ? await storage.get(POINTER) : null);
+    const present = [...new Set(keys.map(generationOf).filter(Number.isInteger))];
+    // With one generation stored there is no doubt which is meant, so an unreadable pointer is just a damaged one.
+    const readPointer = () =>
+      storage.get(POINTER).catch((error) => (present.length === 1 ? '' : Promise.reject(error)));
+    const pointer = decode(generation, keys.includes(POINTER) ? await readPointer() : null);
     // A newer generation beside an older one is a restore that never finished.
     const number = pointer.isDamaged && present.length > 0 ? Math.min(...present) : (pointer.records[0] ?? 0);
     opened = { number, shelf: createShelf(storage, prefixOf(number), keys) };

@@ -137,6 +137,7 @@ const SETTINGS = {
   dailyGoal: z.number().int().min(DAILY_GOAL.min).max(DAILY_GOAL.max),
   reminderTime: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
   reminderOn: z.boolean(),
+  reminderAsked: z.boolean(),
   onboarded: z.boolean(),
 };
 
@@ -154,7 +155,7 @@ export const stamp = row({ chunk: count, rows: count });
 export const answerSummary = {
   questions: row({ id: itemId, attempts: count, correct: count, lastSeenAt: time, lastGradedDay: day }),
   mistakes: row({ id: itemId, wrongCount: count, lastWrongAt: time, rightInARow: count, resolved: flag }),
-  days: row({ id: field(day.schema, Number), answered: count, correct: count }),
+  days: row({ id: field(day.schema, Number, String), answered: count, correct: count }),
 };
 
 export const reviewSummary = {

@@ -28,17 +28,13 @@ export const createShelf = (storage, prefix, storedKeys) => {
     lastWritten.set(kind, { name, value: { records, stamp, isDamaged: false } });
   };
 
-  /** The numbers of the values named `<series>/<number>`, in rising order. */
-  const numbersIn = (series) =>
-    [...names]
-      .filter((name) => name.startsWith(`${series}/`))
-      .map((name) => Number(name.slice(series.length + 1)))
-      .filter(Number.isInteger)
-      .sort((a, b) => a - b);
+  /** The last part of each name of the form `<series>/<part>`. */
+  const namesIn = (series) =>
+    [...names].filter((name) => name.startsWith(`${series}/`)).map((name) => name.slice(series.length + 1));
 
   const setAside = async (name) => {
     const series = `damaged/${name}`;
-    await writeText(`${series}/${numbersIn(series).length}`, await readText(name));
+    await writeText(`${series}/${namesIn(series).length}`, await readText(name));
   };
 
   const update = async (name, kind, change) => {
@@ -52,5 +48,5 @@ export const createShelf = (storage, prefix, storedKeys) => {
     names.delete(name);
   };
 
-  return { read, write, update, remove, numbersIn };
+  return { read, write, update, remove, namesIn };
 };

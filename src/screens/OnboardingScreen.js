@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { BackHandler, Platform, View } from 'react-native';
 import AppText from '../components/common/AppText';
 import Button from '../components/common/Button';
 import Meter from '../components/common/Meter';
@@ -33,6 +33,15 @@ const OnboardingScreen = () => {
   const { name, Picker } = STEPS[step];
   const isLast = step === STEPS.length - 1;
   const canRemind = services.reminders.isAvailable;
+
+  useEffect(() => {
+    if (step === 0 || Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setStep(step - 1);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [step]);
 
   const handleRemind = async () => {
     await reminder.getState().turnOn();

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import Screen from '../components/frame/Screen';
 import SessionView from '../components/question/SessionView';
 import { useApp } from '../contexts/AppContext';
 import { MODES } from '../domain/modes';
@@ -15,7 +16,7 @@ const QuestionScreen = ({ navigation, route }) => {
     else navigation.pop();
   }, [isOpen, mode, sessionId, navigation]);
 
-  return isOpen ? <SessionView key={sessionId} mode={mode} /> : null;
+  return isOpen ? <SessionView key={sessionId} mode={mode} /> : <Screen start={null} />;
 };
 
 export default QuestionScreen;

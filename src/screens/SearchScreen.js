@@ -1,4 +1,5 @@
 import { useDeferredValue, useState } from 'react';
+import AfterPaint from '../components/common/AfterPaint';
 import Screen from '../components/frame/Screen';
 import SearchField from '../components/search/SearchField';
 import SearchResults from '../components/search/SearchResults';
@@ -13,7 +14,9 @@ const SearchScreen = () => {
   return (
     <Screen isBare title={t.search}>
       <SearchField value={query} onChange={setQuery} />
-      <SearchResults query={settledQuery} />
+      <AfterPaint>
+        <SearchResults query={settledQuery} />
+      </AfterPaint>
     </Screen>
   );
 };

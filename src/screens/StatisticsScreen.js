@@ -1,6 +1,7 @@
 import AccuracyChart from '../components/charts/AccuracyChart';
 import ScoreChart from '../components/charts/ScoreChart';
 import StudyCalendar from '../components/charts/StudyCalendar';
+import AfterPaint from '../components/common/AfterPaint';
 import AppText from '../components/common/AppText';
 import EmptyState from '../components/common/EmptyState';
 import Figures from '../components/common/Figures';
@@ -74,16 +75,18 @@ const StatisticsScreen = ({ navigation }) => {
           )}
         </Panel>
       </Section>
-      <Section title={t.bySubject}>
-        <Panel>
-          <AccuracyChart rows={accuracies} />
-        </Panel>
-      </Section>
-      <Section title={t.studyDays}>
-        <Panel>
-          <StudyCalendar days={progress.days} />
-        </Panel>
-      </Section>
+      <AfterPaint>
+        <Section title={t.bySubject}>
+          <Panel>
+            <AccuracyChart rows={accuracies} />
+          </Panel>
+        </Section>
+        <Section title={t.studyDays}>
+          <Panel>
+            <StudyCalendar days={progress.days} />
+          </Panel>
+        </Section>
+      </AfterPaint>
     </Screen>
   );
 };

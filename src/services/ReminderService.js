@@ -3,10 +3,7 @@ import { splitTime } from '../domain/days';
 // Scheduling under one id replaces the earlier reminder, so there is never more than one.
 const REMINDER_ID = 'daily-reminder';
 
-/**
- * The daily local reminder.
- * `permission()` gives "granted", "denied" or "undetermined"; `schedule(time, message)` takes "HH:mm".
- */
+/** The daily local reminder. `schedule(time, message)` takes "HH:mm". */
 export const createPhoneReminders = () => {
   const library = () => import('expo-notifications');
 
@@ -19,7 +16,7 @@ export const createPhoneReminders = () => {
   return {
     isAvailable: true,
 
-    permission: async () => (await (await library()).getPermissionsAsync()).status,
+    isPermitted: async () => (await (await library()).getPermissionsAsync()).granted,
 
     requestPermission: async () => {
       const Notifications = await library();

@@ -8,6 +8,20 @@ import { createBrowserLifecycle, createPhoneLifecycle } from './LifecycleService
 import { createBrowserReminders, createPhoneReminders } from './ReminderService';
 import { createDeviceStorage } from './StorageService';
 
+const browserServices = () => ({
+  deviceLanguage: navigator.language.split('-')[0],
+  files: createBrowserFiles(),
+  lifecycle: createBrowserLifecycle(),
+  reminders: createBrowserReminders(),
+});
+
+const phoneServices = () => ({
+  deviceLanguage: getLocales()[0].languageCode,
+  files: createPhoneFiles(),
+  lifecycle: createPhoneLifecycle(),
+  reminders: createPhoneReminders(),
+});
+
 /** Everything that the app takes from the world outside it. */
 export const createDeviceServices = () => ({
   content: { catalogue, parts },
@@ -15,13 +29,7 @@ export const createDeviceServices = () => ({
   clock: createDeviceClock(),
   random: Math.random,
   newId: randomUUID,
-  deviceLanguage: getLocales()[0].languageCode,
+
   ads: null,
-  ...(Platform.OS === 'web'
-    ? {
-        files: createBrowserFiles(),
-        lifecycle: createBrowserLifecycle(),
-        reminders: createBrowserReminders(),
-      }
-    : { files: createPhoneFiles(), lifecycle: createPhoneLifecycle(), reminders: createPhoneReminders() }),
+  ...(Platform.OS === 'web' ? browserServices() : phoneServices()),
 });

@@ -14,12 +14,13 @@ export const createStores = (services) => {
   const bank = createBank(services.content);
   const notices = createNoticeStore();
   let isBehindStorage = false;
+  let caughtUp = null;
   let launched = null;
 
   const records = createRecords(services.storage, {
     onDrained: (allSaved) => {
       if (notices.getState().cannotSave === allSaved) notices.setState({ cannotSave: !allSaved });
-      if (allSaved && isBehindStorage) catchUp();
+      if (allSaved && isBehindStorage) caughtUp = catchUp();
     },
   });
 
@@ -36,8 +37,10 @@ export const createStores = (services) => {
 
   // Storage now holds what launch could not read, joined with all that was done since.
   const catchUp = async () => {
-    const reading = await records.read();
+    isBehindStorage = false;
+    const reading = await records.open();
     if (reading.isCurrent) hydrate(reading);
+    else isBehindStorage = true;
   };
 
   const reload = async () => {
@@ -48,7 +51,7 @@ export const createStores = (services) => {
   const data = {
     // Once only: after a rendering error, what is in memory may be newer than what is stored.
     launch: () => (launched ??= reload()),
-    saveNow: records.flush,
+    saveNow: () => records.flush().then(() => caughtUp),
 
     reset: async () => {
       await records.reset();

@@ -18,21 +18,18 @@ export const createReminderStore = ({ reminders, settings, notices }) => {
         inTurn(async () => {
           const isGranted = await reminders.requestPermission();
           set({ obstacle: isGranted ? null : 'denied' });
-          settings.getState().change({ reminderOn: isGranted });
+          settings.getState().change({ reminderOn: isGranted, reminderAsked: true });
         }),
 
       sync: (message) =>
         inTurn(async () => {
           // The settings in memory may be defaults that stand in for the real ones.
           if (notices.getState().cannotRead) return;
-          const permission = await reminders.permission();
-          const { reminderOn, reminderTime, change } = settings.getState();
-          const wasWithdrawn = reminderOn && permission !== 'granted';
-          set({ obstacle: permission === 'denied' || wasWithdrawn ? 'denied' : null });
-          if (wasWithdrawn) change({ reminderOn: false });
-          await (reminderOn && !wasWithdrawn
-            ? reminders.schedule(reminderTime, message)
-            : reminders.cancel());
+          const isPermitted = await reminders.isPermitted();
+          const { reminderOn, reminderAsked, reminderTime, change } = settings.getState();
+          set({ obstacle: reminderAsked && !isPermitted ? 'denied' : null });
+          if (reminderOn && !isPermitted) change({ reminderOn: false });
+          await (reminderOn && isPermitted ? reminders.schedule(reminderTime, message) : reminders.cancel());
         }),
     };
   });

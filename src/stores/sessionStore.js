@@ -1,5 +1,6 @@
 import { createStore } from 'zustand';
 import { localDay } from '../domain/days';
+import { sortBy } from '../domain/lists';
 import { MODES } from '../domain/modes';
 import { withUngradedAnswers } from '../domain/progress';
 import * as rules from '../domain/session';
@@ -12,6 +13,10 @@ export const createSessionStore = ({ records, bank, clock, random, newId, progre
   let watch = null;
 
   const unchargedMs = (mode) => (watch?.mode === mode ? clock.monotonic() - watch.chargedUntil : 0);
+
+  const stopWatching = ({ mode }) => {
+    if (watch?.mode === mode) watch = null;
+  };
 
   const withTimeCharged = (session) => {
     const elapsed = Math.floor(unchargedMs(session.mode) / 1000);
@@ -31,13 +36,14 @@ export const createSessionStore = ({ records, bank, clock, random, newId, progre
     };
 
     const close = (session, state) => {
-      const { [session.mode]: _closing, ...open } = get().open;
+      const { [session.mode]: current, ...others } = get().open;
       const closed = rules.closeSession(session, state, clock.now(), bank.has);
-      if (watch?.mode === session.mode) watch = null;
       progress.getState().countAnswers(rules.heldAnswers(closed));
       if (state === 'finished') progress.getState().addResult(rules.resultOf(closed));
-      set({ open });
       records.saveSession(closed);
+      if (current?.id !== session.id) return;
+      stopWatching(session);
+      set({ open: others });
     };
 
     /** Makes an action on a mode's open session. Once time is up, the exam ends instead. */
@@ -62,9 +68,15 @@ export const createSessionStore = ({ records, bank, clock, random, newId, progre
     return {
       open: {},
 
+      // A mode has two sessions if the first could not be read when the second was begun. The later one stays.
       hydrate: ({ sessions }) => {
-        set({ open: Object.fromEntries(sessions.map((session) => [session.mode, session])) });
-        sessions.forEach(skipWithdrawn);
+        const open = Object.fromEntries(
+          sortBy(sessions, ({ startedAt }) => startedAt).map((session) => [session.mode, session]),
+        );
+        set({ open });
+        sessions.forEach((session) =>
+          open[session.mode] === session ? skipWithdrawn(session) : close(session, 'abandoned'),
+        );
       },
 
       /** Starts a session in place of the mode's open one, and gives it; or null if it would be empty. */
@@ -90,7 +102,7 @@ export const createSessionStore = ({ records, bank, clock, random, newId, progre
       }),
 
       leave: action((session) => {
-        if (watch?.mode === session.mode) watch = null;
+        stopWatching(session);
         keep({ ...session, state: 'paused' });
         records.flush();
       }),

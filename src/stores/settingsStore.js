@@ -10,6 +10,7 @@ const DEFAULT_SETTINGS = {
   dailyGoal: DAILY_GOAL.initial,
   reminderTime: '20:00',
   reminderOn: false,
+  reminderAsked: false,
   onboarded: false,
 };
 

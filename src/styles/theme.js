@@ -126,7 +126,7 @@ export const createTheme = (scheme, textScale) => {
     colors,
     textScale,
     type: typeAt(textScale),
-    paper: { dark, colors: { primary, outlineVariant: divider, surfaceVariant: colors.track } },
+    paper: { dark, colors: { primary } },
     navigation: {
       dark,
       colors: { primary, background, text, card: surface, border: divider, notification: danger },

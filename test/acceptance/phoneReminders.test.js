@@ -11,7 +11,7 @@ jest.mock('expo-notifications', () => {
     AndroidImportance: { DEFAULT: 5 },
     SchedulableTriggerInputTypes: { DAILY: 'daily' },
     setNotificationChannelAsync: async (id) => channels.add(id),
-    getPermissionsAsync: async () => ({ status }),
+    getPermissionsAsync: async () => ({ status, granted: status === 'granted' }),
     requestPermissionsAsync: async () => {
       status = channels.size > 0 ? 'granted' : 'denied';
       return { status, granted: status === 'granted' };

@@ -22,7 +22,8 @@ test('a clock tick, even one that saves, renders the clock alone', async () => {
   }
 });
 
-test('changing an exam answer renders the two options alone', async () => {
+test('changing an exam answer renders the two options first, and neither the case nor a covered screen', async () => {
   await tap('option-A');
-  expect(await textsRenderedBy(() => tap('option-B'))).toEqual(['barLabel', 'body', 'barLabel', 'body']);
+  const [option, clearButton, legend] = [['barLabel', 'body'], ['strong'], Array(3).fill('barCaption')];
+  expect(await textsRenderedBy(() => tap('option-B'))).toEqual([option, option, clearButton, legend].flat());
 });

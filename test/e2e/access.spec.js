@@ -4,7 +4,16 @@ const { expect, questions, test } = require('./app');
 
 // From Home. Every screen on the way is checked.
 const WALKS = [
-  ['tab-subjects', 'subject-civil', 'topic-civil.wills', 'start-topic', 'option-A', 'close-sheet', 'finish-session', 'confirm'],
+  [
+    'tab-subjects',
+    'subject-civil',
+    'topic-civil.wills',
+    'start-topic',
+    'option-A',
+    'close-sheet',
+    'finish-session',
+    'confirm',
+  ],
   ['resume-banner', 'open-navigator'],
   ['tab-exams', 'past-attempt', 'review'],
   ['tab-statistics', 'tab-home', 'tab-cards', 'study-quick', 'flip-card'],
@@ -37,7 +46,10 @@ const WALKS = [
   }),
 );
 
-test('scenario 19: at 200% on a 320-wide screen, the longest question can be read and answered', async ({ app, page }) => {
+test('scenario 19: at 200% on a 320-wide screen, the longest question can be read and answered', async ({
+  app,
+  page,
+}) => {
   const lengthOf = ({ stem, options }) => stem.length + options.join('').length;
   const [longest] = [...questions].sort((a, b) => lengthOf(b) - lengthOf(a));
   const stored = (...rows) => JSON.stringify({ v: 1, rows });
@@ -48,13 +60,23 @@ test('scenario 19: at 200% on a 320-wide screen, the longest question can be rea
   });
   await app.tap('tile-favourites', 'solve-all');
 
-  for (const id of [...'ABCDE'].map((letter) => `option-${letter}`).concat('favourite', 'guess', 'back', 'finish-session', 'last-step')) {
+  for (const id of [...'ABCDE']
+    .map((letter) => `option-${letter}`)
+    .concat('favourite', 'guess', 'back', 'finish-session', 'last-step')) {
     await app.the(id).click({ trial: true });
     const { x, width, height } = await app.the(id).boundingBox();
     const isClipped = await app.the(id).evaluate((element) => element.scrollWidth > element.clientWidth);
-    expect({ id, isClipped, isOnScreen: x >= 0 && x + width <= 320, isThumbSized: Math.min(width, height) >= 44 }).toEqual({ id, isClipped: false, isOnScreen: true, isThumbSized: true });
+    expect({
+      id,
+      isClipped,
+      isOnScreen: x >= 0 && x + width <= 320,
+      isThumbSized: Math.min(width, height) >= 44,
+    }).toEqual({ id, isClipped: false, isOnScreen: true, isThumbSized: true });
   }
-  await expect(app.the('option-A').getByText(longest.options[0], { exact: true })).toHaveCSS('font-size', '32px');
+  await expect(app.the('option-A').getByText(longest.options[0], { exact: true })).toHaveCSS(
+    'font-size',
+    '32px',
+  );
   await app.answer(true);
   await app.tap('close-sheet', 'last-step');
   await expect(app.the('score')).toHaveText('1');

@@ -5,7 +5,9 @@ const LETTERS = 'ABCDE';
 // Two taps on one spot any closer than this are a finger's bounce to the app.
 const TAP_MS = 110;
 
-const questions = catalogue.subjects.flatMap(({ id }) => require(`../../src/bank/generated/${id}.json`).items).filter(({ stem }) => stem);
+const questions = catalogue.subjects
+  .flatMap(({ id }) => require(`../../src/bank/generated/${id}.json`).items)
+  .filter(({ stem }) => stem);
 
 const drive = (page) => {
   const the = (id) => page.getByTestId(id).filter({ visible: true }).first();
@@ -40,9 +42,15 @@ const drive = (page) => {
 const test = base.extend({
   app: async ({ page, baseURL }, provide) => {
     const complaints = [];
-    page.on('console', (message) => ['error', 'warning'].includes(message.type()) && complaints.push(message.text()));
+    page.on(
+      'console',
+      (message) => ['error', 'warning'].includes(message.type()) && complaints.push(message.text()),
+    );
     page.on('pageerror', (error) => complaints.push(error.message));
-    page.on('request', (request) => new URL(request.url()).origin === baseURL || complaints.push(request.url()));
+    page.on(
+      'request',
+      (request) => new URL(request.url()).origin === baseURL || complaints.push(request.url()),
+    );
     await provide(drive(page));
     expect(complaints).toEqual([]);
   },

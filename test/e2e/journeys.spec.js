@@ -1,6 +1,6 @@
 const fs = require('node:fs');
 const { firstLoad } = require('../../scripts/bench/firstLoad');
-const { drive, expect, questions, test } = require('./app');
+const { drive, expect, test } = require('./app');
 
 const PRACTICE = ['tile-subjects', 'subject-enforcement', 'start-practice-10'];
 
@@ -28,8 +28,14 @@ test('a whole mock exam, reloaded half way, then reviewed', async ({ app, page }
   await expect(app.the('basis-card')).toContainText(asked[84].explanation);
 });
 
-test('acceptance 12, offline: a practice test, cards, search and statistics', async ({ app, page, context }) => {
-  const lastFetched = ['roads-', 'MotionView-', 'AboutScreen-'].map((name) => page.waitForEvent('requestfinished', (request) => request.url().includes(name)));
+test('acceptance 12, offline: a practice test, cards, search and statistics', async ({
+  app,
+  page,
+  context,
+}) => {
+  const lastFetched = ['roads-', 'MotionView-', 'AboutScreen-'].map((name) =>
+    page.waitForEvent('requestfinished', (request) => request.url().includes(name)),
+  );
   await app.onboard();
   await Promise.all(lastFetched);
   await page.waitForLoadState('networkidle');

@@ -5,7 +5,7 @@ export const createRecordingReminders = ({ answer = 'granted' } = {}) => {
     status: 'undetermined',
     scheduled: null,
     calls: [],
-    permission: async () => reminders.status,
+    isPermitted: async () => reminders.status === 'granted',
     requestPermission: async () => {
       if (reminders.status === 'undetermined') reminders.status = answer;
       return reminders.status === 'granted';

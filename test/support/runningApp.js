@@ -9,8 +9,7 @@ export const runApp = async (services, killAfterWrites = Infinity) => {
   /** Does `action`, and waits until it is saved or until the app is killed after `writes` writes. */
   const perform = async (action, writes = Infinity) => {
     life.writesLeft = writes;
-    // The second save waits out the reload that follows a launch with unreadable parts.
-    const saved = Promise.resolve(action()).then(app.data.saveNow).then(app.data.saveNow);
+    const saved = Promise.resolve(action()).then(app.data.saveNow);
     await Promise.race([saved, life.death]);
     life.writesLeft = Infinity;
   };

@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { OPTION_LETTERS } from '../../constants/exam';
 import { useStrings } from '../../contexts/AppearanceContext';
 import { outcomeOf } from '../../domain/scoring';
@@ -11,23 +12,29 @@ import RewardGate from './RewardGate';
 
 const INK = { correct: 'inkSuccess', wrong: 'inkDanger', blank: 'citation' };
 
+const Verdict = ({ outcome }) => {
+  const word = useStrings(sessionStrings).outcomes[outcome];
+  // The alert role speaks in a browser only.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(word);
+  }, [word]);
+  return (
+    <View style={layout.tightRow} role="alert">
+      <Icon name={outcome} color={INK[outcome]} />
+      <AppText variant="heading" color={INK[outcome]} role="heading" aria-level={2} testID="verdict">
+        {word}
+      </AppText>
+    </View>
+  );
+};
+
 /** A question's basis card: the verdict and the right option, the explanation, then the law. */
 const VerdictSheet = ({ question, answer, isDaily, ...sheet }) => {
   const t = useStrings(sessionStrings);
   const { correctIndex, options, explanation, basis } = question;
-  const outcome = outcomeOf(answer, correctIndex);
-
-  const verdict = (
-    <View style={layout.tightRow} role="alert">
-      <Icon name={outcome} color={INK[outcome]} />
-      <AppText variant="heading" color={INK[outcome]} role="heading" aria-level={2} testID="verdict">
-        {t.outcomes[outcome]}
-      </AppText>
-    </View>
-  );
 
   return (
-    <BasisSheet basis={basis} heading={verdict} {...sheet}>
+    <BasisSheet basis={basis} heading={<Verdict outcome={outcomeOf(answer, correctIndex)} />} {...sheet}>
       <View>
         <AppText variant="caption" color="citation">
           {t.rightAnswer}

@@ -1,17 +1,16 @@
 import { Children, Fragment } from 'react';
-import { StyleSheet } from 'react-native';
-import { Divider } from 'react-native-paper';
-import { useTheme } from '../../contexts/AppearanceContext';
+import { View } from 'react-native';
+import { makeStyles } from '../../styles/makeStyles';
 import Panel from './Panel';
 
 /** Rows on one surface, with a rule between them. */
 const RowGroup = ({ children }) => {
-  const { paper } = useTheme();
+  const styles = useStyles();
   return (
     <Panel style={styles.group}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={row.key}>
-          {index > 0 && <Divider bold theme={paper} />}
+          {index > 0 && <View style={styles.rule} />}
           {row}
         </Fragment>
       ))}
@@ -19,6 +18,9 @@ const RowGroup = ({ children }) => {
   );
 };
 
-const styles = StyleSheet.create({ group: { padding: 0, gap: 0, overflow: 'hidden' } });
+const useStyles = makeStyles(({ colors }) => ({
+  group: { padding: 0, gap: 0 },
+  rule: { height: 1, backgroundColor: colors.divider },
+}));
 
 export default RowGroup;

@@ -11,6 +11,9 @@ import IconButton from './IconButton';
 import Motion from './Motion';
 import Scrim from './Scrim';
 
+// The swipe on iOS comes as a POP that the stack aims at itself.
+const isGoingBack = ({ type, target }) => type === 'GO_BACK' || (type === 'POP' && Boolean(target));
+
 const OpenSheet = ({ label, heading, isParchment, onClose, scrollRef, testID, children }) => {
   const styles = useStyles();
   const navigation = useNavigation();
@@ -19,7 +22,7 @@ const OpenSheet = ({ label, heading, isParchment, onClose, scrollRef, testID, ch
   useEffect(
     () =>
       navigation.addListener('beforeRemove', (event) => {
-        if (event.data.action.type !== 'GO_BACK') return;
+        if (!isGoingBack(event.data.action)) return;
         event.preventDefault();
         onClose();
       }),

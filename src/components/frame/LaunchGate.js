@@ -1,5 +1,5 @@
 import { loadAsync } from 'expo-font';
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { useApp } from '../../contexts/AppContext';
 import { useStrings } from '../../contexts/AppearanceContext';
@@ -26,7 +26,7 @@ const LaunchGate = ({ children }) => {
   const t = useStrings(commonStrings);
   const [stage, setStage] = useState('launching');
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     const records = services.lifecycle.claim(() => setStage('inAnotherTab')).then(data.launch);
     Promise.all([records, loadFonts()]).then(
       () => setStage('ready'),

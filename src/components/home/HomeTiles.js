@@ -12,10 +12,12 @@ import { useScreenStore } from '../../hooks/useScreenStore';
 import commonStrings from '../../locales/common';
 import homeStrings from '../../locales/home';
 import { RADIUS, SPACE } from '../../styles/theme';
+import AfterPaint from '../common/AfterPaint';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Panel from '../common/Panel';
 
+const FIRST_ROW = 2;
 const WIDTH_FOR_TWO_COLUMNS = 275;
 
 const useTiles = (progress) => {
@@ -63,24 +65,26 @@ const useTiles = (progress) => {
 const HomeTiles = ({ progress }) => {
   const navigation = useNavigation();
   const isCramped = useIsCramped(WIDTH_FOR_TWO_COLUMNS);
+  const tiles = useTiles(progress).map(({ id, icon, screen, params, title, detail }) => (
+    <Panel
+      key={id}
+      onPress={() => navigation.navigate(screen, params)}
+      style={[styles.tile, isCramped && styles.wide]}
+      testID={`tile-${id}`}
+    >
+      <Icon name={icon} size={SPACE.xl} />
+      <View>
+        <AppText variant="label">{title}</AppText>
+        <AppText variant="caption" color="muted">
+          {detail}
+        </AppText>
+      </View>
+    </Panel>
+  ));
   return (
     <View style={styles.grid}>
-      {useTiles(progress).map(({ id, icon, screen, params, title, detail }) => (
-        <Panel
-          key={id}
-          onPress={() => navigation.navigate(screen, params)}
-          style={[styles.tile, isCramped && styles.wide]}
-          testID={`tile-${id}`}
-        >
-          <Icon name={icon} size={SPACE.xl} />
-          <View>
-            <AppText variant="label">{title}</AppText>
-            <AppText variant="caption" color="muted">
-              {detail}
-            </AppText>
-          </View>
-        </Panel>
-      ))}
+      {tiles.slice(0, FIRST_ROW)}
+      <AfterPaint>{tiles.slice(FIRST_ROW)}</AfterPaint>
     </View>
   );
 };

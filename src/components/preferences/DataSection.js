@@ -19,8 +19,8 @@ const DataSection = () => {
   const swapRecords = (swap, doneMessage, failedTitle) => () => {
     setBusy(true);
     swap()
-      .finally(() => setBusy(false))
-      .then(() => showToast(doneMessage), reportAs(failedTitle));
+      .then(() => showToast(doneMessage), reportAs(failedTitle))
+      .finally(() => setBusy(false));
   };
 
   const offerRestore = (backup) =>

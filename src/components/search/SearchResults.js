@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { Platform } from 'react-native';
 import { useStrings } from '../../contexts/AppearanceContext';
 import { SHORTEST_QUERY } from '../../domain/search';
 import { useSearch } from '../../hooks/useSearch';
@@ -12,6 +13,8 @@ import { Page } from '../frame/Screen';
 import SearchResult from './SearchResult';
 
 const FIRST_ROWS = 3;
+// A browser reports a scroll when the list shrinks too, and that must not end the typing.
+const KEYBOARD_DISMISS = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 const SearchResults = ({ query }) => {
   const t = useStrings(searchStrings);
@@ -19,7 +22,7 @@ const SearchResults = ({ query }) => {
   const isTooShort = query.length < SHORTEST_QUERY;
 
   return (
-    <Page keyboardDismissMode="interactive" automaticallyAdjustKeyboardInsets>
+    <Page keyboardDismissMode={KEYBOARD_DISMISS} automaticallyAdjustKeyboardInsets>
       {isTooShort && <AppText color="muted">{t.hint}</AppText>}
       {groups.map(([group, matches]) => (
         <Section key={group} title={t.groups[group]}>

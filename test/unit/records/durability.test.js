@@ -26,6 +26,7 @@ const plain = (value) => JSON.parse(JSON.stringify(value));
 const relaunch = async (study, killAfterWrites) => {
   study.app?.life.kill();
   jest.clearAllTimers();
+  study.services.clock.advance(1000);
   study.app = await runApp(study.services, killAfterWrites);
 };
 
