@@ -2,7 +2,7 @@ const fs = require('node:fs');
 const path = require('node:path');
 const { bankFiles } = require('./bankFiles');
 const { ContentError } = require('./ContentError');
-const { citationsOf } = require('./items');
+const { citationsOf, problemIn } = require('./items');
 const { loadSoundContent } = require('./load');
 
 // A verified item has passed the checker, but these faults can come from an edit elsewhere.
@@ -13,7 +13,9 @@ const build = ({ folders, args, print }) => {
   if (unknown) throw new ContentError(`build takes only --store, not "${unknown}"`);
 
   const content = loadSoundContent(folders);
-  const items = content.items.filter((item) => content.records.standing(item).isVerified);
+  const items = [];
+  const leftOut = [];
+  content.items.forEach((item) => (content.records.standing(item).isVerified ? items : leftOut).push(item));
   const problems = BUILD_RULES.flatMap((rule) => rule({ ...content, items }));
   if (problems.length > 0) throw new ContentError(problems.join('\n'));
 
@@ -30,7 +32,8 @@ const build = ({ folders, args, print }) => {
 
   const wording =
     lacking.length > 0 ? `without the official wording of ${lacking.length} laws` : 'with official wording';
-  print(`Built ${items.length} verified items ${wording}; ${content.items.length - items.length} left out.`);
+  leftOut.forEach((item) => print(problemIn(item, [], 'left out, as it is not verified as it stands')));
+  print(`Built ${items.length} verified items ${wording}; ${leftOut.length} left out.`);
 };
 
 module.exports = { build };

@@ -1,10 +1,12 @@
 const { z } = require('zod/v3');
 const { EXAM_QUESTIONS, OPTION_LETTERS, PROFESSIONS } = require('../../src/constants/exam');
 
-// Editors differ in line ends, spaces and how they compose "ş"; none of that may change an item's hash.
+// Editors differ in line ends, spaces, quotes and how they compose "ş"; none of that may change an item's hash.
 const tidy = (value) =>
   value
     .normalize('NFC')
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
     .replace(/\s*[\r\n]\s*/g, '\n')
     .replace(/[^\S\n]+/g, ' ')
     .trim();

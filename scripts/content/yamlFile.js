@@ -25,7 +25,8 @@ const readText = (file, name) => {
 const readYamlFile = (file) => {
   const name = path.relative(process.cwd(), file);
   const lineCounter = new LineCounter();
-  const document = parseDocument(readText(file, name), {
+  const source = readText(file, name).replace(/\r\n?/g, '\n').replaceAll('\u00A0', ' ');
+  const document = parseDocument(source, {
     schema: 'failsafe',
     lineCounter,
     prettyErrors: false,

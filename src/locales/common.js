@@ -28,7 +28,7 @@ export default {
     percent: (share) => (share === null ? '–' : `${whole(share)}%`),
     questions: (count) => counted(count, 'question'),
     cards: (count) => counted(count, 'card'),
-    solvedOf: ({ solved, total }) => `${solved} of ${total} solved`,
+    solvedOf: ({ solved, total }) => `${solved}/${total} solved`,
     accuracy: 'Accuracy',
     threshold: (missing) => (missing === 0 ? 'Passed' : `${missing} more correct needed`),
 

@@ -26,6 +26,7 @@ export default {
       notary: 'Draw up and certify the deed',
     },
     road: 'The road',
+    roadTo: (profession) => `${profession}: the road`,
     roadDetail: 'From this exam to the profession, step by step',
   },
   tr: {
@@ -53,6 +54,7 @@ export default {
       notary: 'İşlemi düzenleyin ve onaylayın',
     },
     road: 'Mesleğe giden yol',
+    roadTo: (profession) => `${profession} yolu`,
     roadDetail: 'Bu sınavdan mesleğe, adım adım',
   },
 };

@@ -7,7 +7,7 @@ export default {
     previous: 'Previous',
     next: 'Next',
     finish: 'Finish',
-    navigator: 'Questions',
+    navigator: 'Grid',
     favourite: 'Favourite',
     flag: 'Flag for a second look',
     guess: 'Guess',

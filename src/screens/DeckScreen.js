@@ -37,7 +37,7 @@ const DeckScreen = ({ route }) => {
       <Button
         isInBar
         variant="outline"
-        icon="mistakes"
+
         label={t.reviewAgain}
         onPress={() => handleGrade(false)}
         style={layout.fill}

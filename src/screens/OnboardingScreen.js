@@ -68,7 +68,6 @@ const OnboardingScreen = () => {
       )}
       <Button
         isInBar
-        key={name}
         label={labels[name]}
         onPress={isLast ? handleRemind : () => setStep(step + 1)}
         style={layout.fill}
@@ -79,6 +78,7 @@ const OnboardingScreen = () => {
 
   return (
     <Screen
+      key={name}
       title={common.appName}
       start={step > 0 ? <BackButton onPress={() => setStep(step - 1)} /> : null}
       footer={footer}

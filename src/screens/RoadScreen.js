@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { ROADS_PART } from '../bank/createBank';
 import BasisSheet from '../components/basis/BasisSheet';
-import PanelHeading from '../components/common/PanelHeading';
 import Waiting from '../components/common/Waiting';
 import Screen from '../components/frame/Screen';
 import RoadStep from '../components/professions/RoadStep';
@@ -25,10 +24,9 @@ const RoadScreen = ({ route }) => {
 
   return (
     <Screen
-      title={t.road}
+      title={t.roadTo(common.professions[profession])}
       sheet={opened && <BasisSheet basis={opened.basis} onClose={() => setOpened(null)} />}
     >
-      <PanelHeading icon={profession} title={common.professions[profession]} />
       {!loading.isReady && <Waiting {...loading} />}
       <View>
         {steps.map((step, index) => (

@@ -35,6 +35,7 @@ const PALETTES = {
   dark: {
     ...SHARED_COLORS,
     background: '#0F172A',
+    veil: '#0F172AE0',
     surface: '#1E293B',
     raised: '#27364D',
     text: '#F4E8D8',
@@ -58,6 +59,7 @@ const PALETTES = {
   light: {
     ...SHARED_COLORS,
     background: '#F4E8D8',
+    veil: '#F4E8D8E0',
     surface: '#FBF7F1',
     raised: '#FFFFFF',
     text: '#2C3E50',

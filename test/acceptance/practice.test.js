@@ -144,7 +144,7 @@ test('a profession track has its own practice, accuracy and road', async () => {
   expect(the('accuracy')).toHaveTextContent('100%');
   await tap('open-road');
   expect(screen.getAllByTestId('road-step').length).toBeGreaterThan(3);
-  await tap('open-basis');
+  await tap('road-step');
   expect(the('basis-card')).toHaveTextContent(/Article /);
 });
 

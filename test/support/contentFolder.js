@@ -31,7 +31,7 @@ const aQuestion = (changes) => ({
   difficulty: 3,
   stem: 'Ayşe bahçesine mor bir çit çeker, yan parselde oturan Bora bundan hoşlanmaz.\nKim itiraz edebilir?',
   options: optionsWithKey(1),
-  explanation: 'İtiraz hakkı bitişik taşınmazda oturana tanınmıştır.',
+  explanation: "İtiraz hakkı bitişikte oturan Bora'ya tanınmıştır.",
   basis: [{ law: '9001', article: '1', paragraphs: [1], text: 'Renge karşı çıkma süresi on beş gündür.' }],
   ...changes,
 });

@@ -1,21 +1,19 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useStrings } from '../../contexts/AppearanceContext';
 import cardStrings from '../../locales/cards';
 import layout from '../../styles/layout';
-import { SPACE } from '../../styles/theme';
+import { makeStyles } from '../../styles/makeStyles';
+import { RADIUS, SPACE } from '../../styles/theme';
 import AppText from '../common/AppText';
 
 const Periods = ({ card }) => {
+  const styles = useStyles();
   const t = useStrings(cardStrings);
   return (
     <View style={styles.periods}>
       {card.periods.map((period, index) => (
-        <View key={index}>
-          <AppText
-            variant={card.periods.length === 1 ? 'hero' : 'display'}
-            color="ink"
-            style={layout.centreText}
-          >
+        <View key={index} style={styles.period}>
+          <AppText variant="display" color="ink" style={layout.centreText}>
             {t.period(period)}
           </AppText>
           <AppText
@@ -34,8 +32,9 @@ const Periods = ({ card }) => {
   );
 };
 
-const Lists = ({ card }) =>
-  Object.entries(useStrings(cardStrings).lists)
+const Lists = ({ card }) => {
+  const styles = useStyles();
+  return Object.entries(useStrings(cardStrings).lists)
     .filter(([list]) => card[list].length > 0)
     .map(([list, title]) => (
       <View key={list} style={layout.tightStack}>
@@ -54,6 +53,7 @@ const Lists = ({ card }) =>
         ))}
       </View>
     ));
+};
 
 const CardBack = ({ card }) => (
   <>
@@ -64,9 +64,10 @@ const CardBack = ({ card }) => (
   </>
 );
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
+  period: { padding: SPACE.md, borderRadius: RADIUS.card, backgroundColor: colors.highlight },
   periods: { flexGrow: 1, justifyContent: 'center', gap: SPACE.gutter },
   line: { flexDirection: 'row', gap: SPACE.sm },
-});
+}));
 
 export default CardBack;

@@ -4,10 +4,10 @@ import { cardStatus } from '../../domain/cards';
 import cardStrings from '../../locales/cards';
 import layout from '../../styles/layout';
 import { SPACE } from '../../styles/theme';
-import CitationLink from '../basis/CitationLink';
 import AppText from '../common/AppText';
 import Meter from '../common/Meter';
 import { Page } from '../frame/Screen';
+import CitationLink from './CitationLink';
 import FlipCard from './FlipCard';
 
 const STATUS_COLORS = { due: 'warning', new: 'muted', known: 'success' };

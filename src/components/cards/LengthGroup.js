@@ -21,7 +21,7 @@ export const LengthHeading = ({ group, isOpen, onPress }) => {
         style={[layout.row, styles.heading, isOpen && styles.open]}
         testID={`length-${group.id}`}
       >
-        <AppText variant="heading" color={isOpen ? 'primary' : 'text'} style={layout.fill}>
+        <AppText variant="barTitle" color={isOpen ? 'primary' : 'text'} style={layout.fill}>
           {t.period(group)}
         </AppText>
         <AppText variant="barCaption" color="muted">
@@ -38,15 +38,14 @@ export const DeadlineRow = ({ card, period, onPress }) => {
   const t = useStrings(cardStrings);
   return (
     <Touchable onPress={onPress} style={styles.row} testID="deadline-row">
-      <AppText variant="barLabel" color="primary" style={styles.citation}>
+      <AppText variant="barLabel" color="primary">
         {useApp().bank.cite(card.basis[0])}
       </AppText>
-      <View style={[layout.fill, layout.tightStack]}>
-        <AppText variant="small" isTurkish>
-          {card.front}
-        </AppText>
-        <AppText variant="caption" color="muted">{`${t.startsAt}: ${period.from}`}</AppText>
-      </View>
+
+      <AppText variant="small" isTurkish>
+        {card.front}
+      </AppText>
+      <AppText variant="caption" color="muted">{`${t.startsAt}: ${period.from}`}</AppText>
     </Touchable>
   );
 };
@@ -63,12 +62,10 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   open: { borderColor: colors.primary },
   row: {
-    flexDirection: 'row',
-    gap: SPACE.md,
+    gap: SPACE.xs,
     paddingHorizontal: SPACE.xs,
     paddingVertical: SPACE.md,
     borderBottomWidth: 1,
     borderBottomColor: colors.track,
   },
-  citation: { width: '26%' },
 }));

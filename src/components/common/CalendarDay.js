@@ -8,7 +8,7 @@ import { RADIUS, SIZE } from '../../styles/theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
-const DISC = 34;
+const DISC = 32;
 
 const CalendarDay = ({ date, isDisabled, markOf, onPick }) => {
   const styles = useStyles();

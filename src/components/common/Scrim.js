@@ -1,13 +1,16 @@
-import { makeStyles } from '../../styles/makeStyles';
+import { StyleSheet } from 'react-native';
+import { useTheme } from '../../contexts/AppearanceContext';
 import Touchable from './Touchable';
 
 /** Dims what lies behind a sheet or a dialog. Those have a button that closes them, so this is for fingers only. */
-const Scrim = ({ onPress }) => (
-  <Touchable role="none" aria-hidden tabIndex={-1} onPress={onPress} style={useStyles().scrim} />
+const Scrim = ({ color, onPress }) => (
+  <Touchable
+    role="none"
+    aria-hidden
+    tabIndex={-1}
+    onPress={onPress}
+    style={[StyleSheet.absoluteFill, { backgroundColor: useTheme().colors[color] }]}
+  />
 );
-
-const useStyles = makeStyles(({ colors }) => ({
-  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
-}));
 
 export default Scrim;

@@ -31,7 +31,7 @@ const OpenSheet = ({ label, heading, isParchment, onClose, scrollRef, testID, ch
 
   return (
     <View style={styles.layer}>
-      <Scrim onPress={onClose} />
+      <Scrim color="veil" onPress={onClose} />
       <Motion
         kind="rise"
         role="dialog"
@@ -78,11 +78,14 @@ const useStyles = makeStyles(({ colors }) => ({
     position: 'absolute',
     inset: 0,
     justifyContent: 'flex-end',
-    paddingTop: SPACE.sm,
+
     overflow: 'hidden',
   },
   sheet: {
     flexShrink: 1,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.surface,

@@ -21,21 +21,24 @@ const Dialog = ({ title, message, actions, onClose }) => {
   };
 
   return (
-    <ScrollView style={styles.dialog} contentContainerStyle={styles.content} testID="dialog">
-      <AppText variant="heading" role="heading">
-        {title}
-      </AppText>
-      <AppText style={styles.message}>{message}</AppText>
+    <View style={styles.dialog} testID="dialog">
+      <ScrollView contentContainerStyle={styles.words}>
+        <AppText variant="heading" role="heading">
+          {title}
+        </AppText>
+        <AppText>{message}</AppText>
+      </ScrollView>
       {actions.map((action) => (
-        <Button key={action.label} {...action} onPress={() => handleAction(action)} />
+        <Button isInBar key={action.label} {...action} onPress={() => handleAction(action)} />
       ))}
       <Button
+        isInBar
         variant="quiet"
         label={actions.length > 0 ? t.cancel : t.close}
         onPress={onClose}
         testID="cancel"
       />
-    </ScrollView>
+    </View>
   );
 };
 
@@ -54,7 +57,7 @@ const DialogHost = () => {
       aria-label={dialog?.title ?? t.loading}
     >
       <View style={[layout.fill, layout.centre, styles.layer]}>
-        <Scrim onPress={closeDialog} />
+        <Scrim color="scrim" onPress={closeDialog} />
         {dialog ? <Dialog {...dialog} onClose={closeDialog} /> : <Waiting />}
       </View>
     </Modal>
@@ -64,7 +67,10 @@ const DialogHost = () => {
 const useStyles = makeStyles(({ colors }) => ({
   layer: { paddingHorizontal: SPACE.gutter, paddingVertical: SIZE.header },
   dialog: {
-    flexGrow: 0,
+    flexShrink: 1,
+    gap: SPACE.sm,
+    padding: SPACE.gutter,
+    paddingBottom: SPACE.sm,
     width: '100%',
     maxWidth: SIZE.dialog,
     borderRadius: RADIUS.tile,
@@ -72,8 +78,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  content: { padding: SPACE.gutter, paddingBottom: SPACE.sm, gap: SPACE.sm },
-  message: { marginBottom: SPACE.md },
+  words: { gap: SPACE.sm, paddingBottom: SPACE.md },
 }));
 
 export default DialogHost;

@@ -45,7 +45,7 @@ const Screen = ({
     <View style={[styles.screen, footer && styles.underFooter, !isTab && { paddingBottom: bottom }]}>
       <TitleBar title={title} start={start === undefined && !isTab ? BACK : start} end={end} />
       <StorageNotice />
-      {toolbar}
+      {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
       <View style={styles.screen}>
         <View style={layout.fill} aria-hidden={isCovered} inert={isCovered}>
           {isBare ? children : <Page>{children}</Page>}
@@ -64,6 +64,7 @@ const Screen = ({
 
 const useStyles = makeStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  toolbar: { backgroundColor: colors.background },
   underFooter: { backgroundColor: colors.surface },
   footer: { borderTopWidth: 1, borderTopColor: colors.divider },
   actions: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.md },

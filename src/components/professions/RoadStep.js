@@ -1,14 +1,16 @@
 import { View } from 'react-native';
+import { useApp } from '../../contexts/AppContext';
 import layout from '../../styles/layout';
 import { makeStyles } from '../../styles/makeStyles';
-import { RADIUS, SPACE } from '../../styles/theme';
-import CitationLink from '../basis/CitationLink';
+import { RADIUS, SIZE, SPACE } from '../../styles/theme';
 import AppText from '../common/AppText';
+import Icon from '../common/Icon';
+import Touchable from '../common/Touchable';
 
 const RoadStep = ({ step, number, isLast, onOpenBasis }) => {
   const styles = useStyles();
   return (
-    <View style={styles.step} testID="road-step">
+    <Touchable onPress={onOpenBasis} style={styles.step} testID="road-step">
       <View style={styles.rail}>
         <View style={[layout.centre, styles.stone, isLast && styles.goal]}>
           <AppText variant="barLabel" color={isLast ? 'onPrimary' : 'primary'}>
@@ -18,15 +20,22 @@ const RoadStep = ({ step, number, isLast, onOpenBasis }) => {
         {!isLast && <View style={styles.line} />}
       </View>
       <View style={styles.words}>
-        <AppText variant="citation" role="heading" aria-level={3} isTurkish>
-          {step.title}
-        </AppText>
+        <View style={styles.head}>
+          <AppText variant="citation" isTurkish>
+            {step.title}
+          </AppText>
+          <View style={styles.citation}>
+            <AppText variant="caption" color="primary">
+              {useApp().bank.cite(step.basis[0])}
+            </AppText>
+            <Icon name="right" size={SIZE.smallIcon} />
+          </View>
+        </View>
         <AppText variant="small" isTurkish>
           {step.text}
         </AppText>
-        <CitationLink basis={step.basis} onPress={onOpenBasis} />
       </View>
-    </View>
+    </Touchable>
   );
 };
 
@@ -42,7 +51,9 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   goal: { backgroundColor: colors.primary },
   line: { flex: 1, width: 1.5, backgroundColor: colors.border },
-  words: { flex: 1, paddingTop: SPACE.xs },
+  words: { flex: 1, paddingTop: SPACE.xs, paddingBottom: SPACE.md },
+  head: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.sm },
+  citation: { flexDirection: 'row', alignItems: 'center' },
 }));
 
 export default RoadStep;

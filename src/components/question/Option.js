@@ -15,7 +15,18 @@ const LETTER_DISC = 28;
 const VERDICT_COLORS = { correct: 'success', wrong: 'danger' };
 
 /** Once the answer is revealed, the key and a wrong choice have a `verdict`, and each wrong option a `reason`. */
-const Option = ({ index, text, isChosen, isStruck, isExplained, verdict, reason, onChoose, onStrike }) => {
+const Option = ({
+  index,
+  text,
+  isChosen,
+  isStruck,
+  isStacked,
+  isExplained,
+  verdict,
+  reason,
+  onChoose,
+  onStrike,
+}) => {
   const styles = useStyles();
   const t = useStrings(sessionStrings);
   const letter = OPTION_LETTERS[index];
@@ -28,7 +39,7 @@ const Option = ({ index, text, isChosen, isStruck, isExplained, verdict, reason,
         role="radio"
         aria-checked={isChosen}
         onPress={() => onChoose(index)}
-        style={styles.choice}
+        style={[styles.choice, !isStacked && layout.even]}
         testID={`option-${letter}`}
       >
         <View style={[layout.centre, styles.disc, styles[`${tone}Disc`]]}>
@@ -36,7 +47,7 @@ const Option = ({ index, text, isChosen, isStruck, isExplained, verdict, reason,
             {letter}
           </AppText>
         </View>
-        <View style={styles.words}>
+        <View style={[styles.words, !isStacked && layout.fill]}>
           <AppText color={isStruck ? 'muted' : 'text'} style={isStruck && styles.struck} isTurkish>
             {text}
           </AppText>
@@ -63,6 +74,7 @@ const Option = ({ index, text, isChosen, isStruck, isExplained, verdict, reason,
           label={t.strike(letter)}
           color={isStruck ? 'primary' : 'border'}
           onPress={() => onStrike(index)}
+          style={isStacked && styles.cornered}
           testID={`strike-${letter}`}
         />
       )}
@@ -78,8 +90,9 @@ const useStyles = makeStyles(({ colors }) => {
     chosen: { borderColor: colors.primary, backgroundColor: colors.raised },
     correct: { borderColor: colors.success, backgroundColor: colors.successTint },
     wrong: { borderColor: colors.danger, backgroundColor: colors.dangerTint },
-    choice: { flex: 1, flexDirection: 'row', gap: SPACE.md, padding: SPACE.md },
-    words: { flex: 1, gap: SPACE.sm, paddingTop: 2 },
+    choice: { flex: 1, gap: SPACE.md, padding: SPACE.md },
+    cornered: { position: 'absolute', top: SPACE.xs, right: 0 },
+    words: { gap: SPACE.sm, paddingTop: 2 },
     struck: { textDecorationLine: 'line-through' },
     disc: { width: LETTER_DISC, height: LETTER_DISC, borderRadius: RADIUS.round, borderWidth: 1 },
     plainDisc: { borderColor: colors.border },

@@ -1,5 +1,8 @@
 import { isStruck } from '../../domain/session';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import Option from './Option';
+
+const WIDTH_FOR_A_LETTER_BESIDE = 280;
 
 const ignore = () => {};
 
@@ -13,6 +16,7 @@ const OptionList = ({
   onChoose = ignore,
   onStrike,
 }) => {
+  const isStacked = useIsCramped(WIDTH_FOR_A_LETTER_BESIDE);
   const verdictOn = (index) => {
     if (index === question.correctIndex) return 'correct';
     return index === answer ? 'wrong' : undefined;
@@ -26,6 +30,7 @@ const OptionList = ({
       reason={question.reasons[index]}
       isChosen={index === answer}
       isStruck={isStruck(struck, index)}
+      isStacked={isStacked}
       isExplained={isExplained}
       verdict={isExplained || (isRevealed && index === answer) ? verdictOn(index) : undefined}
       onChoose={onChoose}

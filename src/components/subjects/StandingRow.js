@@ -1,8 +1,9 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../contexts/AppearanceContext';
 import { PASSING_ACCURACY } from '../../domain/scoring';
 import commonStrings from '../../locales/common';
-import { SIZE } from '../../styles/theme';
+import layout from '../../styles/layout';
+import { SPACE } from '../../styles/theme';
 import AppText from '../common/AppText';
 import ListRow from '../common/ListRow';
 import Meter from '../common/Meter';
@@ -11,25 +12,33 @@ import Meter from '../common/Meter';
 const StandingRow = ({ standing, note, ...row }) => {
   const t = useStrings(commonStrings);
   const { accuracy, solved, total } = standing;
-  const end = (
-    <AppText
-      variant="barLabel"
-      color={accuracy >= PASSING_ACCURACY ? 'success' : 'muted'}
-      style={styles.accuracy}
-    >
-      {t.percent(accuracy)}
-    </AppText>
-  );
   return (
-    <ListRow {...row} end={end}>
-      <AppText variant="caption" color="muted">
-        {[t.solvedOf(standing), note].filter(Boolean).join(' · ')}
-      </AppText>
-      <Meter share={solved / total} />
+    <ListRow {...row} end={false}>
+      <View style={styles.facts}>
+        {accuracy !== null && (
+          <AppText
+            variant="label"
+            color={accuracy >= PASSING_ACCURACY ? 'success' : 'primary'}
+          >{`${t.accuracy} ${t.percent(accuracy)}`}</AppText>
+        )}
+        {note && (
+          <AppText variant="small" color="muted">
+            {note}
+          </AppText>
+        )}
+      </View>
+      <View style={layout.tightRow}>
+        <View style={layout.fill}>
+          <Meter share={solved / total} />
+        </View>
+        <AppText variant="barCaption" color="muted">
+          {t.solvedOf(standing)}
+        </AppText>
+      </View>
     </ListRow>
   );
 };
 
-const styles = StyleSheet.create({ accuracy: { minWidth: SIZE.badge, textAlign: 'right' } });
+const styles = StyleSheet.create({ facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md } });
 
 export default StandingRow;
