@@ -1,12 +1,11 @@
 const { z } = require('zod/v3');
 const { EXAM_QUESTIONS, OPTION_LETTERS, PROFESSIONS } = require('../../src/constants/exam');
 
-// Editors differ in line ends, spaces, quotes and how they compose "ş"; none of that may change an item's hash.
+// Editors differ in line ends, spaces and how they compose "ş"; none of that may change an item's hash.
 const tidy = (value) =>
   value
     .normalize('NFC')
-    .replace(/[‘’]/g, "'")
-    .replace(/[“”]/g, '"')
+
     .replace(/\s*[\r\n]\s*/g, '\n')
     .replace(/[^\S\n]+/g, ' ')
     .trim();
@@ -112,6 +111,7 @@ const subjectsFile = z
     strict({
       id: matching(/^[a-z-]+$/, 'civil'),
       name: strict({ tr: text, en: text }),
+      aliases: lines,
       examWeight: whole(1),
       topics: z.array(topic).min(1),
     }),

@@ -1,13 +1,14 @@
-import { citationReader, cites, searchable, wordMatcher } from '../domain/search';
+import { citationReader, cites } from '../domain/citations';
+import { searchable, wordMatcher } from '../domain/search';
 
-const textOf = (item) =>
-  item.stem
-    ? searchable(item.id, item.stem, ...item.options, item.explanation)
-    : searchable(item.id, item.front, item.back);
+const wordsOf = (item) =>
+  item.stem ? [item.stem, ...item.options, item.explanation] : [item.front, item.back];
 
 /** Finds questions and cards by words or by citation, among the subjects that `index` has been given. */
 export const createItemSearch = (laws) => {
   const indexed = new Map();
+  const shortNameOf = ({ law }) => laws.find(({ id }) => id === law)?.short;
+  const textOf = (item) => searchable(item.id, ...item.basis.map(shortNameOf), ...wordsOf(item));
   let readCitation = null;
 
   return {

@@ -34,7 +34,7 @@ export const foldAnswers = (progress, answers) => {
       ...known,
       attempts: known.attempts + 1,
       correct: known.correct + Number(isCorrect),
-      lastGradedDay: Math.max(known.lastGradedDay, day),
+      ...(day >= known.lastGradedDay && { lastGradedDay: day, lastChoice: answer.chosenIndex }),
     };
 
     const { answered, correct } = days[day] ?? EMPTY_DAY;

@@ -6,12 +6,12 @@ import { liveIndexes } from '../domain/session';
 import sessionStrings from '../locales/session';
 
 /** Gives a function that ends a mode's session, asking first if there are blanks or answers that could still change. */
-export const useFinishSession = (mode) => {
+export const useFinishSession = (mode, onGo) => {
   const { sessions, notices, bank } = useApp();
   const t = useStrings(sessionStrings);
 
   return useCallback(() => {
-    const { open, finish, goTo } = sessions.getState();
+    const { open, finish } = sessions.getState();
     const session = open[mode];
     if (!session) return;
     const { reveals, hasResult } = MODES[mode];
@@ -25,9 +25,7 @@ export const useFinishSession = (mode) => {
       title: reveals ? t.finishTest : t.finishExam,
       message: hasBlanks ? t.blanksLeft(blanks.length) : t.noBlanks,
       actions: [
-        ...(hasBlanks
-          ? [{ label: t.goToBlank, testID: 'go-to-blank', onPress: () => goTo(mode, blanks[0]) }]
-          : []),
+        ...(hasBlanks ? [{ label: t.goToBlank, testID: 'go-to-blank', onPress: () => onGo(blanks[0]) }] : []),
         {
           label: t.finish,
           testID: 'confirm',
@@ -36,5 +34,5 @@ export const useFinishSession = (mode) => {
         },
       ],
     });
-  }, [sessions, notices, bank, mode, t]);
+  }, [sessions, notices, bank, mode, onGo, t]);
 };

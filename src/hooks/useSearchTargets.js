@@ -12,14 +12,14 @@ const inBothLanguages = (wordsIn) =>
   searchable(...LANGUAGES.flatMap((language) => wordsIn(commonStrings[language], language)));
 
 const catalogueTargets = (bank) => {
-  const ofSubject = ({ id, name }, match, wordsIn) => ({
+  const ofSubject = ({ id, name, aliases }, match, wordsIn) => ({
     match: { subjectId: id, ...match },
-    text: inBothLanguages((t, language) => [name[language], ...wordsIn(t, language)]),
+    text: inBothLanguages((t, language) => [name[language], ...aliases, ...wordsIn(t, language)]),
   });
   return {
     subjects: bank.subjects.map((subject) => ({
       match: subject,
-      text: inBothLanguages((_, language) => subject.name[language]),
+      text: inBothLanguages((_, language) => [subject.name[language], ...subject.aliases]),
     })),
     topics: bank.topics.map((topic) => ({ match: topic, text: searchable(topic.name) })),
     tests: bank.subjects.flatMap((subject) =>
@@ -50,11 +50,12 @@ const historyTargets = (bank, dates, exams, tests) => {
     if (!names.has(key)) names.set(key, inBothLanguages(wordsIn));
     return names.get(key);
   };
+  const examNames = inBothLanguages((t) => [t.modes.exam, t.tabs.Exams]);
   return {
     exams: exams
       .map((match, index) => ({
-        match,
-        text: nameOf(match) + searchable(index + 1, dates.ofTime(match.finishedAt)),
+        match: { ...match, number: index + 1 },
+        text: examNames + searchable(index + 1, dates.ofTime(match.finishedAt)),
       }))
       .reverse(),
     pastTests: tests.map((match) => ({ match, text: nameOf(match) })).reverse(),

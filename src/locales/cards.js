@@ -34,7 +34,7 @@ export default {
     startsAt: 'Başlangıç',
     lists: { conditions: 'Şartlar', deadlines: 'Süreler', notes: 'Kritik notlar' },
     knewIt: 'Bildim',
-    reviewAgain: 'Tekrar göster',
+    reviewAgain: 'Tekrara ayır',
     knownTimes: (count) => `${count} kez bilindi`,
     deckDone: ({ known, total }) => `Deste bitti. ${total} karttan ${known} tanesini biliyorsunuz.`,
     goAgain: 'Desteyi yeniden çalış',

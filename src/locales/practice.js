@@ -31,7 +31,7 @@ export default {
   },
   tr: {
     weight: (count) => `Sınavda ${count} soru`,
-    inTheExam: 'Sınavda soru',
+    inTheExam: 'Sınavdaki payı',
     solved: 'Çözülen',
     test: (size) => `${size} soruluk test`,
     topics: 'Konular',

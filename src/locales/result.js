@@ -10,6 +10,8 @@ export default {
     rateGap: (missing) =>
       missing === 0 ? `That reaches ${PASS_MARK}.` : `That is ${missing} short of ${PASS_MARK}.`,
     timeUsed: (minutes) => `${minutes} min used`,
+    timeRanOut: 'Time ran out',
+    tooFewToTell: 'So few questions say little about the exam.',
     bySubject: 'By subject',
     review: 'Review',
     filter: 'Questions to show',
@@ -36,8 +38,10 @@ export default {
     rateGap: (missing) =>
       missing === 0
         ? `${PASS_MARK} barajı için yeterli.`
-        : `${PASS_MARK} barajının ${missing} doğru altında.`,
-    timeUsed: (minutes) => `${minutes} dk kullanıldı`,
+        : `${PASS_MARK} barajı için ${missing} doğru eksik.`,
+    timeUsed: (minutes) => `${minutes} dakikada bitirdiniz`,
+    timeRanOut: 'Süre doldu',
+    tooFewToTell: 'Bu kadar az soru, sınav için ölçü olmaz.',
     bySubject: 'Derslere göre',
     review: 'İncele',
     filter: 'Gösterilecek sorular',

@@ -7,7 +7,7 @@ export default {
     previous: 'Previous',
     next: 'Next',
     finish: 'Finish',
-    navigator: 'Grid',
+    navigator: 'Overview',
     favourite: 'Favourite',
     flag: 'Flag for a second look',
     guess: 'Guess',
@@ -20,6 +20,7 @@ export default {
     answered: 'Answered',
     flagged: 'Flagged',
     timeLeft: 'Time left',
+    lastMinutes: 'Last minutes: fill the blanks',
     pace: (minutes) =>
       minutes === 0 ? 'On pace' : `${Math.abs(minutes)} min ${minutes > 0 ? 'ahead' : 'behind'}`,
 
@@ -32,7 +33,7 @@ export default {
 
     resumeOrDiscard: 'Resume or discard?',
     unfinished: ({ answered, total }) =>
-      `You have an unfinished one, with ${answered} of ${total} answered. If you discard it, those answers still count in your statistics.`,
+      `You have an unfinished session, with ${answered} of ${total} answered. If you discard it, those answers still count in your statistics.`,
     resume: 'Resume',
     discard: 'Discard and start new',
     noQuestions: 'There are no questions here yet.',
@@ -61,6 +62,7 @@ export default {
     answered: 'Cevaplı',
     flagged: 'İşaretli',
     timeLeft: 'Kalan süre',
+    lastMinutes: 'Süre az: boş bırakmayın',
     pace: (minutes) =>
       minutes === 0 ? 'Tempo yerinde' : `${Math.abs(minutes)} dk ${minutes > 0 ? 'önde' : 'geride'}`,
 

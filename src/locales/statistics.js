@@ -4,7 +4,7 @@ export default {
   en: {
     empty: 'Start your first test and your progress will show here.',
     startFirst: 'Start a first test',
-    solved: 'Questions solved',
+    solved: 'Total questions solved',
     longestStreak: 'Longest streak',
     mockScores: 'Mock exam scores',
     noMocks: `Finish a mock exam to see how far you are from ${PASS_MARK}.`,
@@ -21,7 +21,7 @@ export default {
   tr: {
     empty: 'İlk testinizi çözün; ilerlemeniz burada görünsün.',
     startFirst: 'İlk teste başla',
-    solved: 'Çözülen soru',
+    solved: 'Toplam çözüm',
     longestStreak: 'En uzun seri',
     mockScores: 'Deneme sonuçları',
     noMocks: `${PASS_MARK} barajına ne kadar yakın olduğunuzu görmek için bir deneme bitirin.`,
@@ -32,7 +32,7 @@ export default {
     lineNote: (percent) => `Kesikli çizgi, ${PASS_MARK} doğru için gereken orandır: ${percent}.`,
     notStarted: 'başlanmadı',
     studyDays: 'Çalışma günleri',
-    goalMet: 'Hedef tuttu',
+    goalMet: 'Hedefe ulaşıldı',
     studied: 'Çalışıldı',
   },
 };

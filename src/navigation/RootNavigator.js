@@ -70,6 +70,14 @@ const RootNavigator = () => {
     if (IN_BROWSER) document.documentElement.lang = language;
   }, [language]);
 
+  // A browser's Back button reaches past an open dialog.
+  const handleLeave = (event) => {
+    const { dialog, closeDialog } = notices.getState();
+    if (!dialog || event.data.action.type !== 'GO_BACK') return;
+    event.preventDefault();
+    closeDialog();
+  };
+
   return (
     <NavigationContainer
       theme={useTheme().navigation}
@@ -78,7 +86,7 @@ const RootNavigator = () => {
       onReady={hideAsync}
       onStateChange={notices.getState().closeDialog}
     >
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS} screenListeners={{ beforeRemove: handleLeave }}>
         {screensOf(Stack, onboarded ? { Tabs, ...STACK_SCREENS } : { Onboarding: OnboardingScreen })}
       </Stack.Navigator>
     </NavigationContainer>

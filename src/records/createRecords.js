@@ -110,9 +110,11 @@ export const createRecords = (storage, { onDrained }) => {
       await queue.flush();
       await queue.exclusively(
         onShelf(async (shelf) => {
-          // On a full disk this makes the room that the new generation needs.
-          await stored.progress.discard(shelf);
-          await replaceWith({ settings: await stored.settings.readAll(shelf) });
+          const settings = await stored.settings.readAll(shelf);
+          // A full disk has no room for a new generation, and deleting is the way to make some.
+          await replaceWith({ settings }).catch(() =>
+            shelf.removeAllBut('settings').then(queue.forgetWaiting),
+          );
         }),
       );
     },

@@ -49,9 +49,5 @@ export const logSummary = (log, parts, { empty, fold }) => {
       await shelf.write(nameOf(part), parts[part], listedWithIds(summary[part]), stamp);
   };
 
-  const discard = async (shelf) => {
-    for (const part of names) await shelf.remove(nameOf(part));
-  };
-
-  return { read: async (shelf) => (await current(shelf)).summary, save, discard };
+  return { read: async (shelf) => (await current(shelf)).summary, save };
 };

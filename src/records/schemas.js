@@ -153,7 +153,14 @@ export const generation = count;
 export const stamp = row({ chunk: count, rows: count });
 
 export const answerSummary = {
-  questions: row({ id: itemId, attempts: count, correct: count, lastSeenAt: time, lastGradedDay: day }),
+  questions: row({
+    id: itemId,
+    attempts: count,
+    correct: count,
+    lastSeenAt: time,
+    lastGradedDay: day,
+    lastChoice: option,
+  }),
   mistakes: row({ id: itemId, wrongCount: count, lastWrongAt: time, rightInARow: count, resolved: flag }),
   days: row({ id: field(day.schema, Number, String), answered: count, correct: count }),
 };

@@ -48,5 +48,10 @@ export const createShelf = (storage, prefix, storedKeys) => {
     names.delete(name);
   };
 
-  return { read, write, update, remove, namesIn };
+  // Backwards by name, so that summaries go before the logs that they count.
+  const removeAllBut = async (kept) => {
+    for (const name of [...names].sort().reverse()) if (name !== kept) await remove(name);
+  };
+
+  return { read, write, update, remove, removeAllBut, namesIn };
 };

@@ -23,6 +23,8 @@ const HomeScreen = ({ navigation }) => {
   const open = useScreenStore(sessions, (state) => state.open);
   const daily = questionOfTheDay(bank.examQuestions, today);
 
+  const known = progress.questions[daily?.id];
+
   return (
     <Screen
       title={t.appName}
@@ -56,7 +58,7 @@ const HomeScreen = ({ navigation }) => {
       {daily && (
         <DailyQuestion
           questionId={daily.id}
-          isAnswered={progress.questions[daily.id]?.lastGradedDay === today}
+          answer={known?.lastGradedDay === today ? known.lastChoice : null}
         />
       )}
       <HomeTiles progress={progress} />

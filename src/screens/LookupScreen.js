@@ -15,11 +15,15 @@ import layout from '../styles/layout';
 
 /** One question outside any session, as opened from a list or from Search. */
 const LookupScreen = ({ route }) => {
-  const { questionId, isDaily } = route.params;
+  const { questionId, dailyAnswer = null } = route.params;
+  const isDaily = dailyAnswer !== null;
   const { bank } = useApp();
   const t = useStrings(sessionStrings);
   const [question, loading] = useBankItem(questionId);
-  const [{ answer, isRevealed, showsBasis }, setView] = useState({ answer: null });
+  const [{ answer, isRevealed, showsBasis }, setView] = useState({
+    answer: dailyAnswer,
+    isRevealed: isDaily,
+  });
 
   const toggleBasis = () => setView({ answer, isRevealed: true, showsBasis: !showsBasis });
   const handleChoose = (choice) =>
@@ -41,9 +45,11 @@ const LookupScreen = ({ route }) => {
           <QuestionBar questionId={questionId} label={bank.topic(question.topicId).name} />
           <QuestionPage question={question}>
             <OptionList question={question} answer={answer} isRevealed={isRevealed} onChoose={handleChoose} />
-            <AppText variant="caption" color="muted" style={layout.centreText}>
-              {t.notCounted}
-            </AppText>
+            {!isDaily && (
+              <AppText variant="caption" color="muted" style={layout.centreText}>
+                {t.notCounted}
+              </AppText>
+            )}
           </QuestionPage>
         </>
       ) : (

@@ -1,5 +1,4 @@
-import { useEffect, useState } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import { View } from 'react-native';
 import AppText from '../components/common/AppText';
 import Button from '../components/common/Button';
 import Meter from '../components/common/Meter';
@@ -23,25 +22,16 @@ const STEPS = [
   { name: 'reminder', Picker: ReminderTimePicker },
 ];
 
-const OnboardingScreen = () => {
+const OnboardingScreen = ({ navigation, route }) => {
   const { reminder, notices, services } = useApp();
   const common = useStrings(commonStrings);
   const t = useStrings(preferenceStrings);
   const [examDate] = useSetting('examDate');
   const [, setOnboarded] = useSetting('onboarded');
-  const [step, setStep] = useState(0);
+  const step = route.params?.step ?? 0;
   const { name, Picker } = STEPS[step];
   const isLast = step === STEPS.length - 1;
   const canRemind = services.reminders.isAvailable;
-
-  useEffect(() => {
-    if (step === 0 || Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStep(step - 1);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [step]);
 
   const handleRemind = async () => {
     await reminder.getState().turnOn();
@@ -69,7 +59,7 @@ const OnboardingScreen = () => {
       <Button
         isInBar
         label={labels[name]}
-        onPress={isLast ? handleRemind : () => setStep(step + 1)}
+        onPress={isLast ? handleRemind : () => navigation.push('Onboarding', { step: step + 1 })}
         style={layout.fill}
         testID={`onboarding-${name}-next`}
       />
@@ -77,12 +67,7 @@ const OnboardingScreen = () => {
   );
 
   return (
-    <Screen
-      key={name}
-      title={common.appName}
-      start={step > 0 ? <BackButton onPress={() => setStep(step - 1)} /> : null}
-      footer={footer}
-    >
+    <Screen title={common.appName} start={step > 0 ? <BackButton /> : null} footer={footer}>
       <View style={layout.stack}>
         <AppText variant="label" color="primary">
           {t.step(step + 1, STEPS.length)}

@@ -48,6 +48,7 @@ test('the question of the day stays for the local day, and changes at midnight',
   expect(the('daily-question')).toHaveTextContent(/Answered today/);
   await tap('daily-question');
   expect(shownQuestionId()).toBe(first);
+  expect(screen.getByText('Your answer: correct')).toBeOnTheScreen();
   await tap('back');
   await wait(3000);
   expect(await answerTheDaily()).not.toBe(first);

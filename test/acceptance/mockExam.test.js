@@ -160,6 +160,18 @@ test('the navigator tells answered, blank and flagged apart, and jumps', async (
   expect(isShown('navigator')).toBe(false);
 });
 
+test('going to the first blank shows it, even from behind the navigator', async () => {
+  await tap('open-navigator', 'finish-session', 'go-to-blank');
+  expect([isShown('navigator'), isShown('option-A')]).toEqual([false, true]);
+});
+
+test('the last five minutes are announced, and so is running out of time', async () => {
+  await stall(150 * MINUTE);
+  expect(the('pace')).toHaveTextContent('Last minutes: fill the blanks');
+  await stall(5 * MINUTE);
+  expect(screen.getByText('Time ran out')).toBeOnTheScreen();
+});
+
 test('the pace hint allows 77.5 seconds a question', async () => {
   await answerMany(4, true);
   await wait(1000);

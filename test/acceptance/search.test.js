@@ -37,6 +37,13 @@ test('scenario 18: dotted and dotless i are one letter', async () => {
   expect(firstResult()).toHaveTextContent('Advocacy');
 });
 
+test('a subject is found by its everyday name, and an item by its law and a word', async () => {
+  await type('ceza muhakemesi hukuku');
+  expect(firstResult()).toHaveTextContent('Criminal Procedure');
+  await type('cmk tutuklama');
+  expect(firstResult()).toHaveTextContent(/^[A-ZİÇ]+ \d+/);
+});
+
 test('results need two characters, and a search with none says so', async () => {
   await type('i');
   expect(isShown('search-result')).toBe(false);

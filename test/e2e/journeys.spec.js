@@ -85,6 +85,33 @@ test('scenario 5: the browser’s Back closes the basis card, then leaves', asyn
   await expect(app.the('resume-banner')).toContainText('1 of 10');
 });
 
+test('the browser’s Back steps back through onboarding, and closes a dialog', async ({ app, page }) => {
+  await page.goto('/');
+  await app.tap('onboarding-date-next', 'onboarding-goal-next');
+  await expect(app.the('reminder-time')).toBeVisible();
+  await page.goBack();
+  await app.tap(
+    'onboarding-goal-next',
+    'onboarding-reminder-next',
+    'tile-exams',
+    'start-exam',
+    'finish-session',
+  );
+  await page.goBack();
+  await expect(app.the('dialog')).toBeHidden();
+  await expect(app.the('exam-clock')).toBeVisible();
+});
+
+test('a question can be answered, and its basis card closed, from the keyboard', async ({ app, page }) => {
+  await app.onboard();
+  await app.tap(...PRACTICE);
+  await app.the('option-C').press('Space');
+  await expect(app.the('basis-card')).toBeVisible();
+  await page.keyboard.press('Escape', { delay: 100 });
+  await expect(app.the('basis-card')).toBeHidden();
+  await expect(app.the('option-C')).toBeChecked();
+});
+
 test('a second tab waits, and then has the first one’s answers', async ({ app, page, context }) => {
   await app.onboard();
   const second = await context.newPage();

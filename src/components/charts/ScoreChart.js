@@ -57,7 +57,7 @@ const ScoreChart = ({ scores, label }) => {
     >
       {width > 0 && (
         <Svg width={width} height={HEIGHT}>
-          {[...grid, PASS_MARK].map(rule)}
+          {[...grid.filter((score) => Math.abs(score - PASS_MARK) > GRID_STEP / 2), PASS_MARK].map(rule)}
           <Polyline
             points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
             fill="none"

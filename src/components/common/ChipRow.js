@@ -1,10 +1,12 @@
 import { useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import layout from '../../styles/layout';
 import { makeStyles } from '../../styles/makeStyles';
 import { RADIUS, SPACE } from '../../styles/theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
+
+const MAY_HAVE_A_MOUSE = Platform.OS === 'web';
 
 /** One choice among `options`, each `{ value, label }`. As a bar it scrolls sideways; otherwise it wraps. */
 const ChipRow = ({ label, options, value, onChange, isBar, testID }) => {
@@ -38,7 +40,7 @@ const ChipRow = ({ label, options, value, onChange, isBar, testID }) => {
         <ScrollView
           ref={scroller}
           horizontal
-          showsHorizontalScrollIndicator={false}
+          showsHorizontalScrollIndicator={MAY_HAVE_A_MOUSE}
           contentContainerStyle={styles.bar}
         >
           {chips}

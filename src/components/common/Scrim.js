@@ -9,7 +9,7 @@ const Scrim = ({ color, onPress }) => (
     aria-hidden
     tabIndex={-1}
     onPress={onPress}
-    style={[StyleSheet.absoluteFill, { backgroundColor: useTheme().colors[color] }]}
+    style={[StyleSheet.absoluteFill, { zIndex: -1, backgroundColor: useTheme().colors[color] }]}
   />
 );
 

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { Activity, useEffect } from 'react';
+import { Activity, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStrings } from '../../contexts/AppearanceContext';
+import { useSheetKeyboard } from '../../hooks/useSheetKeyboard';
 import commonStrings from '../../locales/common';
 import layout from '../../styles/layout';
 import { makeStyles } from '../../styles/makeStyles';
@@ -18,6 +19,10 @@ const OpenSheet = ({ label, heading, isParchment, onClose, scrollRef, testID, ch
   const styles = useStyles();
   const navigation = useNavigation();
   const t = useStrings(commonStrings);
+
+  const ownRef = useRef(null);
+  const scroller = scrollRef ?? ownRef;
+  useSheetKeyboard(scroller, onClose);
 
   useEffect(
     () =>
@@ -55,7 +60,7 @@ const OpenSheet = ({ label, heading, isParchment, onClose, scrollRef, testID, ch
             testID="close-sheet"
           />
         </View>
-        <ScrollView ref={scrollRef} tabIndex={0} contentContainerStyle={styles.content}>
+        <ScrollView ref={scroller} tabIndex={0} contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
       </Motion>
@@ -77,6 +82,7 @@ const useStyles = makeStyles(({ colors }) => ({
   layer: {
     position: 'absolute',
     inset: 0,
+    zIndex: 0,
     justifyContent: 'flex-end',
 
     overflow: 'hidden',

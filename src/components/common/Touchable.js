@@ -4,12 +4,21 @@ import { useTapGuard } from '../../contexts/TapGuardContext';
 import { SIZE } from '../../styles/theme';
 
 /** The base of all that can be tapped: thumb-sized, visibly pressed, and deaf to a finger's bounce. */
-const Touchable = ({ onPress, style, disabled, ...props }) => {
+const Touchable = ({ role = 'button', onPress, style, disabled, ...props }) => {
   const id = useId();
   const isBounce = useTapGuard();
+
+  // In a browser, Pressable answers the space bar for buttons only.
+  const handleKey = (event) => {
+    if (event.key !== ' ' || event.repeat) return;
+    event.preventDefault();
+    onPress();
+  };
+
   return (
     <Pressable
-      role="button"
+      role={role}
+      onKeyDown={role === 'button' ? undefined : handleKey}
       disabled={disabled}
       onPress={(event) => isBounce(id, event) || onPress()}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}

@@ -57,15 +57,15 @@ const DialogHost = () => {
       aria-label={dialog?.title ?? t.loading}
     >
       <View style={[layout.fill, layout.centre, styles.layer]}>
-        <Scrim color="scrim" onPress={closeDialog} />
         {dialog ? <Dialog {...dialog} onClose={closeDialog} /> : <Waiting />}
+        <Scrim color="scrim" onPress={closeDialog} />
       </View>
     </Modal>
   );
 };
 
 const useStyles = makeStyles(({ colors }) => ({
-  layer: { paddingHorizontal: SPACE.gutter, paddingVertical: SIZE.header },
+  layer: { zIndex: 0, paddingHorizontal: SPACE.gutter, paddingVertical: SIZE.header },
   dialog: {
     flexShrink: 1,
     gap: SPACE.sm,

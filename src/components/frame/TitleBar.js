@@ -11,18 +11,10 @@ import AppText from '../common/AppText';
 import IconButton from '../common/IconButton';
 import HeaderGradient from './HeaderGradient';
 
-export const BackButton = ({ onPress }) => {
+export const BackButton = () => {
   const navigation = useNavigation();
   const t = useStrings(commonStrings);
-  return (
-    <IconButton
-      icon="back"
-      label={t.back}
-      color="onHeader"
-      onPress={onPress ?? navigation.goBack}
-      testID="back"
-    />
-  );
+  return <IconButton icon="back" label={t.back} color="onHeader" onPress={navigation.goBack} testID="back" />;
 };
 
 /** `title` is text, or an element to show in its place. */

@@ -12,7 +12,7 @@ import Icon from '../common/Icon';
 import Panel from '../common/Panel';
 import StemOpening, { OPENING_LINES } from '../question/StemOpening';
 
-const DailyQuestion = ({ questionId, isAnswered }) => {
+const DailyQuestion = ({ questionId, answer }) => {
   const styles = useStyles();
   const navigation = useNavigation();
   const common = useStrings(commonStrings);
@@ -20,8 +20,9 @@ const DailyQuestion = ({ questionId, isAnswered }) => {
   const start = useStartSession();
   const [question] = useBankItem(questionId);
 
+  const isAnswered = answer !== null;
   const handlePress = () =>
-    isAnswered ? navigation.navigate('Lookup', { questionId, isDaily: true }) : start('daily');
+    isAnswered ? navigation.navigate('Lookup', { questionId, dailyAnswer: answer }) : start('daily');
 
   return (
     <Panel onPress={handlePress} testID="daily-question">

@@ -10,6 +10,8 @@ import sessionStrings from '../../locales/session';
 import layout from '../../styles/layout';
 import AppText from '../common/AppText';
 
+const LAST_MINUTES_SEC = 300;
+
 const readingOf = (session, seconds = session.remainingSec) => ({
   seconds,
   answered: session.answers.filter((answer) => answer !== null).length,
@@ -33,13 +35,14 @@ const ExamClock = ({ mode }) => {
     return () => clearTimeout(timer);
   }, [sessions, mode]);
 
+  const isEnding = seconds <= LAST_MINUTES_SEC;
   return (
     <View style={layout.centre} role="timer" aria-label={t.timeLeft}>
-      <AppText variant="clock" color="onHeader" testID="exam-clock">
+      <AppText variant="clock" color={isEnding ? 'headerGold' : 'onHeader'} testID="exam-clock">
         {clockText(seconds)}
       </AppText>
       <AppText variant="barCaption" color="headerGold" testID="pace">
-        {t.pace(paceMinutes(answered, MODES[mode].durationSec - seconds))}
+        {isEnding ? t.lastMinutes : t.pace(paceMinutes(answered, MODES[mode].durationSec - seconds))}
       </AppText>
     </View>
   );

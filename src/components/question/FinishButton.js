@@ -1,14 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { useStrings } from '../../contexts/AppearanceContext';
-import { useFinishSession } from '../../hooks/useFinishSession';
 import sessionStrings from '../../locales/session';
 import layout from '../../styles/layout';
 import { SPACE } from '../../styles/theme';
 import AppText from '../common/AppText';
 import Touchable from '../common/Touchable';
 
-const FinishButton = ({ mode }) => (
-  <Touchable onPress={useFinishSession(mode)} style={[layout.centre, styles.button]} testID="finish-session">
+const FinishButton = ({ onPress }) => (
+  <Touchable onPress={onPress} style={[layout.centre, styles.button]} testID="finish-session">
     <AppText variant="barLabel" color="headerGold">
       {useStrings(sessionStrings).finish}
     </AppText>

@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { useStrings } from '../../contexts/AppearanceContext';
 import { MODES } from '../../domain/modes';
-import { useFinishSession } from '../../hooks/useFinishSession';
 import sessionStrings from '../../locales/session';
 import layout from '../../styles/layout';
 import BasisButton from '../basis/BasisButton';
@@ -11,7 +10,7 @@ import StepButtons from './StepButtons';
 const SessionFooter = ({ mode, isRevealed, onToggleSheet, ...steps }) => {
   const t = useStrings(sessionStrings);
   return (
-    <StepButtons {...steps} endLabel={t.finish} onEnd={useFinishSession(mode)}>
+    <StepButtons {...steps} endLabel={t.finish}>
       {MODES[mode].reveals ? (
         <BasisButton disabled={!isRevealed} onPress={onToggleSheet} />
       ) : (

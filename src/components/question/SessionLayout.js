@@ -4,6 +4,7 @@ import { useStrings } from '../../contexts/AppearanceContext';
 import { MODES } from '../../domain/modes';
 import { liveIndexes } from '../../domain/session';
 import { useBankItem } from '../../hooks/useBankParts';
+import { useFinishSession } from '../../hooks/useFinishSession';
 import commonStrings from '../../locales/common';
 import sessionStrings from '../../locales/session';
 import VerdictSheet from '../basis/VerdictSheet';
@@ -50,9 +51,14 @@ const SessionLayout = ({ mode, questionIds, currentIndex, answer }) => {
     [sessions, mode],
   );
 
+  const handleFinish = useFinishSession(mode, handleGo);
+
   const header = useMemo(
-    () => ({ title: durationSec ? <ExamClock mode={mode} /> : modeName, end: <FinishButton mode={mode} /> }),
-    [durationSec, mode, modeName],
+    () => ({
+      title: durationSec ? <ExamClock mode={mode} /> : modeName,
+      end: <FinishButton onPress={handleFinish} />,
+    }),
+    [durationSec, mode, modeName, handleFinish],
   );
 
   const sheet = reveals ? (
@@ -91,6 +97,7 @@ const SessionLayout = ({ mode, questionIds, currentIndex, answer }) => {
           place={place}
           isRevealed={isRevealed}
           onGo={handleGo}
+          onEnd={handleFinish}
           onToggleSheet={handleToggle}
         />
       }

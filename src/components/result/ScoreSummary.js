@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { EXAM_QUESTIONS } from '../../constants/exam';
+import { EXAM_QUESTIONS, EXAM_SECONDS } from '../../constants/exam';
+import { PRACTICE_SIZES } from '../../constants/study';
 import { useStrings } from '../../contexts/AppearanceContext';
 import { projectedScore, shortfall } from '../../domain/scoring';
 import { useDates } from '../../hooks/useDates';
@@ -27,6 +28,9 @@ const ScoreSummary = ({ result }) => {
   const total = isExam ? EXAM_QUESTIONS : result.questionIds.length;
   const score = projectedScore(result.correct, total);
   const missing = shortfall(score);
+  const examNote =
+    result.usedSec === EXAM_SECONDS ? t.timeRanOut : t.timeUsed(Math.max(1, Math.ceil(result.usedSec / 60)));
+  const practiceNote = total < PRACTICE_SIZES[0] ? t.tooFewToTell : t.rateGap(missing);
   const figures = Object.entries(OUTCOME_COLORS).map(([outcome, color]) => ({
     value: result[outcome],
     label: outcomes[outcome],
@@ -62,7 +66,7 @@ const ScoreSummary = ({ result }) => {
             {isExam ? common.threshold(missing) : t.atThisRate(score)}
           </AppText>
           <AppText variant="small" color="muted" style={layout.centreText}>
-            {isExam ? t.timeUsed(Math.ceil(result.usedSec / 60)) : t.rateGap(missing)}
+            {isExam ? examNote : practiceNote}
           </AppText>
         </View>
       </Panel>

@@ -25,7 +25,7 @@ const SearchResult = ({ group, match }) => {
   const open = (screen, params) => () => navigation.navigate(screen, params);
   const pastResult = (icon) => ({
     icon,
-    title: titleOf(match),
+    title: [titleOf(match), match.number].join(' ').trim(),
     detail: `${match.correct} / ${match.questionIds.length} · ${dates.ofTime(match.finishedAt)}`,
     onPress: open('Result', { resultId: id }),
   });

@@ -1,5 +1,6 @@
 import { catalogue } from '../../../src/bank/generated/content';
-import { citationReader, cites, searchable, wordMatcher } from '../../../src/domain/search';
+import { citationReader, cites } from '../../../src/domain/citations';
+import { searchable, wordMatcher } from '../../../src/domain/search';
 
 const readCitation = citationReader(catalogue.laws);
 
@@ -21,6 +22,7 @@ test.each([
   ['AvK 164', '1136', '164'],
   ['anayasa 13', '2709', '13'],
   ['medeni kanun 166', '4721', '166'],
+  ['madde 81 tck', '5237', '81'],
   ['MK 166', '4721', '166'],
   ['iş k. ek madde 2', '4857', 'Ek 2'],
 ])('"%s" cites %s/%s, and no neighbour', (query, law, article) => {
@@ -41,6 +43,9 @@ test.each([
   ['tanık', 'Tanığın dinlenmesi', true],
   ['zaman aşımı', 'Zamanaşımı süresi', true],
   ['haksızfiil', 'Haksız fiil', true],
+  ['HAGB', 'Hükmün açıklanmasının geri bırakılması', true],
+  ['istinaf süresi nedir?', 'İstinaf süresi', true],
+  ['deneme 2', 'Deneme 21, Ocak 2027', false],
   ['iras', 'Miras', false],
   ['?!', 'Miras', false],
 ])('"%s" in "%s": %s', (query, text, expected) => {
