@@ -152,8 +152,18 @@ export const generation = count;
 
 export const stamp = row({ chunk: count, rows: count });
 
+// Launch reads thousands of these, so each gets one quick check: an id, then counts. They never come from a file.
+const summaryRow = (fields) => {
+  const { length } = Object.keys(fields);
+  const isSound = (values) =>
+    Array.isArray(values) &&
+    values.length === length &&
+    values.every((value, index) => index === 0 || (Number.isInteger(value) && value >= 0));
+  return { ...row(fields), schema: z.custom(isSound) };
+};
+
 export const answerSummary = {
-  questions: row({
+  questions: summaryRow({
     id: itemId,
     attempts: count,
     correct: count,
@@ -161,10 +171,16 @@ export const answerSummary = {
     lastGradedDay: day,
     lastChoice: option,
   }),
-  mistakes: row({ id: itemId, wrongCount: count, lastWrongAt: time, rightInARow: count, resolved: flag }),
-  days: row({ id: field(day.schema, Number, String), answered: count, correct: count }),
+  mistakes: summaryRow({
+    id: itemId,
+    wrongCount: count,
+    lastWrongAt: time,
+    rightInARow: count,
+    resolved: flag,
+  }),
+  days: summaryRow({ id: field(day.schema, Number, String), answered: count, correct: count }),
 };
 
 export const reviewSummary = {
-  cards: row({ id: itemId, knownCount: count, lastSeenAt: time, due: flag }),
+  cards: summaryRow({ id: itemId, knownCount: count, lastSeenAt: time, due: flag }),
 };

@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import { Activity, useEffect, useRef } from 'react';
+import { Activity, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStrings } from '../../contexts/AppearanceContext';
-import { useSheetKeyboard } from '../../hooks/useSheetKeyboard';
+import { useSheetDismissal } from '../../hooks/useSheetDismissal';
 import commonStrings from '../../locales/common';
 import layout from '../../styles/layout';
 import { makeStyles } from '../../styles/makeStyles';
@@ -12,27 +11,13 @@ import IconButton from './IconButton';
 import Motion from './Motion';
 import Scrim from './Scrim';
 
-// The swipe on iOS comes as a POP that the stack aims at itself.
-const isGoingBack = ({ type, target }) => type === 'GO_BACK' || (type === 'POP' && Boolean(target));
-
 const OpenSheet = ({ label, heading, isParchment, onClose, scrollRef, testID, children }) => {
   const styles = useStyles();
-  const navigation = useNavigation();
   const t = useStrings(commonStrings);
 
   const ownRef = useRef(null);
   const scroller = scrollRef ?? ownRef;
-  useSheetKeyboard(scroller, onClose);
-
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', (event) => {
-        if (!isGoingBack(event.data.action)) return;
-        event.preventDefault();
-        onClose();
-      }),
-    [navigation, onClose],
-  );
+  useSheetDismissal(scroller, onClose);
 
   return (
     <View style={styles.layer}>

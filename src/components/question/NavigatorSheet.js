@@ -1,7 +1,8 @@
-import { useCallback, useRef } from 'react';
+import { memo, useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../contexts/AppearanceContext';
 import { useOpenSession } from '../../hooks/useOpenSession';
+import { usePaintedValue } from '../../hooks/usePaintedValue';
 import sessionStrings from '../../locales/session';
 import { SIZE, SPACE } from '../../styles/theme';
 import Legend from '../common/Legend';
@@ -10,15 +11,10 @@ import NavigatorCell, { useCellStyles } from './NavigatorCell';
 
 const ROOM_ABOVE_CURRENT = 5 * (SIZE.touch + SPACE.sm);
 
-const NavigatorSheet = ({ mode, indexes, onGo, ...sheet }) => {
+const Navigator = memo(function Navigator({ answers, flags, currentIndex, indexes, onGo, ...sheet }) {
   const { answered, blank, flagged } = useCellStyles();
   const t = useStrings(sessionStrings);
   const scroller = useRef(null);
-  const { answers, currentIndex } = useOpenSession(mode, (open) => ({
-    answers: open.answers,
-    currentIndex: open.currentIndex,
-  }));
-  const flags = useOpenSession(mode, (open) => open.marks.map((marks) => marks.flagged));
 
   const handleCurrentLayout = useCallback(
     ({ nativeEvent }) =>
@@ -60,6 +56,13 @@ const NavigatorSheet = ({ mode, indexes, onGo, ...sheet }) => {
       </View>
     </Sheet>
   );
+});
+
+// The grid follows the session a moment late, so that keeping it up to date never holds up a tap.
+const NavigatorSheet = ({ mode, ...props }) => {
+  const place = useOpenSession(mode, ({ answers, currentIndex }) => ({ answers, currentIndex }));
+  const flags = useOpenSession(mode, ({ marks }) => marks.map(({ flagged }) => flagged));
+  return <Navigator {...usePaintedValue(place)} flags={usePaintedValue(flags)} {...props} />;
 };
 
 const styles = StyleSheet.create({

@@ -8,8 +8,8 @@ import { makeStyles } from '../../styles/makeStyles';
 import { RADIUS, SIZE, SPACE } from '../../styles/theme';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
-import IconButton from '../common/IconButton';
 import Touchable from '../common/Touchable';
+import StrikeButton from './StrikeButton';
 
 const LETTER_DISC = 28;
 const VERDICT_COLORS = { correct: 'success', wrong: 'danger' };
@@ -67,15 +67,11 @@ const Option = ({
         </View>
       </Touchable>
       {onStrike && (
-        <IconButton
-          role="checkbox"
-          aria-checked={isStruck}
-          icon="strike"
-          label={t.strike(letter)}
-          color={isStruck ? 'primary' : 'border'}
-          onPress={() => onStrike(index)}
+        <StrikeButton
+          index={index}
+          isStruck={isStruck}
+          onStrike={onStrike}
           style={isStacked && styles.cornered}
-          testID={`strike-${letter}`}
         />
       )}
     </View>

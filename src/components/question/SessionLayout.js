@@ -1,4 +1,4 @@
-import { memo, startTransition, useCallback, useMemo, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { useApp } from '../../contexts/AppContext';
 import { useStrings } from '../../contexts/AppearanceContext';
 import { MODES } from '../../domain/modes';
@@ -8,16 +8,25 @@ import { useFinishSession } from '../../hooks/useFinishSession';
 import commonStrings from '../../locales/common';
 import sessionStrings from '../../locales/session';
 import VerdictSheet from '../basis/VerdictSheet';
-import Button from '../common/Button';
 import Waiting from '../common/Waiting';
 import Screen from '../frame/Screen';
 import ExamClock from './ExamClock';
 import FinishButton from './FinishButton';
 import NavigatorSheet from './NavigatorSheet';
-import QuestionPage from './QuestionPage';
 import SessionBar from './SessionBar';
 import SessionFooter from './SessionFooter';
-import SessionOptions from './SessionOptions';
+import SessionQuestion from './SessionQuestion';
+
+/** Whether the sheet is open. It opens by itself in the render that reveals the current question's answer. */
+const useSessionSheet = (index, isRevealed) => {
+  const [isOpen, setOpen] = useState(false);
+  const [last, setLast] = useState({ index, isRevealed });
+  if (last.index !== index || last.isRevealed !== isRevealed) {
+    setLast({ index, isRevealed });
+    setOpen(last.index === index && isRevealed);
+  }
+  return [isOpen, setOpen];
+};
 
 /** The Question screen's parts. Its one sheet is the basis card where answers are revealed, else the navigator. */
 const SessionLayout = ({ mode, questionIds, currentIndex, answer }) => {
@@ -25,8 +34,6 @@ const SessionLayout = ({ mode, questionIds, currentIndex, answer }) => {
   const t = useStrings(sessionStrings);
   const modeName = useStrings(commonStrings).modes[mode];
   const { reveals, durationSec } = MODES[mode];
-  // The question that the sheet was opened on, so that moving to another closes it.
-  const [sheetIndex, setSheetIndex] = useState(null);
 
   const indexes = useMemo(() => liveIndexes({ questionIds }, bank.has), [questionIds, bank]);
   const place = indexes.indexOf(currentIndex);
@@ -35,20 +42,16 @@ const SessionLayout = ({ mode, questionIds, currentIndex, answer }) => {
   useBankItem(questionIds[indexes[place + 1]]);
 
   const isRevealed = reveals && answer !== null && loading.isReady;
-  const isOpen = sheetIndex === currentIndex && (isRevealed || !reveals);
+  const [isOpen, setOpen] = useSessionSheet(currentIndex, reveals && answer !== null);
 
-  const handleReveal = useCallback((index) => startTransition(() => setSheetIndex(index)), []);
-  const handleClose = useCallback(() => setSheetIndex(null), []);
-  const handleToggle = useCallback(
-    () => setSheetIndex((open) => (open === currentIndex ? null : currentIndex)),
-    [currentIndex],
-  );
+  const handleClose = useCallback(() => setOpen(false), [setOpen]);
+  const handleToggle = useCallback(() => setOpen((wasOpen) => !wasOpen), [setOpen]);
   const handleGo = useCallback(
     (index) => {
-      setSheetIndex(null);
+      setOpen(false);
       sessions.getState().goTo(mode, index);
     },
-    [sessions, mode],
+    [sessions, mode, setOpen],
   );
 
   const handleFinish = useFinishSession(mode, handleGo);
@@ -103,18 +106,12 @@ const SessionLayout = ({ mode, questionIds, currentIndex, answer }) => {
       }
     >
       {question ? (
-        <QuestionPage question={question}>
-          <SessionOptions mode={mode} question={question} isExplained={isRevealed} onReveal={handleReveal} />
-          {!reveals && answer !== null && (
-            <Button
-              variant="quiet"
-              icon="erase"
-              label={t.clear}
-              onPress={() => sessions.getState().answer(mode, null)}
-              testID="clear-answer"
-            />
-          )}
-        </QuestionPage>
+        <SessionQuestion
+          mode={mode}
+          question={question}
+          isRevealed={isRevealed}
+          canClear={!reveals && answer !== null}
+        />
       ) : (
         <Waiting {...loading} />
       )}

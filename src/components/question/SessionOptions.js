@@ -12,7 +12,7 @@ const selectChoices = ({ answers, marks, currentIndex }) => ({
   struck: marks[currentIndex].struck,
 });
 
-const SessionOptions = ({ mode, question, isExplained, onReveal }) => {
+const SessionOptions = ({ mode, question, isExplained }) => {
   const { sessions } = useApp();
   const vibrate = useHaptics();
   const { reveals } = MODES[mode];
@@ -24,9 +24,8 @@ const SessionOptions = ({ mode, question, isExplained, onReveal }) => {
       if (!session || !canAnswer(session, session.currentIndex, choice)) return;
       sessions.getState().answer(mode, choice);
       vibrate(reveals ? outcomeOf(choice, session.keys[session.currentIndex]) : 'select');
-      if (reveals) onReveal(session.currentIndex);
     },
-    [sessions, mode, reveals, vibrate, onReveal],
+    [sessions, mode, reveals, vibrate],
   );
   const handleStrike = useCallback(
     (option) => sessions.getState().toggleStrike(mode, option),

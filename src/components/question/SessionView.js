@@ -1,5 +1,5 @@
-import { useDeferredValue } from 'react';
 import { useOpenSession } from '../../hooks/useOpenSession';
+import { usePaintedValue } from '../../hooks/usePaintedValue';
 import { useSessionWatch } from '../../hooks/useSessionWatch';
 import SessionLayout from './SessionLayout';
 
@@ -12,7 +12,7 @@ const selectCurrent = ({ questionIds, currentIndex, answers }) => ({
 /** An open session of any mode. A tapped option paints first; all else that follows from the answer comes after. */
 const SessionView = ({ mode }) => {
   const current = useOpenSession(mode, selectCurrent);
-  const settled = useDeferredValue(current);
+  const settled = usePaintedValue(current);
   useSessionWatch(mode);
   return (
     <SessionLayout mode={mode} {...(settled.currentIndex === current.currentIndex ? settled : current)} />

@@ -1,0 +1,17 @@
+import { useEffect, useState } from 'react';
+
+/** `value` as of the last painted frame. With `useDeferredValue` the work that follows starts at once, and delays that frame. */
+export const usePaintedValue = (value) => {
+  const [painted, setPainted] = useState(value);
+  useEffect(() => {
+    let timer;
+    const frame = requestAnimationFrame(() => {
+      timer = setTimeout(() => setPainted(value));
+    });
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
+  }, [value]);
+  return painted;
+};
