@@ -3,6 +3,7 @@
   name:
     tr: Anayasa Hukuku
     en: Constitutional Law
+  aliases: [Türk Anayasa Hukuku]
   examWeight: 6
   topics:
     - id: constitutional.theory
@@ -25,6 +26,7 @@
   name:
     tr: Anayasa Yargısı
     en: Constitutional Judiciary
+  aliases: [Anayasa Mahkemesi hukuku]
   examWeight: 3
   topics:
     - id: constitutional-judiciary.court
@@ -63,6 +65,7 @@
   name:
     tr: İdari Yargılama Usulü
     en: Administrative Judiciary
+  aliases: [İdari Yargılama Hukuku, İYUK]
   examWeight: 3
   topics:
     - id: administrative-judiciary.courts-and-jurisdiction
@@ -79,6 +82,7 @@
   name:
     tr: Medeni Hukuk
     en: Civil Law
+  aliases: [Kişiler Hukuku, Aile Hukuku, Miras Hukuku, Eşya Hukuku, TMK]
   examWeight: 15
   topics:
     - id: civil.introductory-rules
@@ -123,6 +127,7 @@
   name:
     tr: Borçlar Hukuku
     en: Law of Obligations
+  aliases: [Borçlar Genel Hükümler, Borçlar Özel Hükümler, TBK]
   examWeight: 12
   topics:
     - id: obligations.formation
@@ -159,6 +164,7 @@
   name:
     tr: Ticaret Hukuku
     en: Commercial Law
+  aliases: [Ticari İşletme, Şirketler Hukuku, Kıymetli Evrak, TTK]
   examWeight: 12
   topics:
     - id: commercial.enterprise
@@ -195,6 +201,7 @@
   name:
     tr: Hukuk Yargılama Usulü
     en: Civil Procedure
+  aliases: [Medeni Usul Hukuku, Hukuk Muhakemeleri, HMK]
   examWeight: 12
   topics:
     - id: civil-procedure.jurisdiction-and-venue
@@ -231,6 +238,7 @@
   name:
     tr: İcra ve İflas Hukuku
     en: Enforcement and Bankruptcy
+  aliases: [Takip Hukuku, İİK]
   examWeight: 6
   topics:
     - id: enforcement.organs-and-complaint
@@ -255,6 +263,7 @@
   name:
     tr: Ceza Hukuku
     en: Criminal Law
+  aliases: [Ceza Genel Hükümler, Ceza Özel Hükümler, TCK]
   examWeight: 9
   topics:
     - id: criminal.principles-and-scope
@@ -285,6 +294,7 @@
   name:
     tr: Ceza Yargılama Usulü
     en: Criminal Procedure
+  aliases: [Ceza Muhakemesi Hukuku, CMK]
   examWeight: 6
   topics:
     - id: criminal-procedure.courts-and-judges
@@ -309,6 +319,7 @@
   name:
     tr: İş ve Sosyal Güvenlik Hukuku
     en: Labour and Social Security
+  aliases: [Bireysel İş Hukuku, Toplu İş Hukuku]
   examWeight: 6
   topics:
     - id: labour.scope-and-concepts
@@ -331,6 +342,7 @@
   name:
     tr: Vergi Hukuku
     en: Tax Law
+  aliases: [Türk Vergi Sistemi]
   examWeight: 3
   topics:
     - id: tax.principles
@@ -347,6 +359,7 @@
   name:
     tr: Vergi Usul Hukuku
     en: Tax Procedure
+  aliases: [VUK]
   examWeight: 3
   topics:
     - id: tax-procedure.taxpayer-and-time
@@ -429,6 +442,7 @@
   name:
     tr: Milletlerarası Hukuk
     en: International Law
+  aliases: [Uluslararası Hukuk, Devletler Umumi, Devletler Genel]
   examWeight: 3
   topics:
     - id: international.sources-and-treaties
@@ -443,6 +457,7 @@
   name:
     tr: Milletlerarası Özel Hukuk
     en: Private International Law
+  aliases: [Uluslararası Özel Hukuk, Devletler Özel, Devletler Hususi, MÖHUK]
   examWeight: 3
   topics:
     - id: private-international.general-part
@@ -457,6 +472,7 @@
   name:
     tr: Genel Kamu Hukuku
     en: General Public Law
+  aliases: [Devlet Teorisi, İnsan Hakları]
   examWeight: 3
   topics:
     - id: public-law.state-theory

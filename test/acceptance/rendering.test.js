@@ -24,6 +24,6 @@ test('a clock tick, even one that saves, renders the clock alone', async () => {
 
 test('changing an exam answer renders the two options first, and neither the case nor a covered screen', async () => {
   await tap('option-A');
-  const [option, clearButton, legend] = [['barLabel', 'body'], ['strong'], Array(3).fill('barCaption')];
-  expect(await textsRenderedBy(() => tap('option-B'))).toEqual([option, option, clearButton, legend].flat());
+  const [option, legend] = [['barLabel', 'body'], Array(3).fill('barCaption')];
+  expect(await textsRenderedBy(() => tap('option-B'))).toEqual([option, option, legend].flat());
 });
