@@ -5,7 +5,10 @@ import { MODES } from '../domain/modes';
 import { liveIndexes } from '../domain/session';
 import sessionStrings from '../locales/session';
 
-/** Gives a function that ends a mode's session, asking first if there are blanks or answers that could still change. */
+/**
+ * Gives a function that ends a mode's session, asking first if there are blanks or answers that could
+ * still change.
+ */
 export const useFinishSession = (mode, onGo) => {
   const { sessions, notices, bank } = useApp();
   const t = useStrings(sessionStrings);

@@ -1,6 +1,9 @@
 import { useEffect, useState } from 'react';
 
-/** `value` as of the last painted frame. With `useDeferredValue` the work that follows starts at once, and delays that frame. */
+/**
+ * `value` as of the last painted frame. With `useDeferredValue` the work that follows starts at once, and
+ * delays that frame.
+ */
 export const usePaintedValue = (value) => {
   const [painted, setPainted] = useState(value);
   useEffect(() => {

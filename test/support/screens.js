@@ -77,6 +77,7 @@ export const doubleTap = async (testID, thenUnderFinger = testID) => {
 export const type = async (text) => {
   fireEvent.changeText(the('search-field'), text);
   await wait(300);
+  await wait(300);
 };
 
 export const setForeground = async (isInFront) => {

@@ -6,7 +6,10 @@ import basisStrings from '../../locales/basis';
 import { watchRewarded } from '../../services/AdService';
 import Button from '../common/Button';
 
-/** Offers its children for a rewarded ad, if there is a `rewardId` and an ad service. Otherwise it just shows them. */
+/**
+ * Offers its children for a rewarded ad, if there is a `rewardId` and an ad service. Otherwise it just
+ * shows them.
+ */
 const RewardGate = ({ rewardId, children }) => {
   const { services, notices } = useApp();
   const t = useStrings(basisStrings);

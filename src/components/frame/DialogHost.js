@@ -42,7 +42,10 @@ const Dialog = ({ title, message, actions, onClose }) => {
   );
 };
 
-/** One modal serves both the dialog and the wait that may follow it, since iOS cannot show two in quick succession. */
+/**
+ * One modal serves both the dialog and the wait that may follow it, since iOS cannot show two in quick
+ * succession.
+ */
 const DialogHost = () => {
   const styles = useStyles();
   const t = useStrings(commonStrings);

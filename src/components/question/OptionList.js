@@ -6,7 +6,10 @@ const WIDTH_FOR_A_LETTER_BESIDE = 280;
 
 const ignore = () => {};
 
-/** `isRevealed` colours the choice, and `isExplained` adds the key and the reasons. With no `onChoose` it is read-only. */
+/**
+ * `isRevealed` colours the choice, and `isExplained` adds the key and the reasons. With no `onChoose` it
+ * is read-only.
+ */
 const OptionList = ({
   question,
   answer,

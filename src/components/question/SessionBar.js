@@ -10,7 +10,7 @@ import IconToggle from '../common/IconToggle';
 import TextLink from '../common/TextLink';
 import QuestionBar from './QuestionBar';
 
-const SessionBar = ({ mode, isRevealed, ...props }) => {
+const MarkToggles = memo(function MarkToggles({ mode, isRevealed }) {
   const { toggleMark } = useApp().sessions.getState();
   const t = useStrings(sessionStrings);
   const { flagged, guessed } = useOpenSession(mode, ({ marks, currentIndex }) => ({
@@ -19,7 +19,7 @@ const SessionBar = ({ mode, isRevealed, ...props }) => {
   }));
 
   return (
-    <QuestionBar {...props}>
+    <>
       {!isRevealed && (
         <TextLink
           role="checkbox"
@@ -43,9 +43,15 @@ const SessionBar = ({ mode, isRevealed, ...props }) => {
           testID="flag"
         />
       )}
-    </QuestionBar>
+    </>
   );
-};
+});
+
+const SessionBar = ({ mode, isRevealed, ...props }) => (
+  <QuestionBar {...props}>
+    <MarkToggles mode={mode} isRevealed={isRevealed} />
+  </QuestionBar>
+);
 
 const styles = StyleSheet.create({ guess: { gap: SPACE.xs, paddingHorizontal: SPACE.sm } });
 

@@ -9,7 +9,10 @@ const selectCurrent = ({ questionIds, currentIndex, answers }) => ({
   answer: answers[currentIndex],
 });
 
-/** An open session of any mode. A tapped option paints first; all else that follows from the answer comes after. */
+/**
+ * An open session of any mode. A tapped option paints first; all else that follows from the answer comes
+ * after.
+ */
 const SessionView = ({ mode }) => {
   const current = useOpenSession(mode, selectCurrent);
   const settled = usePaintedValue(current);
