@@ -112,6 +112,15 @@ test('a question can be answered, and its basis card closed, from the keyboard',
   await expect(app.the('option-C')).toBeChecked();
 });
 
+test('the space bar does not press a disabled control', async ({ app, page }) => {
+  await page.goto('/');
+  await app.tap('previous-month');
+  const pastDay = page.getByRole('radio', { disabled: true }).first();
+  await pastDay.press('Space');
+  await expect(pastDay).toBeFocused();
+  await expect(pastDay).not.toBeChecked();
+});
+
 test('a second tab waits, and then has the first one’s answers', async ({ app, page, context }) => {
   await app.onboard();
   const second = await context.newPage();

@@ -18,7 +18,7 @@ const Touchable = ({ role = 'button', onPress, style, disabled, ...props }) => {
   return (
     <Pressable
       role={role}
-      onKeyDown={role === 'button' ? undefined : handleKey}
+      onKeyDown={role === 'button' || disabled ? undefined : handleKey}
       disabled={disabled}
       onPress={(event) => isBounce(id, event) || onPress()}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
