@@ -5,6 +5,7 @@ const { ContentError } = require('./ContentError');
 const { openCorpus } = require('./corpus');
 const { openRecords } = require('./records');
 const schemas = require('./schemas');
+const { scopeOf } = require('./scope');
 const { readValidYaml, readYamlFile } = require('./yamlFile');
 
 const ROADS = 'roads';
@@ -63,25 +64,22 @@ const readItems = ({ type, groupKey, listKey, schema }, { file, named, group }, 
   );
 };
 
-const isWithin = (group, selector) => group === selector || group.startsWith(`${selector}.`);
-
-/** Reads the content folder: all of it, or only the subjects, topics or roads that `selectors` name. */
+/** Reads the content folder: all of it, or only what `selectors` name. */
 const loadContent = (folders, selectors = []) => {
   const subjects = readValidYaml(path.join(folders.content, 'subjects.yaml'), schemas.subjectsFile);
   const laws = readValidYaml(path.join(folders.content, 'laws.yaml'), schemas.lawsFile);
   const topics = new Map(subjects.flatMap((subject) => subject.topics.map((topic) => [topic.id, topic])));
   const groups = [...topics.keys(), ...PROFESSIONS.map((profession) => `${ROADS}.${profession}`)];
 
-  const unknown = selectors.find((selector) => !groups.some((group) => isWithin(group, selector)));
-  if (unknown) throw new ContentError(`"${unknown}" is not a subject, a topic or "${ROADS}"`);
+  const scope = scopeOf(selectors, { subjects, groups });
 
-  const isWhole = selectors.length === 0;
   const problems = [];
   const everyItem = SOURCES.flatMap((source) =>
     listFiles(folders.content, source)
-      .filter(({ group }) => isWhole || selectors.some((selector) => isWithin(group, selector)))
+      .filter(({ group }) => scope.reads(group))
       .flatMap((found) => collecting(problems, () => readItems(source, found, groups, problems))),
-  );
+  ).filter(scope.holds);
+  problems.push(...scope.missingFrom(everyItem).map((id) => `${id}: no readable item has this id`));
 
   const corpus = openCorpus(folders.statutes);
   const items = everyItem.filter((item) => !item.fields.withdrawn);
@@ -92,7 +90,7 @@ const loadContent = (folders, selectors = []) => {
     everyItem,
     items,
     questions: items.filter(({ type }) => type === 'question'),
-    isWhole,
+    isWhole: scope.isWhole,
     problems,
     corpus,
     records: openRecords(path.join(folders.content, 'verified'), corpus),

@@ -1,12 +1,10 @@
-const { createHash } = require('node:crypto');
 const fs = require('node:fs');
 const path = require('node:path');
 const { Document, visit } = require('yaml');
+const { hash } = require('./hash');
 const { citationKey, citationsOf, keyIndexOf } = require('./items');
 const { recordsFile } = require('./schemas');
 const { readValidYaml } = require('./yamlFile');
-
-const hash = (value) => createHash('sha256').update(JSON.stringify(value)).digest('hex').slice(0, 16);
 
 const itemHash = (item) => hash(item.fields);
 

@@ -20,7 +20,7 @@ const whole = (min, max) =>
       .max(max ?? Infinity),
   );
 const flag = matching(/^(true|false)$/i, 'true or false').transform((value) => /^true$/i.test(value));
-const date = matching(/^\d{4}-\d\d-\d\d$/, '2027-01-31');
+const date = text.pipe(z.string().date('must be a date like 2027-01-31'));
 const letter = text.transform((value) => value.toUpperCase()).pipe(z.enum(OPTION_LETTERS));
 const lines = z.preprocess((value) => value || [], z.array(text));
 const strict = (shape) => z.object(shape).strict();
@@ -84,6 +84,8 @@ const card = z.discriminatedUnion('kind', [
     id: matching(/^\d\d-q\d{2,}$/, '09-q03'),
     kind: z.literal('quick'),
     front: text,
+    changed: date.optional(),
+    before: text.optional(),
     conditions: lines,
     deadlines: lines,
     notes: lines,

@@ -1,7 +1,8 @@
 const { HARD_DIFFICULTY, OPTION_LETTERS, PROFESSIONS } = require('../../src/constants/exam');
 const { formatTable } = require('../formatTable');
-const { loadSoundContent } = require('./load');
+const { loadContent, loadSoundContent } = require('./load');
 const { percent, sharesOf } = require('./shares');
+const { topicUsage } = require('./topicUsage');
 
 const COUNTS = {
   questions: ({ type }) => type === 'question',
@@ -13,7 +14,7 @@ const COUNTS = {
 };
 
 const stats = ({ folders, args, print }) => {
-  const { items, subjects, records } = loadSoundContent(folders, args);
+  const { items, subjects, topics, records } = loadSoundContent(folders, args);
   const verified = new Set(items.filter((item) => records.standing(item).isVerified));
 
   const rowOf = (name, holds) => {
@@ -38,6 +39,10 @@ const stats = ({ folders, args, print }) => {
       ),
     ]),
   );
+
+  const namedTopics = args.filter((selector) => topics.has(selector));
+  const wholeBank = namedTopics.length > 0 && loadContent(folders);
+  namedTopics.forEach((topicId) => print(topicUsage(topicId, wholeBank)));
 };
 
 module.exports = { stats };

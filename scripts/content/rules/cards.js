@@ -38,4 +38,15 @@ const quickCardsFitOneScreen = ({ items }) =>
         .map(({ keys }) => problemIn(item, keys, `the line is over ${MAX_QUICK_LINE_LENGTH} characters`));
     });
 
-module.exports = [periodsOccurInTheirArticle, quickCardsFitOneScreen];
+// The corpus dates only an article's last change, so a card may be about an earlier one.
+const changesAreDatedByTheirArticle = ({ items, corpus }) =>
+  items.flatMap((item) => {
+    const { changed, before } = item.fields;
+    if (!changed) return before ? problemIn(item, ['before'], '"before" needs a "changed" date') : [];
+    const articles = citationsOf(item).map(corpus.article);
+    return articles.includes(undefined) || articles.some(({ amended }) => amended >= changed)
+      ? []
+      : problemIn(item, ['changed'], `no cited article was amended on or after ${changed}`);
+  });
+
+module.exports = [periodsOccurInTheirArticle, quickCardsFitOneScreen, changesAreDatedByTheirArticle];

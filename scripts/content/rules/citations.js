@@ -2,7 +2,7 @@ const { problemIn } = require('../items');
 
 const REPEALED_PARAGRAPH = /^(\(?\d+[.)]\s*)?\(Mülga\)$/;
 
-const faultOf = (citation, { laws, corpus }) => {
+const faultOf = (citation, { laws, corpus }, mayBeRepealed) => {
   const law = laws.get(citation.law);
   if (!law) return ['law', `law ${citation.law} is not in laws.yaml`];
   if (!corpus.law(law.id)) return null;
@@ -10,11 +10,12 @@ const faultOf = (citation, { laws, corpus }) => {
   const name = `${law.short} ${citation.article}`;
   const article = corpus.article(citation);
   if (!article) return ['article', `${law.short} has no article "${citation.article}"`];
-  if (article.repealed) return ['article', `${name} is repealed`];
+  if (article.repealed && !mayBeRepealed) return ['article', `${name} is repealed`];
 
   const { paragraphs = [] } = citation;
   const missing = paragraphs.find((number) => number > article.paragraphs.length);
   if (missing) return ['paragraphs', `${name} has no paragraph ${missing}`];
+  if (mayBeRepealed) return null;
   const repealed = paragraphs.find((number) => REPEALED_PARAGRAPH.test(article.paragraphs[number - 1]));
   return repealed ? ['paragraphs', `paragraph ${repealed} of ${name} is repealed`] : null;
 };
@@ -22,7 +23,8 @@ const faultOf = (citation, { laws, corpus }) => {
 const citationsAreInForce = (content) =>
   content.items.flatMap((item) =>
     item.fields.basis.flatMap((entry, index) => {
-      const [key, cause] = (entry.law && faultOf(entry, content)) || [];
+      // A card about a change in the law may be about a repeal.
+      const [key, cause] = (entry.law && faultOf(entry, content, Boolean(item.fields.changed))) || [];
       return cause ? problemIn(item, ['basis', index, key], cause) : [];
     }),
   );
