@@ -116,5 +116,5 @@
     2577/13: d77b64e1bb3e45fe
     2577/16: 736666bf6126a898
   item: 34cf5dc3c268b14a
-  readBy: model-02b
-  readOn: 2027-01-08
+  readBy: model-audit-a1
+  readOn: 2027-01-09

@@ -12,10 +12,10 @@
     2576/7: e4d8ef153e1fc4c6
     2577/45: 39c391f2ed1c34b8
   sheet: 0e300c90caaeef81
-  solvedBy: [model-02a]
+  solvedBy: [model-audit-a1]
   item: 421fd473c4d8dd68
-  readBy: model-02a
-  readOn: 2027-01-08
+  readBy: model-audit-a1
+  readOn: 2027-01-09
 04-021:
   articles:
     2577/51: 1d2f4fb0a9974980
@@ -43,8 +43,8 @@
   articles:
     2577/53: 2664fe3af7128cad
   item: 27022e2c9cd2a4d5
-  readBy: model-02b
-  readOn: 2027-01-08
+  readBy: model-audit-a1
+  readOn: 2027-01-09
 04-d22:
   articles:
     2577/48: 45537949506e26b7

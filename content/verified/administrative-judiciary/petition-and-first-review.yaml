@@ -46,8 +46,8 @@
     2577/16: 736666bf6126a898
     2577/27: afb3111c8ae13e9c
   item: 0230a8d65660d37f
-  readBy: model-02b
-  readOn: 2027-01-08
+  readBy: model-audit-a1
+  readOn: 2027-01-09
 04-q05:
   articles:
     2577/14: 6e2ed518621f07cd

@@ -10,10 +10,10 @@
   articles:
     657/36: 50062d2532a18cf4
   sheet: 7c76dddeac39d01b
-  solvedBy: [model-03a]
+  solvedBy: [model-audit-a1]
   item: 5e871cbb60c07862
-  readBy: model-03a
-  readOn: 2027-01-08
+  readBy: model-audit-a1
+  readOn: 2027-01-09
 03-020:
   articles:
     657/56: a0b99d720ee8ee63

@@ -12,10 +12,10 @@
   articles:
     5393/23: 247ee4c10048d52f
   sheet: 311b5d89da09254f
-  solvedBy: [model-03a]
+  solvedBy: [model-audit-a1]
   item: 9516d200f79092df
-  readBy: model-03a
-  readOn: 2027-01-08
+  readBy: model-audit-a1
+  readOn: 2027-01-09
 03-010:
   articles:
     5393/44: 1b226b549d90a120
@@ -32,10 +32,10 @@
     5302/29: eac284a551a02ed4
     5302/15: c0f40cee64ce68c8
   sheet: 5ff47b60c32a6d7a
-  solvedBy: [model-03a]
+  solvedBy: [model-audit-a1]
   item: e14f9d51d6d1f55e
-  readBy: model-03a
-  readOn: 2027-01-08
+  readBy: model-audit-a1
+  readOn: 2027-01-09
 03-d01:
   articles:
     5393/23: 247ee4c10048d52f

@@ -12,27 +12,27 @@
     2709/126: fdd3651b1d8e149f
     2942/6: 1bed265c9ed03255
   sheet: c8bda3997e5156d1
-  solvedBy: [model-03a]
+  solvedBy: [model-audit-a1]
   item: 58a4417536c968cc
-  readBy: model-03a
-  readOn: 2027-01-08
+  readBy: model-audit-a1
+  readOn: 2027-01-09
 03-003:
   articles:
     2709/125: 5b2417ded0680ed4
   sheet: 5a547b91b367e483
-  solvedBy: [model-03a]
+  solvedBy: [model-audit-a1]
   item: 6f391edf0bad5281
-  readBy: model-03a
-  readOn: 2027-01-08
+  readBy: model-audit-a1
+  readOn: 2027-01-09
 03-004:
   articles:
     2709/123: 6297a9b4c7578d58
     2709/124: 5d7df329e6af9996
   sheet: bb987f6a01ead071
-  solvedBy: [model-e1]
+  solvedBy: [model-audit-a1]
   item: 485266a0775252d1
-  readBy: model-e1
-  readOn: 2027-01-08
+  readBy: model-audit-a1
+  readOn: 2027-01-09
 03-q01:
   articles:
     2709/127: 5c5014cd6f5ecf45
@@ -44,5 +44,5 @@
     2709/125: 5b2417ded0680ed4
     2709/129: a2facc7b357c2621
   item: 3168843f10bd1f0b
-  readBy: model-03b
-  readOn: 2027-01-08
+  readBy: model-audit-a1
+  readOn: 2027-01-09

@@ -32,10 +32,10 @@
     2942/23: 2a9113eda5701d20
     2942/3: 0c157b25803a64bb
   sheet: 3e7a1d62fc9bc240
-  solvedBy: [model-03a]
+  solvedBy: [model-audit-a1]
   item: 5dbb809e607bf366
-  readBy: model-03b
-  readOn: 2027-01-08
+  readBy: model-audit-a1
+  readOn: 2027-01-09
 03-d12:
   articles:
     2942/14: 4f89a4c8c4bee000

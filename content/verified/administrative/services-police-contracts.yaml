@@ -25,10 +25,10 @@
     4734/21: 6ba310c26681b4b4
     4734/54: f234c5719f53d63e
   sheet: 01d5cbcb2148fec2
-  solvedBy: [model-03a]
+  solvedBy: [model-audit-a1]
   item: cf23d6d21371df25
-  readBy: model-03a
-  readOn: 2027-01-08
+  readBy: model-audit-a1
+  readOn: 2027-01-09
 03-029:
   sheet: 34aacb0d0bfdbf2b
   solvedBy: [model-03a, model-03b]
@@ -55,5 +55,5 @@
     2559/9: a033713b3f74c64a
     2709/13: a0e8c221f3113307
   item: ed044bc692533cad
-  readBy: model-03b
-  readOn: 2027-01-08
+  readBy: model-audit-a1
+  readOn: 2027-01-09

@@ -11,10 +11,10 @@
     6216/65: f36130278154dfdf
     2709/149: 4e1c1e9833bb7f06
   sheet: 7c1ba00a39c38b9c
-  solvedBy: [model-02a]
+  solvedBy: [model-audit-a1]
   item: ed9022c8134b7f82
-  readBy: model-02b
-  readOn: 2027-01-08
+  readBy: model-audit-a1
+  readOn: 2027-01-09
 02-003:
   articles:
     6216/19: 9af0ab98757b1191
@@ -59,9 +59,7 @@
   articles:
     2709/146: dfe1b07d8bb126b2
     2709/147: 2cc9752d130186ff
-  item: bdc475f8de18d3ce
-  readBy: model-02b
-  readOn: 2027-01-08
+  fault: 'misleading: "en az 20 yıllık kıdem" for lawyers, senior administrators and first-class judges reads as 20 years in that title and drops the conditions of AY 146/5: actual practice for the lawyer, higher education and 20 years of actual public service for the administrator, 20 years including candidacy for the judge or prosecutor.'
 02-q02:
   articles:
     2709/149: 4e1c1e9833bb7f06
@@ -70,5 +68,5 @@
     6216/49: 9f191065c1f563de
     6216/65: f36130278154dfdf
   item: 41fc40444fc96000
-  readBy: model-02b
-  readOn: 2027-01-08
+  readBy: model-audit-a1
+  readOn: 2027-01-09

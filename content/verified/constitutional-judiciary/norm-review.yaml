@@ -75,8 +75,8 @@
     6216/35: 20d7340cb1778480
     6216/36: 45b3297b42266eb7
   item: aa864b4c4982d2a0
-  readBy: model-02b
-  readOn: 2027-01-08
+  readBy: model-audit-a1
+  readOn: 2027-01-09
 02-d05:
   articles:
     6216/40: 3867990f4f948eb3

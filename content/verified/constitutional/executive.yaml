@@ -34,10 +34,10 @@
   articles:
     2709/118: a452ae032195d233
   sheet: baf7b952957bab5a
-  solvedBy: [model-01a]
+  solvedBy: [model-audit-a1]
   item: 81456a1caefc6daa
-  readBy: model-01a
-  readOn: 2027-01-08
+  readBy: model-audit-a1
+  readOn: 2027-01-09
 01-033:
   articles:
     2709/118: a452ae032195d233
@@ -107,8 +107,8 @@
     2709/105: 7b5e3f5697323a48
     2709/106: a936a597012417db
   item: 9c0584fa35786d61
-  readBy: model-01b
-  readOn: 2027-01-08
+  readBy: model-audit-a1
+  readOn: 2027-01-09
 01-q13:
   articles:
     2709/104: 71c1e7a649e336e0

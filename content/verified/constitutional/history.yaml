@@ -1,9 +1,9 @@
 01-005:
   sheet: fe64a2776241ca6e
-  solvedBy: [model-01a, model-01b]
+  solvedBy: [model-audit-a1]
   item: 286c4eda5a036b72
-  readBy: model-01a
-  readOn: 2027-01-08
+  readBy: model-audit-a1
+  readOn: 2027-01-09
 01-006:
   sheet: ec6512756d87f96d
   solvedBy: [model-01a, model-01b]

@@ -21,10 +21,10 @@
     2709/89: 6e6e70d9aa23bd2b
     2709/104: 71c1e7a649e336e0
   sheet: 305e86c634d9de33
-  solvedBy: [model-e1]
+  solvedBy: [model-audit-a1]
   item: 427837e36d183bba
-  readBy: model-e1
-  readOn: 2027-01-08
+  readBy: model-audit-a1
+  readOn: 2027-01-09
 01-024:
   articles:
     2709/83: e1a9eef79b5a3134

@@ -22,10 +22,10 @@
   articles:
     2709/174: 9cff3d38e32000c0
   sheet: a40495bbcf2d40ab
-  solvedBy: [model-01a]
+  solvedBy: [model-audit-a1]
   item: e825aa08fa52812d
-  readBy: model-01a
-  readOn: 2027-01-08
+  readBy: model-audit-a1
+  readOn: 2027-01-09
 01-q05:
   articles:
     2709/4: 7b11f3df763e9398

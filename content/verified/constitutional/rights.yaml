@@ -22,10 +22,8 @@
     5271/2: c56859b7bcedf368
     5271/91: 5801a7b9bb57d9f5
   sheet: 9c1f284628ad55e4
-  solvedBy: [model-01a]
-  item: 93f97157d4975cb0
-  readBy: model-01b
-  readOn: 2027-01-08
+  solvedBy: [model-audit-a1]
+  fault: 'language: the why of "Çarşamba 09.00" says this calculation overlooks "yol süresinin hesaba katılmayacağını". It means that travel time is outside the period, but names no period; read alone it says travel time is left out of the calculation, which is the very mistake of that option (AY 19/5: it is added on top).'
 01-014:
   articles:
     2709/21: 70f94b992ba9f702
