@@ -12,10 +12,10 @@
     1136/8: 0be95075a10acc5c
     1136/3: 5e7fc01ae41a7923
   sheet: 2079471341a4ac05
-  solvedBy: [model-19a]
+  solvedBy: [model-audit-a6]
   item: 5bad8b55795693d7
-  readBy: model-19a
-  readOn: 2027-01-08
+  readBy: model-audit-a6
+  readOn: 2027-01-09
 15-003:
   articles:
     1136/11: 020a3a6e98369454
@@ -59,8 +59,8 @@
     1136/21: 23f4fbc955b1d0ed
     1136/25: c4d89b6075b9fea5
   item: 2f311c5e2a21e62f
-  readBy: model-19b
-  readOn: 2027-01-08
+  readBy: model-audit-a6
+  readOn: 2027-01-09
 15-d02:
   articles:
     1136/8: 0be95075a10acc5c

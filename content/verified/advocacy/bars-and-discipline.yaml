@@ -12,10 +12,10 @@
     1136/136: 1a28e1d9dc42fa5d
     1136/135: 1fa8c024907f9d41
   sheet: 3f5e0c82f169386c
-  solvedBy: [model-19a]
+  solvedBy: [model-audit-a6]
   item: e7a58532f186f4d9
-  readBy: model-19b
-  readOn: 2027-01-08
+  readBy: model-audit-a6
+  readOn: 2027-01-09
 15-019:
   articles:
     1136/96: cd6707ca13c0e1fc
@@ -39,10 +39,10 @@
     1136/155: 6116d6b0af38c6dc
     1136/153: 563e7120a6e6b638
   sheet: 6b22d686b86bbf30
-  solvedBy: [model-19a]
+  solvedBy: [model-audit-a6]
   item: 106e8eec3ed08a05
-  readBy: model-19a
-  readOn: 2027-01-08
+  readBy: model-audit-a6
+  readOn: 2027-01-09
 15-d08:
   articles:
     1136/157: cbb831f039fab8e3
@@ -53,8 +53,8 @@
   articles:
     1136/142: ae4149f782f640cd
   item: dec5bb95c329e3fa
-  readBy: model-19b
-  readOn: 2027-01-08
+  readBy: model-audit-a6
+  readOn: 2027-01-09
 15-d10:
   articles:
     1136/159: d9b11906da7015cc
@@ -85,5 +85,5 @@
     1136/105: e02e9d0bf688219f
     1136/108: 8f21d12f351f906c
   item: 91c07fa41569a6bf
-  readBy: model-19b
-  readOn: 2027-01-08
+  readBy: model-audit-a6
+  readOn: 2027-01-09

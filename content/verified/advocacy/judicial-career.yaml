@@ -26,10 +26,10 @@
   articles:
     2802/43: 1572343836d6c7ae
   sheet: 9fbb9d12631b63c6
-  solvedBy: [model-21a]
+  solvedBy: [model-audit-a6]
   item: 98a5c19e09ffaad0
-  readBy: model-21a
-  readOn: 2027-01-08
+  readBy: model-audit-a6
+  readOn: 2027-01-09
 15-056:
   articles:
     2802/45: 76d4734139a4ddc0
@@ -43,10 +43,10 @@
   articles:
     2802/48: a8e8592cc2edd175
   sheet: 8ab8b2a3b7ad9e92
-  solvedBy: [model-21a]
+  solvedBy: [model-audit-a6]
   item: b63ee19843a5238f
-  readBy: model-21a
-  readOn: 2027-01-08
+  readBy: model-audit-a6
+  readOn: 2027-01-09
 15-058:
   articles:
     2802/51: f61fdb33e333d98c
@@ -69,17 +69,17 @@
     4721/18: 851bc3e7e103e763
     4721/17: 49a859457c1687a6
   sheet: 0c5963e6419bc35e
-  solvedBy: [model-21a]
+  solvedBy: [model-audit-a6]
   item: 604fe1a3acb03bf6
-  readBy: model-21a
-  readOn: 2027-01-08
+  readBy: model-audit-a6
+  readOn: 2027-01-09
 15-d14:
   articles:
     2802/42: 435b2b947f58b39e
     2802/43: 1572343836d6c7ae
   item: 6ab7e973ffdf37e6
-  readBy: model-21b
-  readOn: 2027-01-08
+  readBy: model-audit-a6
+  readOn: 2027-01-09
 15-q15:
   articles:
     2802/7: 25013fb1f5a420da

@@ -6,10 +6,10 @@
     2802/66: 0bf8a646b8720075
     2802/67: 88c8103374b3d607
   sheet: e1978b6bd5014ab2
-  solvedBy: [model-21a]
+  solvedBy: [model-audit-a6]
   item: 28b31c7d9306e36d
-  readBy: model-21a
-  readOn: 2027-01-08
+  readBy: model-audit-a6
+  readOn: 2027-01-09
 15-062:
   articles:
     2802/70: 6a46114f0ebe3fca
@@ -37,10 +37,10 @@
   articles:
     2802/81: 1b1d7ae7905b16a8
   sheet: cf6755d69464f363
-  solvedBy: [model-e5]
+  solvedBy: [model-audit-a6]
   item: 3ad16a904beb0684
-  readBy: model-e5
-  readOn: 2027-01-08
+  readBy: model-audit-a6
+  readOn: 2027-01-09
 15-065:
   articles:
     2802/88: 4af891fc338224f5

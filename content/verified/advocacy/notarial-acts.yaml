@@ -12,10 +12,10 @@
     1512/89: 981a1a49acc33736
     4721/856: c22f27ac3e7b3cce
   sheet: c2b2681a030ff797
-  solvedBy: [model-20a]
+  solvedBy: [model-audit-a6]
   item: 79bbf20e74ee87f3
-  readBy: model-20b
-  readOn: 2027-01-08
+  readBy: model-audit-a6
+  readOn: 2027-01-09
 15-033:
   articles:
     1512/84: 7470445a9075b3a4
@@ -60,20 +60,18 @@
     1512/77: 1e7832fef8cec631
     1512/76: a690747500da9eff
   sheet: 388bd70d71abed1a
-  solvedBy: [model-20a]
-  item: 9c9ad4fdb3f45b50
-  readBy: model-20a
-  readOn: 2027-01-08
+  solvedBy: [model-audit-a6]
+  fault: 'citation: Not. K. 76 speaks only of degrees, and the step that a sibling is a second-degree collateral relative (TMK 17) is uncited, though 15-036 and 15-060 cite it for the same step.'
 15-038:
   articles:
     1512/71/B: 48fa5b5b324e24f5
     1512/71/A: 9ce701002772b7e9
     1512/61/A: bafc0633a68b43e7
   sheet: d5e9c0ac38e80b27
-  solvedBy: [model-20a]
+  solvedBy: [model-audit-a6]
   item: 0c072769e09eb8ca
-  readBy: model-20a
-  readOn: 2027-01-08
+  readBy: model-audit-a6
+  readOn: 2027-01-09
 15-039:
   articles:
     1512/71/C: 5e283b7481081b2c
@@ -95,18 +93,18 @@
   articles:
     1512/81: 786785287976563e
   sheet: c61481c87b8a3839
-  solvedBy: [model-20a]
+  solvedBy: [model-audit-a6]
   item: 4f1cf7a4880b8511
-  readBy: model-20a
-  readOn: 2027-01-08
+  readBy: model-audit-a6
+  readOn: 2027-01-09
 15-042:
   articles:
     1512/94: 7f89073f7b6b1699
   sheet: 52c96b5e2406a79d
-  solvedBy: [model-20a]
+  solvedBy: [model-audit-a6]
   item: 1e439f65361860ef
-  readBy: model-20a
-  readOn: 2027-01-08
+  readBy: model-audit-a6
+  readOn: 2027-01-09
 15-043:
   articles:
     1512/198/A: 3d8b0e6ae2d335e1
@@ -121,10 +119,10 @@
     1512/70: c9accf95171f3b03
     1512/106: 13b2997a3a43a421
   sheet: 52a7f6965c8b16dc
-  solvedBy: [model-20a]
+  solvedBy: [model-audit-a6]
   item: c8fa225998ca9629
-  readBy: model-20b
-  readOn: 2027-01-08
+  readBy: model-audit-a6
+  readOn: 2027-01-09
 15-d12:
   articles:
     1512/65: e093553d157979be

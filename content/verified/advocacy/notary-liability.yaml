@@ -90,5 +90,5 @@
     1512/141: e8e61f45164fa6ee
     1512/142: f8d9f723432f2e85
   item: e28fd5667b1d2292
-  readBy: model-20b
-  readOn: 2027-01-08
+  readBy: model-audit-a6
+  readOn: 2027-01-09

@@ -24,10 +24,10 @@
   articles:
     1512/7: 0421cb00acd34929
   sheet: b83c6549a1fb34b4
-  solvedBy: [model-20a]
+  solvedBy: [model-audit-a6]
   item: ad8349441e182635
-  readBy: model-20a
-  readOn: 2027-01-08
+  readBy: model-audit-a6
+  readOn: 2027-01-09
 15-025:
   articles:
     1512/27: b9a964d06d4dc9b6

@@ -16,10 +16,8 @@
     vcdr/31: 6f99406b5511b581
     vcdr/32: 3e5aed44106e652c
   sheet: 93b150f00dfafac7
-  solvedBy: [model-23a]
-  item: 520a0b4114f3cf57
-  readBy: model-23a
-  readOn: 2027-01-08
+  solvedBy: [model-audit-a6]
+  fault: 'language: the last sentence of the explanation ("Kaza tatil yolunda olduğundan Pavel ... cezai yönden yargılanamaz") gives the holiday trip as the reason for criminal immunity; under VDİS 37/2 it explains only why the civil action can be heard.'
 18-010:
   articles:
     vcdr/39: 0fe34600a2ee0677

@@ -11,10 +11,10 @@
     un-charter/18: 290d8471c1698782
     un-charter/4: 63de2ce489697bb9
   sheet: fef5dccb19b9e6ed
-  solvedBy: [model-23a, model-23b]
+  solvedBy: [model-audit-a6]
   item: 68a03db63a991f38
-  readBy: model-23a
-  readOn: 2027-01-08
+  readBy: model-audit-a6
+  readOn: 2027-01-09
 18-017:
   articles:
     un-charter/51: 89e555fee43e2a1d
@@ -37,10 +37,10 @@
   articles:
     un-charter/33: 27cae4c33fbd2296
   sheet: 5e5b36d3664e4469
-  solvedBy: [model-23a, model-23b]
+  solvedBy: [model-audit-a6]
   item: 2b27860594d35422
-  readBy: model-23a
-  readOn: 2027-01-08
+  readBy: model-audit-a6
+  readOn: 2027-01-09
 18-020:
   articles:
     icj-statute/36: 58a9dbe26339ac4d

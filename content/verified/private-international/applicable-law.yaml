@@ -73,6 +73,4 @@
     5718/25: 68307eaa0af8920d
     5718/26: 1171cf30e16e840e
     5718/27: ef1b65e05533b28a
-  item: 6881aa9c3ebeb8d7
-  readBy: model-19b
-  readOn: 2027-01-08
+  fault: 'misleading: the first note omits that MÖHUK 24/4 takes the habitual residence at the time the contract was made; read alone, it leaves the date of the action to apply, the default of MÖHUK 3 that the general-part card teaches.'
