@@ -6,10 +6,10 @@
     6098/448: b0fbcc9f5f3110e9
     6098/551: ccce8765b7f38e51
   sheet: 655aa540d09e0f1a
-  solvedBy: [model-09a]
+  solvedBy: [model-audit-a3]
   item: 61b9dcf84340c480
-  readBy: model-09a
-  readOn: 2027-01-08
+  readBy: model-audit-a3
+  readOn: 2027-01-09
 07-025:
   articles:
     6102/121: 91379a2884e88062
@@ -32,19 +32,19 @@
     6098/548: 22cd1b728c78a14a
     6098/549: b1585604290c877d
   sheet: 27b446176c310a47
-  solvedBy: [model-09a]
+  solvedBy: [model-audit-a3]
   item: 89c5e26750515f09
-  readBy: model-09a
-  readOn: 2027-01-08
+  readBy: model-audit-a3
+  readOn: 2027-01-09
 07-028:
   articles:
     6102/114: c9c0f6e0289352d2
     6102/113: aecd11e17d6907c2
   sheet: 9857b15160c3dbb6
-  solvedBy: [model-09a]
+  solvedBy: [model-audit-a3]
   item: 75a9f97e2c3d3870
-  readBy: model-09a
-  readOn: 2027-01-08
+  readBy: model-audit-a3
+  readOn: 2027-01-09
 07-d14:
   articles:
     6102/121: 91379a2884e88062

@@ -58,5 +58,5 @@
     6102/98: 7438a792df180290
     6102/101: 54a47de2634c0f1e
   item: 6705c68d160863b5
-  readBy: model-09b
-  readOn: 2027-01-08
+  readBy: model-audit-a3
+  readOn: 2027-01-09

@@ -26,10 +26,10 @@
     6102/160: 1fcbf0446795e50a
     6102/181: 68fab9cd5f75b092
   sheet: b8171cc0bfe2acf6
-  solvedBy: [model-09a]
+  solvedBy: [model-audit-a3]
   item: fe3eecbe25f587db
-  readBy: model-09a
-  readOn: 2027-01-08
+  readBy: model-audit-a3
+  readOn: 2027-01-09
 07-032:
   articles:
     6102/195: a8a4b0da4680668f

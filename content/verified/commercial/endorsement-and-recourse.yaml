@@ -65,8 +65,8 @@
     6102/714: 8bee9b06a7436886
     6102/730: 0b06b6ea18add15b
   item: 36cc3ddd2c5b8a73
-  readBy: model-10b
-  readOn: 2027-01-08
+  readBy: model-audit-a3
+  readOn: 2027-01-09
 07-d34:
   articles:
     6102/723: 7de0698948a5b0ff
@@ -81,8 +81,8 @@
     6102/778: 4bd9123294173f5c
     6102/779: 7181edc121492062
   item: 744d8c1260a1575f
-  readBy: model-10b
-  readOn: 2027-01-08
+  readBy: model-audit-a3
+  readOn: 2027-01-09
 07-d36:
   articles:
     6102/749: 9379e88df1f016b1

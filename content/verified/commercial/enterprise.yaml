@@ -55,8 +55,8 @@
     6102/11: c7210cb1b8116abe
     6098/202: b699488428da65ae
   item: b2d13b58a570611b
-  readBy: model-09b
-  readOn: 2027-01-08
+  readBy: model-audit-a3
+  readOn: 2027-01-09
 07-q02:
   articles:
     6102/4: 496ed305f6f9d6a7

@@ -65,8 +65,8 @@
   articles:
     6102/396: aeb9ff74b3a7e480
   item: 7acdaceaa24c7447
-  readBy: model-d1
-  readOn: 2027-01-08
+  readBy: model-audit-a3
+  readOn: 2027-01-09
 07-d41:
   articles:
     6102/560: ae47eafb7ab98610

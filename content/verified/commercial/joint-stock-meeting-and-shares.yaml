@@ -29,10 +29,10 @@
   articles:
     6102/421: 4c08d9631c1994ae
   sheet: 51d730d0af6d24c3
-  solvedBy: [model-10a]
+  solvedBy: [model-audit-a3]
   item: cd28604755e8c7ce
-  readBy: model-10a
-  readOn: 2027-01-08
+  readBy: model-audit-a3
+  readOn: 2027-01-09
 07-048:
   articles:
     6102/446: 65f784a69c68a438
@@ -110,8 +110,8 @@
     6102/448: 2988f8a154d6b05b
     6102/450: 477fbd62e6fadeeb
   item: ff8ba6e157cc3fa5
-  readBy: model-10b
-  readOn: 2027-01-08
+  readBy: model-audit-a3
+  readOn: 2027-01-09
 07-q20:
   articles:
     6102/411: 6158b8705f1eb3a4

@@ -14,10 +14,10 @@
     6102/595: bea492669ef25dfb
     6102/593: 5a66f9dc312f7d67
   sheet: 14d2829b8ce3126c
-  solvedBy: [model-10a]
+  solvedBy: [model-audit-a3]
   item: 8580d03afd608fc1
-  readBy: model-10a
-  readOn: 2027-01-08
+  readBy: model-audit-a3
+  readOn: 2027-01-09
 07-054:
   articles:
     6102/603: 279a9b050db564d6
@@ -52,8 +52,8 @@
   articles:
     6102/640: 9a22475f0deb0898
   item: b8705bc4a84fa81d
-  readBy: model-10b
-  readOn: 2027-01-08
+  readBy: model-audit-a3
+  readOn: 2027-01-09
 07-q21:
   articles:
     6102/595: bea492669ef25dfb

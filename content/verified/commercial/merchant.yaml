@@ -30,10 +30,10 @@
     6102/23: cc938fd8299f25a5
     6098/223: 39910182342b417d
   sheet: bb0d3d1bdb68a9d7
-  solvedBy: [model-09a]
+  solvedBy: [model-audit-a3]
   item: 13ce8454cecb7bec
-  readBy: model-09a
-  readOn: 2027-01-08
+  readBy: model-audit-a3
+  readOn: 2027-01-09
 07-010:
   articles:
     6102/21: bef1d6c51bdcfba4

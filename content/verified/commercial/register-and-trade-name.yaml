@@ -61,8 +61,8 @@
   articles:
     6102/34: 75cadc3e89babd65
   item: 7b52a0b9d02bdaa3
-  readBy: model-09b
-  readOn: 2027-01-08
+  readBy: model-audit-a3
+  readOn: 2027-01-09
 07-d08:
   articles:
     6102/32: 6e9c20f4c9f3fb11

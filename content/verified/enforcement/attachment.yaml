@@ -11,19 +11,17 @@
   articles:
     2004/82: 662e61d42ab27333
   sheet: e88ac8c34c6bce7a
-  solvedBy: [model-13a]
+  solvedBy: [model-audit-a3]
   item: 39d261b7d2cccd07
-  readBy: model-13a
-  readOn: 2027-01-08
+  readBy: model-audit-a3
+  readOn: 2027-01-09
 09-017:
   articles:
     2004/83: afcd59d1b04df635
     4857/35: d27e4d9aa9ad8a45
   sheet: d8f7921b3840a909
-  solvedBy: [model-13a]
-  item: 83697bd4854044f1
-  readBy: model-13b
-  readOn: 2027-01-08
+  solvedBy: [model-audit-a3]
+  fault: 'citation: İş K. 35 is cited, but İİK 83 alone decides the key and rules out every option; it backs only the closing aside on workers in the explanation. Minor: no sentence is false.'
 09-018:
   articles:
     2004/89: 6c913442ce020629
@@ -39,19 +37,19 @@
     2004/97: a43222cd66ee11d2
     2004/97/a: f924e030adfe25ab
   sheet: 40210331071813a7
-  solvedBy: [model-13a]
+  solvedBy: [model-audit-a3]
   item: d23b5daf3ca21ccb
-  readBy: model-13b
-  readOn: 2027-01-08
+  readBy: model-audit-a3
+  readOn: 2027-01-09
 09-020:
   articles:
     2004/100: 4591b7354627378a
     2004/101: d67d07d11567e53b
   sheet: 03f0395544cd4699
-  solvedBy: [model-13a]
+  solvedBy: [model-audit-a3]
   item: ce709b382c587450
-  readBy: model-13a
-  readOn: 2027-01-08
+  readBy: model-audit-a3
+  readOn: 2027-01-09
 09-d18:
   articles:
     2004/78: e59dccda39556c16
@@ -96,8 +94,8 @@
     2004/97/a: f924e030adfe25ab
     2004/99: bc252d35a0aea998
   item: f506f07767d7a144
-  readBy: model-13b
-  readOn: 2027-01-08
+  readBy: model-audit-a3
+  readOn: 2027-01-09
 09-q08:
   articles:
     2004/100: 4591b7354627378a

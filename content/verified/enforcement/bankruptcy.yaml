@@ -30,10 +30,10 @@
     2004/206: 69eaab8199767620
     2004/207: cf75eccfd5290776
   sheet: b87e419fe33563fa
-  solvedBy: [model-13a]
+  solvedBy: [model-audit-a3]
   item: 68aa0918d3ac7167
-  readBy: model-13a
-  readOn: 2027-01-08
+  readBy: model-audit-a3
+  readOn: 2027-01-09
 09-035:
   articles:
     2004/182: e8f798434f3f9b11

@@ -18,10 +18,10 @@
     6102/776: fa8720e454b125d8
     6102/777: 7a5097a90783d476
   sheet: 6fa4aebe47d4161a
-  solvedBy: [model-13a]
+  solvedBy: [model-audit-a3]
   item: b0cd697eb63511ba
-  readBy: model-13a
-  readOn: 2027-01-08
+  readBy: model-audit-a3
+  readOn: 2027-01-09
 09-026:
   articles:
     2004/45: 0d2b9b01ee4c47c4

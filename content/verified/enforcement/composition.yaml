@@ -3,10 +3,10 @@
     2004/287: 8c66d2559ad5b867
     2004/289: f1d47bf59e7b230f
   sheet: aedd1923094cb1c8
-  solvedBy: [model-13a]
+  solvedBy: [model-audit-a3]
   item: 65a71f953a38adee
-  readBy: model-13b
-  readOn: 2027-01-08
+  readBy: model-audit-a3
+  readOn: 2027-01-09
 09-037:
   articles:
     2004/294: 2f8302df53e3ccc8
@@ -68,5 +68,5 @@
     2004/308/b: c6931df0f2c8a250
     2004/308/c: bff4ecc2e846b910
   item: c5e7a6e7112b990b
-  readBy: model-c1
-  readOn: 2027-01-08
+  readBy: model-audit-a3
+  readOn: 2027-01-09

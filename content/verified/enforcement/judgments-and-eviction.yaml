@@ -50,8 +50,8 @@
     2004/269/a: 1c4db765cc589220
     6098/315: 9d8c4a6b90fde5bd
   item: 59b7951761bcec1d
-  readBy: model-13b
-  readOn: 2027-01-08
+  readBy: model-audit-a3
+  readOn: 2027-01-09
 09-d17:
   articles:
     2004/272: 9dab87dfc0110524

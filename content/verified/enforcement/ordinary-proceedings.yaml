@@ -14,10 +14,10 @@
     2004/62: 997bd00b28505014
     2004/168: 0d9445e3371156eb
   sheet: 2dac3cac1ea518c1
-  solvedBy: [model-13a]
+  solvedBy: [model-audit-a3]
   item: b0ee8f4a3e5ac699
-  readBy: model-13a
-  readOn: 2027-01-08
+  readBy: model-audit-a3
+  readOn: 2027-01-09
 09-007:
   articles:
     2004/67: 7aa15497c476ea50
@@ -95,8 +95,8 @@
   articles:
     2004/69: 2bfffa3cca2b0479
   item: 60ec5d1d53a2eeb7
-  readBy: model-13b
-  readOn: 2027-01-08
+  readBy: model-audit-a3
+  readOn: 2027-01-09
 09-d12:
   articles:
     2004/72: 4dada7a03a98ce95

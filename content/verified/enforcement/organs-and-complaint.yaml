@@ -64,8 +64,8 @@
     2004/18: d734422444bcb839
     2004/22: 710cf6941c373803
   item: 82e06638a814b533
-  readBy: model-13b
-  readOn: 2027-01-08
+  readBy: model-audit-a3
+  readOn: 2027-01-09
 09-q02:
   articles:
     2004/5: 27efd4b0b4de73a6

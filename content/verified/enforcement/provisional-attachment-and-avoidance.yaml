@@ -70,6 +70,4 @@
     2004/282: 42a2ef8859c695aa
     2004/283: 6b8a6fe473df9a1e
     2004/284: 5accbf751d9d0fe4
-  item: 0567c06496fa57ce
-  readBy: model-13b
-  readOn: 2027-01-08
+  fault: 'misleading: the last note makes any defendant who parted with the asset pay its value, without the exception in İİK 283/6 (a good-faith donee returns only what is left at the time of the action), though the card covers gifts. Also, "durumu bilmediğini" reads as not knowing that the debt was not yet due; the defence in 279/2 is not knowing the financial condition of the debtor, which the card never mentions.'
