@@ -45,10 +45,10 @@
     6100/112: dbccfca280426eca
     6100/113: 68ecd1cbea8074de
   sheet: 61706badbf5445d7
-  solvedBy: [model-11a]
+  solvedBy: [model-audit-a4]
   item: 92c0e2ba1669e430
-  readBy: model-11a
-  readOn: 2027-01-08
+  readBy: model-audit-a4
+  readOn: 2027-01-09
 08-032:
   articles:
     6100/117: 04617e3fb95a33f3

@@ -37,10 +37,10 @@
     6100/377: e3d828c12912c86d
     6100/381: d632b90714be7bf3
   sheet: 1fd2a9e24a86d939
-  solvedBy: [model-e3]
+  solvedBy: [model-audit-a4]
   item: 7c4e1066554b61c6
-  readBy: model-e3
-  readOn: 2027-01-08
+  readBy: model-audit-a4
+  readOn: 2027-01-09
 08-d29:
   articles:
     6100/345: 4776dc15e58d5a3b
@@ -58,8 +58,8 @@
   articles:
     6100/346: 29468d8433dce3e8
   item: 6654ac9b408a03d5
-  readBy: model-12b
-  readOn: 2027-01-08
+  readBy: model-audit-a4
+  readOn: 2027-01-09
 08-d32:
   articles:
     6100/361: 642179ac773c9d0f

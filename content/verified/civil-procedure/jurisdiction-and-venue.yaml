@@ -3,10 +3,10 @@
     6100/4: d35f1f3ea835f534
     6100/2: 679d8666ff453753
   sheet: de4423af7bda2b17
-  solvedBy: [model-11a]
+  solvedBy: [model-audit-a4]
   item: 12788818fce08cd7
-  readBy: model-11a
-  readOn: 2027-01-08
+  readBy: model-audit-a4
+  readOn: 2027-01-09
 08-002:
   articles:
     6100/6: 18c79d4c89ee06b7
@@ -31,10 +31,10 @@
     6100/11: 5ede63a2317cad75
     6100/19: 5ac61c293e9408a3
   sheet: 8390dc58d33c18db
-  solvedBy: [model-11a]
+  solvedBy: [model-audit-a4]
   item: d3f9c26236613941
-  readBy: model-11a
-  readOn: 2027-01-08
+  readBy: model-audit-a4
+  readOn: 2027-01-09
 08-005:
   articles:
     6100/20: 7d7e84beb0da2bf3

@@ -20,10 +20,10 @@
     6098/638: 683a6c068291d197
     6098/163: 70d555ee2c42a9cb
   sheet: c51b412fba49206e
-  solvedBy: [model-e3]
+  solvedBy: [model-audit-a4]
   item: 4c821f54b9734c31
-  readBy: model-e3
-  readOn: 2027-01-08
+  readBy: model-audit-a4
+  readOn: 2027-01-09
 08-015:
   articles:
     6100/61: 6e84d2d474cc2145

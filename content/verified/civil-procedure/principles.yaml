@@ -3,10 +3,10 @@
     6100/32: 43f93a9f876f83bc
     6100/94: 047a21b4a8e8b6fd
   sheet: 619ccf09fafb48bb
-  solvedBy: [model-11a]
+  solvedBy: [model-audit-a4]
   item: 3e9aa48dc4ffec67
-  readBy: model-11a
-  readOn: 2027-01-08
+  readBy: model-audit-a4
+  readOn: 2027-01-09
 08-008:
   articles:
     6100/25: e0835a4c2c7abe55
@@ -33,8 +33,8 @@
     6100/31: ca414256fee18445
     6100/33: 16cf0c6ebf322179
   item: a08d09bb4f86d1a2
-  readBy: model-c2
-  readOn: 2027-01-08
+  readBy: model-audit-a4
+  readOn: 2027-01-09
 08-q04:
   articles:
     6100/27: 80e5c3d3893a6b26

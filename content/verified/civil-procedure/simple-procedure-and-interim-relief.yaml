@@ -4,10 +4,10 @@
     6100/317: 007232eb19442d9e
     6100/274: d24a1a1cd4b02ed1
   sheet: 177af9c2f74479e5
-  solvedBy: [model-12a]
+  solvedBy: [model-audit-a4]
   item: 93843c81f13a86a0
-  readBy: model-12a
-  readOn: 2027-01-08
+  readBy: model-audit-a4
+  readOn: 2027-01-09
 08-065:
   articles:
     6100/320: 2aac518e7b3012ea
@@ -42,8 +42,8 @@
   articles:
     6100/393: cf266721c074c0ef
   item: 194a0033c6672c2c
-  readBy: model-12b
-  readOn: 2027-01-08
+  readBy: model-audit-a4
+  readOn: 2027-01-09
 08-d26:
   articles:
     6100/394: 695fd9761c60d470
@@ -55,8 +55,8 @@
     6100/397: ce7e4f2e4acebe82
     6325/18/A: bbd957a53d91034d
   item: 721cc01fc89747aa
-  readBy: model-12b
-  readOn: 2027-01-08
+  readBy: model-audit-a4
+  readOn: 2027-01-09
 08-d28:
   articles:
     6100/399: 4ea337164f04ded7

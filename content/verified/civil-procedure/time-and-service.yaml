@@ -63,8 +63,8 @@
   articles:
     7201/7/a: 9f5b14cc8b92426b
   item: 28b794f68f2842d8
-  readBy: model-11b
-  readOn: 2027-01-08
+  readBy: model-audit-a4
+  readOn: 2027-01-09
 08-d09:
   articles:
     7201/31: d1365a0fc870eeb9

@@ -12,10 +12,10 @@
     6100/169: f11f81099bc4d377
     6100/170: f0aaf73e6c7dde29
   sheet: 1e36f906131a364c
-  solvedBy: [model-12a]
+  solvedBy: [model-audit-a4]
   item: 63e8fd0a90ed2f89
-  readBy: model-12a
-  readOn: 2027-01-08
+  readBy: model-audit-a4
+  readOn: 2027-01-09
 08-041:
   articles:
     6100/157: 39d998ae29c25008
@@ -37,19 +37,19 @@
     6100/168: 076252d842ff4c7a
     6100/166: 20280607ce78d007
   sheet: 5539d201a8680541
-  solvedBy: [model-12a]
+  solvedBy: [model-audit-a4]
   item: 19dff956e10fd65d
-  readBy: model-12a
-  readOn: 2027-01-08
+  readBy: model-audit-a4
+  readOn: 2027-01-09
 08-044:
   articles:
     6100/180: ebf2dd937f053422
     6100/176: 68e2669fc42cfe4a
   sheet: 089566403d2765fb
-  solvedBy: [model-e3]
+  solvedBy: [model-audit-a4]
   item: 8c39085daa246725
-  readBy: model-e3
-  readOn: 2027-01-08
+  readBy: model-audit-a4
+  readOn: 2027-01-09
 08-045:
   articles:
     6100/179: 6432c99668387655

@@ -46,8 +46,8 @@
   articles:
     6356/19: e59983f7bf4bce79
   item: 7995eb0594153eed
-  readBy: model-17b
-  readOn: 2027-01-08
+  readBy: model-audit-a4
+  readOn: 2027-01-09
 12-d21:
   articles:
     6356/43: 99c434f7542473f9

@@ -2,10 +2,10 @@
   articles:
     4857/14: 8ff6a0998d2607dd
   sheet: aad6916328863249
-  solvedBy: [model-17a]
+  solvedBy: [model-audit-a4]
   item: 1d4e9e363e79bd40
-  readBy: model-17a
-  readOn: 2027-01-08
+  readBy: model-audit-a4
+  readOn: 2027-01-09
 12-006:
   articles:
     4857/15: e4f8ecdc594f2c44

@@ -28,10 +28,8 @@
   articles:
     4857/22: 66294b02f4d1e037
   sheet: 1533fc45ad2c601d
-  solvedBy: [model-e4]
-  item: eb906e573c26b9ba
-  readBy: model-e4
-  readOn: 2027-01-08
+  solvedBy: [model-audit-a4]
+  fault: 'misleading: the explanation says flatly that moving the workplace to another province is a substantial change. The stem steers around the exception (a transfer power reserved in the contract, whose good-faith use falls outside İş K. 22 in Yargıtay practice), but no teaching line names it.'
 12-d16:
   articles:
     4857/20: a663f0c08c142267

@@ -43,8 +43,8 @@
   articles:
     4857/3: 37e236b3c3c85c91
   item: c70a6ff61fbbc710
-  readBy: model-17b
-  readOn: 2027-01-08
+  readBy: model-audit-a4
+  readOn: 2027-01-09
 12-d03:
   articles:
     4857/7: 436e5a26227dcc15

@@ -12,10 +12,10 @@
     5510/13: 2fc3a969eab2bcd1
     5510/11: fb25d32da31a36f4
   sheet: 5655aec7406e3f22
-  solvedBy: [model-17a]
+  solvedBy: [model-audit-a4]
   item: e5955679ee38a9e9
-  readBy: model-17b
-  readOn: 2027-01-08
+  readBy: model-audit-a4
+  readOn: 2027-01-09
 12-034:
   articles:
     5510/21: 956e7c529ff76d5e
@@ -51,10 +51,10 @@
     4447/50: e89f10ba947fa7d3
     4447/51: 3e20bdeff6642227
   sheet: a74eb40a58a3a817
-  solvedBy: [model-17a]
+  solvedBy: [model-audit-a4]
   item: 990d3a2a2d98fbf2
-  readBy: model-17a
-  readOn: 2027-01-08
+  readBy: model-audit-a4
+  readOn: 2027-01-09
 12-d24:
   articles:
     5510/13: 2fc3a969eab2bcd1

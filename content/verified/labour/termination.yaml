@@ -71,8 +71,8 @@
   articles:
     4857/26: 2f40d917bde8db5a
   item: 95cc6213c74af5bc
-  readBy: model-17b
-  readOn: 2027-01-08
+  readBy: model-audit-a4
+  readOn: 2027-01-09
 12-d14:
   articles:
     4857/29: 0c5ec45f409eaa59
@@ -83,8 +83,8 @@
   articles:
     1475/14: b803c16005c020b0
   item: 64bf5ee67186019e
-  readBy: model-17b
-  readOn: 2027-01-08
+  readBy: model-audit-a4
+  readOn: 2027-01-09
 12-q09:
   articles:
     1475/14: b803c16005c020b0
@@ -92,8 +92,8 @@
     4857/25: 6398a7ebeba715c0
     4857/Ek 3: ea08a7c446ebeae4
   item: 70e197c8bf24e70f
-  readBy: model-17b
-  readOn: 2027-01-08
+  readBy: model-audit-a4
+  readOn: 2027-01-09
 12-q10:
   articles:
     4857/25: 6398a7ebeba715c0

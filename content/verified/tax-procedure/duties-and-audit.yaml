@@ -2,10 +2,10 @@
   articles:
     213/155: 1d3d3be05d2cd484
   sheet: 467350d9971b1018
-  solvedBy: [model-18a]
+  solvedBy: [model-audit-a4]
   item: 93ae99f8a5f96561
-  readBy: model-18a
-  readOn: 2027-01-08
+  readBy: model-audit-a4
+  readOn: 2027-01-09
 14-012:
   articles:
     213/151: d5d2f803afc02b32

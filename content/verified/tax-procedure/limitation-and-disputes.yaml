@@ -2,10 +2,10 @@
   articles:
     213/114: 86a41463ed4caada
   sheet: c22bf831bd7bba77
-  solvedBy: [model-18a]
+  solvedBy: [model-audit-a4]
   item: 1bcb33233b0a739a
-  readBy: model-18a
-  readOn: 2027-01-08
+  readBy: model-audit-a4
+  readOn: 2027-01-09
 14-020:
   articles:
     213/124: da06d90dc20839b7
@@ -56,8 +56,8 @@
     213/126: b9462de0fdf1855c
     213/114: 86a41463ed4caada
   item: 684f815e583430ca
-  readBy: model-18b
-  readOn: 2027-01-08
+  readBy: model-audit-a4
+  readOn: 2027-01-09
 14-q10:
   articles:
     213/Ek 1: b2ada1cd2f39603b

@@ -50,9 +50,7 @@
 14-d12:
   articles:
     213/374: a9a45d7b97a03a14
-  item: a490bfa2ad5c0773
-  readBy: model-18b
-  readOn: 2027-01-08
+  fault: 'misleading: the note (right after its sentence on özel usulsüzlük) and basis.text give the tax-loss period to any usulsüzlük committed by the same act. VUK 374/2 does so only for a merger under 336, which 353 excludes for its özel usulsüzlük penalties. Both lines should say genel usulsüzlük.'
 14-q07:
   articles:
     213/341: ddee6552de6bd00b
@@ -61,8 +59,8 @@
     213/339: f22cd2c365438026
     213/374: a9a45d7b97a03a14
   item: 169a2b3875607cf9
-  readBy: model-18b
-  readOn: 2027-01-08
+  readBy: model-audit-a4
+  readOn: 2027-01-09
 14-q08:
   articles:
     213/371: 626b372ca8dbdc71
