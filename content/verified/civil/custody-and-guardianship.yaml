@@ -53,8 +53,8 @@
     4721/461: e7b18a4c114903c0
     4721/397: 0346f1c09af8bbaa
   item: a47d06035f22fe21
-  readBy: model-05b
-  readOn: 2027-01-08
+  readBy: model-audit-a2
+  readOn: 2027-01-09
 05-d26:
   articles:
     6284/9: c5d3ccfedb9ea24f

@@ -13,10 +13,10 @@
   articles:
     4721/129: 61df1662c482d010
   sheet: 7f101bfcee1788d2
-  solvedBy: [model-04a]
+  solvedBy: [model-audit-a2]
   item: af89a4875de74563
-  readBy: model-04a
-  readOn: 2027-01-08
+  readBy: model-audit-a2
+  readOn: 2027-01-09
 05-022:
   articles:
     4721/131: a195e69ef7eca9a0

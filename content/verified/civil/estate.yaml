@@ -3,10 +3,10 @@
     4721/578: 78f5a4c3221e8894
     4721/510: c7c8c8d0afb0312b
   sheet: 2bd124ed63f17dcc
-  solvedBy: [model-05a]
+  solvedBy: [model-audit-a2]
   item: deced5527ee20aa6
-  readBy: model-05a
-  readOn: 2027-01-08
+  readBy: model-audit-a2
+  readOn: 2027-01-09
 05-063:
   articles:
     4721/609: c4b1f9dc7d1119f9
@@ -36,10 +36,10 @@
     1512/71/B: 48fa5b5b324e24f5
     4721/516: 3d4fcfc402a9edeb
   sheet: eb110cb976564844
-  solvedBy: [model-05a]
+  solvedBy: [model-audit-a2]
   item: 8fa4a1565f52a80c
-  readBy: model-05a
-  readOn: 2027-01-08
+  readBy: model-audit-a2
+  readOn: 2027-01-09
 05-066:
   articles:
     4721/677: 7b4b985257d38729
@@ -92,8 +92,8 @@
     4721/596: b6b61f483c83a61b
     4721/595: d00ca769acd6cccd
   item: 947c67715ee9edae
-  readBy: model-05b
-  readOn: 2027-01-08
+  readBy: model-audit-a2
+  readOn: 2027-01-09
 05-d37:
   articles:
     4721/681: 6a2bf8299904d502

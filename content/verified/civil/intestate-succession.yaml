@@ -13,10 +13,10 @@
     4721/496: 8cadecfe347ad0ea
     4721/499: 7e6e0a4268635d74
   sheet: eb98a5fcec946561
-  solvedBy: [model-05a]
+  solvedBy: [model-audit-a2]
   item: ba3fd469022747f2
-  readBy: model-05a
-  readOn: 2027-01-08
+  readBy: model-audit-a2
+  readOn: 2027-01-09
 05-050:
   articles:
     4721/497: c833956e793c9245

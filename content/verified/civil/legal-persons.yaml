@@ -4,10 +4,10 @@
     4721/59: 6b57103f4f8e2db6
     4721/58: 73c86b4360e11f2e
   sheet: 2c3c816c67c78e9d
-  solvedBy: [model-04a]
+  solvedBy: [model-audit-a2]
   item: 0f19479bf895ef5b
-  readBy: model-04a
-  readOn: 2027-01-08
+  readBy: model-audit-a2
+  readOn: 2027-01-09
 05-015:
   articles:
     4721/89: fe377cfc6021394e
@@ -51,10 +51,10 @@
     4721/105: 3514f5f63f8a56bd
     4721/102: 199c31362b6e9685
   sheet: 07a77b6fb3ffb401
-  solvedBy: [model-04a]
+  solvedBy: [model-audit-a2]
   item: b4a9ea0d824c0973
-  readBy: model-04a
-  readOn: 2027-01-08
+  readBy: model-audit-a2
+  readOn: 2027-01-09
 05-d05:
   articles:
     4721/83: 674339fcf9c192fc

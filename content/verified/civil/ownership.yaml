@@ -14,10 +14,10 @@
     4721/687: f14b3037437f727b
     4721/684: 6aecb4ec5b3a60c9
   sheet: 5a2f3c05031587b3
-  solvedBy: [model-06a]
+  solvedBy: [model-audit-a2]
   item: f3f36aed20681ea9
-  readBy: model-06a
-  readOn: 2027-01-08
+  readBy: model-audit-a2
+  readOn: 2027-01-09
 05-080:
   articles:
     4721/699: d0fa0fa1196af351

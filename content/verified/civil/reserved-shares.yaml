@@ -27,16 +27,16 @@
     4721/508: 994338794dea80f4
     4721/506: 48ab7b65febb988d
   sheet: 6dc0ca3c3e83d2ef
-  solvedBy: [model-05a]
+  solvedBy: [model-audit-a2]
   item: 3bcfd359de5a15cd
-  readBy: model-05a
-  readOn: 2027-01-08
+  readBy: model-audit-a2
+  readOn: 2027-01-09
 05-d30:
   articles:
     4721/571: 6c77862a2688c04e
   item: af0f848b20671920
-  readBy: model-c1
-  readOn: 2027-01-08
+  readBy: model-audit-a2
+  readOn: 2027-01-09
 05-d31:
   articles:
     4721/565: 4df7bd36f7914dd5

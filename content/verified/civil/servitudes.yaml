@@ -14,10 +14,10 @@
     4721/824: 6e157aababee919c
     4721/825: 207c316550659ee3
   sheet: feb1961b70f6f754
-  solvedBy: [model-06a]
+  solvedBy: [model-audit-a2]
   item: ef5a21a5201f5c3c
-  readBy: model-06a
-  readOn: 2027-01-08
+  readBy: model-audit-a2
+  readOn: 2027-01-09
 05-088:
   articles:
     4721/797: e056f76e43edea17

@@ -68,8 +68,8 @@
   articles:
     4721/541: 5ae1f5730387776d
   item: f1273c97eff02685
-  readBy: model-05b
-  readOn: 2027-01-08
+  readBy: model-audit-a2
+  readOn: 2027-01-09
 05-d29:
   articles:
     4721/504: c5a97e0d973aac74

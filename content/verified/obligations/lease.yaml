@@ -45,10 +45,8 @@
     6098/347: e5fc7df397d54783
     6325/18/B: 6ab5f05d2e152b78
   sheet: 78e832621bc8df14
-  solvedBy: [model-08a]
-  item: eaebb799a97123a1
-  readBy: model-08a
-  readOn: 2027-01-08
+  solvedBy: [model-audit-a2]
+  fault: 'citation: HUAK 18/B is cited, but the stem takes mediation as given, so neither the key, any option nor the explanation uses it. The key and teaching lines are sound.'
 06-064:
   articles:
     6098/352: 7b379b2549b3c686
@@ -72,8 +70,8 @@
   articles:
     6098/315: 9d8c4a6b90fde5bd
   item: d36bd8f35de6f5aa
-  readBy: model-08b
-  readOn: 2027-01-08
+  readBy: model-audit-a2
+  readOn: 2027-01-09
 06-d23:
   articles:
     6098/347: e5fc7df397d54783

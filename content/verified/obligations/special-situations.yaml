@@ -43,10 +43,10 @@
     6098/177: ac7697903ba5d217
     6098/178: bb9e61e42df0dd2f
   sheet: 3dc7834ae521b515
-  solvedBy: [model-08a]
+  solvedBy: [model-audit-a2]
   item: e46f52487a82900e
-  readBy: model-08a
-  readOn: 2027-01-08
+  readBy: model-audit-a2
+  readOn: 2027-01-09
 06-q19:
   articles:
     6098/162: bba41a4beb15c171

@@ -10,10 +10,10 @@
   articles:
     6098/69: 9fb13be7a56c4336
   sheet: a69c10181d7f2ebc
-  solvedBy: [model-07a]
+  solvedBy: [model-audit-a2]
   item: 7ef9f78242dc8390
-  readBy: model-07a
-  readOn: 2027-01-08
+  readBy: model-audit-a2
+  readOn: 2027-01-09
 06-022:
   articles:
     6098/67: c91b8c7d03a18285

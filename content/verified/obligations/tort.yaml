@@ -2,10 +2,10 @@
   articles:
     6098/52: 081afa5d0113a3d5
   sheet: 86c24ccc986b4d2b
-  solvedBy: [model-07a]
+  solvedBy: [model-audit-a2]
   item: 43518237d64b7c0b
-  readBy: model-07a
-  readOn: 2027-01-08
+  readBy: model-audit-a2
+  readOn: 2027-01-09
 06-016:
   articles:
     6098/55: 5fde8f053ab2233f
@@ -78,5 +78,5 @@
     6098/55: 5fde8f053ab2233f
     6098/56: 10b0d5ab332b83f3
   item: c10532cb5144c584
-  readBy: model-07b
-  readOn: 2027-01-08
+  readBy: model-audit-a2
+  readOn: 2027-01-09

@@ -3,10 +3,10 @@
     6098/78: 067824e55def088a
     6098/81: 46c1ffc301d948b4
   sheet: 7f750fde36b78be3
-  solvedBy: [model-07b]
+  solvedBy: [model-audit-a2]
   item: 3e49abaf8d880192
-  readBy: model-07b
-  readOn: 2027-01-08
+  readBy: model-audit-a2
+  readOn: 2027-01-09
 06-024:
   articles:
     6098/80: 03f7b87f64a0ed22

@@ -40,8 +40,8 @@
     6098/478: 3fc4460fdae85412
     6098/477: 2c6893f20c9d3c19
   item: eafd731c2d360e09
-  readBy: model-08b
-  readOn: 2027-01-08
+  readBy: model-audit-a2
+  readOn: 2027-01-09
 06-d32:
   articles:
     6098/478: 3fc4460fdae85412

@@ -3,10 +3,10 @@
     193/67: e04f4e89aee41fa7
     193/1: 0ca33f814849caae
   sheet: 1d8962ade839b805
-  solvedBy: [model-18a]
+  solvedBy: [model-audit-a2]
   item: 63b026e1c7b213b6
-  readBy: model-18a
-  readOn: 2027-01-08
+  readBy: model-audit-a2
+  readOn: 2027-01-09
 13-006:
   articles:
     193/3: 8057bbca47532a35
@@ -23,10 +23,10 @@
     193/65: 24550308ee58651a
     193/70: 0eaa599fb68bb980
   sheet: 9c4f846ca5ee0a69
-  solvedBy: [model-18a]
+  solvedBy: [model-audit-a2]
   item: 2414ee2a6e3beac2
-  readBy: model-18a
-  readOn: 2027-01-08
+  readBy: model-audit-a2
+  readOn: 2027-01-09
 13-008:
   articles:
     5520/5: a1b052a0f849057d
@@ -44,10 +44,10 @@
     5520/2: c8d84427c479f122
     193/37: a77b2949da5acd8c
   sheet: 8150a20aab31d144
-  solvedBy: [model-18a]
+  solvedBy: [model-audit-a2]
   item: 5adf71fe4c0e4411
-  readBy: model-18a
-  readOn: 2027-01-08
+  readBy: model-audit-a2
+  readOn: 2027-01-09
 13-010:
   articles:
     5520/12: 2de2844045af588a

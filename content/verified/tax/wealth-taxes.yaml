@@ -12,10 +12,10 @@
     1319/9: e32d0db0fcbfa462
     1319/33: 9bf0d15450cfc223
   sheet: 8ac6aa1ecbe1fb50
-  solvedBy: [model-18a]
+  solvedBy: [model-audit-a2]
   item: 046e5adfac9044ef
-  readBy: model-18a
-  readOn: 2027-01-08
+  readBy: model-audit-a2
+  readOn: 2027-01-09
 13-017:
   articles:
     7338/9: bcc640194b8bd70c
