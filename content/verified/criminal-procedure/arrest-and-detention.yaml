@@ -67,8 +67,8 @@
   articles:
     5271/102: fc944fbea4b155b9
   item: 7595364bed119364
-  readBy: model-16b
-  readOn: 2027-01-08
+  readBy: model-audit-a5
+  readOn: 2027-01-09
 11-d11:
   articles:
     5271/102: fc944fbea4b155b9
@@ -111,5 +111,5 @@
     5271/110/A: a7436dc64ab1c5de
     5271/112: b8b42ca890007500
   item: 2d5ac0fd107038da
-  readBy: model-c2
-  readOn: 2027-01-08
+  readBy: model-audit-a5
+  readOn: 2027-01-09

@@ -59,8 +59,8 @@
   articles:
     5271/331: 8e5c5b2592dba061
   item: 3543b1805f0a940a
-  readBy: model-c2
-  readOn: 2027-01-08
+  readBy: model-audit-a5
+  readOn: 2027-01-09
 11-q01:
   articles:
     5271/12: 9fcb718314087bfb

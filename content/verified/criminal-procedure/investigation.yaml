@@ -40,8 +40,8 @@
   articles:
     5271/173: 4594cfa43b95d6bd
   item: 0aaed6ed6c1fc483
-  readBy: model-16b
-  readOn: 2027-01-08
+  readBy: model-audit-a5
+  readOn: 2027-01-09
 11-d20:
   articles:
     5271/174: 7c80f868a963548a

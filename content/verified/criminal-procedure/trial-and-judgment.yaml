@@ -2,10 +2,10 @@
   articles:
     5271/196: 6480a08878630058
   sheet: cfdbfa9b25bd627a
-  solvedBy: [model-16a]
+  solvedBy: [model-audit-a5]
   item: 181dee857130e106
-  readBy: model-16b
-  readOn: 2027-01-08
+  readBy: model-audit-a5
+  readOn: 2027-01-09
 11-029:
   articles:
     5271/227: e5af8ccd685be194

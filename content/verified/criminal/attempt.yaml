@@ -22,10 +22,10 @@
     5237/35: 1ff56df5688a62fa
     5237/168: 6ff6f7956468cb75
   sheet: 1cd594e3b6f01a64
-  solvedBy: [model-14a]
+  solvedBy: [model-audit-a5]
   item: 039b0f9de0434a08
-  readBy: model-14a
-  readOn: 2027-01-08
+  readBy: model-audit-a5
+  readOn: 2027-01-09
 10-020:
   articles:
     5237/35: 1ff56df5688a62fa

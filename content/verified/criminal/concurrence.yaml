@@ -4,10 +4,10 @@
     5237/43: 9f953dbdec2dd8b2
     5237/42: 74225882c2693d07
   sheet: b8c051af475aa129
-  solvedBy: [model-e4]
+  solvedBy: [model-audit-a5]
   item: 7bfbe8b11427a8bd
-  readBy: model-f1
-  readOn: 2027-01-08
+  readBy: model-audit-a5
+  readOn: 2027-01-09
 10-027:
   articles:
     5237/66: 8dbb78950f1b5611

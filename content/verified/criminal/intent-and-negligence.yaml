@@ -24,10 +24,10 @@
     5237/151: 6bb43a2f3e653db8
     5237/109: 205990b4730b730b
   sheet: 8abf65c0065e5880
-  solvedBy: [model-14a]
+  solvedBy: [model-audit-a5]
   item: 40fe237a35182ef5
-  readBy: model-14a
-  readOn: 2027-01-08
+  readBy: model-audit-a5
+  readOn: 2027-01-09
 10-008:
   articles:
     5237/23: b4617e6ed80e9a6c

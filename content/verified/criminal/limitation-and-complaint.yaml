@@ -11,10 +11,10 @@
   articles:
     5237/73: 80b01efd5d83168a
   sheet: eb61377783c39cbd
-  solvedBy: [model-15a]
+  solvedBy: [model-audit-a5]
   item: 1a92885e06d855b7
-  readBy: model-15a
-  readOn: 2027-01-08
+  readBy: model-audit-a5
+  readOn: 2027-01-09
 10-038:
   articles:
     5237/75: d9f1208192333854
@@ -30,14 +30,14 @@
   articles:
     5237/73: 80b01efd5d83168a
   item: 9a23b08846c0d9f8
-  readBy: model-15b
-  readOn: 2027-01-08
+  readBy: model-audit-a5
+  readOn: 2027-01-09
 10-d05:
   articles:
     5237/73: 80b01efd5d83168a
   item: 6ac7d61c6ac7d729
-  readBy: model-15b
-  readOn: 2027-01-08
+  readBy: model-audit-a5
+  readOn: 2027-01-09
 10-d06:
   articles:
     5237/66: 8dbb78950f1b5611
@@ -78,8 +78,8 @@
     5237/67: c7548ba33361fa61
     5237/72: 175f3495ddf949a3
   item: 8c1d5b91968da156
-  readBy: model-15b
-  readOn: 2027-01-08
+  readBy: model-audit-a5
+  readOn: 2027-01-09
 10-q16:
   articles:
     5237/73: 80b01efd5d83168a

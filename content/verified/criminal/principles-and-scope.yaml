@@ -4,10 +4,8 @@
     2709/38: 338e32107cfe724f
     2709/104: 71c1e7a649e336e0
   sheet: cd8fa9ce1fea9f03
-  solvedBy: [model-e4]
-  item: f953ec9a36493ed8
-  readBy: model-e4
-  readOn: 2027-01-08
+  solvedBy: [model-audit-a5]
+  fault: 'citation: the deciding article is not first. The key turns on AY 104/17 with 38/3, as the explanation itself reasons, but TCK 2, which mainly rules out the other options, leads the basis. The law taught is right.'
 10-002:
   articles:
     5237/7: f0e3de804e3ce19a
@@ -46,5 +44,5 @@
     5237/9: bd83770d0f94d27b
     5237/16: 89b4eb330b1af8e0
   item: 1860132a19389e75
-  readBy: model-14b
-  readOn: 2027-01-08
+  readBy: model-audit-a5
+  readOn: 2027-01-09

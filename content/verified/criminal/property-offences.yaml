@@ -33,10 +33,10 @@
     5271/2: c56859b7bcedf368
     5237/148: 386a75b481707693
   sheet: 413aba61c9ece46e
-  solvedBy: [model-15a]
+  solvedBy: [model-audit-a5]
   item: 4221128eb66e20af
-  readBy: model-15a
-  readOn: 2027-01-08
+  readBy: model-audit-a5
+  readOn: 2027-01-09
 10-051:
   articles:
     5237/155: 28bfe7073bcf8257

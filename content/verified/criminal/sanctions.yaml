@@ -18,10 +18,10 @@
   articles:
     5237/51: dd0f2be650a9a8a1
   sheet: 9e25c2ef19ac5ab9
-  solvedBy: [model-14a]
+  solvedBy: [model-audit-a5]
   item: 386a701f4fed01a3
-  readBy: model-14a
-  readOn: 2027-01-08
+  readBy: model-audit-a5
+  readOn: 2027-01-09
 10-034:
   articles:
     5237/58: 7695951458dc453a

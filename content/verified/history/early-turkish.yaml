@@ -18,10 +18,10 @@
   readOn: 2027-01-08
 17-004:
   sheet: 41ba250d62ec6422
-  solvedBy: [model-22a, model-22b]
+  solvedBy: [model-audit-a5]
   item: 4eaacd0b999ad8a7
-  readBy: model-22a
-  readOn: 2027-01-08
+  readBy: model-audit-a5
+  readOn: 2027-01-09
 17-q01:
   item: d13f2697f455b136
   readBy: model-22b

@@ -24,10 +24,10 @@
   readOn: 2027-01-08
 17-014:
   sheet: 1ff2acd6ce702c24
-  solvedBy: [model-22a, model-22b]
+  solvedBy: [model-audit-a5]
   item: 4ee410b504abf1c7
-  readBy: model-22a
-  readOn: 2027-01-08
+  readBy: model-audit-a5
+  readOn: 2027-01-09
 17-q05:
   item: f4ce0d790d1a7579
   readBy: model-22b

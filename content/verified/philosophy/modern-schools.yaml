@@ -6,21 +6,21 @@
   readOn: 2027-01-08
 16-013:
   sheet: bdde0d5bf49c3960
-  solvedBy: [model-22a, model-22b]
+  solvedBy: [model-audit-a5]
   item: 7d3cfcf3e972679d
-  readBy: model-22a
-  readOn: 2027-01-08
+  readBy: model-audit-a5
+  readOn: 2027-01-09
 16-014:
   sheet: f7a90b6d9f53e170
-  solvedBy: [model-22a, model-22b]
+  solvedBy: [model-audit-a5]
   item: edbca02d576dee7d
-  readBy: model-22a
-  readOn: 2027-01-08
+  readBy: model-audit-a5
+  readOn: 2027-01-09
 16-q05:
   item: b6d2dadfdb827593
   readBy: model-22b
   readOn: 2027-01-08
 16-q06:
   item: f87438940b0a8631
-  readBy: model-22b
-  readOn: 2027-01-08
+  readBy: model-audit-a5
+  readOn: 2027-01-09

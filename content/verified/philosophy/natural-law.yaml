@@ -36,14 +36,14 @@
   readOn: 2027-01-08
 16-007:
   sheet: 6edc522d346c7bb2
-  solvedBy: [model-22a, model-22b]
+  solvedBy: [model-audit-a5]
   item: 41d66f7fbe112127
-  readBy: model-22a
-  readOn: 2027-01-08
+  readBy: model-audit-a5
+  readOn: 2027-01-09
 16-q01:
   item: e9dd1de00e4c6564
-  readBy: model-22b
-  readOn: 2027-01-08
+  readBy: model-audit-a5
+  readOn: 2027-01-09
 16-q02:
   item: 49bde8195b3811c5
   readBy: model-22b

@@ -18,10 +18,10 @@
   readOn: 2027-01-08
 16-018:
   sheet: 8b7dd2b8d0b946bf
-  solvedBy: [model-22a, model-22b]
+  solvedBy: [model-audit-a5]
   item: 6962a4829bf5e430
-  readBy: model-22a
-  readOn: 2027-01-08
+  readBy: model-audit-a5
+  readOn: 2027-01-09
 16-019:
   sheet: 42afafc936b7a356
   solvedBy: [model-22a, model-22b]

@@ -18,8 +18,8 @@
   readOn: 2027-01-08
 20-q03:
   item: a403558891e58323
-  readBy: model-23b
-  readOn: 2027-01-08
+  readBy: model-audit-a5
+  readOn: 2027-01-09
 20-q04:
   item: 92b36f984937f984
   readBy: model-23b

@@ -6,10 +6,10 @@
   readOn: 2027-01-08
 20-018:
   sheet: f16722663831db72
-  solvedBy: [model-23a, model-23b]
+  solvedBy: [model-audit-a5]
   item: 62a4c740ff300e9f
-  readBy: model-23a
-  readOn: 2027-01-08
+  readBy: model-audit-a5
+  readOn: 2027-01-09
 20-019:
   articles:
     echr/15: bdf8554004ced87d

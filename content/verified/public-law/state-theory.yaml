@@ -1,9 +1,9 @@
 20-001:
   sheet: fb36d775c0e7ac9f
-  solvedBy: [model-23a, model-23b]
+  solvedBy: [model-audit-a5]
   item: b9e170d0b3e83740
-  readBy: model-23a
-  readOn: 2027-01-08
+  readBy: model-audit-a5
+  readOn: 2027-01-09
 20-002:
   sheet: 9716107b1236c5ca
   solvedBy: [model-23a, model-23b]
@@ -12,10 +12,10 @@
   readOn: 2027-01-08
 20-003:
   sheet: 616068a136cd3483
-  solvedBy: [model-23a, model-23b]
+  solvedBy: [model-audit-a5]
   item: f2aff2462f5541b0
-  readBy: model-23a
-  readOn: 2027-01-08
+  readBy: model-audit-a5
+  readOn: 2027-01-09
 20-004:
   sheet: 99dcee6122064f06
   solvedBy: [model-23a, model-23b]
@@ -24,10 +24,10 @@
   readOn: 2027-01-08
 20-005:
   sheet: 870c77b5cf68a7f0
-  solvedBy: [model-23a, model-23b]
+  solvedBy: [model-audit-a5]
   item: 3d8e269b74fa385e
-  readBy: model-23a
-  readOn: 2027-01-08
+  readBy: model-audit-a5
+  readOn: 2027-01-09
 20-006:
   sheet: 4139172e07665f17
   solvedBy: [model-23a, model-23b]
