@@ -34,3 +34,20 @@ cards:
       - { law: '6100', article: '115' }
       - { law: '6100', article: '116' }
       - { law: '6100', article: '117' }
+
+  - id: 08-q31
+    kind: quick
+    front: Belirsiz alacak davasının kaldırılması ve kısmi davada talep artırımı
+    changed: 2026-07-16
+    before: Miktarı baştan belirlenemeyen alacak için, asgari bir tutar gösterilerek belirsiz alacak davası açılabilirdi.
+    conditions: []
+    deadlines:
+      - Alacağın bir kısmını dava eden, talebini tahkikat sona erinceye kadar ve aynı davada yalnız bir kez, ıslaha gerek olmadan artırabilir.
+    notes:
+      - Kısmi davadaki bir defalık artırım, iddianın genişletilmesi yasağına girmez; davalının muvafakati aranmaz.
+      - Kısmi davada bu artırım hakkı kullanılınca zamanaşımı, artırılan kısım için de dava tarihinde kesilmiş sayılır.
+      - Değişikliğin yürürlüğe girdiği 31 Temmuz 2026'dan itibaren belirsiz alacak davası açılamaz.
+    basis:
+      - { law: '6100', article: '109', paragraphs: [4] }
+      - { law: '6100', article: '107' }
+      - { law: '6100', article: '141' }

@@ -118,3 +118,34 @@ cards:
       - { law: '6100', article: '362' }
       - { law: '6100', article: '369' }
       - { law: '6100', article: '373' }
+
+  - id: 08-q34
+    kind: quick
+    front: İstinafta yeniden kurulan hükme karşı temyiz yolunun genişlemesi
+    changed: 2026-07-16
+    before: Değeri temyiz sınırını geçmeyen davada, istinaf kabul edilip yeniden hüküm kurulsa da karar kesindi.
+    conditions:
+      - Yeni kural, bölge adliye mahkemesi istinafı kısmen veya tamamen kabul edip esas hakkında yeniden karar verdiğinde uygulanır.
+      - İstinafta yeniden kurulan hükmün temyizi için, kabul edilen veya reddedilen kısmın istinaf sınırını aşması parasal yönden kural olarak yeterlidir.
+    deadlines: []
+    notes:
+      - Temyiz sınırının altındaki yeni hüküm, ilk derece kararıyla arasındaki fark istinaf sınırını geçmiyorsa temyiz edilemez.
+      - Temyiz sınırının altındaki yeni hüküm, yalnız yargılama giderine veya vekâlet ücretine ilişkinse temyiz edilemez.
+    basis:
+      - { law: '6100', article: '362', paragraphs: [1, 3] }
+      - { law: '6100', article: '341', paragraphs: [2] }
+
+  - id: 08-q35
+    kind: quick
+    front: Kanun yollarının parasal sınırında dava tarihinin esas alınması
+    changed: 2025-06-04
+    before: İstinaf ve temyizde, hükmün verildiği tarihte geçerli olan parasal sınır uygulanırdı.
+    conditions: []
+    deadlines: []
+    notes:
+      - İstinaf, temyiz ve temyizde duruşma için, dava açıldığı gün geçerli olan parasal sınırlara bakılır.
+      - Senetle ispat sınırında ölçü değişmemiştir; hukuki işlemin yapıldığı tarihteki tutar uygulanır.
+      - İcra mahkemesi kararlarının istinaf ve temyizinde de artık şikâyet veya dava tarihindeki parasal sınır uygulanır.
+    basis:
+      - { law: '6100', article: 'Ek 1', paragraphs: [2] }
+      - { law: '2004', article: 'Ek 1', paragraphs: [2] }

@@ -73,3 +73,17 @@ cards:
       - { law: '6100', article: '86' }
       - { law: '6100', article: '87' }
       - { law: '6100', article: '88' }
+
+  - id: 08-q36
+    kind: quick
+    front: Manevi tazminat davasında giderleri paylaştırma kuralının iptali
+    changed: 2024-12-25
+    before: Manevi tazminat istemi kısmen kabul edilince de yargılama giderleri haklılık oranına göre paylaştırılırdı.
+    conditions: []
+    deadlines: []
+    notes:
+      - Kısmen haklı çıkma hâlinde giderleri haklılık oranında paylaştıran kural, manevi tazminat davalarında uygulanmaz.
+      - Oranlı paylaştırma kuralı, kamulaştırmasız el atmaya dayanan tazminat davaları yönünden de daha önce iptal edilmiştir.
+      - Anayasa Mahkemesinin manevi tazminata ilişkin iptal kararı 14 Aralık 2025'te yürürlüğe girmiştir; madde metni değişmemiştir.
+    basis:
+      - { law: '6100', article: '326', paragraphs: [2] }

@@ -90,3 +90,35 @@ cards:
       - { law: '6100', article: '422' }
       - { law: '6100', article: '427' }
       - { law: '6100', article: '439' }
+
+  - id: 08-q38
+    kind: quick
+    front: Arabuluculukta ilk toplantıya katılmama yaptırımının hafiflemesi
+    changed: 2024-11-07
+    before: Katılmayan taraf, haklı çıksa da yargılama giderinin tamamını öder, lehine vekâlet ücretine hükmedilmezdi.
+    conditions:
+      - Yaptırım için dava şartı arabuluculuk, bir tarafın geçerli mazereti olmadan ilk toplantıya gelmemesi yüzünden sona ermiş olmalıdır.
+    deadlines: []
+    notes:
+      - Mazeretsiz gelmeyen taraf, davada haklı çıksa da karşı tarafın ödemesi gereken yargılama giderlerinin yarısından sorumlu olur.
+      - Mazeretsiz gelmeyen taraf haklı çıkarsa lehine, tarifeye göre belirlenen vekâlet ücretinin yalnız yarısına hükmedilir.
+      - Bu yaptırım iş uyuşmazlıklarında da aynıdır; tüketici uyuşmazlıklarında ise tüketici aleyhine uygulanmaz.
+    basis:
+      - { law: '6325', article: '18/A', paragraphs: [11] }
+      - { law: '7036', article: '3', paragraphs: [12] }
+      - { law: '6502', article: '73/A', paragraphs: [2] }
+
+  - id: 08-q39
+    kind: quick
+    front: Arabuluculuk anlaşma belgesiyle tapuda resmî senetsiz tescil
+    changed: 2024-11-07
+    conditions:
+      - Tescile dayanak olacak anlaşma belgesi, taşınmazın devrine ya da üzerinde sınırlı ayni hak kurulmasına ilişkin olmalıdır.
+      - Tescilden önce, taşınmazın bulunduğu yerdeki sulh hukuk mahkemesinden icra edilebilirlik şerhi alınmalıdır.
+    deadlines: []
+    notes:
+      - İcra edilebilirlik şerhi alınınca taraflardan biri tek başına tapu müdürlüğünden tescil isteyebilir.
+      - Tapu müdürlüğü, taşınmaz mevzuatının gerektirdiği incelemeden sonra tescili resmî senet düzenlemeden yapar.
+    basis:
+      - { law: '6325', article: '17/B', paragraphs: [1, 4, 6] }
+      - { law: '6325', article: '18/B', paragraphs: [3, 5] }

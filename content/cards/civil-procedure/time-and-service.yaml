@@ -105,3 +105,23 @@ cards:
       - { law: '6100', article: '102' }
       - { law: '6100', article: '103' }
       - { law: '6100', article: '104' }
+
+  - id: 08-q37
+    kind: quick
+    front: HMK'da bazı başvuru sürelerinin iki haftaya çıkması
+    changed: 2024-03-02
+    before: Bu süreler bir haftaydı; hâkimin reddinde ve disiplin hapsinde tefhimle de başlayabiliyordu.
+    conditions: []
+    deadlines:
+      - Hâkimin reddi talebi hakkındaki merci kararına karşı istinaf veya temyiz, yol açıksa, tebliğden itibaren 2 hafta içinde yapılır.
+      - Adli yardım talebinin reddine itiraz süresi tebliğden itibaren 2 haftadır.
+      - İlk derece mahkemesinin istinaf dilekçesini reddeden kararına karşı istinaf süresi tebliğden itibaren 2 haftadır.
+      - İhtiyati tedbire muhalefet şikâyeti üzerine verilen karara itiraz süresi tebliğden itibaren 2 haftadır.
+    notes:
+      - Yeni süreler, 1 Haziran 2024'te ve sonrasında verilen kararlara uygulanır.
+    basis:
+      - { law: '6100', article: '43', paragraphs: [2] }
+      - { law: '6100', article: '44', paragraphs: [2] }
+      - { law: '6100', article: '337', paragraphs: [2] }
+      - { law: '6100', article: '346', paragraphs: [2] }
+      - { law: '6100', article: '398', paragraphs: [5] }

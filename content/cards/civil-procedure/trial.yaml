@@ -93,3 +93,33 @@ cards:
       - { law: '6100', article: '170' }
       - { law: '6100', article: '171' }
       - { law: '6100', article: '173' }
+
+  - id: 08-q32
+    kind: quick
+    front: Duruşmalar arasındaki süreye üç aylık sınır
+    changed: 2026-07-16
+    before: Yazılı yargılama usulünde duruşmalar arasındaki süre için kanunda genel bir üst sınır yoktu.
+    conditions: []
+    deadlines:
+      - Yazılı yargılama usulünde iki duruşma arasında kural olarak en çok 3 ay bulunabilir.
+    notes:
+      - Hâkim, ancak zorunlu hâllerde ve gerekçe göstererek 3 aydan uzun ara verebilir.
+      - Bilirkişi incelemesinin işin niteliği yüzünden uzaması ve istinabeyle yürütülen tahkikat işlemleri, zorunlu hâlin kanundaki örnekleridir.
+    basis:
+      - { law: '6100', article: '147', paragraphs: [3] }
+
+  - id: 08-q33
+    kind: quick
+    front: Aynı yargı çevresindeki birleştirme kararına istinaf yolunun açılması
+    changed: 2026-07-16
+    before: Aynı yargı çevresindeki birleştirme kararı öteki mahkemeyi hemen bağlar, ancak hükümle birlikte istinaf edilebilirdi.
+    conditions: []
+    deadlines: []
+    notes:
+      - Aynı yargı çevresinde, aynı düzey ve sıfattaki mahkemelerin davalarını birleştiren karar, hüküm beklenmeden istinaf edilebilir; temyiz edilemez.
+      - Birleştirme kararı, ilk davanın açıldığı mahkemeyi ancak kesinleşince bağlar.
+      - İlk derece mahkemesinin ayırma kararı yine yalnız hükümle birlikte istinaf edilebilir.
+      - Bölge adliye mahkemesinin kendi verdiği birleştirme ve ayırma kararları yalnız hükümle birlikte temyiz edilebilir.
+    basis:
+      - { law: '6100', article: '168' }
+      - { law: '6100', article: '166', paragraphs: [1, 2] }

@@ -72,3 +72,35 @@ cards:
       - { law: '4721', article: '408' }
       - { law: '4721', article: '409' }
       - { law: '4721', article: '410' }
+
+  - id: 05-q43
+    kind: quick
+    front: Hapis cezasında zorunlu kısıtlamanın kalkması
+    changed: 2024-03-02
+    before: Bir yıl veya daha uzun hapis cezasına mahkûm olan her ergin, isteğine bakılmadan kısıtlanırdı.
+    conditions:
+      - Kesinleşmiş hapis cezası için infaz kurumunda bulunan ergin, cezanın süresi ne olursa olsun, isterse kısıtlanır ya da ona kayyım atanır.
+      - Hükümlü istemiyorsa hapis sebebiyle kısıtlama için kesinleşmiş ceza toplamı en az 5 yıl olmalı, kişiliğini veya malvarlığını korumak da gerekmelidir.
+    deadlines: []
+    notes:
+      - Hükümlünün karardan önce vesayet makamınca dinlenmesi zorunludur.
+      - Hapis hâli hukuka uygun biçimde bitince, hapis sebebiyle kurulan vesayet de kendiliğinden kalkar.
+    basis:
+      - { law: '4721', article: '407', paragraphs: [1, 2, 3] }
+      - { law: '4721', article: '471', paragraphs: [1] }
+
+  - id: 05-q44
+    kind: quick
+    front: Vesayet altındaki kişinin mallarının elektronik artırmayla satılması
+    changed: 2026-07-16
+    before: Taşınmazın açık artırmasını, vesayet makamının görevlendirdiği kişi vasi de hazırken yapardı.
+    conditions: []
+    deadlines:
+      - Taşınmaz ihalesi yine vesayet makamının onamasıyla tamamlanır; onama hakkında ihale gününden itibaren 10 gün içinde karar verilir.
+    notes:
+      - Vesayet altındaki kişinin taşınır ve taşınmazlarının açık artırması, UYAP'a entegre elektronik satış portalında yapılır.
+      - 'Pazarlıkla satış istisnası sürer: buna taşınırda hâkim (vesayet makamı), taşınmazda denetim makamı karar verebilir.'
+      - Elektronik artırma kuralı 31 Ekim 2026'da yürürlüğe girmiştir.
+    basis:
+      - { law: '4721', article: '444', paragraphs: [2, 3] }
+      - { law: '4721', article: '440', paragraphs: [1] }

@@ -138,3 +138,18 @@ cards:
       - { law: '4721', article: '176' }
       - { law: '4721', article: '178' }
       - { law: '6100', article: '26' }
+
+  - id: 05-q40
+    kind: quick
+    front: Fiilî ayrılık sebebiyle boşanmada sürenin kısalması
+    changed: 2024-11-14
+    before: Ret kararının kesinleşmesinden sonra üç yıl geçmesi gerekirdi.
+    conditions:
+      - Daha önce herhangi bir sebeple açılan boşanma davası reddedilmiş olmalıdır.
+      - Ret kararından sonra eşler, sebebi ne olursa olsun, ortak hayatı yeniden kuramamış olmalıdır.
+    deadlines:
+      - Ret kararının kesinleşmesinden itibaren 1 yıl geçmiş olmalıdır.
+    notes:
+      - Koşullar varsa evlilik birliği temelden sarsılmış sayılır; boşanmayı eşlerden her biri isteyebilir.
+    basis:
+      - { law: '4721', article: '166', paragraphs: [4] }

@@ -104,3 +104,19 @@ cards:
       - { law: '4721', article: '707' }
       - { law: '4721', article: '716', paragraphs: [2] }
       - { law: '4721', article: '1013' }
+
+  - id: 05-q45
+    kind: quick
+    front: Yasal önalım hakkının daraltılması
+    changed: 2025-12-24
+    before: Üst süre satıştan itibaren iki yıldı; kanundaki kullanma yasağı yalnız cebrî artırmayla satışları kapsıyordu.
+    conditions: []
+    deadlines:
+      - Yasal önalım hakkı, bildirim yapılmamış olsa da satıştan itibaren 1 yıl geçince düşer.
+      - Satışın hak sahibine noter aracılığıyla bildirilmesinden işleyen 3 aylık süre değişmemiştir.
+    notes:
+      - Cebrî artırmanın yanında, Devlet İhale Kanunu kapsamındaki satışlar da önalıma kapalıdır.
+      - Yeni üst süre ve yasak, 25 Aralık 2025'ten önce yapılmış satışlara uygulanmaz.
+    basis:
+      - { law: '4721', article: '733', paragraphs: [1, 3, 4] }
+      - { law: '4721', article: 'Geçici 1', paragraphs: [1] }

@@ -73,3 +73,19 @@ cards:
       - { law: '4721', article: '702' }
       - { law: '4721', article: '703' }
       - { law: '4721', article: '640', paragraphs: [1, 2] }
+
+  - id: 05-q46
+    kind: quick
+    front: Toplu yapılarda yönetim planını değiştirme çoğunluğunun düşmesi
+    changed: 2026-05-07
+    before: Toplu yapılarda da yönetim planı beşte dört çoğunlukla değiştirilirdi.
+    conditions:
+      - Toplu yapıda yönetim planı, temsilciler kurulu üyelerinin temsil ettiği tüm bağımsız bölümlerin üçte ikisinin oyuyla değişir.
+      - Planın geçici yönetime ilişkin hükümlerini, toplu yapıdaki bağımsız bölüm maliklerinin üçte ikisi değiştirebilir.
+    deadlines: []
+    notes:
+      - Toplu yapı yönetim planında üçte iki kuralına aykırı bir hüküm varsa o hüküm uygulanmaz.
+      - Toplu yapı niteliğinde olmayan anagayrimenkulde plan değişikliği için yine tüm kat maliklerinin beşte dördünün oyu gerekir.
+    basis:
+      - { law: '634', article: '70' }
+      - { law: '634', article: '28', paragraphs: [3] }

@@ -113,3 +113,33 @@ cards:
       - { law: '4721', article: '310' }
       - { law: '4721', article: '311' }
       - { law: '4721', article: '315' }
+
+  - id: 05-q41
+    kind: quick
+    front: Anaya soybağının reddi davası açma hakkı tanınması
+    changed: 2024-11-07
+    before: Koca ve çocuk soybağının reddini dava edebilirken çocuğun anasının dava hakkı yoktu.
+    conditions: []
+    deadlines:
+      - Ananın soybağının reddi davası açma süresi doğumdan itibaren 1 yıldır; süre hak düşürücüdür.
+      - Dava haklı bir sebeple gecikmişse 1 yıllık süre, o sebebin kalkmasından itibaren işler.
+    notes:
+      - Koca ve çocuk gibi ana da kendi adına soybağının reddi davası açabilir.
+      - 'Koca, ana ve çocuktan hangisi dava açarsa öteki ikisi davalı olur: ana, davayı kocaya ve çocuğa yöneltir.'
+    basis:
+      - { law: '4721', article: '286' }
+      - { law: '4721', article: '289', paragraphs: [2, 3] }
+
+  - id: 05-q42
+    kind: quick
+    front: Evlat edinenin adının nüfusa ana veya baba adı olarak yazılması
+    changed: 2024-11-07
+    before: Kanun bunu yalnız eşlerin birlikte evlat edindiği, ayırt etme gücü olmayan küçükler için öngörüyordu.
+    conditions: []
+    deadlines: []
+    notes:
+      - Ayırt etme gücü olmayan küçüğü tek başına evlat edinenin adı, küçüğün nüfus kaydına ana veya baba adı olarak geçer.
+      - Ayırt etme gücü olmayan küçüğü eşler birlikte evlat edinmişse ikisinin adı ana ve baba adı olarak yazılır.
+      - Ayırt etme gücü olan küçükler ile ergin evlatlıklarda evlat edinenin adının böyle yazılması, kendi taleplerine bağlıdır.
+    basis:
+      - { law: '4721', article: '314', paragraphs: [4] }

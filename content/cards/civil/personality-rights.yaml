@@ -46,3 +46,17 @@ cards:
     basis:
       - { law: '4721', article: '26' }
       - { law: '4721', article: '27' }
+
+  - id: 05-q39
+    kind: quick
+    front: Ad değişikliğinde ilanın kalkması
+    changed: 2025-12-25
+    before: Adın değiştirildiği, nüfus siciline kaydedilmekle kalmaz, ayrıca ilan edilirdi.
+    conditions: []
+    deadlines:
+      - Ad değişikliğinden zarar gören, kararın kaldırılmasını yine değişikliği öğrenmesinden itibaren 1 yıl içinde dava edebilir.
+    notes:
+      - Hâkim kararıyla değişen ad nüfus siciline kaydedilir; değişiklik ilan edilmez.
+      - Anayasa Mahkemesinin ilan kuralını iptal eden kararı 1 Ocak 2027'de yürürlüğe girmiştir.
+    basis:
+      - { law: '4721', article: '27', paragraphs: [2, 4] }

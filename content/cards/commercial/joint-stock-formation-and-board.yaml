@@ -110,3 +110,45 @@ cards:
     basis:
       - { law: '6102', article: '390' }
       - { law: '6102', article: '391' }
+
+  - id: 07-q31
+    kind: quick
+    front: Yönetim kurulu başkanını her yıl seçme zorunluluğunun kalkması
+    changed: 2024-05-23
+    before: Anonim şirket yönetim kurulu, başkanını ve başkan vekilini her yıl seçmek zorundaydı.
+    conditions: []
+    deadlines: []
+    notes:
+      - Yönetim kurulu kendi üyelerinden bir başkan ile en az bir başkan vekili seçer; kanun bu seçimin her yıl yenilenmesini aramaz.
+      - Başkanın, vekilinin ya da ikisinin seçimi yine esas sözleşmeyle genel kurula bırakılabilir.
+    basis:
+      - { law: '6102', article: '366', paragraphs: [1] }
+
+  - id: 07-q32
+    kind: quick
+    front: Yönetim kurulunun devredilemez atama yetkisinin daralması
+    changed: 2024-05-23
+    before: Bütün müdürlerin, aynı işlevi görenlerin ve imza yetkililerinin atanıp görevden alınması devredilemez yetkiydi.
+    conditions: []
+    deadlines: []
+    notes:
+      - Anonim şirket yönetim kurulu, şube müdürleri dışındaki müdürleri ve aynı işlevi görenleri atama ve görevden alma yetkisini devredemez.
+      - Şube müdürlerini atama ve görevden alma yetkisi devredilebilir.
+      - Müdür işlevi görmeyen imza yetkililerini atamak ve görevden almak, devredilemez yetkiler listesinden çıkarılmıştır.
+    basis:
+      - { law: '6102', article: '375' }
+
+  - id: 07-q33
+    kind: quick
+    front: Üye çoğunluğunun yönetim kurulunu toplantıya çağırabilmesi
+    changed: 2024-05-23
+    before: Her üye başkandan çağrı yapmasını isteyebilirdi; ancak kanun üyelere doğrudan çağrı yetkisi vermiyordu.
+    conditions:
+      - Anonim şirkette yönetim kurulu üyelerinin çoğunluğu yazılı olarak isterse başkan, kurulu toplantıya çağırmak zorundadır.
+    deadlines:
+      - Çağrı, toplantı çoğunluğun isteminin başkana ulaşmasından itibaren en geç 30 gün içinde yapılacak biçimde olmalıdır.
+    notes:
+      - Kurul süresinde çağrılmazsa ya da başkana veya vekiline ulaşılamazsa istemde bulunan çoğunluk çağrıyı kendisi yapabilir.
+      - Esas sözleşme, yönetim kurulu için başka bir çağrı usulü öngörebilir.
+    basis:
+      - { law: '6102', article: '392', paragraphs: [7] }

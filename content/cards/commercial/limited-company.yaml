@@ -76,3 +76,19 @@ cards:
       - { law: '6102', article: '620' }
       - { law: '6102', article: '621', paragraphs: [1] }
       - { law: '6102', article: '623', paragraphs: [1] }
+
+  - id: 07-q34
+    kind: quick
+    front: İki ortaklı limited şirkette haklı sebeple çıkarmaya ilişkin iptal kararı
+    changed: 2025-12-25
+    before: Şirket iki ortaklı olsa da çıkarma davası için ağırlaştırılmış nisapla alınmış genel kurul kararı gerekirdi.
+    conditions: []
+    deadlines: []
+    notes:
+      - İki ortaklı limited şirkette ortağın çıkarılmasını mahkemeden istemek, artık genel kurulun devredilemez yetkilerinden değildir.
+      - İki ortaklı limited şirkette haklı sebeple çıkarma için mahkemeye başvurmada, önemli kararlara özgü ağırlaştırılmış nisap aranmaz.
+      - Ortak sayısı ikiden çoksa başvuruya genel kurul, temsil edilen oyların en az 2/3'ü ve oy hakkı olan tüm esas sermayenin salt çoğunluğuyla karar verir.
+      - Anayasa Mahkemesi bu kuralları yalnız iki ortaklı şirketler yönünden iptal ettiği için maddelerin metni değişmemiştir.
+    basis:
+      - { law: '6102', article: '616', paragraphs: [1] }
+      - { law: '6102', article: '621', paragraphs: [1] }

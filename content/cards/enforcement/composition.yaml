@@ -105,3 +105,17 @@ cards:
       - { law: '2004', article: '305', paragraphs: [1] }
       - { law: '2004', article: '308/b', paragraphs: [1] }
       - { law: '2004', article: '308/c', paragraphs: [1, 2, 3] }
+
+  - id: 09-q24
+    kind: quick
+    front: Konkordato mühletindeki işlem izninde alacaklılar kurulu muvafakatinin kalkması
+    changed: 2024-04-04
+    before: Mahkeme, izin vermeden önce komiserin görüşünün yanında alacaklılar kurulunun muvafakatini de almak zorundaydı.
+    conditions:
+      - Mühlet içindeki borçlunun rehin vermesi, kefil olması, ivazsız tasarrufu ve taşınmaz devri gibi işlemleri yine mahkemenin iznine bağlıdır.
+    deadlines: []
+    notes:
+      - Mahkeme, borçlunun izne bağlı işlemi hakkında karar vermeden önce komiserin görüşünü almalıdır.
+      - Anayasa Mahkemesinin iptal kararından sonra, mahkemenin bu izni için alacaklılar kurulunun muvafakati aranmaz.
+    basis:
+      - { law: '2004', article: '297', paragraphs: [2] }

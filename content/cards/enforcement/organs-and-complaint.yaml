@@ -102,3 +102,25 @@ cards:
       - { law: '2004', article: '5' }
       - { law: '2004', article: '6' }
       - { law: '2004', article: '7' }
+
+  - id: 09-q19
+    kind: quick
+    front: İİK'da kanun yolu sürelerinin iki haftaya çıkması
+    changed: 2024-03-02
+    before: İcra mahkemesi kararlarına karşı istinaf süresi on gün, tazyik ve disiplin hapsine itiraz süresi yedi gündü; ikisi de tefhim veya tebliğle başlardı.
+    conditions: []
+    deadlines:
+      - İcra mahkemesinin kanun yolu açık kararlarında istinaf ve temyiz süreleri tebliğden itibaren 2 haftadır; tefhim süreyi başlatmaz.
+      - İcra mahkemesinin tazyik ve disiplin hapsi kararlarına itiraz süresi tebliğden itibaren 2 haftadır.
+      - İflas, iflasın kaldırılması ve iflasın kapanması kararlarında istinaf ve temyiz süreleri tebliğden itibaren 2 haftadır.
+      - Konkordatonun tasdikinde istinaf süresi 2 haftadır; borçlu ve konkordato isteyen alacaklı için tebliğle, itiraz eden diğer alacaklılar için ilanla başlar.
+    notes:
+      - Yeni süreler, 1 Haziran 2024'te ve sonrasında verilen kararlara uygulanır.
+    basis:
+      - { law: '2004', article: '363', paragraphs: [1] }
+      - { law: '2004', article: '364', paragraphs: [2] }
+      - { law: '2004', article: '353', paragraphs: [1] }
+      - { law: '2004', article: '164', paragraphs: [2] }
+      - { law: '2004', article: '182', paragraphs: [2] }
+      - { law: '2004', article: '254', paragraphs: [4] }
+      - { law: '2004', article: '308/a' }

@@ -102,3 +102,19 @@ cards:
       - { law: '2004', article: '282' }
       - { law: '2004', article: '283', paragraphs: [1, 2] }
       - { law: '2004', article: '284' }
+
+  - id: 09-q23
+    kind: quick
+    front: İvazsız tasarrufların iptalinde yeni süre ve aksini ispat imkânı
+    changed: 2025-12-24
+    before: Geriye doğru süre en eski alacağın doğumuna kadar uzanır; haciz, aciz veya iflastan önceki iki yılı geçemezdi.
+    conditions: []
+    deadlines:
+      - Aciz belgesinin (ya da bu nitelikteki haciz tutanağının) düzenlenmesinden veya iflasın açılmasından önceki 1 yılın ivazsız tasarrufları iptale tabidir.
+    notes:
+      - Alışılmış hediyeler, ivazsız tasarrufların iptali kuralının dışındadır.
+      - Altsoy, üstsoy ve üçüncü derece dâhil kan ve kayın hısımlarıyla yapılan tasarruf, gerçek değere uygun ivaz ispatlanmadıkça bağışlama sayılır.
+      - Bağışlama karinesi eşi (evlilik son 1 yılda bitmiş olsa da), evlat edinenle evlatlığı ve ortak konutta yaşayanları da kapsar.
+      - Borçlunun, verdiği şeyin gerçek değerine göre pek aşağı bir fiyata razı olduğu sözleşme de aksi ispatlanmadıkça bağışlama sayılır.
+    basis:
+      - { law: '2004', article: '278' }

@@ -101,3 +101,46 @@ cards:
       - { law: '2004', article: '143' }
       - { law: '2004', article: '105' }
       - { law: '2004', article: '277' }
+
+  - id: 09-q20
+    kind: quick
+    front: Miras kalan taşınmazın satışında ilk artırmanın mirasçılara ayrılması
+    changed: 2026-07-16
+    before: Miras kalan taşınmazda da artırmanın yalnız paydaşlar arasında yapılması, hepsinin rızasına bağlıydı.
+    conditions:
+      - Mirasçılara özgü artırma için, taşınmazdaki ortaklığın satış yoluyla giderilmesine karar verilmiş olmalıdır.
+      - Mirasçılara özgü artırma için maliklerin hepsi taşınmazı mirasla edinmiş olmalı, mirasçılar dışında malik bulunmamalıdır.
+    deadlines: []
+    notes:
+      - Koşullar varsa birinci artırmaya yalnız malik mirasçılar katılır; bu usul yalnız bir kez uygulanır.
+      - Mirasçılar arası artırmada teklif, muhammen kıymetin %100'ü (daha fazlaysa malla güvenceli rüçhanlı alacaklar) ile masrafların toplamını geçmelidir.
+      - İkinci artırma mirasçılarla sınırlı değildir; asgari bedelin hesabında muhammen kıymetin %50'si esas alınır.
+    basis:
+      - { law: '2004', article: '114', paragraphs: [2, 7] }
+
+  - id: 09-q21
+    kind: quick
+    front: İhale bedelini yatırmayan alıcıya yeni yaptırımlar
+    changed: 2026-07-16
+    conditions: []
+    deadlines: []
+    notes:
+      - En yüksek teklifi verip bedeli süresinde yatırmayana, icra dairesi veya satış memuru teklifinin %5'i kadar idari para cezası verir.
+      - Bedeli süresinde yatırmayan alıcı, teminatını da geri alamaz.
+      - Bedeli yatırmayan, satışı isteyen alacaklıysa muhammen bedelin %10'u alacağından düşülür; o satışın masrafı da kendi üzerinde kalır.
+      - Ortaklığın giderilmesi satışında bedeli yatırmayan alıcı paydaşsa teminatının tamamı, payları oranında öteki paydaşlara ödenir.
+    basis:
+      - { law: '2004', article: '114', paragraphs: [7] }
+
+  - id: 09-q22
+    kind: quick
+    front: İhalenin feshi talebinin dosya üzerinden kesin olarak reddi
+    changed: 2025-12-24
+    conditions: []
+    deadlines:
+      - Fesih isteyen, yatırması gereken teminatı veya nispi harcı hiç ya da tam yatırmamışsa mahkeme muhtırayla 2 haftalık kesin süre verir.
+    notes:
+      - Teminat veya harç kesin sürede tamamlanmazsa ihalenin feshi talebi derhâl, dosya üzerinden ve kesin olarak reddedilir.
+      - Kanunun ihalenin feshini isteyebilecekler arasında saymadığı kişinin talebi duruşma açılmadan reddedilir; bu karar kesindir.
+    basis:
+      - { law: '2004', article: '134', paragraphs: [2, 3, 4] }

@@ -64,3 +64,17 @@ cards:
     basis:
       - { law: '4857', article: '13' }
       - { law: '4857', article: '14' }
+
+  - id: 12-q20
+    kind: quick
+    front: İş Kanunu'ndaki bildirimlerin KEP ile yapılabilmesi
+    changed: 2025-07-20
+    before: İş Kanunu'ndaki bildirimlerin yazılı olarak ve imza karşılığında yapılması gerekirdi.
+    conditions:
+      - İşçi yazılı olarak kabul etmişse fesih dışındaki bildirimler, kayıtlı elektronik posta (KEP) hesabı üzerinden de yapılabilir.
+    deadlines: []
+    notes:
+      - Sözleşmenin feshine yol açacak bildirimin, işçi KEP'i kabul etmiş olsa da yazılı yapılması gerekir.
+      - KEP kullanımının masrafı işverene aittir.
+    basis:
+      - { law: '4857', article: '109' }

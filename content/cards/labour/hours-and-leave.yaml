@@ -104,3 +104,49 @@ cards:
       - { law: '4857', article: '53' }
       - { law: '4857', article: '56' }
       - { law: '4857', article: '59' }
+
+  - id: 12-q17
+    kind: quick
+    front: Analık izninin 24 haftaya çıkması
+    changed: 2026-04-22
+    before: İzin, doğumdan önce ve sonra sekizer haftadan toplam 16 haftaydı; işçi doğuma üç hafta kalana kadar çalışabilirdi.
+    conditions: []
+    deadlines:
+      - Kadın işçinin analık izni kural olarak doğumdan önce 8, doğumdan sonra 16 hafta, toplam 24 haftadır.
+      - Çoğul gebelikte doğum öncesi izin 10 hafta, toplam izin 26 hafta olur.
+      - Sağlığı uygun işçi, isterse doktor onayıyla doğuma 2 hafta kalana kadar çalışabilir; çalıştığı süre doğum sonrası iznine eklenir.
+    notes:
+      - Analıkta geçici iş göremezlik ödeneğinin doğum sonrasına ilişkin süresi de 16 haftaya çıkmıştır.
+    basis:
+      - { law: '4857', article: '74', paragraphs: [1] }
+      - { law: '5510', article: '18', paragraphs: [1] }
+
+  - id: 12-q18
+    kind: quick
+    front: Babalık izninin uzaması ve koruyucu aile izni
+    changed: 2026-04-22
+    before: Eşi doğum yapan işçinin ücretli izni beş gündü; İş Kanunu'nda koruyucu aile izni yoktu.
+    conditions: []
+    deadlines:
+      - Eşi doğum yapan işçi 10 gün ücretli izne hak kazanır.
+      - Eşiyle birlikte ya da tek başına koruyucu aile olan işçi, çocuğun tesliminden sonra isterse 10 gün ücretsiz izin kullanır.
+    notes: []
+    basis:
+      - { law: '4857', article: 'Ek 2', paragraphs: [1] }
+      - { law: '4857', article: '74', paragraphs: [1] }
+
+  - id: 12-q19
+    kind: quick
+    front: Konaklama tesislerinde hafta tatilinin ertelenebilmesi
+    changed: 2025-07-10
+    before: Konaklama tesislerinde de hafta tatilinin yedi günlük zaman dilimi içinde verilmesi gerekirdi.
+    conditions:
+      - Hafta tatilinin ertelenmesi için işçi, Kültür ve Turizm Bakanlığından turizm işletmesi belgeli bir konaklama tesisinde çalışmalıdır.
+      - Erteleme, işçinin yazılı talebine veya onayına bağlıdır.
+    deadlines:
+      - Ertelenen hafta tatili, hak kazanılan günü izleyen 4 gün içinde kullandırılır.
+      - İşçi, ertelemeye verdiği onayı işverene 30 gün önceden yazılı bildirimle geri alabilir.
+    notes:
+      - Tatil ertelenince, asıl tatil günündeki çalışmanın günlük normal süre kadarı fazla çalışma hesabına katılmaz.
+    basis:
+      - { law: '4857', article: '46', paragraphs: [1] }

@@ -48,3 +48,18 @@ cards:
       - { law: '6098', article: '107' }
       - { law: '6098', article: '108' }
       - { law: '6098', article: '110' }
+
+  - id: 06-q32
+    kind: quick
+    front: Kanuni faizin reeskont oranına bağlanması
+    changed: 2026-07-16
+    before: Kanunda sabit bir yıllık oran yazılıydı; bu oranı Cumhurbaşkanı değiştirebiliyordu.
+    conditions:
+      - Kanuni faiz oranı, TBK veya TTK uyarınca faiz ödenmesi gerekip de oran sözleşmeyle belirlenmemişse uygulanır.
+    deadlines: []
+    notes:
+      - Yıllık kanuni faiz, Merkez Bankasının kısa vadeli kredilerde önceki yılın 31 Aralık günü uyguladığı reeskont oranının %80'idir.
+      - Reeskont oranı 30 Haziran'da, önceki 31 Aralık'a göre en az 5 puan farklıysa yılın ikinci yarısında 30 Haziran oranının %80'i uygulanır.
+      - Yeni hesap yöntemi 31 Temmuz 2026'da yürürlüğe girmiştir.
+    basis:
+      - { law: '3095', article: '1' }

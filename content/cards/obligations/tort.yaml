@@ -87,3 +87,18 @@ cards:
       - { law: '6098', article: '54' }
       - { law: '6098', article: '55' }
       - { law: '6098', article: '56' }
+
+  - id: 06-q31
+    kind: quick
+    front: Çalışma gücü ve destek kaybı tazminatında yeni faiz ve mahsup kuralı
+    changed: 2026-07-16
+    before: Haksız fiilde tazminatın tamamına, dönem ayrımı yapılmadan, kural olarak olay tarihinden faiz işletilirdi.
+    conditions: []
+    deadlines: []
+    notes:
+      - Çalışma gücü kaybı ve destekten yoksun kalmada, kazancın bilindiği dönemin tazminatına olay tarihinden itibaren kanuni faiz işler.
+      - Çalışma gücü kaybı ve destekten yoksun kalmada, kazancın bilinemediği dönemin tazminatına karar tarihinden itibaren kanuni faiz işler.
+      - Bu tazminatlar için tahkikat başlayana dek ifa amacıyla yapılan ödeme, ödeme tarihine göre hesaplanan tazminattan oransal olarak düşülür.
+      - Yeni faiz ve mahsup kuralları 31 Temmuz 2026'da yürürlüğe girmiştir.
+    basis:
+      - { law: '6098', article: '55', paragraphs: [3, 4] }

@@ -37,3 +37,17 @@ cards:
       - { law: '5718', article: '25' }
       - { law: '5718', article: '26' }
       - { law: '5718', article: '27' }
+
+  - id: 19-q09
+    kind: quick
+    front: İş sözleşmesinde daha sıkı ilişkili hukukun seçilen hukukun önüne geçebilmesi
+    changed: 2025-06-04
+    before: Daha sıkı ilişkili hukuk, yalnız taraflar hukuk seçimi yapmamışsa uygulanabilirdi.
+    conditions: []
+    deadlines: []
+    notes:
+      - Taraflar iş sözleşmesine uygulanacak hukuku sözleşmeyle seçebilir; mutad işyeri hukukunun emredici hükümlerinin sağladığı asgari koruma saklıdır.
+      - Hâlin bütün şartları iş sözleşmesini başka bir hukuka daha sıkı bağlıyorsa, hukuk seçimi yapılmış olsa bile o hukuk uygulanabilir.
+      - Daha sıkı ilişkili hukuk, işin yapıldığı yer hukukunun iş görülürken uygulanması zorunlu hükümlerinin yerini alamaz.
+    basis:
+      - { law: '5718', article: '27', paragraphs: [1, 4] }
