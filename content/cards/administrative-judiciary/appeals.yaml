@@ -121,3 +121,48 @@ cards:
       - { law: '2577', article: '20/A' }
       - { law: '2577', article: '20/B' }
       - { law: '2575', article: '25' }
+
+  - id: 04-q11
+    kind: quick
+    front: Bölge idare mahkemesinin kaldırma üzerine verdiği karara temyiz yolu
+    changed: 2026-07-16
+    before: İYUK 46, bölge idare mahkemesi kararlarını yalnızca tek tek saydığı davalarda temyize açıyordu.
+    conditions:
+      - Bölge idare mahkemesi ilk derece kararını kaldırıp yeniden karar verirse, dava İYUK 46/1'de sayılmasa da kural olarak temyiz yolu açıktır.
+    deadlines:
+      - Kaldırma üzerine verilen temyize açık karar, tebliğinden itibaren 30 gün içinde Danıştaya götürülür.
+    notes:
+      - Tek hâkimli davalarda ve yalnızca vekâlet ücreti ile yargılama giderine ilişkin kararlarda, kaldırıp yeniden karar verme temyiz yolunu açmaz.
+      - Çiftçi malları (4081), zilyetliğe tecavüz (3091) ve yabancılar (6458) kanunlarından doğan davalarda, kaldırıp yeniden karar verme temyiz yolunu açmaz.
+      - Temyiz sınırının altındaki yeni kararla ilk derece kararı arasındaki fark istinaf sınırını geçmiyorsa, kaldırma temyiz yolunu açmaz.
+    basis:
+      - { law: '2577', article: '46', paragraphs: [2] }
+
+  - id: 04-q12
+    kind: quick
+    front: İdari istinafta dosyanın geri gönderileceği hâllerin genişletilmesi
+    changed: 2026-07-16
+    before: Geri gönderme yalnızca hatalı ilk inceleme kararı, görevsizlik, yetkisizlik ve reddedilmiş veya yasaklı hâkim için öngörülmüştü.
+    conditions:
+      - İlk inceleme kararına veya usule ilişkin başka bir nihai karara karşı istinaf haklı bulunursa karar kaldırılır ve dosya geri gönderilir.
+      - Davaya görevsiz veya yetkisiz mahkeme, reddedilmiş veya yasaklı hâkim bakmışsa ya da reddi gereken dilekçeyle karar verilmişse dosya geri gönderilir.
+      - Dosya eksik veya yanlış hasımla tekemmül ettirilmişse ya da talep hakkında hüküm hiç kurulmamış veya eksik kurulmuşsa dosya geri gönderilir.
+      - Gerekli keşif, bilirkişi incelemesi veya duruşma yapılmamışsa bölge idare mahkemesi dosyayı geri gönderir ya da eksiği kendisi giderip karar verir.
+    deadlines: []
+    notes:
+      - Bölge idare mahkemesinin kaldırıp geri gönderme kararı kesindir; kanunda sayılanlar dışında bir nedenle dosya geri gönderilemez.
+    basis:
+      - { law: '2577', article: '45', paragraphs: [5] }
+
+  - id: 04-q13
+    kind: quick
+    front: İdari yargıda parasal sınırların dava tarihine bağlanması
+    changed: 2025-06-04
+    before: İstinaf ve temyizde, nihai kararın verildiği tarihteki parasal sınır esas alınıyordu.
+    conditions: []
+    deadlines: []
+    notes:
+      - İdari yargıda bir kararın miktar yönünden istinafa veya temyize açık olup olmadığını, dava tarihindeki parasal sınır belirler.
+      - İdari yargıda duruşmanın zorunlu olduğu davalar belirlenirken dava tarihindeki parasal sınıra bakılır.
+    basis:
+      - { law: '2577', article: 'Ek 1', paragraphs: [2] }

@@ -75,3 +75,19 @@ cards:
       - { law: '2577', article: '36' }
       - { law: '2577', article: '14' }
       - { law: '2577', article: '15' }
+
+  - id: 04-q14
+    kind: quick
+    front: İdare mahkemesinde tek hâkimle görülen davaların genişletilmesi
+    changed: 2026-07-16
+    before: Tek hâkim yalnızca konusu belli bir para olan ve parasal sınırı aşmayan iptal ve tam yargı davalarına bakıyordu.
+    conditions:
+      - Konusu kanundaki parasal sınırı aşmayan iptal ve tam yargı davaları tek hâkimle görülür; düzenleyici işlemlere karşı davalar tek hâkimle görülemez.
+      - Kamu görevlilerinin geçici görevlendirme, yolluk, lojman, izin ve uyarma cezası işlemlerine karşı davalar tek hâkimle görülür.
+      - Öğrencilerin disiplin, sınıf geçme, not, yurt, kredi ve burs davaları tek hâkimle görülür; uzaklaştırma ve ilişik kesme doğuran işlemler hariçtir.
+      - Kamu kurumu niteliğindeki meslek kuruluşunun üyesine verdiği, mesleki faaliyeti engellemeyen disiplin cezasına karşı dava tek hâkimle görülür.
+      - 65 yaş aylığını düzenleyen 2022 sayılı Kanun'un uygulanmasından doğan davalar tek hâkimle görülür.
+    deadlines: []
+    notes: []
+    basis:
+      - { law: '2576', article: '7', paragraphs: [1] }

@@ -154,3 +154,34 @@ cards:
       - { law: '4483', article: '4', paragraphs: [1] }
       - { law: '4483', article: '9', paragraphs: [2, 3] }
       - { law: '5271', article: '161', paragraphs: [5] }
+
+  - id: 03-q19
+    kind: quick
+    front: Aday memurun ilişiğinin kesilme nedenlerinin yenilenmesi
+    changed: 2026-01-23
+    before: Memuriyetle bağdaşmayan hâl ve hareketler ile göreve devamsızlık başlı başına ilişik kesme nedeniydi.
+    conditions:
+      - Temel eğitim, hazırlayıcı eğitim veya staj devrelerinden birinde başarısız olan aday memurun ilişiği kesilir.
+      - Adaylıkta uyarma ve kınama cezalarından toplam en az iki tane alan memurun ilişiği kesilir.
+      - Adaylıkta bir kez aylıktan kesme veya kademe ilerlemesinin durdurulması cezası alan memurun ilişiği kesilir.
+    deadlines:
+      - Adaylıkta ilişiği kesilen kişi, sağlık nedenleri dışında, 3 yıl Devlet memurluğuna alınmaz.
+    notes:
+      - Aday memurun ilişiğinin kesilmesini disiplin amiri teklif eder, atamaya yetkili amir onaylar.
+    basis:
+      - { law: '657', article: '56' }
+
+  - id: 03-q20
+    kind: quick
+    front: Memurun iptal edilen disiplin cezası yerine yeniden ceza verme süresi
+    changed: 2026-01-23
+    before: Kanunda, iptal kararından sonra yeniden ceza vermek için ek süre öngörülmüyordu.
+    conditions: []
+    deadlines:
+      - Memura disiplin cezası verme yetkisi, kural olarak fiilden itibaren 2 yılda zamanaşımına uğrar.
+      - Memurun disiplin cezası yargı kararıyla iptal edilirse idare, kalan zamanaşımı süresi içinde yeniden ceza verebilir.
+      - Zamanaşımı dolmuşsa veya dolmasına 6 aydan az kalmışsa yeni ceza, iptal kararının idareye ulaşmasından itibaren en geç 6 ayda verilebilir.
+    notes:
+      - İdare, memura yeniden disiplin cezası verirken iptal kararının gerekçesini dikkate alır.
+    basis:
+      - { law: '657', article: '127', paragraphs: [2] }

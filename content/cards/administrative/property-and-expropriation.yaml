@@ -121,3 +121,18 @@ cards:
     basis:
       - { doctrine: İdare hukuku genel öğretisi, locus: İstimval ve geçici işgal }
       - { law: '2709', article: '47', paragraphs: [1, 2] }
+
+  - id: 03-q21
+    kind: quick
+    front: Kamulaştırmada yürütmeyi durdurma kararını belgeleme şartının iptali
+    changed: 2025-07-10
+    before: Malike, iptal davasıyla birlikte yürütmeyi durdurma kararını da belgelemezse kamulaştırmanın kesinleşeceği bildiriliyordu.
+    conditions: []
+    deadlines:
+      - Malik, kamulaştırmaya karşı iptal davasını mahkemenin tebligatından veya onun yerine geçen ilandan itibaren 30 gün içinde açar.
+    notes:
+      - Bedel tespiti ve tescil davasında malike, iptal davası açtığını belgelemezse kamulaştırmanın kesinleşip tescil yapılacağı bildirilir.
+      - Anayasa Mahkemesinin iptal kararı üzerine, malike gönderilen davetiyede yürütmeyi durdurma kararını belgelemesi istenmez.
+    basis:
+      - { law: '2942', article: '10', paragraphs: [3] }
+      - { law: '2942', article: '14', paragraphs: [1] }

@@ -95,3 +95,48 @@ cards:
       - { law: '1136', article: '96' }
       - { law: '1136', article: '105' }
       - { law: '1136', article: '108' }
+
+  - id: 15-q25
+    kind: quick
+    front: Avukata işten çıkarma cezasında yeni üst sınır ve sicilden silinme
+    changed: 2025-12-24
+    before: İşten çıkarma cezası 3 yıla kadar verilebiliyor ve sicilden silinemiyordu.
+    conditions: []
+    deadlines:
+      - İşten çıkarma cezası alan avukat, en az 3 ay ve en çok 2 yıl mesleki faaliyetten yasaklanır.
+      - İşten çıkarma cezasının uygulanmasından sonra 5 yılı disiplin cezası almadan geçiren avukat, disiplin kuruluna başvurup cezayı kural olarak sildirebilir.
+    notes:
+      - Meslekten çıkarma cezası ile tekerrür nedeniyle verilen işten çıkarma cezası avukatın sicilinden silinmez.
+      - Her cezayı gerektiren eylemler artık kanunda sayılır; örneğin hakem veya arabulucu olduğu işte avukatlık yapmanın cezası işten çıkarmadır.
+    basis:
+      - { law: '1136', article: '135' }
+      - { law: '1136', article: '160', paragraphs: [2, 3] }
+
+  - id: 15-q26
+    kind: quick
+    front: Avukat disiplininde bir derece ağır ve bir derece hafif ceza
+    changed: 2025-12-24
+    before: Beş yıl içinde yinelenen her disiplin suçuna, bir önceki cezadan daha ağır bir ceza veriliyordu.
+    conditions: []
+    deadlines: []
+    notes:
+      - Disiplin cezası kesinleştikten sonra 5 yıl içinde yeni disiplin suçu işleyen avukata, kural olarak yeni fiilin cezasının bir derece ağırı verilir.
+      - İlk uyarmanın kesinleşmesinden sonraki 5 yılda işten çıkarma gerektiren fiil işleyen avukat meslekten çıkarılmaz; işten çıkarmanın üst haddi verilir.
+      - İşten çıkarma cezasının kesinleşmesinden sonraki 5 yılda kınama veya daha ağır ceza gerektiren fiil işleyen avukat meslekten çıkarılır.
+      - İlk kez ya da cezası kesinleşeli 5 yıl geçtikten sonra disiplin suçu işleyen avukata, meslekten çıkarma hâlleri dışında bir derece hafif ceza verilebilir.
+    basis:
+      - { law: '1136', article: '136' }
+
+  - id: 15-q27
+    kind: quick
+    front: Avukat disiplininde yargı kararına bağlanan yeni zamanaşımı süreleri
+    changed: 2025-12-24
+    conditions: []
+    deadlines:
+      - Disiplin kurulu ceza davasını bekleme kararı almışsa, ceza verme yetkisi kesinleşen kararın baroya bildirilmesinden 1 yıl sonra zamanaşımına uğrar.
+      - Disiplin işlemi iptal edilirse, kararın baroya veya Türkiye Barolar Birliğine ulaşmasının üzerinden 2 yıl geçince avukata ceza verilemez.
+    notes:
+      - Avukat hakkındaki disiplin soruşturması veya kovuşturması sonunda kurulan işlemin dava edilmesi zamanaşımını keser.
+      - Avukat disiplininde eylemden başlayan 3 yıllık kovuşturma ve 4,5 yıllık ceza zamanaşımı genel kural olarak sürer.
+    basis:
+      - { law: '1136', article: '159' }

@@ -84,3 +84,16 @@ cards:
       - { law: '2802', article: '93' }
       - { law: '2802', article: '94' }
       - { law: '5235', article: '47' }
+
+  - id: 15-q29
+    kind: quick
+    front: Hukuki konuda bilirkişiye başvuran hâkim ve savcıya uyarma cezası
+    changed: 2026-07-16
+    before: Hukuki konuda bilirkişiye başvurmak, uyarma gerektiren eylemler arasında ayrıca sayılmıyordu.
+    conditions: []
+    deadlines: []
+    notes:
+      - Mesleğinin gerektirdiği hukuk bilgisiyle çözebileceği konuda bilirkişiye başvuran hâkim veya savcıya uyarma cezası verilir.
+      - Bilirkişi seçerken ve görevlendirirken kanuni kurallara uymayan hâkim veya savcının cezası da eskisi gibi uyarmadır.
+    basis:
+      - { law: '2802', article: '63', paragraphs: [2] }

@@ -63,3 +63,18 @@ cards:
       - { law: '1512', article: '140' }
       - { law: '1512', article: '141' }
       - { law: '1512', article: '142' }
+
+  - id: 15-q28
+    kind: quick
+    front: Noter disiplininde tekerrür, indirim ve zamanaşımının yeniden düzenlenmesi
+    changed: 2025-06-04
+    conditions: []
+    deadlines:
+      - Noterin meslekten çıkarma gerektirmeyen eyleminde, öğrenmenin üzerinden 3 yıl geçince kural olarak disiplin soruşturması açılamaz.
+      - Noterin meslekten çıkarma gerektirmeyen eyleminde, eylemin üzerinden 5 yıl geçince kural olarak disiplin cezası verilemez.
+      - Noterin eylemi için ceza soruşturması veya kovuşturması da açılmışsa disiplinde ceza kanunlarındaki zamanaşımı süreleri geçerlidir.
+    notes:
+      - Disiplin cezası kesinleştikten sonra 5 yıl içinde yeni disiplin suçu işleyen notere, yeni fiilin cezasının bir derece ağırı verilir.
+      - Geçmiş hizmeti olumlu olan notere ilk disiplin suçunda, meslekten çıkarma hâlleri dışında bir derece hafif ceza verilebilir.
+    basis:
+      - { law: '1512', article: '127' }

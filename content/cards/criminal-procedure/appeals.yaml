@@ -118,3 +118,55 @@ cards:
     basis:
       - { law: '5271', article: '309' }
       - { law: '5271', article: '310' }
+
+  - id: 11-q19
+    kind: quick
+    front: Ceza muhakemesinde başvuru sürelerinin iki haftada birleştirilmesi
+    changed: 2024-03-02
+    before: Süre itiraz, istinaf ve eski hâle getirmede 7, temyizde ve takipsizliğe itirazda 15 gündü; yüze karşı hükümde tefhimle başlardı.
+    conditions: []
+    deadlines:
+      - İstinaf ve temyiz süresi 2 haftadır; hüküm yüze karşı açıklansa da gerekçeli hükmün tebliğiyle başlar.
+      - Hâkim veya mahkeme kararına itiraz süresi, özel hüküm yoksa kararın öğrenilmesinden itibaren 2 haftadır.
+      - Kovuşturmaya yer olmadığı kararına itiraz süresi tebliğden itibaren 2 haftadır.
+      - Eski hâle getirme, engel kalktıktan sonra 2 hafta içinde istenir.
+    notes:
+      - İki haftalık süreler 1 Haziran 2024'ten itibaren verilen kararlara, eski hâle getirmede o günden itibaren kalkan engellere uygulanır.
+    basis:
+      - { law: '5271', article: '273', paragraphs: [1] }
+      - { law: '5271', article: '291', paragraphs: [1] }
+      - { law: '5271', article: '268', paragraphs: [1] }
+      - { law: '5271', article: '173', paragraphs: [1] }
+      - { law: '5271', article: '41', paragraphs: [1] }
+      - { law: '5271', article: 'Geçici 6', paragraphs: [1] }
+
+  - id: 11-q20
+    kind: quick
+    front: Yargıtay Cumhuriyet Başsavcısının itiraz süresinin üç aya çıkarılması
+    changed: 2026-07-16
+    before: Sanık aleyhine itiraz süresi, ilamın Başsavcıya verilmesinden itibaren 1 aydı.
+    conditions: []
+    deadlines:
+      - Yargıtay Cumhuriyet Başsavcısı, sanık aleyhine itirazını dosyanın kendisine tesliminden itibaren 3 ay içinde yapar.
+      - Başsavcının sanık lehine itirazı süreye bağlı değildir.
+    notes:
+      - Yargıtay ceza dairelerinin, yargı yeri belirlenmesi ve görevsizlik dışındaki bütün kararları Başsavcının itirazına açıktır.
+      - Bölge adliye mahkemesi Cumhuriyet başsavcılığının kesin daire kararlarına sanık aleyhine itiraz süresi 1 ay olarak kalmıştır.
+    basis:
+      - { law: '5271', article: '308', paragraphs: [1] }
+      - { law: '5271', article: '308/A' }
+
+  - id: 11-q21
+    kind: quick
+    front: Ceza istinafında bozma yetkisinin genişletilmesi
+    changed: 2025-12-24
+    before: Gerekçesizlik ve savunma hakkının sınırlandırılması, istinafta bozma nedenleri arasında değildi.
+    conditions: []
+    deadlines: []
+    notes:
+      - Bölge adliye mahkemesi, hukuka kesin aykırılık hâllerinin tümünde hükmü bozar ve dosyayı ilk derece mahkemesine gönderir.
+      - Hükmün kanunun aradığı gerekçeyi içermemesi istinafta bozma nedenidir.
+      - Savunma hakkının, hüküm için önemli bir konuda mahkeme kararıyla sınırlandırılması istinafta bozma nedenidir.
+    basis:
+      - { law: '5271', article: '280', paragraphs: [1] }
+      - { law: '5271', article: '289' }

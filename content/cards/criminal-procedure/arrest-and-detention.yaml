@@ -179,3 +179,21 @@ cards:
       - { law: '5271', article: '110' }
       - { law: '5271', article: '110/A' }
       - { law: '5271', article: '112' }
+
+  - id: 11-q29
+    kind: quick
+    front: Koruma tedbiri tazminatında adli kontrol ve Tazminat Komisyonu
+    changed: 2024-03-02
+    before: Adli kontrol tazminat nedenleri arasında sayılmıyor, bütün istemler ağır ceza mahkemesine yapılıyordu.
+    conditions: []
+    deadlines: []
+    notes:
+      - Konutu terk etmeme veya bağımlılık tedavisi şeklindeki adli kontrolden sonra takipsizlik ya da beraat kararı alan kişi tazminat isteyebilir.
+      - Kanuna uygun yakalama, tutuklama, konutu terk etmeme veya bağımlılık tedavisi sonrası takipsizlik ya da beraatte tazminat mercii Tazminat Komisyonudur.
+      - Gözaltı ve tutuklulukta geçen sürenin hükümlülük süresini aşmasına dayanan istem Tazminat Komisyonuna yapılır.
+      - Kanuna aykırı yakalama veya tutuklamaya dayanan tazminat istemine ağır ceza mahkemesi bakmayı sürdürür.
+      - Tazminat Komisyonu, görevine giren koruma tedbiri istemlerinden 1 Haziran 2024'ten itibaren yapılanlara bakar.
+    basis:
+      - { law: '5271', article: '141', paragraphs: [1] }
+      - { law: '5271', article: '142', paragraphs: [2] }
+      - { law: '5271', article: 'Geçici 6', paragraphs: [4] }

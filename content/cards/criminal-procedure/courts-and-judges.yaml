@@ -93,3 +93,21 @@ cards:
       - { law: '5271', article: '27' }
       - { law: '5271', article: '28' }
       - { law: '5271', article: '31' }
+
+  - id: 11-q24
+    kind: quick
+    front: Nitelikli dolandırıcılıkta görevin asliye ceza mahkemesine geçmesi
+    changed: 2025-12-24
+    before: Nitelikli dolandırıcılık davalarına ağır ceza mahkemesi bakıyordu.
+    conditions: []
+    deadlines: []
+    notes:
+      - Nitelikli dolandırıcılık (TCK 158) davalarında kural olarak asliye ceza mahkemesi görevlidir.
+      - Nitelikli dolandırıcılık, ağır ceza mahkemesi için adıyla sayılan suçlardan çıkarılmıştır; görevde esas alınan üst sınırı da 10 yılı aşmaz.
+      - 25 Aralık 2025'te ağır cezada, istinafta veya temyizde olan nitelikli dolandırıcılık dosyaları eski görev kuralıyla sonuçlandırılır.
+    basis:
+      - { law: '5235', article: '12' }
+      - { law: '5235', article: '11' }
+      - { law: '5235', article: '14' }
+      - { law: '5235', article: 'Geçici 7' }
+      - { law: '5237', article: '158', paragraphs: [1] }

@@ -80,3 +80,19 @@ cards:
       - { law: '5271', article: '75' }
       - { law: '5271', article: '78' }
       - { law: '5271', article: '79' }
+
+  - id: 11-q30
+    kind: quick
+    front: Genetik inceleme sonuçlarının kaydı ve yirmi yıllık saklama süresi
+    changed: 2026-07-16
+    before: İmha yalnızca takipsizlik, beraat ve ceza verilmesine yer olmadığı kararları için düzenlenmişti.
+    conditions: []
+    deadlines:
+      - Takipsizlik, beraat veya ceza verilmesine yer olmadığı kararı kesinleşince genetik inceleme sonuçları savcı huzurunda derhâl yok edilir.
+      - Mahkûmiyet gibi derhâl imha gerektirmeyen hâllerde genetik inceleme sonuçları, kararın kesinleşmesinden 20 yıl sonra yok edilir.
+    notes:
+      - Genetik inceleme sonuçları kimlik bilgisi olmadan özel bir sisteme kaydedilir; bir örneği dosyada delil olarak tutulur.
+      - Genetik kayıtlar, süren bir soruşturma veya kovuşturmada maddi gerçeğe ulaşmak için mahkeme, hâkim ya da savcı kararıyla kullanılabilir.
+      - Saklama amacı kalkmışsa veya haklı neden varsa kişi, genetik kaydının silinmesini hâkimden veya mahkemeden isteyebilir.
+    basis:
+      - { law: '5271', article: '80', paragraphs: [2, 3] }

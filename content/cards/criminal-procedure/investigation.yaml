@@ -103,3 +103,20 @@ cards:
     basis:
       - { law: '5271', article: '174' }
       - { law: '5271', article: '170' }
+
+  - id: 11-q26
+    kind: quick
+    front: Çocuklarda zorunlu sosyal inceleme ve yeni iddianame iadesi nedeni
+    changed: 2026-08-08
+    before: Sosyal inceleme her yaştaki çocuk için takdire bağlıydı; eksikliği iade nedenleri arasında sayılmıyordu.
+    conditions: []
+    deadlines: []
+    notes:
+      - Suç isnat edilen çocuk 15 yaşını doldurmamışsa sosyal inceleme zorunludur.
+      - 15 yaşını doldurmamış çocuk için sosyal inceleme yaptırılmadan düzenlenen iddianame iade edilir.
+      - 15 yaşını doldurmuş çocukta sosyal inceleme yaptırılmazsa nedeni iddianamede veya kararda açıklanır.
+      - Çocuk Koruma Kanunu'nda "suça sürüklenen çocuk" teriminin yerini "adli süreçteki çocuk" almıştır.
+    basis:
+      - { law: '5271', article: '174', paragraphs: [1] }
+      - { law: '5395', article: '35', paragraphs: [3] }
+      - { law: '5395', article: '3' }

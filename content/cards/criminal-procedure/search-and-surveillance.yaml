@@ -107,3 +107,18 @@ cards:
       - { law: '5271', article: '135' }
       - { law: '5271', article: '136' }
       - { law: '5271', article: '138' }
+
+  - id: 11-q25
+    kind: quick
+    front: Suçta kullanılan hesabın askıya alınması ve menfaate elkoyma
+    changed: 2025-12-24
+    conditions:
+      - Askıya alma; bilişim yoluyla hırsızlıkta, TCK 158/1-f ve l'deki dolandırıcılıkta ve banka veya kredi kartının kötüye kullanılmasında uygulanır.
+      - Hesabın askıya alınması için makul şüphe yeter; kararı banka, ödeme hizmeti sağlayıcısı veya kripto varlık hizmet sağlayıcısı kendisi verebilir.
+    deadlines:
+      - Hesap en çok 48 saat askıya alınır; hesap sahibinin kaldırma başvurusunu Cumhuriyet savcısı 24 saat içinde karara bağlar.
+      - Askıdaki hesapta savcı emriyle elkoyma 24 saat içinde hâkime sunulur; hâkim elkoymadan itibaren 48 saatte karar açıklamazsa elkoyma kalkar.
+    notes:
+      - Hesaptaki suça konu menfaate askı süresi içinde hâkim kararıyla, gecikmede sakınca varsa savcının yazılı emriyle elkonulabilir.
+    basis:
+      - { law: '5271', article: '128/A', paragraphs: [1, 2, 4] }

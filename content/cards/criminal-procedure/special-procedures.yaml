@@ -82,3 +82,33 @@ cards:
       - Bu usulde kurulan hükme karşı kanun yolu itirazdır.
     basis:
       - { law: '5271', article: '250' }
+
+  - id: 11-q27
+    kind: quick
+    front: Uzlaştırmada yedi günlük cevap süresi ve durma kararı
+    changed: 2024-11-07
+    before: Teklife cevap süresi 3 gündü; kovuşturmada edim ileri tarihli, taksitli veya sürekli ise HAGB kararı veriliyordu.
+    conditions: []
+    deadlines:
+      - Uzlaşma teklifine 7 gün içinde cevap vermeyen taraf teklifi reddetmiş sayılır.
+    notes:
+      - Kovuşturmada uzlaşılan edim ileri tarihli, taksitli veya sürekli ise mahkeme durma kararı verir; bu sırada zamanaşımı işlemez.
+      - Durma kararından sonra sanık uzlaşmaya uymazsa yargılama kaldığı yerden sürer.
+      - Uzlaşmadan sonra o suç nedeniyle tazminat davası, yalnızca uzlaşma anında saptanamayan veya sonradan ortaya çıkan zararlar için açılabilir.
+    basis:
+      - { law: '5271', article: '254', paragraphs: [2] }
+      - { law: '5271', article: '253', paragraphs: [4, 19] }
+
+  - id: 11-q28
+    kind: quick
+    front: Seri muhakeme ve basit yargılamada sağır ve dilsizlik engelinin iptali
+    changed: 2024-11-05
+    before: Sağır ve dilsizlik hâlinde seri muhakeme de basit yargılama da uygulanamıyordu.
+    conditions: []
+    deadlines: []
+    notes:
+      - Anayasa Mahkemesinin iptal kararı üzerine sağır ve dilsizlik, seri muhakemeye ve basit yargılamaya tek başına engel değildir.
+      - Yaş küçüklüğü ve akıl hastalığı, hem seri muhakemeye hem basit yargılamaya engel olmayı sürdürür.
+    basis:
+      - { law: '5271', article: '251', paragraphs: [7] }
+      - { law: '5271', article: '250', paragraphs: [12] }

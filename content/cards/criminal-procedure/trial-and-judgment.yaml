@@ -84,3 +84,35 @@ cards:
       - Derhâl beraat mümkünse durmaya, düşmeye veya ceza verilmesine yer olmadığına karar verilemez.
     basis:
       - { law: '5271', article: '223' }
+
+  - id: 11-q22
+    kind: quick
+    front: HAGB'de sanığın kabulü şartının kalkması ve istinaf yolunun açılması
+    changed: 2024-03-02
+    before: Sanık kabul etmezse HAGB kararı verilemezdi; karara karşı itiraz yoluna gidilirdi.
+    conditions: []
+    deadlines: []
+    notes:
+      - Genel usulde hükmün açıklanmasının geri bırakılması (HAGB) sanığın kabulüne bağlı değildir; basit yargılamada yazılı olarak karşı çıkmaması aranır.
+      - İlk derece mahkemesinin HAGB kararı, kesinlik hâlleri dışında istinafa tabidir; karar ve hüküm hem usulden hem esastan incelenir.
+      - Denetim süresindeki ihlal üzerine açıklanan veya yeniden kurulan hükme karşı kanun yolu itirazdır.
+      - HAGB, hükmün müsadereye ilişkin kısmının sonuç doğurmasını engellemez.
+      - 1 Haziran 2024'ten önce verilen HAGB kararlarında sanığın kabulü şartı ve eski kanun yolları geçerliliğini korur.
+    basis:
+      - { law: '5271', article: '231', paragraphs: [5, 6, 11, 12] }
+      - { law: '5271', article: '251', paragraphs: [4] }
+      - { law: '5271', article: 'Geçici 6', paragraphs: [2] }
+
+  - id: 11-q23
+    kind: quick
+    front: İşkence, eziyet ve kötü muamelede HAGB yasağı
+    changed: 2026-07-16
+    before: CMK 231'de yalnızca Anayasa'nın koruduğu inkılap kanunlarındaki suçlar HAGB dışında tutuluyordu.
+    conditions: []
+    deadlines: []
+    notes:
+      - İşkence ve eziyet suçlarında, ceza 2 yılı aşmasa da hükmün açıklanması geri bırakılamaz.
+      - Kamu görevlisinin görevi sebebiyle işlediği suç, Anayasa m. 17 anlamında kötü muamele sayılabiliyorsa HAGB kararı verilemez.
+      - İnkılap kanunlarındaki suçlar, CMK 231'in HAGB dışında tuttuğu suçlar arasında artık yer almaz.
+    basis:
+      - { law: '5271', article: '231', paragraphs: [5, 14] }

@@ -35,3 +35,17 @@ cards:
       - { law: '5237', article: '36' }
       - { law: '5237', article: '35' }
       - { law: '5237', article: '41' }
+
+  - id: 10-q27
+    kind: quick
+    front: Müebbet hapis gerektiren suçlara teşebbüste cezaların artırılması
+    changed: 2025-06-04
+    before: Teşebbüste ağırlaştırılmış müebbet yerine 13-20 yıl, müebbet yerine 9-15 yıl hapis veriliyordu.
+    conditions: []
+    deadlines: []
+    notes:
+      - Ağırlaştırılmış müebbet hapis gerektiren suç teşebbüste kalırsa ceza 14 ile 21 yıl arasında hapistir.
+      - Müebbet hapis gerektiren suç teşebbüste kalırsa ceza 10 ile 18 yıl arasında hapistir.
+      - Süreli hapiste ve adli para cezasında teşebbüs indirimi değişmemiştir; dörtte bir ile dörtte üç arasındadır.
+    basis:
+      - { law: '5237', article: '35', paragraphs: [2] }

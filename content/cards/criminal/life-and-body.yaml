@@ -35,3 +35,19 @@ cards:
       - { law: '5237', article: '94' }
       - { law: '5237', article: '95' }
       - { law: '5237', article: '96' }
+
+  - id: 10-q30
+    kind: quick
+    front: Kasten yaralamada cezaların artırılması
+    changed: 2025-06-04
+    before: Hapis cezası temel şekilde 1-3 yıl, basit tıbbi müdahaleyle giderilebilen yaralamada 4 ay ile 1 yıl arasındaydı.
+    conditions: []
+    deadlines: []
+    notes:
+      - Kasten yaralamanın temel şeklinde ceza 1 yıl 6 ay ile 3 yıl arasında hapistir.
+      - Basit tıbbi müdahaleyle giderilebilen kasten yaralamada ceza 6 ay ile 1 yıl 6 ay arasında hapis veya adli para cezasıdır.
+      - Basit tıbbi müdahaleyle giderilebilen kasten yaralama kadına karşı işlenirse cezanın alt sınırı 9 aydır.
+      - Kasten yaralama ölümle sonuçlanırsa temel şekilde (TCK 86/1) 10-14 yıl, nitelikli hâllerde (TCK 86/3) 14-18 yıl hapis verilir.
+    basis:
+      - { law: '5237', article: '86' }
+      - { law: '5237', article: '87', paragraphs: [4] }

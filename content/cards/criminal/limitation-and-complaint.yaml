@@ -165,3 +165,37 @@ cards:
     basis:
       - { law: '5237', article: '73' }
       - { law: '5237', article: '74' }
+
+  - id: 10-q28
+    kind: quick
+    front: Hakaretin uzlaştırmadan çıkarılıp önödemeye alınması
+    changed: 2025-12-24
+    before: Hakaretin temel şekli önödemeye değil, uzlaştırmaya tabiydi.
+    conditions: []
+    deadlines: []
+    notes:
+      - Hakaret suçunun hiçbir hâlinde uzlaştırmaya gidilemez.
+      - Hakaret önödemeye tabidir; kamu görevlisine karşı görevinden dolayı işlenen hakaret bunun dışındadır.
+      - Hakarette önödemeden yararlanan kişi 5 yıl içinde yine hakaret ederse bu suç için önödeme uygulanmaz.
+      - Aynı mağdura karşı önödemeye tabi suçla uzlaştırmaya tabi suç birlikte işlenirse ikincisi için uzlaştırma yine uygulanır.
+      - 25 Aralık 2025 itibarıyla uzlaşma sağlanmış hakaret dosyaları eski hükümlere göre sonuçlandırılır.
+    basis:
+      - { law: '5237', article: '75', paragraphs: [6] }
+      - { law: '5237', article: '125', paragraphs: [3] }
+      - { law: '5271', article: '253', paragraphs: [3] }
+      - { law: '5271', article: 'Geçici 8' }
+
+  - id: 10-q29
+    kind: quick
+    front: Hakarette şikâyete iki yıllık üst sınır getirilmesi
+    changed: 2024-11-07
+    before: Hakareti veya failini geç öğrenen mağdurun şikâyetinde tek üst sınır dava zamanaşımıydı.
+    conditions: []
+    deadlines:
+      - Şikâyete bağlı hakarette 6 aylık şikâyet süresi, fiilin ve failin öğrenildiği gün başlar.
+      - Şikâyete bağlı hakarette fiilin üzerinden 2 yıl geçmişse, mağdur fiili veya faili yeni öğrense bile şikâyet edemez.
+    notes:
+      - Hakaretteki 2 yıllık sınır, 14 Kasım 2024 itibarıyla soruşturma veya kovuşturma evresine geçilmiş dosyalara uygulanmaz.
+    basis:
+      - { law: '5237', article: '73', paragraphs: [1, 2] }
+      - { law: '5271', article: 'Geçici 7', paragraphs: [1] }

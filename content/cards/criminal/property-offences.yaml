@@ -45,3 +45,31 @@ cards:
       - { law: '5237', article: '150' }
       - { law: '5237', article: '167' }
       - { law: '5237', article: '168' }
+
+  - id: 10-q31
+    kind: quick
+    front: Güveni kötüye kullanmada motorlu taşıt için yeni nitelikli hâl
+    changed: 2025-12-24
+    before: Suç konusunun motorlu taşıt olması ayrı bir artırım nedeni değildi.
+    conditions: []
+    deadlines: []
+    notes:
+      - Güveni kötüye kullanma motorlu bir kara, deniz veya hava taşıtı üzerinde işlenirse ceza bir kat artırılır.
+      - Taşıt artırımı, suçun temel şekline de meslek, ticaret veya hizmet ilişkisi gibi bir nedene dayanan nitelikli şekline de uygulanır.
+    basis:
+      - { law: '5237', article: '155' }
+
+  - id: 10-q32
+    kind: quick
+    front: Dolandırıcılıkta yalnızca kart veya hesap kullandırana indirim
+    changed: 2026-07-16
+    before: Dolandırıcılığa kart veya hesap kullandırarak katılanlara özgü bir indirim yoktu.
+    conditions:
+      - İndirim için iştirak, kart gibi bir ödeme aracını ya da hesabı kullanmak için zorunlu bilgi veya araçları başkasına vermekle sınırlı kalmalıdır.
+    deadlines: []
+    notes:
+      - Dolandırıcılığa iştiraki, kendisine veya başkasına haksız menfaat için kart ya da hesap kullandırmaktan ibaret olanın cezası yarı oranında indirilir.
+      - Kart veya hesap kullandırma indirimi hem basit hem nitelikli dolandırıcılıkta uygulanır; kart veya hesap başkasına ait de olabilir.
+      - İndirim; banka, aracı kurum, ödeme hizmeti sağlayıcısı ve kripto varlık hizmet sağlayıcısındaki hesapları kapsar.
+    basis:
+      - { law: '5237', article: '158', paragraphs: [4] }

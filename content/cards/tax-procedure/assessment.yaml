@@ -89,3 +89,19 @@ cards:
       - { law: '213', article: '101' }
       - { law: '213', article: '102' }
       - { law: '213', article: '103' }
+
+  - id: 14-q13
+    kind: quick
+    front: Vergide elektronik tebligat zorunluluğunun kanunda sayılması
+    changed: 2026-06-24
+    before: Kimlerin elektronik tebligat adresi kullanmak zorunda olduğunu Bakanlık belirliyordu.
+    conditions:
+      - Kurumlar vergisi mükellefleri ile kollektif ve adi komandit şirketler için vergide elektronik tebligat zorunludur.
+      - Ticari, zirai veya mesleki kazancı gerçek usulde vergilendirilenler için elektronik tebligat kural olarak zorunludur.
+      - ÖTV (II) sayılı listedeki tescile tabi bir taşıt ilk iktisapta kimin adına tescil edilirse o da kural olarak elektronik tebligata girmek zorundadır.
+    deadlines:
+      - Vergide elektronik tebligat, iletildiği günü izleyen 5. günün sonunda yapılmış sayılır; bu süre değişmemiştir.
+    notes:
+      - En az %90 engelli olanlar için elektronik tebligat zorunlu değildir; 65 yaşını dolduranlar isterlerse sistemden çıkarılır.
+    basis:
+      - { law: '213', article: '107/A', paragraphs: [1, 3, 4, 5] }

@@ -97,3 +97,23 @@ cards:
       - { law: '213', article: Ek 7 }
       - { law: '213', article: Ek 9 }
       - { law: '213', article: Ek 11 }
+
+  - id: 14-q11
+    kind: quick
+    front: Vergi aslının uzlaşma kapsamından çıkarılması
+    changed: 2024-07-28
+    before: Cezaların yanında vergi aslı üzerinde de uzlaşılabiliyordu.
+    conditions: []
+    deadlines: []
+    notes:
+      - Vergi aslı, ne tarhiyat öncesi ne de tarhiyat sonrası uzlaşmaya konu olabilir.
+      - Uzlaşma, vergi ziyaı cezasını ve kanundaki tutarı aşan usulsüzlük ile özel usulsüzlük cezalarını kapsar.
+      - Kaçakçılık fiilleriyle (VUK 359) yol açılan vergi ziyaının cezası uzlaşma dışında kalmayı sürdürür.
+      - Üzerinde uzlaşılan cezaya VUK 376 uyarınca ayrıca indirim uygulanmaz.
+      - 2 Ağustos 2024'te uzlaşma talebi bekleyen veya talep süresi dolmamış olan vergi ve cezalara eski hükümler uygulanır.
+    basis:
+      - { law: '213', article: 'Ek 1', paragraphs: [1] }
+      - { law: '213', article: 'Ek 11', paragraphs: [1] }
+      - { law: '213', article: 'Ek 9' }
+      - { law: '213', article: '376', paragraphs: [1] }
+      - { law: '213', article: 'Geçici 35' }

@@ -94,3 +94,17 @@ cards:
     basis:
       - { law: '213', article: '371' }
       - { law: '213', article: '359' }
+
+  - id: 14-q12
+    kind: quick
+    front: Kayıt dışı faaliyette vergi ziyaı cezasının artırılması
+    changed: 2024-07-28
+    before: Kayıt dışı çalışmak, vergi ziyaı cezasında ayrı bir artırım nedeni değildi.
+    conditions:
+      - Artırım için ticari, zirai veya mesleki faaliyet, zorunlu mükellefiyet kaydı yaptırılmadan vergi dairesinin bilgisi dışında yürütülmüş olmalıdır.
+    deadlines: []
+    notes:
+      - Kayıt dışı faaliyetle yol açılan vergi ziyaında ceza %50 artırılır; bir katlık ceza 1,5 kat, üç katlık ceza 4,5 kat olur.
+      - Kayıt dışılık artırımı, aynı vergi türü ve dönemi için sonradan yapılan tarhiyatların vergi ziyaı cezasına da uygulanır.
+    basis:
+      - { law: '213', article: '344', paragraphs: [1, 2, 5] }

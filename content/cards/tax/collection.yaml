@@ -127,3 +127,17 @@ cards:
       - { law: '6183', article: '15' }
       - { law: '6183', article: '16' }
       - { law: '6183', article: '10' }
+
+  - id: 13-q11
+    kind: quick
+    front: Kamu alacaklarında azami tecil süresinin 72 aya çıkarılması
+    changed: 2026-05-21
+    before: Çok zor durumdaki borçlunun kamu borcu en çok 36 ay tecil edilebiliyordu.
+    conditions:
+      - Tecil için vadede ödeme, haciz veya satış borçluyu çok zor duruma düşürecek olmalı ve borçlu yazılı istemde bulunmalıdır.
+    deadlines:
+      - Çok zor durum nedeniyle tecilde (AATUHK 48) süre en çok 72 aydır; kural olarak tecil faizi alınır.
+    notes:
+      - Tecilde teminatsız tutar sınırı da yükseltilmiştir; sınırı aşan borçta, aşan kısmın yarısı kadar teminat gösterilir.
+    basis:
+      - { law: '6183', article: '48', paragraphs: [1, 2] }

@@ -75,3 +75,18 @@ cards:
       - { law: '5520', article: '1' }
       - { law: '5520', article: '2' }
       - { law: '5520', article: '3' }
+
+  - id: 13-q12
+    kind: quick
+    front: Dördüncü geçici vergi döneminin geri getirilmesi
+    changed: 2025-12-04
+    before: Geçici vergi yalnızca hesap döneminin ilk dokuz ayı için, üç dönem hâlinde ödeniyordu.
+    conditions: []
+    deadlines: []
+    notes:
+      - Ticari kazançta ve serbest meslek kazancında geçici vergi, yılın son üç ayı dâhil üçer aylık dört dönem için ödenir.
+      - Kurumlar vergisi mükellefleri de geçici vergiyi üçer aylık dört dönem için öder.
+      - Dördüncü geçici vergi dönemi, 1 Ocak 2025'ten itibaren başlayan vergilendirme dönemlerinin kazançlarına uygulanır.
+    basis:
+      - { law: '193', article: 'Mükerrer 120', paragraphs: [1] }
+      - { law: '5520', article: '32', paragraphs: [2] }
