@@ -121,9 +121,9 @@ cards:
 
   - id: 08-q34
     kind: quick
-    front: İstinafta yeniden kurulan hükme karşı temyiz yolunun genişlemesi
+    front: İstinafta yeniden kurulan hükmün temyizinde yeni parasal ölçü
     changed: 2026-07-16
-    before: Değeri temyiz sınırını geçmeyen davada, istinaf kabul edilip yeniden hüküm kurulsa da karar kesindi.
+    before: Anayasa Mahkemesinin Mayıs 2026'da yürürlüğe giren iptaline kadar, değeri temyiz sınırını geçmeyen davada istinafta yeniden kurulan hüküm de kesindi.
     conditions:
       - Yeni kural, bölge adliye mahkemesi istinafı kısmen veya tamamen kabul edip esas hakkında yeniden karar verdiğinde uygulanır.
       - İstinafta yeniden kurulan hükmün temyizi için, kabul edilen veya reddedilen kısmın istinaf sınırını aşması parasal yönden kural olarak yeterlidir.
@@ -145,7 +145,7 @@ cards:
     notes:
       - İstinaf, temyiz ve temyizde duruşma için, dava açıldığı gün geçerli olan parasal sınırlara bakılır.
       - Senetle ispat sınırında ölçü değişmemiştir; hukuki işlemin yapıldığı tarihteki tutar uygulanır.
-      - İcra mahkemesi kararlarının istinaf ve temyizinde de artık şikâyet veya dava tarihindeki parasal sınır uygulanır.
+      - İcra mahkemesi kararlarının istinaf ve temyizinde de 25 Aralık 2025'ten beri şikâyet veya dava tarihindeki parasal sınır uygulanır.
     basis:
       - { law: '6100', article: 'Ek 1', paragraphs: [2] }
       - { law: '2004', article: 'Ek 1', paragraphs: [2] }

@@ -110,9 +110,9 @@ cards:
 
   - id: 08-q33
     kind: quick
-    front: Aynı yargı çevresindeki birleştirme kararına istinaf yolunun açılması
+    front: Aynı yargı çevresindeki birleştirme kararının hükümden önce istinafı
     changed: 2026-07-16
-    before: Aynı yargı çevresindeki birleştirme kararı öteki mahkemeyi hemen bağlar, ancak hükümle birlikte istinaf edilebilirdi.
+    before: Aynı yargı çevresindeki birleştirme kararı yalnız hükümle birlikte istinaf edilebilirdi; 2025'teki iptale kadar öteki mahkemeyi de hemen bağlardı.
     conditions: []
     deadlines: []
     notes:

@@ -146,7 +146,7 @@ cards:
     conditions:
       - Anonim şirkette yönetim kurulu üyelerinin çoğunluğu yazılı olarak isterse başkan, kurulu toplantıya çağırmak zorundadır.
     deadlines:
-      - Çağrı, toplantı çoğunluğun isteminin başkana ulaşmasından itibaren en geç 30 gün içinde yapılacak biçimde olmalıdır.
+      - Başkan, üye çoğunluğunun istemi kendisine ulaştıktan sonra en geç 30 gün içinde toplanmak üzere kurulu çağırmalıdır.
     notes:
       - Kurul süresinde çağrılmazsa ya da başkana veya vekiline ulaşılamazsa istemde bulunan çoğunluk çağrıyı kendisi yapabilir.
       - Esas sözleşme, yönetim kurulu için başka bir çağrı usulü öngörebilir.

@@ -106,7 +106,7 @@ cards:
     kind: quick
     front: Miras kalan taşınmazın satışında ilk artırmanın mirasçılara ayrılması
     changed: 2026-07-16
-    before: Miras kalan taşınmazda da artırmanın yalnız paydaşlar arasında yapılması, hepsinin rızasına bağlıydı.
+    before: Miras kalan taşınmazın satışında ilk artırmanın yalnız mirasçılar arasında yapılması zorunlu değildi.
     conditions:
       - Mirasçılara özgü artırma için, taşınmazdaki ortaklığın satış yoluyla giderilmesine karar verilmiş olmalıdır.
       - Mirasçılara özgü artırma için maliklerin hepsi taşınmazı mirasla edinmiş olmalı, mirasçılar dışında malik bulunmamalıdır.
@@ -125,8 +125,8 @@ cards:
     conditions: []
     deadlines: []
     notes:
-      - En yüksek teklifi verip bedeli süresinde yatırmayana, icra dairesi veya satış memuru teklifinin %5'i kadar idari para cezası verir.
-      - Bedeli süresinde yatırmayan alıcı, teminatını da geri alamaz.
+      - İcra dairesi veya satış memuru, en yüksek teklifi verip bedeli süresinde yatırmayana teklifinin %5'i kadar idari para cezası verir.
+      - Bedeli süresinde yatırmayan alıcı, eskiden olduğu gibi teminatını da geri alamaz.
       - Bedeli yatırmayan, satışı isteyen alacaklıysa muhammen bedelin %10'u alacağından düşülür; o satışın masrafı da kendi üzerinde kalır.
       - Ortaklığın giderilmesi satışında bedeli yatırmayan alıcı paydaşsa teminatının tamamı, payları oranında öteki paydaşlara ödenir.
     basis:

@@ -99,6 +99,6 @@ cards:
       - Çalışma gücü kaybı ve destekten yoksun kalmada, kazancın bilindiği dönemin tazminatına olay tarihinden itibaren kanuni faiz işler.
       - Çalışma gücü kaybı ve destekten yoksun kalmada, kazancın bilinemediği dönemin tazminatına karar tarihinden itibaren kanuni faiz işler.
       - Bu tazminatlar için tahkikat başlayana dek ifa amacıyla yapılan ödeme, ödeme tarihine göre hesaplanan tazminattan oransal olarak düşülür.
-      - Yeni faiz ve mahsup kuralları 31 Temmuz 2026'da yürürlüğe girmiştir.
+      - Yeni faiz ve mahsup kuralları 31 Temmuz 2026'da yürürlüğe girmiştir; daha önce meydana gelen olaylara uygulanmaz.
     basis:
       - { law: '6098', article: '55', paragraphs: [3, 4] }

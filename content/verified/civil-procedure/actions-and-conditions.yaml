@@ -77,3 +77,11 @@
   item: 81dc34d63fcc3036
   readBy: model-11b
   readOn: 2027-01-08
+08-q31:
+  articles:
+    6100/109: 4fa1dc7661b84b57
+    6100/107: 3dee62460988fd21
+    6100/141: 87d2c97bea84103e
+  item: 620796336a16e032
+  readBy: model-ch1
+  readOn: 2027-01-09

@@ -92,3 +92,13 @@
   item: d3c2c8696622aeb7
   readBy: model-12b
   readOn: 2027-01-08
+08-q34:
+  articles:
+    6100/362: cbe6fe3909130351
+    6100/341: c585dcecd1dabb19
+  fault: 'misleading: the title and `before` credit the July 2026 law with opening cassation; the Constitutional Court had opened it from 21 May 2026, and the law set its limits.'
+08-q35:
+  articles:
+    6100/Ek 1: e538251c3c428942
+    2004/Ek 1: 904c283616207191
+  fault: 'misleading: the enforcement-court rule stands under the date 4 June 2025, but came with Law 7571, in force 25 December 2025.'

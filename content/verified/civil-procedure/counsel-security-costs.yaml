@@ -80,3 +80,9 @@
   item: 27035ef0bb6f2f05
   readBy: model-11b
   readOn: 2027-01-08
+08-q36:
+  articles:
+    6100/326: 7fb6b10160080ef3
+  item: de3e4e6b15eb2a80
+  readBy: model-ch1
+  readOn: 2027-01-09

@@ -63,3 +63,18 @@
   item: 7d6f46944dc3b7ee
   readBy: model-12b
   readOn: 2027-01-08
+08-q38:
+  articles:
+    6325/18/A: bbd957a53d91034d
+    7036/3: a9367f047181768c
+    6502/73/A: b7d32a5e2e1cd46b
+  item: 54bfed6c21f9bf85
+  readBy: model-ch1
+  readOn: 2027-01-09
+08-q39:
+  articles:
+    6325/17/B: 2314605a155c95d0
+    6325/18/B: 6ab5f05d2e152b78
+  item: 6b06b151357b331c
+  readBy: model-ch1
+  readOn: 2027-01-09

@@ -90,3 +90,13 @@
   item: 6a83545aa4272147
   readBy: model-11b
   readOn: 2027-01-08
+08-q37:
+  articles:
+    6100/43: cc312f35f5703d97
+    6100/44: 1d991eb07ded1479
+    6100/337: 2a22b81e9c68fc74
+    6100/346: 29468d8433dce3e8
+    6100/398: b5bafb53834ba05f
+  item: 464272e4a22685eb
+  readBy: model-ch1
+  readOn: 2027-01-09

@@ -100,3 +100,14 @@
   item: 946581016d252fe4
   readBy: model-c2
   readOn: 2027-01-08
+08-q32:
+  articles:
+    6100/147: e69dddcb7e4c03d6
+  item: 307777a5c46891e6
+  readBy: model-ch1
+  readOn: 2027-01-09
+08-q33:
+  articles:
+    6100/168: 076252d842ff4c7a
+    6100/166: 20280607ce78d007
+  fault: 'misleading: `before` dates the end of the immediate binding effect to July 2026, but it was annulled with effect from 25 September 2025; its "ancak" reads as either "but" or "only".'

@@ -83,3 +83,17 @@
   item: ece17ee45ac382d8
   readBy: model-05b
   readOn: 2027-01-08
+05-q43:
+  articles:
+    4721/407: 87ccb53ee55bef84
+    4721/471: 8e217388668e6126
+  item: fe3b54cd37e47407
+  readBy: model-ch1
+  readOn: 2027-01-09
+05-q44:
+  articles:
+    4721/444: 9b3f09daf6476d27
+    4721/440: 8f5ed910f54c4698
+  item: 4df3d059ac30a643
+  readBy: model-ch1
+  readOn: 2027-01-09

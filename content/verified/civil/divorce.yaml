@@ -127,3 +127,9 @@
   item: a0f2082bb268f70c
   readBy: model-c1
   readOn: 2027-01-08
+05-q40:
+  articles:
+    4721/166: b7dce3e6de040197
+  item: 646bbe06acd06d6c
+  readBy: model-ch1
+  readOn: 2027-01-09

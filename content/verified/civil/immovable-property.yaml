@@ -80,3 +80,10 @@
   item: 9e60867394ce2f5d
   readBy: model-06b
   readOn: 2027-01-08
+05-q45:
+  articles:
+    4721/733: a38e9dcd216b2a4a
+    4721/Geçici 1: 22adfe0008b162c7
+  item: 540f664f43a835b9
+  readBy: model-ch1
+  readOn: 2027-01-09

@@ -67,3 +67,10 @@
   item: 62ac706a48e0a833
   readBy: model-06b
   readOn: 2027-01-08
+05-q46:
+  articles:
+    634/70: caafd0a1629b682e
+    634/28: d72f082f168c01fa
+  item: aa4afa08f708b22f
+  readBy: model-ch1
+  readOn: 2027-01-09

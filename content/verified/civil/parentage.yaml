@@ -88,3 +88,16 @@
   item: 4536a7e0562987f1
   readBy: model-c1
   readOn: 2027-01-08
+05-q41:
+  articles:
+    4721/286: 0edc790c5bdb0b37
+    4721/289: 95335cb1043a4b1d
+  item: 54fdf0072282caee
+  readBy: model-ch1
+  readOn: 2027-01-09
+05-q42:
+  articles:
+    4721/314: d6fb14edb83179a4
+  item: e8a03283f1040410
+  readBy: model-ch1
+  readOn: 2027-01-09

@@ -43,3 +43,9 @@
   item: a304b60160441dbf
   readBy: model-04b
   readOn: 2027-01-08
+05-q39:
+  articles:
+    4721/27: 65eb71c2cc2da437
+  item: 22dbb211ffe90719
+  readBy: model-ch1
+  readOn: 2027-01-09

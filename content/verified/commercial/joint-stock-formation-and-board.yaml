@@ -93,3 +93,19 @@
   item: 7200481f59c06bbf
   readBy: model-10b
   readOn: 2027-01-08
+07-q31:
+  articles:
+    6102/366: abfb488ab1660a82
+  item: 4acc876071ba6525
+  readBy: model-ch1
+  readOn: 2027-01-09
+07-q32:
+  articles:
+    6102/375: 0b8a449109959fbf
+  item: 9c6090c69e16190d
+  readBy: model-ch1
+  readOn: 2027-01-09
+07-q33:
+  articles:
+    6102/392: e812904abf3294fa
+  fault: 'language: in the 30-day line "toplantı çoğunluğun" reads as the meeting quorum, so the sentence does not parse.'

@@ -77,3 +77,10 @@
   item: e2a6b633a0077043
   readBy: model-10b
   readOn: 2027-01-08
+07-q34:
+  articles:
+    6102/616: 484835cfd7921f28
+    6102/621: c46a844f9a59156c
+  item: 147618866c557d92
+  readBy: model-ch1
+  readOn: 2027-01-09

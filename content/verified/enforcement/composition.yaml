@@ -70,3 +70,9 @@
   item: c5e7a6e7112b990b
   readBy: model-audit-a3
   readOn: 2027-01-09
+09-q24:
+  articles:
+    2004/297: 85590b4a3d7f93fb
+  item: 4282d581e3edbb9d
+  readBy: model-ch1
+  readOn: 2027-01-09

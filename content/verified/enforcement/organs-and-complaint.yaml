@@ -74,3 +74,15 @@
   item: e2afec436a098e32
   readBy: model-13b
   readOn: 2027-01-08
+09-q19:
+  articles:
+    2004/363: c9a630a0b20abec4
+    2004/364: 1544b7dfdc260660
+    2004/353: 547ecfe22b174b0f
+    2004/164: 2deb0a2c171ec6b2
+    2004/182: e8f798434f3f9b11
+    2004/254: e5c5749e0e8d68b9
+    2004/308/a: eb69459e95d9dc2a
+  item: d3dfceff8e8b5607
+  readBy: model-ch1
+  readOn: 2027-01-09

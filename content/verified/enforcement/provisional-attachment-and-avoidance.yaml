@@ -71,3 +71,9 @@
     2004/283: 6b8a6fe473df9a1e
     2004/284: 5accbf751d9d0fe4
   fault: 'misleading: the last note makes any defendant who parted with the asset pay its value, without the exception in İİK 283/6 (a good-faith donee returns only what is left at the time of the action), though the card covers gifts. Also, "durumu bilmediğini" reads as not knowing that the debt was not yet due; the defence in 279/2 is not knowing the financial condition of the debtor, which the card never mentions.'
+09-q23:
+  articles:
+    2004/278: 36dbcb9ddff3ae4c
+  item: 908032f731229272
+  readBy: model-ch1
+  readOn: 2027-01-09

@@ -63,3 +63,17 @@
   item: 6b6e4117bec17530
   readBy: model-13b
   readOn: 2027-01-08
+09-q20:
+  articles:
+    2004/114: 3f05d59c9a493b48
+  fault: 'misleading: `before` says an auction among heirs always needed the consent of all; TMK 651/3 lets the judge order one when they disagree.'
+09-q21:
+  articles:
+    2004/114: 3f05d59c9a493b48
+  fault: 'misleading: loss of the deposit is listed as a new sanction, but İİK 115/3 has had it since 2021; "satış memuru teklifinin" reads as the bid of the officer.'
+09-q22:
+  articles:
+    2004/134: 1bc4d47e2b309c4f
+  item: fbe1c6df8c304584
+  readBy: model-ch1
+  readOn: 2027-01-09

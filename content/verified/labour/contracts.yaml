@@ -51,3 +51,9 @@
   item: 3bf3b9d7f6ebf883
   readBy: model-17b
   readOn: 2027-01-08
+12-q20:
+  articles:
+    4857/109: 941f1a0f7cc8419f
+  item: 9ecff206257112a8
+  readBy: model-ch1
+  readOn: 2027-01-09

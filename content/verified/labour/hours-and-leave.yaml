@@ -78,3 +78,23 @@
   item: dbc9d70343657a0e
   readBy: model-17b
   readOn: 2027-01-08
+12-q17:
+  articles:
+    4857/74: 5e7e71774ef40ee2
+    5510/18: 7b7f9a438d1a0400
+  item: 5f3be2ef8af05faf
+  readBy: model-ch1
+  readOn: 2027-01-09
+12-q18:
+  articles:
+    4857/Ek 2: 9996f2515a191822
+    4857/74: 5e7e71774ef40ee2
+  item: 6a28efd6a96832f0
+  readBy: model-ch1
+  readOn: 2027-01-09
+12-q19:
+  articles:
+    4857/46: ace3efcf600af8e4
+  item: e510cb45b8cc7623
+  readBy: model-ch1
+  readOn: 2027-01-09

@@ -62,3 +62,9 @@
   item: e52767ed7ba91ba5
   readBy: model-07b
   readOn: 2027-01-08
+06-q32:
+  articles:
+    3095/1: f69f9c26f3cbe0f1
+  item: 87736c0b9ef661ab
+  readBy: model-ch1
+  readOn: 2027-01-09

@@ -80,3 +80,7 @@
   item: c10532cb5144c584
   readBy: model-audit-a2
   readOn: 2027-01-09
+06-q31:
+  articles:
+    6098/55: 5fde8f053ab2233f
+  fault: 'misleading: gives the day of entry into force but not that earlier events stay under the old rule (Law 7589, provisional article 1/9).'

@@ -74,3 +74,9 @@
     5718/26: 1171cf30e16e840e
     5718/27: ef1b65e05533b28a
   fault: 'misleading: the first note omits that MÖHUK 24/4 takes the habitual residence at the time the contract was made; read alone, it leaves the date of the action to apply, the default of MÖHUK 3 that the general-part card teaches.'
+19-q09:
+  articles:
+    5718/27: ef1b65e05533b28a
+  item: ef2ec55c426ec2ed
+  readBy: model-ch1
+  readOn: 2027-01-09
