@@ -1,29 +1,47 @@
-import * as Notifications from 'expo-notifications';
 import { createPhoneReminders } from '../../src/services/ReminderService';
-import { launch, openHome, tap } from '../support/screens';
+import { isShown, launch, openHome, setForeground, tap, the } from '../support/screens';
 
-// A stand-in built from the library's documentation: a request replaces an earlier one with its identifier.
+let mockPhone;
+
+// A stand-in for Android 13, built from the library's source. The constants are the library's own.
 jest.mock('expo-notifications', () => {
-  const requests = new Map();
-  const channels = new Set();
-  let status = 'undetermined';
+  const { AndroidImportance, PermissionStatus, SchedulableTriggerInputTypes } =
+    jest.requireActual('expo-notifications');
+  const getPermissionsAsync = async () => ({
+    status: mockPhone.isGranted && mockPhone.isEnabled ? 'granted' : 'denied',
+    granted: mockPhone.isGranted,
+  });
   return {
-    AndroidImportance: { DEFAULT: 5 },
-    SchedulableTriggerInputTypes: { DAILY: 'daily' },
-    setNotificationChannelAsync: async (id) => channels.add(id),
-    getPermissionsAsync: async () => ({ status, granted: status === 'granted' }),
-    requestPermissionsAsync: async () => {
-      status = channels.size > 0 ? 'granted' : 'denied';
-      return { status, granted: status === 'granted' };
+    AndroidImportance,
+    PermissionStatus,
+    SchedulableTriggerInputTypes,
+    getNotificationChannelAsync: async (id) => {
+      const channel = mockPhone.channels.get(id) ?? null;
+      return channel && !mockPhone.isChannelOn ? { ...channel, importance: AndroidImportance.NONE } : channel;
     },
-    scheduleNotificationAsync: async (request) => requests.set(request.identifier ?? requests.size, request),
-    cancelScheduledNotificationAsync: async (id) => requests.delete(id),
-    getAllScheduledNotificationsAsync: async () => [...requests.values()],
+    setNotificationChannelAsync: async (id, channel) => mockPhone.channels.set(id, channel),
+    getPermissionsAsync,
+    requestPermissionsAsync: () => {
+      mockPhone.isGranted = mockPhone.channels.size > 0;
+      return getPermissionsAsync();
+    },
+    scheduleNotificationAsync: async (request) =>
+      mockPhone.requests.set(request.identifier ?? mockPhone.requests.size, request),
+    cancelScheduledNotificationAsync: async (id) => mockPhone.requests.delete(id),
   };
 });
 
-const triggers = async () =>
-  (await Notifications.getAllScheduledNotificationsAsync()).map(({ trigger }) => trigger);
+beforeEach(() => {
+  mockPhone = {
+    requests: new Map(),
+    channels: new Map(),
+    isGranted: false,
+    isEnabled: true,
+    isChannelOn: true,
+  };
+});
+
+const triggers = () => [...mockPhone.requests.values()].map(({ trigger }) => trigger);
 
 test('scenario 16: six launches and two changes leave one reminder, at the last time', async () => {
   const services = await openHome({ reminders: createPhoneReminders() });
@@ -31,8 +49,29 @@ test('scenario 16: six launches and two changes leave one reminder, at the last 
     await launch(services);
     if (change) await tap('tile-settings', 'edit-time', change);
   }
-  expect(await triggers()).toEqual([{ type: 'daily', hour: 21, minute: 55, channelId: 'daily-reminder' }]);
+  expect(triggers()).toEqual([{ type: 'daily', hour: 21, minute: 55, channelId: 'daily-reminder' }]);
 
   await tap('tile-settings', 'reminder-switch');
-  expect(await triggers()).toEqual([]);
+  expect(triggers()).toEqual([]);
+});
+
+test.each([
+  ["the app's notifications", 'isEnabled'],
+  ["the reminder's channel", 'isChannelOn'],
+])('with %s switched off in the system, the switch stays off and says why', async (_, systemSwitch) => {
+  await openHome({ reminders: createPhoneReminders() });
+  await tap('tile-settings');
+  mockPhone[systemSwitch] = false;
+  await setForeground(true);
+  expect(the('reminder-switch')).not.toBeChecked();
+
+  await tap('reminder-switch');
+  expect(the('reminder-switch')).not.toBeChecked();
+  expect(isShown('reminder-hint')).toBe(true);
+  expect(triggers()).toEqual([]);
+
+  mockPhone[systemSwitch] = true;
+  await tap('reminder-switch');
+  expect(isShown('reminder-hint')).toBe(false);
+  expect(triggers()).toHaveLength(1);
 });
