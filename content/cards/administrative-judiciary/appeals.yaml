@@ -124,9 +124,9 @@ cards:
 
   - id: 04-q11
     kind: quick
-    front: Bölge idare mahkemesinin kaldırma üzerine verdiği karara temyiz yolu
+    front: İdari istinafta kaldırma sonrası temyiz yolunun genişletilmesi
     changed: 2026-07-16
-    before: İYUK 46, bölge idare mahkemesi kararlarını yalnızca tek tek saydığı davalarda temyize açıyordu.
+    before: Kaldırıp yeniden karar verme, yalnızca konusu belli bir parasal aralıkta kalan davalarda başlı başına temyiz yolunu açıyordu.
     conditions:
       - Bölge idare mahkemesi ilk derece kararını kaldırıp yeniden karar verirse, dava İYUK 46/1'de sayılmasa da kural olarak temyiz yolu açıktır.
     deadlines:

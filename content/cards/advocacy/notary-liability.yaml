@@ -71,7 +71,7 @@ cards:
     conditions: []
     deadlines:
       - Noterin meslekten çıkarma gerektirmeyen eyleminde, öğrenmenin üzerinden 3 yıl geçince kural olarak disiplin soruşturması açılamaz.
-      - Noterin meslekten çıkarma gerektirmeyen eyleminde, eylemin üzerinden 5 yıl geçince kural olarak disiplin cezası verilemez.
+      - Noterin eyleminin üzerinden 5 yıl geçince kural olarak disiplin cezası verilemez.
       - Noterin eylemi için ceza soruşturması veya kovuşturması da açılmışsa disiplinde ceza kanunlarındaki zamanaşımı süreleri geçerlidir.
     notes:
       - Disiplin cezası kesinleştikten sonra 5 yıl içinde yeni disiplin suçu işleyen notere, yeni fiilin cezasının bir derece ağırı verilir.

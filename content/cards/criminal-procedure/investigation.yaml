@@ -108,7 +108,7 @@ cards:
     kind: quick
     front: Çocuklarda zorunlu sosyal inceleme ve yeni iddianame iadesi nedeni
     changed: 2026-08-08
-    before: Sosyal inceleme her yaştaki çocuk için takdire bağlıydı; eksikliği iade nedenleri arasında sayılmıyordu.
+    before: Kanunda yaşa bağlı bir sosyal inceleme zorunluluğu yer almıyor, incelemenin eksikliği iade nedenleri arasında ayrıca sayılmıyordu.
     conditions: []
     deadlines: []
     notes:

@@ -61,7 +61,7 @@ cards:
       - Ceza verilmeyen akıl hastası, ağırlaştırılmış müebbet veya müebbet hapis gerektiren suçta sağlık kurumunda en az 1 yıl kalır.
       - Ceza verilmeyen akıl hastası, üst sınırı 10 yılı aşan süreli hapis gerektiren suçta sağlık kurumunda en az 6 ay kalır.
     notes:
-      - Akıl hastalığı yönlendirme yeteneğini önemli derecede olmaksızın azaltan faile hem ceza verilir hem akıl hastalarına özgü güvenlik tedbiri uygulanır.
+      - Kısmi akıl hastasına (TCK 32/2) hem ceza verilir hem akıl hastalarına özgü güvenlik tedbiri uygulanır.
     basis:
       - { law: '5237', article: '32' }
       - { law: '5237', article: '57', paragraphs: [2] }

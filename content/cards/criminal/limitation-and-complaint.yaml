@@ -168,9 +168,9 @@ cards:
 
   - id: 10-q28
     kind: quick
-    front: Hakaretin uzlaştırmadan çıkarılıp önödemeye alınması
+    front: Hakarette uzlaştırma yasağının ve önödemenin genişletilmesi
     changed: 2025-12-24
-    before: Hakaretin temel şekli önödemeye değil, uzlaştırmaya tabiydi.
+    before: Hakaretin temel şekli uzlaştırmaya tabiydi; iletiyle hakaret ise Kasım 2024'te uzlaştırmadan çıkarılıp önödemeye alınmıştı.
     conditions: []
     deadlines: []
     notes:

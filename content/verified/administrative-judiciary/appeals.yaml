@@ -69,3 +69,25 @@
   item: a831c390c65e22be
   readBy: model-02b
   readOn: 2027-01-08
+04-q11:
+  articles:
+    2577/46: 050c54e40dbcb3a4
+  amended:
+    2577/46: 2026-07-16
+  fault: 'misleading: the title and before present the route as new in 2026, but the repealed 46/1-c (2024) already allowed temyiz after a reversal in cases within a band of value; it was widened.'
+04-q12:
+  articles:
+    2577/45: 39c391f2ed1c34b8
+  amended:
+    2577/45: 2026-07-16
+  item: c52f4c4e16c68375
+  readBy: model-ch2
+  readOn: 2027-01-09
+04-q13:
+  articles:
+    2577/Ek 1: 62a1bd0ef46eebbc
+  amended:
+    2577/Ek 1: 2025-06-04
+  item: 8b41d7469645b28c
+  readBy: model-ch2
+  readOn: 2027-01-09

@@ -88,3 +88,11 @@
   item: c1eb1e32513f52ad
   readBy: model-02b
   readOn: 2027-01-08
+04-q14:
+  articles:
+    2576/7: e4d8ef153e1fc4c6
+  amended:
+    2576/7: 2026-07-16
+  item: 4c1030ec713188d9
+  readBy: model-ch2
+  readOn: 2027-01-09

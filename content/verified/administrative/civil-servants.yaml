@@ -123,3 +123,19 @@
   item: d7c267a35b5aacab
   readBy: model-c1
   readOn: 2027-01-08
+03-q19:
+  articles:
+    657/56: a0b99d720ee8ee63
+  amended:
+    657/56: 2026-01-23
+  item: 3c512e045f8c29ff
+  readBy: model-ch2
+  readOn: 2027-01-09
+03-q20:
+  articles:
+    657/127: 188f05f7eccc58ca
+  amended:
+    657/127: 2026-01-23
+  item: bddf36fa5205f7b8
+  readBy: model-ch2
+  readOn: 2027-01-09

@@ -82,3 +82,13 @@
   item: e8baac5e0182126a
   readBy: model-03b
   readOn: 2027-01-08
+03-q21:
+  articles:
+    2942/10: a9077f96b08daa1b
+    2942/14: 4f89a4c8c4bee000
+  amended:
+    2942/10: 2026-02-12
+    2942/14: 2024-12-25
+  item: 127963d81a21bb60
+  readBy: model-ch2
+  readOn: 2027-01-09

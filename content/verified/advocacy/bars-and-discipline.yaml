@@ -87,3 +87,29 @@
   item: 91c07fa41569a6bf
   readBy: model-audit-a6
   readOn: 2027-01-09
+15-q25:
+  articles:
+    1136/135: 1fa8c024907f9d41
+    1136/160: f14618c5b93b3887
+  amended:
+    1136/135: 2025-12-24
+    1136/160: 2025-12-24
+  item: 600f4a8e20fe6ec6
+  readBy: model-ch2
+  readOn: 2027-01-09
+15-q26:
+  articles:
+    1136/136: 1a28e1d9dc42fa5d
+  amended:
+    1136/136: 2025-12-24
+  item: 27a064dbadd92b12
+  readBy: model-ch2
+  readOn: 2027-01-09
+15-q27:
+  articles:
+    1136/159: d9b11906da7015cc
+  amended:
+    1136/159: 2025-12-24
+  item: 7f2219fbf38fb2db
+  readBy: model-ch2
+  readOn: 2027-01-09

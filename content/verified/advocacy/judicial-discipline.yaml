@@ -110,3 +110,11 @@
   item: e07cbb69d97fc381
   readBy: model-21b
   readOn: 2027-01-08
+15-q29:
+  articles:
+    2802/63: 90696f541802bf3c
+  amended:
+    2802/63: 2026-07-16
+  item: a2578ce206b55e98
+  readBy: model-ch2
+  readOn: 2027-01-09

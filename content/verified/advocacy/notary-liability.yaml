@@ -92,3 +92,9 @@
   item: e28fd5667b1d2292
   readBy: model-audit-a6
   readOn: 2027-01-09
+15-q28:
+  articles:
+    1512/127: 2ff7aef08d336fe5
+  amended:
+    1512/127: 2025-06-04
+  fault: 'misleading: the exception for acts that call for dismissal is attached to the five-year limit too; 127/3 states it only for the three-year limit.'

@@ -77,3 +77,40 @@
   item: 5843848599c72d51
   readBy: model-16b
   readOn: 2027-01-08
+11-q19:
+  articles:
+    5271/273: 9c8f86a911e8b687
+    5271/291: 9e59b7c97eeee557
+    5271/268: 0e8cdddb434791e4
+    5271/173: 4594cfa43b95d6bd
+    5271/41: 44c22164cacc96ac
+    5271/Geçici 6: 23608043259674d7
+  amended:
+    5271/273: 2024-03-02
+    5271/291: 2024-03-02
+    5271/268: 2024-03-02
+    5271/173: 2024-03-02
+    5271/41: 2024-03-02
+    5271/Geçici 6: 2024-03-02
+  item: d0ae4c7c25f1bf57
+  readBy: model-ch2
+  readOn: 2027-01-09
+11-q20:
+  articles:
+    5271/308: ad1eb6f195f30980
+    5271/308/A: 652e2bc48b283810
+  amended:
+    5271/308: 2026-07-16
+    5271/308/A: 2024-03-02
+  item: cb312ba6df577d8c
+  readBy: model-ch2
+  readOn: 2027-01-09
+11-q21:
+  articles:
+    5271/280: e9c5b0590e63a4cd
+    5271/289: d372e60f4cd452be
+  amended:
+    5271/280: 2025-12-24
+  item: 2cc9881b2a7966a3
+  readBy: model-ch2
+  readOn: 2027-01-09

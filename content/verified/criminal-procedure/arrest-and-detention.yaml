@@ -113,3 +113,15 @@
   item: 2d5ac0fd107038da
   readBy: model-audit-a5
   readOn: 2027-01-09
+11-q29:
+  articles:
+    5271/141: 93fea056efc52f07
+    5271/142: c6857318cfd8867f
+    5271/Geçici 6: 23608043259674d7
+  amended:
+    5271/141: 2024-03-02
+    5271/142: 2024-03-02
+    5271/Geçici 6: 2024-03-02
+  item: 433c5820d28d7578
+  readBy: model-ch2
+  readOn: 2027-01-09

@@ -81,3 +81,17 @@
   item: ff7cf0e03beee88a
   readBy: model-15b
   readOn: 2027-01-08
+11-q24:
+  articles:
+    5235/12: 93587254c6d84fc6
+    5235/11: a3d7f1c1fcfaf8e2
+    5235/14: c15e4b79053e6700
+    5235/Geçici 7: 7f51f99b757d6266
+    5237/158: d292aa82b6c64004
+  amended:
+    5235/12: 2025-12-24
+    5235/Geçici 7: 2025-12-24
+    5237/158: 2026-07-16
+  item: 8e886b191f51643f
+  readBy: model-ch2
+  readOn: 2027-01-09

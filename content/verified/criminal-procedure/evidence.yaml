@@ -67,3 +67,11 @@
   item: 0320be6167f93126
   readBy: model-15b
   readOn: 2027-01-08
+11-q30:
+  articles:
+    5271/80: f061fc182a29f622
+  amended:
+    5271/80: 2026-07-16
+  item: 824542f10044d4e3
+  readBy: model-ch2
+  readOn: 2027-01-09

@@ -76,3 +76,13 @@
   item: dde3dacc9bc95f62
   readBy: model-16b
   readOn: 2027-01-08
+11-q26:
+  articles:
+    5271/174: 7c80f868a963548a
+    5395/35: 56edcbb952890a50
+    5395/3: f1c8ac21818b0cf8
+  amended:
+    5271/174: 2026-08-08
+    5395/35: 2026-08-08
+    5395/3: 2026-08-08
+  fault: 'misleading: before says the social inquiry was discretionary at every age; true of the statute only, as the implementing regulation already required it at ages 12 to 15.'

@@ -78,3 +78,11 @@
   item: 02300b5d4cebb064
   readBy: model-16b
   readOn: 2027-01-08
+11-q25:
+  articles:
+    5271/128/A: dbb06b1245745403
+  amended:
+    5271/128/A: 2025-12-24
+  item: 419b82f0b7220577
+  readBy: model-ch2
+  readOn: 2027-01-09

@@ -57,3 +57,23 @@
   item: e00c2ea19fdd5355
   readBy: model-16b
   readOn: 2027-01-08
+11-q27:
+  articles:
+    5271/254: 7093720b873415e5
+    5271/253: d48f3d241f00f1e3
+  amended:
+    5271/254: 2024-11-07
+    5271/253: 2026-08-08
+  item: 6194bdaf20259b5f
+  readBy: model-ch2
+  readOn: 2027-01-09
+11-q28:
+  articles:
+    5271/251: e37ae481e3acd1ce
+    5271/250: bf4531bd7ddf69c0
+  amended:
+    5271/251: 2024-11-05
+    5271/250: 2025-12-24
+  item: 25e423b4de89b048
+  readBy: model-ch2
+  readOn: 2027-01-09

@@ -75,3 +75,23 @@
   item: 0c8545334323e8c9
   readBy: model-16b
   readOn: 2027-01-08
+11-q22:
+  articles:
+    5271/231: 696e4e097db69819
+    5271/251: e37ae481e3acd1ce
+    5271/Geçici 6: 23608043259674d7
+  amended:
+    5271/231: 2026-07-16
+    5271/251: 2024-11-05
+    5271/Geçici 6: 2024-03-02
+  item: 1511dfa26794e175
+  readBy: model-ch2
+  readOn: 2027-01-09
+11-q23:
+  articles:
+    5271/231: 696e4e097db69819
+  amended:
+    5271/231: 2026-07-16
+  item: 4779786366b94b83
+  readBy: model-ch2
+  readOn: 2027-01-09

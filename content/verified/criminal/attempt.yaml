@@ -50,3 +50,11 @@
   item: 2b06e664779fd84a
   readBy: model-14b
   readOn: 2027-01-08
+10-q27:
+  articles:
+    5237/35: 1ff56df5688a62fa
+  amended:
+    5237/35: 2025-06-04
+  item: 0cfbb1cbba91d225
+  readBy: model-ch2
+  readOn: 2027-01-09

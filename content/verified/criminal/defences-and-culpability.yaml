@@ -79,3 +79,19 @@
   item: 52d01d116676ae0b
   readBy: model-14b
   readOn: 2027-01-08
+10-q25:
+  articles:
+    5237/31: 30b388bd1e16d6a0
+  amended:
+    5237/31: 2026-08-08
+  item: ed21dd6daafb4b05
+  readBy: model-ch2
+  readOn: 2027-01-09
+10-q26:
+  articles:
+    5237/32: 356dd6faa24b2dff
+    5237/57: e318f6ed9f436769
+  amended:
+    5237/32: 2025-12-24
+    5237/57: 2025-12-24
+  fault: 'language: the note on TCK 32/2 reads as if the offender, not the illness, reduces the capacity.'

@@ -49,3 +49,13 @@
   item: bbd21cc2efd48b21
   readBy: model-15b
   readOn: 2027-01-08
+10-q30:
+  articles:
+    5237/86: 2b09ca0c03ca89dd
+    5237/87: 7fba589356269e78
+  amended:
+    5237/86: 2025-06-04
+    5237/87: 2025-06-04
+  item: 04d3694a3ba533c0
+  readBy: model-ch2
+  readOn: 2027-01-09

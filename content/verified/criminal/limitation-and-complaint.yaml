@@ -87,3 +87,24 @@
   item: f4db831e6cd1e7c2
   readBy: model-15b
   readOn: 2027-01-08
+10-q28:
+  articles:
+    5237/75: d9f1208192333854
+    5237/125: 6f459c3d915341d2
+    5271/253: d48f3d241f00f1e3
+    5271/Geçici 8: e36b1655a40a2500
+  amended:
+    5237/75: 2025-12-24
+    5271/253: 2026-08-08
+    5271/Geçici 8: 2025-12-24
+  fault: 'misleading: two changes under one date; insult by message left uzlaştırma and entered önödeme on 2024-11-07 (Law 7531), and the 2025 law only widened that.'
+10-q29:
+  articles:
+    5237/73: 80b01efd5d83168a
+    5271/Geçici 7: c7becb4fd60cafb8
+  amended:
+    5237/73: 2024-11-07
+    5271/Geçici 7: 2025-03-27
+  item: cbb9199f6ae0c71e
+  readBy: model-ch2
+  readOn: 2027-01-09

@@ -67,3 +67,19 @@
   item: a9d4f888901adb55
   readBy: model-15b
   readOn: 2027-01-08
+10-q31:
+  articles:
+    5237/155: 28bfe7073bcf8257
+  amended:
+    5237/155: 2025-12-24
+  item: e696237d50a565d3
+  readBy: model-ch2
+  readOn: 2027-01-09
+10-q32:
+  articles:
+    5237/158: d292aa82b6c64004
+  amended:
+    5237/158: 2026-07-16
+  item: 6f5b180060c5f0f3
+  readBy: model-ch2
+  readOn: 2027-01-09

@@ -101,3 +101,11 @@
   item: 0c37360b466aa796
   readBy: model-18b
   readOn: 2027-01-08
+14-q13:
+  articles:
+    213/107/A: b32af74223d3c176
+  amended:
+    213/107/A: 2026-06-24
+  item: 2459341c38d0e721
+  readBy: model-ch2
+  readOn: 2027-01-09

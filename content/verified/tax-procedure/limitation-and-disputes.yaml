@@ -68,3 +68,19 @@
   item: edbe2383906e50af
   readBy: model-18b
   readOn: 2027-01-08
+14-q11:
+  articles:
+    213/Ek 1: b2ada1cd2f39603b
+    213/Ek 11: 3f6571e22330cbf6
+    213/Ek 9: 58866090d17b4b37
+    213/376: c9101c8599053e68
+    213/Geçici 35: e666feed5f436401
+  amended:
+    213/Ek 1: 2024-07-28
+    213/Ek 11: 2024-07-28
+    213/Ek 9: 2024-07-28
+    213/376: 2024-07-28
+    213/Geçici 35: 2024-07-28
+  item: 9db8894ab8fdd4fe
+  readBy: model-ch2
+  readOn: 2027-01-09

@@ -68,3 +68,11 @@
   item: 10a4a38dc4920e14
   readBy: model-18b
   readOn: 2027-01-08
+14-q12:
+  articles:
+    213/344: 73d0765f687d0c93
+  amended:
+    213/344: 2024-07-28
+  item: b87ed072acd39a1d
+  readBy: model-ch2
+  readOn: 2027-01-09

@@ -78,3 +78,11 @@
   item: 39fe96ddbfffb915
   readBy: model-c3
   readOn: 2027-01-08
+13-q11:
+  articles:
+    6183/48: c1b3c4992fa2617c
+  amended:
+    6183/48: 2026-05-21
+  item: e77c50461e19536e
+  readBy: model-ch2
+  readOn: 2027-01-09

@@ -99,3 +99,13 @@
   item: e744edca0de1daa7
   readBy: model-18b
   readOn: 2027-01-08
+13-q12:
+  articles:
+    193/Mükerrer 120: ee149c20b15cd418
+    5520/32: 631d42a610ba0161
+  amended:
+    193/Mükerrer 120: 2025-12-04
+    5520/32: 2026-12-03
+  item: 2a7491280509943a
+  readBy: model-ch2
+  readOn: 2027-01-09
