@@ -34,6 +34,10 @@
   short: TMK
   url: https://www.mevzuat.gov.tr/mevzuat?MevzuatNo=4721&MevzuatTur=1&MevzuatTertip=5
   asOf: 2026-12-30
+  notices:
+    '175': 'Anayasa Mahkemesi birinci fıkradaki “süresiz olarak” ibaresini iptal etmiştir. İptalin yürürlük tarihi: 30 Haziran 2027.'
+    '303': 'Anayasa Mahkemesi dördüncü fıkrayı çocuk yönünden iptal etmiştir; bu, metinde görünmez.'
+    '734': 'Anayasa Mahkemesi ikinci fıkrayı iptal etmiştir. İptalin yürürlük tarihi: 6 Ağustos 2027.'
 - id: '634'
   name: Kat Mülkiyeti Kanunu
   short: KMK
@@ -69,6 +73,9 @@
   short: TTK
   url: https://www.mevzuat.gov.tr/mevzuat?MevzuatNo=6102&MevzuatTur=1&MevzuatTertip=5
   asOf: 2027-01-01
+  notices:
+    '616': 'Anayasa Mahkemesi birinci fıkranın (h) bendini iki ortaklı limited şirketler yönünden iptal etmiştir; bu, metinde görünmez.'
+    '621': 'Anayasa Mahkemesi birinci fıkranın (h) bendini iki ortaklı limited şirketler yönünden iptal etmiştir; bu, metinde görünmez.'
 - id: '5941'
   name: Çek Kanunu
   short: Çek K.
@@ -79,6 +86,11 @@
   short: HMK
   url: https://www.mevzuat.gov.tr/mevzuat?MevzuatNo=6100&MevzuatTur=1&MevzuatTertip=5
   asOf: 2026-12-28
+  notices:
+    '326': 'Anayasa Mahkemesi ikinci fıkrayı kamulaştırmasız el atma ve manevi tazminat davaları yönünden iptal etmiştir; bu, metinde görünmez.'
+    '341': 'Anayasa Mahkemesi ikinci fıkranın ilk cümlesini kamulaştırma bedelinin tespiti davaları yönünden iptal etmiştir. Metindeki parasal sınır her yıl yeniden değerleme oranında artar.'
+    '362': 'Anayasa Mahkemesi birinci fıkranın (a) bendini kamulaştırma bedelinin tespiti davaları ile istinaf başvurusunun kısmen ya da tamamen kabul edildiği hâller yönünden iptal etmiştir; bu hâlleri artık üçüncü fıkra düzenler. Metindeki parasal sınır her yıl yeniden değerleme oranında artar.'
+    '377': 'Anayasa Mahkemesi on yıllık üst süreyi birinci fıkranın (e) bendi (AİHM kararı) yönünden iptal etmiştir; bu, metinde görünmez.'
 - id: '6325'
   name: Hukuk Uyuşmazlıklarında Arabuluculuk Kanunu
   short: HUAK
@@ -99,6 +111,8 @@
   short: TCK
   url: https://www.mevzuat.gov.tr/mevzuat?MevzuatNo=5237&MevzuatTur=1&MevzuatTertip=5
   asOf: 2027-01-02
+  notices:
+    '53': 'Anayasa Mahkemesi birinci, ikinci ve dördüncü fıkraları seçme ve seçilme ehliyeti yönünden kısmen iptal etmiştir; bu, metinde görünmez.'
 - id: '5326'
   name: Kabahatler Kanunu
   short: Kab. K.
@@ -114,6 +128,8 @@
   short: CMK
   url: https://www.mevzuat.gov.tr/mevzuat?MevzuatNo=5271&MevzuatTur=1&MevzuatTertip=5
   asOf: 2026-12-28
+  notices:
+    '226': 'Anayasa Mahkemesi dördüncü fıkranın üçüncü cümlesini iptal etmiştir. İptalin yürürlük tarihi: 16 Nisan 2027.'
 - id: '5275'
   name: Ceza ve Güvenlik Tedbirlerinin İnfazı Hakkında Kanun
   short: CGTİHK
@@ -129,6 +145,8 @@
   short: Kam. K.
   url: https://www.mevzuat.gov.tr/mevzuat?MevzuatNo=2942&MevzuatTur=1&MevzuatTertip=5
   asOf: 2027-01-02
+  notices:
+    '10': 'Anayasa Mahkemesi sekizinci fıkradaki “Tescil hükmü kesin olup” ibaresini iptal etmiştir. İptalin yürürlük tarihi: 21 Şubat 2027.'
 - id: '5393'
   name: Belediye Kanunu
   short: Bel. K.
@@ -204,6 +222,9 @@
   short: İYUK
   url: https://www.mevzuat.gov.tr/mevzuat?MevzuatNo=2577&MevzuatTur=1&MevzuatTertip=5
   asOf: 2026-12-27
+  notices:
+    '45': 'Anayasa Mahkemesi ikinci fıkranın ilk cümlesini süresinde yapılmayan istinaf başvurusu yönünden, altıncı fıkranın ilk cümlesini de başvurunun kısmen ya da tamamen kabul edildiği hâller yönünden iptal etmiştir. Metindeki parasal sınır her yıl yeniden değerleme oranında artar.'
+    '48': 'Anayasa Mahkemesi yedinci fıkradaki “ve 6 ncı” ibaresini süresinde yapılmayan istinaf başvurusu yönünden iptal etmiştir; bu, metinde görünmez.'
 - id: '2575'
   name: Danıştay Kanunu
   short: Danıştay K.
@@ -224,6 +245,8 @@
   short: İİK
   url: https://www.mevzuat.gov.tr/mevzuat?MevzuatNo=2004&MevzuatTur=1&MevzuatTertip=3
   asOf: 2026-12-17
+  notices:
+    '287': 'Anayasa Mahkemesi altıncı fıkradaki, tedbir kararlarına karşı kanun yolunu kapatan ibareleri iptal etmiştir. İptalin yürürlük tarihi: 30 Ağustos 2027.'
 - id: '4857'
   name: İş Kanunu
   short: İş K.

@@ -41,17 +41,30 @@ const builtStep = ({ fields, group }) => ({ ...fields, profession: group.split('
 
 const BUILDERS = { question: builtQuestion, card: builtCard, step: builtStep };
 
-const officialWording = (items, corpus) =>
+const byArticle = (items, describe) =>
   Object.fromEntries(
     items
-      .flatMap(citationsOf)
-      .filter(corpus.article)
-      .map((citation) => {
-        const { heading, paragraphs, amended } = corpus.article(citation);
-        const { language, asOf } = corpus.law(citation.law);
-        return [citationKey(citation), { heading, paragraphs, amended, language, asOf }];
-      }),
+      .flatMap((item) =>
+        citationsOf(item).map((citation) => [citationKey(citation), describe(citation, item)]),
+      )
+      .filter(([, description]) => description),
   );
+
+const wordingIn = (corpus) => (citation) => {
+  if (!corpus.article(citation)) return null;
+  const { heading, paragraphs, amended } = corpus.article(citation);
+  const { language, asOf } = corpus.law(citation.law);
+  return { heading, paragraphs, amended, language, asOf };
+};
+
+/** What an older book would not tell of an article. It comes from this repository, so every build has it. */
+const alertsIn =
+  ({ laws, records }) =>
+  (citation, item) => {
+    const amended = records.recentAmendments(item)[citationKey(citation)];
+    const notice = laws.get(citation.law).notices[citation.article];
+    return (amended || notice) && { amended, notice };
+  };
 
 /** All that lists, counts and scoring need, with no question text, since it is part of the first load. */
 const catalogueOf = (items, { subjects, laws }) => {
@@ -67,10 +80,13 @@ const catalogueOf = (items, { subjects, laws }) => {
           const { difficulty, professions } = item.fields;
           return [item.id, keyIndexOf(item), difficulty, ...professions];
         }),
-        cards: inTopic(topic.id, 'card').map(({ id, fields }) => [id, fields.kind]),
+        cards: inTopic(topic.id, 'card').map(({ id, fields }) =>
+          [id, fields.kind, fields.changed].filter(Boolean),
+        ),
       })),
     })),
-    laws: [...laws.values()].filter(({ id }) => cited.has(id)),
+    steps: items.filter(({ type }) => type === 'step').map(({ id }) => id),
+    laws: [...laws.values()].filter(({ id }) => cited.has(id)).map(({ notices, ...law }) => law),
   };
 };
 
@@ -91,7 +107,8 @@ const bankFiles = (items, content) => {
     const own = items.filter(({ subjectId }) => subjectId === name);
     return {
       items: own.map((item) => BUILDERS[item.type](item, content)),
-      articles: officialWording(own, content.corpus),
+      articles: byArticle(own, wordingIn(content.corpus)),
+      alerts: byArticle(own, alertsIn(content)),
     };
   };
   return [

@@ -2,11 +2,22 @@ const fs = require('node:fs');
 const path = require('node:path');
 const { bankFiles } = require('./bankFiles');
 const { ContentError } = require('./ContentError');
+const { hash } = require('./hash');
 const { citationsOf, problemIn } = require('./items');
 const { loadSoundContent } = require('./load');
+const { itemHash } = require('./records');
 
 // A verified item has passed the checker, but these faults can come from an edit elsewhere.
 const BUILD_RULES = [...require('./rules/identity'), ...require('./rules/citations')];
+
+const MANIFEST = 'manifest.json';
+
+const fingerprintOf = ({ subjects, laws, items, records }) =>
+  hash([
+    subjects,
+    [...laws.values()],
+    items.map((item) => [itemHash(item), records.standing(item).isVerified]),
+  ]);
 
 const build = ({ folders, args, print }) => {
   const unknown = args.find((arg) => arg !== '--store');
@@ -28,7 +39,10 @@ const build = ({ folders, args, print }) => {
   }
 
   fs.mkdirSync(folders.bank, { recursive: true });
-  bankFiles(items, content).forEach(([name, text]) => fs.writeFileSync(path.join(folders.bank, name), text));
+  const manifest = JSON.stringify({ fingerprint: fingerprintOf(content), lacking });
+  [...bankFiles(items, content), [MANIFEST, manifest]].forEach(([name, text]) =>
+    fs.writeFileSync(path.join(folders.bank, name), text),
+  );
 
   const wording =
     lacking.length > 0 ? `without the official wording of ${lacking.length} laws` : 'with official wording';
@@ -36,4 +50,4 @@ const build = ({ folders, args, print }) => {
   print(`Built ${items.length} verified items ${wording}; ${leftOut.length} left out.`);
 };
 
-module.exports = { build };
+module.exports = { build, fingerprintOf, MANIFEST };

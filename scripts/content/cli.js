@@ -1,6 +1,7 @@
 const { audit } = require('./audit');
 const { build } = require('./build');
 const { check } = require('./check');
+const { confirm } = require('./confirm');
 const { ContentError } = require('./ContentError');
 const { findFolders } = require('./folders');
 const { importStatutes } = require('./import/importStatutes');
@@ -16,12 +17,13 @@ const USAGE = `Usage: npm run content -- <command>
   review verdicts FILE        record a read-through's verdicts
   audit Q C SEED [SCOPE...]   send Q questions and C cards, drawn at random, back to review
   build [--store]             write the verified items as the app's bank; --store needs official wording
+  confirm                     fail unless the built bank is current and holds the official wording
   stats [SCOPE...]            count the items; for a topic, list the points and articles already used
   import CHECKOUT             make the statutes folder from a clone of onurcan-b/acik-mevzuat
 
 A SCOPE is a subject (civil), a topic (civil.wills), an id (05-014) or "roads". See docs/content.md.`;
 
-const COMMANDS = { check, review, audit, build, stats, import: importStatutes };
+const COMMANDS = { check, review, audit, build, confirm, stats, import: importStatutes };
 
 /** Runs one command and gives its exit code. */
 const runContentTool = ([command, ...args], { env, print }) => {

@@ -1,12 +1,13 @@
 const fs = require('node:fs');
 const path = require('node:path');
 const { Document, visit } = require('yaml');
-const { hash } = require('./hash');
+const { RECENT_LAW_YEAR } = require('../../src/constants/study');
+const { hash, hashing } = require('./hash');
 const { citationKey, citationsOf, keyIndexOf } = require('./items');
 const { recordsFile } = require('./schemas');
 const { readValidYaml } = require('./yamlFile');
 
-const itemHash = (item) => hash(item.fields);
+const itemHash = hashing((item) => item.fields);
 
 const sheetHash = (item) =>
   item.type === 'question'
@@ -14,8 +15,11 @@ const sheetHash = (item) =>
     : undefined;
 
 /** Covers the words and where paragraphs break, so that other spacing voids nothing. */
-const articleHash = (article) =>
-  hash(article?.paragraphs.map((paragraph) => paragraph.replace(/\s+/g, ' ').trim()) ?? null);
+const articleHash = hashing(({ paragraphs }) =>
+  paragraphs.map((paragraph) => paragraph.replace(/\s+/g, ' ').trim()),
+);
+
+const NO_ARTICLE = { paragraphs: [] };
 
 // Doctrine has no text to check against, so a second reader stands in for it.
 const solversNeeded = (item) => {
@@ -59,7 +63,14 @@ const openRecords = (folder, corpus) => {
     Object.fromEntries(
       citationsOf(item)
         .filter((citation) => corpus.law(citation.law))
-        .map((citation) => [citationKey(citation), articleHash(corpus.article(citation))]),
+        .map((citation) => [citationKey(citation), articleHash(corpus.article(citation) ?? NO_ARTICLE)]),
+    );
+
+  const amendmentDates = (item) =>
+    Object.fromEntries(
+      citationsOf(item)
+        .map((citation) => [citationKey(citation), corpus.article(citation)?.amended])
+        .filter(([, amended]) => amended >= `${RECENT_LAW_YEAR}-01-01`),
     );
 
   /** What still holds of an item's record, given the item and the law as they are now. */
@@ -80,6 +91,7 @@ const openRecords = (folder, corpus) => {
     const { solvedBy, missedBy, readBy, readOn, fault } = { ...standing(item), ...changes };
     recordsOf(item.group)[item.id] = {
       articles: articleHashes(item),
+      amended: amendmentDates(item),
       sheet: sheetHash(item),
       solvedBy,
       missedBy,
@@ -97,7 +109,9 @@ const openRecords = (folder, corpus) => {
       fs.writeFileSync(fileOf(group), toYaml(recordsOf(group)));
     });
 
-  return { standing, update, save };
+  const recentAmendments = (item) => recordsOf(item.group)[item.id].amended;
+
+  return { standing, recentAmendments, update, save };
 };
 
-module.exports = { openRecords };
+module.exports = { itemHash, openRecords };

@@ -131,12 +131,14 @@ const lawsFile = z.array(
     url: matching(/^https:\/\//, 'https://…'),
     asOf: date,
     treaty: flag.default('false'),
+    notices: z.record(text).default({}),
   }),
 );
 
 const recordsFile = z.record(
   strict({
     articles: z.record(text).default({}),
+    amended: z.record(date).default({}),
     sheet: text.optional(),
     solvedBy: lines,
     missedBy: lines,

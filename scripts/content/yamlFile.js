@@ -1,6 +1,7 @@
 const fs = require('node:fs');
 const path = require('node:path');
 const { TextDecoder } = require('node:util');
+const { FAILSAFE_SCHEMA, load } = require('js-yaml');
 const { LineCounter, parseDocument } = require('yaml');
 const { ContentError } = require('./ContentError');
 
@@ -18,29 +19,35 @@ const readText = (file, name) => {
   }
 };
 
-/**
- * Reads a YAML file, and can tell on which line any value in it stands.
- * Every scalar is read as text and typed by a schema, so `law: 6100` and `text: 1.500` mean what they say.
- */
+// Every scalar is read as text and typed by a schema, so `law: 6100` and `text: 1.500` mean what they say.
+const parse = (source, name) => {
+  try {
+    return load(source, { schema: FAILSAFE_SCHEMA });
+  } catch ({ mark, reason, message }) {
+    const hint = /alias/.test(reason) ? '; quote any text that starts with *' : '';
+    throw new ContentError(`${name}:${(mark?.line ?? 0) + 1}: not valid YAML: ${reason ?? message}${hint}`);
+  }
+};
+
+// js-yaml is six times as quick as yaml but keeps no positions, so those are worked out only for a message.
+const lineFinder = (source) => {
+  const lineCounter = new LineCounter();
+  let document;
+  const lineOf = (keys) => {
+    if (keys.length === 0) return 1;
+    document ??= parseDocument(source, { schema: 'failsafe', lineCounter });
+    const node = document.getIn(keys, true);
+    return node?.range ? lineCounter.linePos(node.range[0]).line : lineOf(keys.slice(0, -1));
+  };
+  return lineOf;
+};
+
+/** Reads a YAML file, and can tell on which line any value in it stands. */
 const readYamlFile = (file) => {
   const name = path.relative(process.cwd(), file);
-  const lineCounter = new LineCounter();
   const source = readText(file, name).replace(/\r\n?/g, '\n').replaceAll('\u00A0', ' ');
-  const document = parseDocument(source, {
-    schema: 'failsafe',
-    lineCounter,
-    prettyErrors: false,
-  });
-  const at = (offset) => `${name}:${lineCounter.linePos(offset).line}`;
-
-  const [error] = document.errors;
-  if (error) throw new ContentError(`${at(error.pos[0])}: not valid YAML: ${error.message}`);
-
-  const locate = (keys) => {
-    if (keys.length === 0) return at(0);
-    const node = document.getIn(keys, true);
-    return node?.range ? at(node.range[0]) : locate(keys.slice(0, -1));
-  };
+  const lineOf = lineFinder(source);
+  const locate = (keys) => `${name}:${lineOf(keys)}`;
 
   /** Gives `value` as the schema types it, or throws with a line for each thing that is wrong. */
   const validate = (schema, value, keys = []) => {
@@ -54,11 +61,7 @@ const readYamlFile = (file) => {
     throw new ContentError(lines.join('\n'));
   };
 
-  try {
-    return { data: document.toJS(), locate, validate };
-  } catch (failure) {
-    throw new ContentError(`${at(0)}: ${failure.message}; quote any text that starts with *`);
-  }
+  return { data: parse(source, name), locate, validate };
 };
 
 const readValidYaml = (file, schema) => {

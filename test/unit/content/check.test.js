@@ -85,6 +85,9 @@ test.each([
     aDeadline({ periods: [{ amount: 5, unit: 'day', from: 'Boyama' }] }),
   ],
   ['1 to 8 lines, not 9', quick([...'abcdefghi'])],
+  ['no cited article was amended on or after 2025-06-04', { ...quick(['a']), changed: '2025-06-04' }],
+  ['must be a date like', { ...quick(['a']), changed: '2025-02-30' }],
+  ['"before" needs a "changed" date', { ...quick(['a']), before: 'Süre yoktu.' }],
   ['over 160 characters', quick(['uzun '.repeat(40)])],
 ])('a card fails with: %s', (cause, card) => {
   expectOneProblem(createContentFolder({ cards: [card] }), cause);
@@ -105,6 +108,30 @@ test.each([
 ])('a file fails with: %s', (cause, spoil) => {
   const folder = createContentFolder();
   folder.write(QUESTIONS_FILE, spoil(folder.read(QUESTIONS_FILE)));
+  expectOneProblem(folder, cause);
+});
+
+test('a card on a change in the law may cite a repealed article', () => {
+  const repeal = { ...quick(['Kalktı.']), changed: '2025-06-04', basis: [{ law: '9001', article: '3' }] };
+  const folder = createContentFolder({ cards: [repeal] });
+  folder.setLaw(ARTICLES.map((article) => ({ ...article, amended: '2025-06-04' })));
+  expect(folder.run('check').code).toBe(0);
+});
+
+test.each([
+  ['law 7036 is relied on, but not cited', { explanation: '7036 sayılı Kanun buna izin verir.' }],
+  [
+    'mediation is cited, but no option or explanation turns on it',
+    { basis: [...aQuestion().basis, { law: '7036', article: '3', text: 'Önce arabulucuya gidilir.' }] },
+  ],
+])('beside a second law, a question fails with: %s', (cause, changes) => {
+  const folder = createContentFolder({ questions: [aQuestion(changes)] });
+  const laws = folder.read('content/laws.yaml');
+  folder.write('content/laws.yaml', laws + laws.replaceAll('9001', '7036'));
+  folder.write(
+    'statutes/7036.json',
+    JSON.stringify({ asOf: '2027-01-01', articles: [{ ...ARTICLES[1], no: '3' }] }),
+  );
   expectOneProblem(folder, cause);
 });
 

@@ -84,6 +84,45 @@ describe('review', () => {
   });
 });
 
+describe('audit', () => {
+  const SIX = [1, 2, 3, 4, 5, 6].map((number) => aQuestion({ id: `01-00${number}` }));
+  const drawn = (folder, ...args) => folder.run('audit', ...args).output.match(/01-\d+/g);
+
+  test('sends a seeded sample back to a blind solve, and leaves the rest built', () => {
+    const folder = verifiedFolder(SIX);
+    const sample = drawn(folder, '2', '0', 'april');
+    expect(folder.run('review', 'sheet').output.match(/01-\d+/g)).toEqual(sample);
+    expect(folder.run('review', 'pending').output).toBe('0 items to read through.');
+    expect(folder.builtIds()).toHaveLength(4);
+    expect(drawn(verifiedFolder(SIX), '2', '0', 'april')).toEqual(sample);
+    expect(drawn(verifiedFolder(SIX), '2', '0', 'may')).not.toEqual(sample);
+  });
+
+  test('keeps to the ids that it is given', () => {
+    expect(drawn(verifiedFolder(SIX), '2', '0', 'april', '01-002', '01-005')).toEqual(['01-002', '01-005']);
+  });
+
+  test.each([
+    [['7', '0', 'april'], '6 are verified'],
+    [['2', 'april'], 'audit takes'],
+    [['1', '0', 'april', '01-099'], '01-099: no readable item'],
+  ])('refuses %j, and reopens nothing', (args, cause) => {
+    const folder = verifiedFolder(SIX);
+    expect(folder.run('audit', ...args)).toEqual({ code: 1, output: expect.stringContaining(cause) });
+    expect(folder.builtIds()).toHaveLength(6);
+  });
+});
+
+test('stats lists a topic’s points, and the articles that decide or support them', () => {
+  const basis = [...aQuestion().basis, { law: '9001', article: '2', text: 'Ürün malikindir.' }];
+  const { output } = createContentFolder({ questions: [aQuestion({ basis })] }).run(
+    'stats',
+    'gardens.fences',
+  );
+  expect(output).toContain('01-001  BK 1/1  Renge karşı çıkma süresi on beş gündür.  Key: Bora');
+  expect(output).toContain('BK, deciding: 1\nBK, supporting: 2');
+});
+
 describe('when the law changes', () => {
   const onTrees = aQuestion({
     id: '01-002',
@@ -130,12 +169,47 @@ describe('build', () => {
   test('without the law it keeps the item and has no wording, which a store build refuses', () => {
     const folder = verifiedFolder();
     folder.removeLaw();
-    expect(folder.build()).toEqual({ items: [expect.objectContaining({ id: ID })], articles: {} });
+    expect(folder.build()).toEqual({
+      items: [expect.objectContaining({ id: ID })],
+      articles: {},
+      alerts: {},
+    });
     expect(folder.run('check').code).toBe(0);
     expect(folder.run('build', '--store')).toEqual({
       code: 1,
       output: expect.stringContaining('official wording of: 9001'),
     });
+  });
+
+  test('tells of a recent amendment and of a notice, also without the law', () => {
+    const folder = createContentFolder();
+    folder.write(
+      'content/laws.yaml',
+      `${folder.read('content/laws.yaml')}  notices: { 1: Kısmen iptal edildi. }\n`,
+    );
+    const alertsIfAmended = (amended) => {
+      folder.setLaw([{ ...ARTICLES[0], amended }]);
+      folder.solve('model-a', { [ID]: RIGHT });
+      folder.judge({ [ID]: 'pass' });
+      folder.removeLaw();
+      return folder.build().alerts['9001/1'];
+    };
+    expect(alertsIfAmended('2023-12-31')).toEqual({ notice: 'Kısmen iptal edildi.' });
+    expect(alertsIfAmended('2024-01-01')).toEqual({ notice: 'Kısmen iptal edildi.', amended: '2024-01-01' });
+  });
+
+  test('confirm passes only a current bank that was built with the wording, and needs no law itself', () => {
+    const folder = verifiedFolder();
+    const refusal = (cause) => ({ code: 1, output: expect.stringContaining(cause) });
+    expect(folder.run('confirm')).toEqual(refusal('no built bank'));
+    folder.build();
+    folder.removeLaw();
+    expect(folder.run('confirm').code).toBe(0);
+    folder.setQuestions([aQuestion({ explanation: 'Bora komşudur.' })]);
+    expect(folder.run('confirm')).toEqual(refusal('older than content/'));
+    folder.setQuestions([aQuestion()]);
+    folder.build();
+    expect(folder.run('confirm')).toEqual(refusal('official wording of: 9001'));
   });
 
   test('leaves out a withdrawn question', () => {
