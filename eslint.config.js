@@ -40,13 +40,24 @@ module.exports = defineConfig([
       'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
       'no-shadow': 'error',
       'prefer-const': 'error',
+    },
+  },
+  {
+    files: ['src/**', 'App.js', 'index.js'],
+    rules: { 'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'] },
+  },
+  {
+    files: ['src/{screens,components,navigation,hooks}/**'],
+    rules: {
+      'react/jsx-no-literals': ['error', { allowedStrings: ['•'] }],
       'no-restricted-syntax': [
         'error',
         {
           selector:
-            'JSXOpeningElement[name.name=/^(Button|IconButton|IconToggle|TextLink)$/]:not(:has(JSXAttribute[name.name="label"], JSXSpreadAttribute))',
-          message: 'A button needs a label.',
+            'JSXOpeningElement[name.name=/^(Button|IconButton|IconToggle|TextLink|TextField)$/]:not(:has(JSXAttribute[name.name="label"], JSXSpreadAttribute))',
+          message: 'A control needs a label.',
         },
+        { selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgb|hsl)/i]', message: 'Colours belong in the theme.' },
       ],
     },
   },

@@ -6,13 +6,13 @@ module.exports = {
       testMatch: ['<rootDir>/test/unit/**/*.test.js'],
       transformIgnorePatterns: ['/node_modules/', '<rootDir>/scripts/'],
     },
-    {
-      displayName: 'acceptance',
-      preset: 'jest-expo',
+    ...['ios', 'android'].map((platform) => ({
+      displayName: platform,
+      preset: `jest-expo/${platform}`,
       testMatch: ['<rootDir>/test/acceptance/**/*.test.js'],
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       fakeTimers: { enableGlobally: true },
-    },
+    })),
   ],
 };

@@ -1,8 +1,8 @@
 import { OPTION_LETTERS, PROFESSIONS } from '../src/constants/exam';
-import { CARD_KINDS, PRACTICE_SIZES } from '../src/constants/study';
-import { isoOfDay, localDay } from '../src/domain/days';
+import { PRACTICE_SIZES } from '../src/constants/study';
+import { DAY_MS, isoOfDay, localDay } from '../src/domain/days';
 import { MODES } from '../src/domain/modes';
-import { NO_PROGRESS } from '../src/domain/progress';
+import { foldAnswers, NO_PROGRESS } from '../src/domain/progress';
 import {
   answerAt,
   closeSession,
@@ -13,25 +13,33 @@ import {
 } from '../src/domain/session';
 import { seededIds, seededRandom } from './seededRandom';
 
-const DAY_MS = 86_400_000;
 const TESTS_BETWEEN_MOCKS = 14;
 const ACCURACY = { first: 0.5, last: 0.8 };
 const DAYS_TO_EXAM = 107;
 
-/** A made-up candidate's records, in the shape that a restore takes: by default, two months of getting better. */
-export const sampleCandidate = (bank, { now, zone, days = 60, answerCount = 2200, seed = 84 }) => {
+/** A made-up candidate's records, in the shape that a restore takes: by default, five weeks of getting better. */
+export const sampleCandidate = (bank, { now, zone, days = 35, answerCount = 1200, seed = 84 }) => {
   const random = seededRandom(seed);
   const newId = seededIds(random);
   const oneOf = (entries) => entries[Math.floor(random() * entries.length)];
   const records = { answers: [], exams: [], tests: [] };
+  let progress = NO_PROGRESS;
 
   const play = (mode, scope, startedAt, accuracy, shareAnswered = 1) => {
-    const questions = MODES[mode].pick(scope, { bank, progress: NO_PROGRESS, random });
-    let session = createSession({ id: newId(), mode, scope, questions, now: startedAt });
     const moment = { answeredAt: startedAt, day: localDay(startedAt, zone) };
+    const questions = MODES[mode].pick(scope, {
+      bank,
+      progress,
+      random,
+      today: moment.day,
+      releasedSubjects: [],
+    });
+    let session = createSession({ id: newId(), mode, scope, questions, progress, now: startedAt });
     questions.slice(0, questions.length * shareAnswered).forEach(({ correctIndex }, index) => {
       const miss = random() < accuracy ? 0 : oneOf([1, 2, 3, 4]);
       const seconds = 40 + Math.floor(random() * 60);
+      const hesitates = mode === 'exam' && random() < 0.1;
+      if (hesitates) session = withAnswer(session, index, oneOf([...OPTION_LETTERS.keys()]), moment);
       session = withAnswer(session, index, (correctIndex + miss) % OPTION_LETTERS.length, moment);
       session = withMarks(session, index, {
         seconds,
@@ -48,13 +56,15 @@ export const sampleCandidate = (bank, { now, zone, days = 60, answerCount = 2200
   };
 
   const finish = (session, results) => {
-    records.answers.push(
-      ...session.answers.flatMap((answer, index) => (answer === null ? [] : answerAt(session, index))),
+    const answers = session.answers.flatMap((answer, index) =>
+      answer === null ? [] : answerAt(session, index),
     );
+    records.answers.push(...answers);
+    progress = foldAnswers(progress, answers);
     results.push(resultOf(closeSession(session, 'finished', session.startedAt, bank.has)));
   };
 
-  const sessionCount = answerCount / 21;
+  const sessionCount = answerCount / 25;
   for (let number = 1; records.answers.length < answerCount; number += 1) {
     const done = Math.min(1, number / (sessionCount * 0.95));
     const daysAgo = Math.round((1 - done) * days);
@@ -67,6 +77,7 @@ export const sampleCandidate = (bank, { now, zone, days = 60, answerCount = 2200
         : { subjectId: oneOf(bank.examQuestions).subjectId };
     if (number % TESTS_BETWEEN_MOCKS === 0)
       finish(play('exam', {}, startedAt, accuracy, 0.97), records.exams);
+    else if (number % 3 > 0) finish(play('plan', { size: 20 }, startedAt, accuracy), records.tests);
     else
       finish(play('practice', { ...scope, size: oneOf(PRACTICE_SIZES) }, startedAt, accuracy), records.tests);
   }
@@ -78,9 +89,9 @@ export const sampleCandidate = (bank, { now, zone, days = 60, answerCount = 2200
     sessions: [play('exam', {}, now - DAY_MS, ACCURACY.last, 0.35)],
     settings: Object.entries({ onboarded: true, dailyGoal: 40, examDate: isoOfDay(today + DAYS_TO_EXAM) }),
     favourites: some(bank.questions, 0.03).map(({ id }) => ({ id, createdAt: now })),
-    reviews: some(
-      CARD_KINDS.flatMap((kind) => bank.deck({ kind })),
-      0.4,
-    ).map(({ id }) => ({ cardId: id, knewIt: random() < 0.8, reviewedAt: now, day: today })),
+    reviews: some(bank.cards, 0.15).map(({ id }) => {
+      const daysAgo = oneOf([1, 2, 3, 4]);
+      return { cardId: id, knewIt: random() < 0.8, reviewedAt: now - daysAgo * DAY_MS, day: today - daysAgo };
+    }),
   };
 };

@@ -1,9 +1,11 @@
-import { groupBy } from '../domain/lists';
+import { groupBy, idsOf, sortBy } from '../domain/lists';
 import { createItemSearch } from './itemSearch';
 
 export const ROADS_PART = 'roads';
 
 const byId = (entries) => new Map(entries.map((entry) => [entry.id, entry]));
+
+const keyOf = ({ law, article }) => `${law}/${article}`;
 
 const readSubject = (subject) => {
   const topics = subject.topics.map((topic) => {
@@ -18,7 +20,7 @@ const readSubject = (subject) => {
         professions,
         ...place,
       })),
-      cards: topic.cards.map(([id, kind]) => ({ id, kind, ...place })),
+      cards: topic.cards.map(([id, kind, changed]) => ({ id, kind, changed, ...place })),
     };
   });
   const examTopics = topics.filter(({ examEligible }) => examEligible);
@@ -33,17 +35,23 @@ export const createBank = ({ catalogue, parts }) => {
   const subjects = catalogue.subjects.map(readSubject);
   const topics = subjects.flatMap((subject) => subject.topics);
   const questions = topics.flatMap((topic) => topic.questions);
-  const cards = groupBy(
-    topics.flatMap((topic) => topic.cards),
-    ({ kind }) => kind,
+  const cards = topics.flatMap((topic) => topic.cards);
+  const newestChanges = sortBy(
+    cards.filter(({ changed }) => changed),
+    ({ changed }) => -Date.parse(changed),
   );
+  const decks = groupBy(cards, ({ kind }) => kind).set('changes', newestChanges);
   const [subjectWith, topicWith, questionWith, lawWith] = [subjects, topics, questions, catalogue.laws].map(
     byId,
   );
 
+  // Read from the id, so that it also answers for a question that has been withdrawn.
+  const subjectOf = (id) => subjects[Number(id.slice(0, 2)) - 1];
+
   const loadedParts = new Map();
   const itemWith = new Map();
   const articles = {};
+  const alerts = {};
 
   const loadPart = async (name) => {
     if (loadedParts.has(name)) return;
@@ -51,6 +59,7 @@ export const createBank = ({ catalogue, parts }) => {
     const part = module.default ?? module;
     part.items.forEach((item) => itemWith.set(item.id, item));
     Object.assign(articles, part.articles);
+    Object.assign(alerts, part.alerts);
     loadedParts.set(name, part.items);
   };
 
@@ -58,6 +67,7 @@ export const createBank = ({ catalogue, parts }) => {
     subjects,
     topics,
     questions,
+    cards,
     examQuestions: subjects.flatMap((subject) => subject.questions),
     laws: catalogue.laws,
     subject: (id) => subjectWith.get(id),
@@ -65,8 +75,9 @@ export const createBank = ({ catalogue, parts }) => {
     law: (id) => lawWith.get(id),
     cite: ({ law, article }) => law && `${lawWith.get(law).short} ${article}`,
     has: (questionId) => questionWith.has(questionId),
-    // Read from the id, so that it also answers for a question that has been withdrawn.
-    subjectOf: (id) => subjects[Number(id.slice(0, 2)) - 1],
+    hasItem: (id) => questionWith.has(id) || [...idsOf(cards), ...catalogue.steps].includes(id),
+    subjectOf,
+    partOf: (id) => subjectOf(id)?.id ?? ROADS_PART,
     track: (profession) => questions.filter(({ professions }) => professions.includes(profession)),
     // The topics that are about the profession itself.
     trackTopics: (profession) =>
@@ -76,9 +87,9 @@ export const createBank = ({ catalogue, parts }) => {
           topic.questions.every(({ professions }) => professions.includes(profession)),
       ),
     subjectsWithCards: (kind) =>
-      subjects.filter(({ id }) => cards.get(kind)?.some(({ subjectId }) => subjectId === id)),
+      subjects.filter(({ id }) => decks.get(kind)?.some(({ subjectId }) => subjectId === id)),
     deck: ({ kind, subjectId, topicId }) =>
-      (cards.get(kind) ?? []).filter(
+      (decks.get(kind) ?? []).filter(
         (card) => (!subjectId || card.subjectId === subjectId) && (!topicId || card.topicId === topicId),
       ),
 
@@ -88,6 +99,7 @@ export const createBank = ({ catalogue, parts }) => {
     itemsIn: (name) => loadedParts.get(name),
     item: (id) => itemWith.get(id),
     search: createItemSearch(catalogue.laws),
-    article: ({ law, article }) => articles[`${law}/${article}`],
+    article: (citation) => articles[keyOf(citation)],
+    alertsOn: (citation) => alerts[keyOf(citation)] ?? {},
   };
 };

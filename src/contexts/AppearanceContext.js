@@ -1,4 +1,5 @@
-import { createContext, useContext, useMemo } from 'react';
+import { createContext, useContext, useEffect, useMemo } from 'react';
+import { Appearance, Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { createTheme } from '../styles/theme';
 import { useApp } from './AppContext';
@@ -15,6 +16,10 @@ export const AppearanceProvider = ({ children }) => {
     () => ({ theme: createTheme(scheme, textScale), language }),
     [scheme, textScale, language],
   );
+  // The phone's own sheets and pickers follow this.
+  useEffect(() => {
+    if (Platform.OS !== 'web') Appearance.setColorScheme(scheme);
+  }, [scheme]);
   return <AppearanceContext value={appearance}>{children}</AppearanceContext>;
 };
 

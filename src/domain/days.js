@@ -1,7 +1,7 @@
 import { DateTime, Settings } from 'luxon';
 
 // A day is a calendar date, counted from 1970-01-01. It has no zone, so a clock change or a flight cannot move it.
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 const DAYS_IN_WEEK = 7;
 const FIRST_MONDAY = 4;
 

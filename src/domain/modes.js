@@ -1,23 +1,24 @@
 import { EXAM_SECONDS } from '../constants/exam';
 import { shuffled } from './lists';
-import { composeExam, difficultIn, freshest, questionOfTheDay, starred } from './picking';
+import { composeExam, composeTest, difficultIn, questionOfTheDay, starred } from './picking';
+import { planQuestions } from './plan';
 import { openMistakes } from './progress';
 
 const UNTIMED = { reveals: true, durationSec: null, hasResult: true };
 
-const practicePool = ({ subjectId, topicId, profession }, bank) => {
+export const practicePool = ({ subjectId, topicId, profession }, bank) => {
   if (profession) return bank.track(profession);
   return (topicId ? bank.topic(topicId) : bank.subject(subjectId)).questions;
 };
 
 /**
  * All that sets one kind of session apart from another.
- * `pick(scope, { bank, progress, favourites, today, random })` gives its questions.
+ * `pick(scope, context)` gives its questions. The context is what `studyContext` gives, and `random`.
  */
 export const MODES = {
   practice: {
     ...UNTIMED,
-    pick: (scope, context) => freshest(practicePool(scope, context.bank), scope.size, context),
+    pick: (scope, context) => composeTest(practicePool(scope, context.bank), scope.size, context),
   },
   exam: {
     reveals: false,
@@ -44,5 +45,9 @@ export const MODES = {
     ...UNTIMED,
     hasResult: false,
     pick: (_, { bank, today }) => [questionOfTheDay(bank.examQuestions, today)],
+  },
+  plan: {
+    ...UNTIMED,
+    pick: ({ size }, context) => Object.values(planQuestions(size, context).parts).flat(),
   },
 };

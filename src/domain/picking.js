@@ -1,17 +1,23 @@
 import { HARD_DIFFICULTY } from '../constants/exam';
 import { shuffled, sortBy } from './lists';
+import { practiceDealer } from './reserve';
 
 const DIFFICULT_PER_SUBJECT = 30;
 const WRONG_ANSWERS_TO_BE_DIFFICULT = 2;
 // A prime above any bank's size, so that stepping by it meets every question before it meets one again.
 const DAILY_STRIDE = 1_000_003;
 
-/** Unseen questions first, at random; then those seen longest ago. */
-export const freshest = (questions, count, { progress, random }) =>
-  sortBy(shuffled(questions, random), ({ id }) => progress.questions[id]?.lastSeenAt ?? 0).slice(0, count);
+/** Unseen questions first, then those seen longest ago. */
+export const byFreshness = (questions, progress) =>
+  sortBy(questions, ({ id }) => progress.questions[id]?.lastSeenAt ?? 0);
 
-export const composeExam = (subjects, context) =>
-  subjects.flatMap(({ questions, examWeight }) => freshest(questions, examWeight, context));
+export const composeExam = (subjects, { progress, random }) =>
+  subjects.flatMap(({ questions, examWeight }) =>
+    byFreshness(shuffled(questions, random), progress).slice(0, examWeight),
+  );
+
+export const composeTest = (questions, size, context) =>
+  practiceDealer(context)(byFreshness(shuffled(questions, context.random), context.progress), size);
 
 export const difficultIn = (subject, progress) => {
   const wrongCount = ({ id }) => progress.mistakes[id]?.wrongCount ?? 0;

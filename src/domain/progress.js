@@ -1,5 +1,8 @@
+import { RETEST_DAYS } from '../constants/study';
+import { rememberQuestion } from './memory';
+
 const RIGHT_ANSWERS_TO_RESOLVE = 2;
-const UNSEEN = { attempts: 0, correct: 0, lastSeenAt: 0, lastGradedDay: 0 };
+const UNSEEN = { attempts: 0, correct: 0, lastSeenAt: 0, reviewedDay: 0, retestDay: 0, retestRight: false };
 const EMPTY_DAY = { answered: 0, correct: 0 };
 
 export const NO_PROGRESS = { questions: {}, mistakes: {}, days: {} };
@@ -20,6 +23,12 @@ const nextMistake = (mistake, { isCorrect, mode, answeredAt }) => {
   return { ...mistake, rightInARow, resolved: rightInARow >= RIGHT_ANSWERS_TO_RESOLVE };
 };
 
+/** What the forecast may use: a first attempt, and the latest answer that came after a long gap. */
+const unaided = (known, { day, isCorrect }) => {
+  if (known.attempts === 0) return { firstDay: day, firstRight: isCorrect };
+  return day - known.reviewedDay >= RETEST_DAYS && { retestDay: day, retestRight: isCorrect };
+};
+
 /** The one fold over the answer log: mistakes, day statistics and what is known of each question. */
 export const foldAnswers = (progress, answers) => {
   if (answers.length === 0) return progress;
@@ -28,13 +37,15 @@ export const foldAnswers = (progress, answers) => {
   const days = { ...progress.days };
 
   answers.forEach((answer) => {
-    const { questionId, day, isCorrect } = answer;
+    const { questionId, day, isCorrect, guessed } = answer;
     const known = seen(questions[questionId], answer);
     questions[questionId] = {
       ...known,
       attempts: known.attempts + 1,
       correct: known.correct + Number(isCorrect),
-      ...(day >= known.lastGradedDay && { lastGradedDay: day, lastChoice: answer.chosenIndex }),
+      ...(day >= known.reviewedDay && { lastChoice: answer.chosenIndex }),
+      ...unaided(known, answer),
+      ...rememberQuestion(known, { day, recalled: isCorrect && !guessed }),
     };
 
     const { answered, correct } = days[day] ?? EMPTY_DAY;
@@ -46,9 +57,8 @@ export const foldAnswers = (progress, answers) => {
   return { questions, mistakes, days };
 };
 
-/** Counts an open exam's answers as given and seen, without telling whether they are right. */
+/** Counts an open exam's `answers` as given and seen, without telling whether they are right. */
 export const withUngradedAnswers = (progress, answers) => {
-  if (answers.length === 0) return progress;
   const questions = { ...progress.questions };
   const days = { ...progress.days };
   answers.forEach((answer) => {

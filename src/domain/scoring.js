@@ -28,7 +28,7 @@ export const projectedScore = (correct, total) =>
 export const subjectBreakdown = (result, subjectOf) =>
   [...groupBy([...result.questionIds.keys()], (index) => subjectOf(result.questionIds[index]))]
     .filter(([subject]) => subject)
-    .map(([subject, indexes]) => ({ subject, total: indexes.length, ...tally(result, indexes) }))
+    .map(([subject, indexes]) => ({ subject, indexes, total: indexes.length, ...tally(result, indexes) }))
     .sort((a, b) => a.subject.order - b.subject.order);
 
 /** Whole minutes ahead of an even pace (behind, if negative), or 0 when it is too close to mention. */

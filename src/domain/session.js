@@ -1,5 +1,6 @@
 import { sortBy } from './lists';
 import { MODES } from './modes';
+import { withUngradedAnswers } from './progress';
 import { tally } from './scoring';
 
 /** What a session keeps about a question beside its answer. `struck` has one bit an option. */
@@ -14,7 +15,7 @@ export const NO_MARKS = {
 };
 
 // The keys are copied in, so that a session can be scored whatever a later bank holds.
-export const createSession = ({ id, mode, scope, questions, now }) => ({
+export const createSession = ({ id, mode, scope, questions, progress, now }) => ({
   id,
   mode,
   subjectId: scope.subjectId ?? null,
@@ -24,6 +25,7 @@ export const createSession = ({ id, mode, scope, questions, now }) => ({
   keys: questions.map(({ correctIndex }) => correctIndex),
   answers: questions.map(() => null),
   marks: questions.map(() => NO_MARKS),
+  newCount: questions.filter((question) => !progress.questions[question.id]).length,
   currentIndex: 0,
   durationSec: MODES[mode].durationSec,
   remainingSec: MODES[mode].durationSec,
@@ -44,8 +46,16 @@ export const withMarks = (session, index, changes) => ({
 
 export const isStruck = (struck, option) => Boolean(struck & (1 << option));
 
+/** Whether a question's answer has been revealed and logged. */
+export const isFinal = (session, index) => MODES[session.mode].reveals && session.answers[index] !== null;
+
 export const canAnswer = (session, index, choice) =>
-  session.answers[index] !== choice && (session.answers[index] === null || !MODES[session.mode].reveals);
+  session.answers[index] !== choice && !isFinal(session, index);
+
+/** A guess can be owned up to after its answer is revealed, until another answer is logged. */
+export const canMark = (session, lastAnswer) =>
+  !isFinal(session, session.currentIndex) ||
+  (lastAnswer?.sessionId === session.id && lastAnswer.index === session.currentIndex);
 
 /** Gives, changes or (with a null `choice`) clears an answer. */
 export const withAnswer = (session, index, choice, { answeredAt, day }) => {
@@ -87,6 +97,12 @@ export const heldAnswers = (session) =>
   !session || MODES[session.mode].reveals
     ? []
     : session.answers.flatMap((answer, index) => (answer === null ? [] : answerAt(session, index)));
+
+/** The fold of the answer log, with the open exam, if there is one, laid over it. */
+export const withOpenExam = (progress, exam) =>
+  exam
+    ? { ...withUngradedAnswers(progress, heldAnswers(exam)), inOpenExam: new Set(exam.questionIds) }
+    : progress;
 
 /** Adds any answer that reached the log just before the app was killed, and not the session. */
 export const withLoggedAnswers = (session, logged) =>
@@ -134,6 +150,7 @@ export const resultOf = (closed) => {
   const indexes = liveIndexes(closed, (questionId) => !closed.withdrawn.includes(questionId));
   const kept = (entries) => indexes.map((index) => entries[index]);
   const marked = (mark) => kept(closed.marks).flatMap((marks, index) => (marks[mark] ? index : []));
+  const ofExam = (detail) => (MODES[mode].reveals ? null : detail);
   return {
     ...{ id, mode, subjectId, topicId, profession, state, startedAt, finishedAt },
     questionIds: kept(closed.questionIds),
@@ -143,5 +160,8 @@ export const resultOf = (closed) => {
     guessed: marked('guessed'),
     usedSec: closed.durationSec && closed.durationSec - closed.remainingSec,
     ...tally(closed, indexes),
+    newCount: ofExam(closed.newCount),
+    seconds: ofExam(kept(closed.marks).map(({ seconds }) => seconds)),
+    firstChoices: ofExam(kept(closed.marks).map(({ firstChoice }) => firstChoice)),
   };
 };

@@ -10,8 +10,8 @@ export const useBankParts = (names) => {
   return useLoading(names.every(bank.isLoaded), load);
 };
 
-/** One question or card with its text, once that is loaded; and how the loading stands. */
+/** One question, card or road step with its text, once that is loaded; and how the loading stands. */
 export const useBankItem = (id) => {
   const { bank } = useApp();
-  return [bank.item(id), useBankParts(id ? [bank.subjectOf(id).id] : [])];
+  return [bank.item(id), useBankParts(id ? [bank.partOf(id)] : [])];
 };

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { useApp } from '../contexts/AppContext';
-import { withUngradedAnswers } from '../domain/progress';
-import { heldAnswers } from '../domain/session';
+import { withOpenExam } from '../domain/session';
 import { useScreenStore } from './useScreenStore';
 
 /** The fold of the answer log, with an open exam's answers laid over it. */
@@ -9,5 +8,5 @@ export const useProgress = () => {
   const { progress, sessions } = useApp();
   const logged = useScreenStore(progress, (state) => state.progress);
   const exam = useScreenStore(sessions, (state) => state.open.exam);
-  return useMemo(() => withUngradedAnswers(logged, heldAnswers(exam)), [logged, exam]);
+  return useMemo(() => withOpenExam(logged, exam), [logged, exam]);
 };

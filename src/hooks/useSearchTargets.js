@@ -1,5 +1,5 @@
 import { useEffect, useMemo } from 'react';
-import { CARD_KINDS, LANGUAGES, PRACTICE_SIZES } from '../constants/study';
+import { DECKS, LANGUAGES, PRACTICE_SIZES } from '../constants/study';
 import { useApp } from '../contexts/AppContext';
 import { searchable } from '../domain/search';
 import commonStrings from '../locales/common';
@@ -30,7 +30,7 @@ const catalogueTargets = (bank) => {
         ]),
       ),
     ),
-    decks: CARD_KINDS.flatMap((kind) =>
+    decks: DECKS.flatMap((kind) =>
       bank.subjectsWithCards(kind).map((subject) => ofSubject(subject, { kind }, (t) => [t.decks[kind]])),
     ),
   };

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useLayoutEffect } from 'react';
 import { Platform } from 'react-native';
 
-// The swipe on iOS comes as a POP that the stack aims at itself.
-const isGoingBack = ({ type, target }) => type === 'GO_BACK' || (type === 'POP' && Boolean(target));
+// The swipe on iOS comes as a POP that the stack aims at itself, and a browser's Back after a reload as a RESET.
+export const isGoingBack = ({ type, target }) =>
+  ['GO_BACK', 'RESET'].includes(type) || (type === 'POP' && Boolean(target));
 
 /** Back closes an open sheet before it leaves the screen. In a browser Escape does too, and the focus moves in. */
 export const useSheetDismissal = (scrollRef, onClose) => {
@@ -13,7 +14,7 @@ export const useSheetDismissal = (scrollRef, onClose) => {
   useLayoutEffect(
     () =>
       navigation.addListener('beforeRemove', (event) => {
-        if (!isGoingBack(event.data.action)) return;
+        if (!isGoingBack(event.data.action) || !navigation.isFocused()) return;
         event.preventDefault();
         onClose();
       }),

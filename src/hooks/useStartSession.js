@@ -1,23 +1,39 @@
 import { useNavigation } from '@react-navigation/native';
 import { useApp } from '../contexts/AppContext';
 import { useStrings } from '../contexts/AppearanceContext';
-import { MODES } from '../domain/modes';
+import { MODES, practicePool } from '../domain/modes';
 import { answeredOf } from '../domain/session';
 import sessionStrings from '../locales/session';
 
 /** Gives `start(mode, scope)`, which first asks "resume or discard" if the mode has an unfinished session. */
 export const useStartSession = () => {
-  const { sessions, notices, bank } = useApp();
+  const { sessions, settings, notices, bank } = useApp();
   const navigation = useNavigation();
   const t = useStrings(sessionStrings);
 
   return (mode, scope) => {
     const { ask, showToast } = notices.getState();
     const show = (session) => navigation.navigate('Question', { mode, sessionId: session.id });
+    const offerRelease = () => {
+      const onPress = () => {
+        settings.getState().setReleased(scope.subjectId, true);
+        begin();
+      };
+      ask({
+        title: t.keptForMocks,
+        message: t.allKept,
+        actions: [{ label: t.releaseAndStart, testID: 'confirm', onPress }],
+      });
+    };
     const begin = () => {
       const session = sessions.getState().start(mode, scope);
-      if (!session) return showToast(t.noQuestions);
-      if (session.questionIds.length < scope?.size) showToast(t.shorterTest(session.questionIds.length));
+      const count = session?.questionIds.length ?? 0;
+      const isShort = count < scope?.size;
+      const isHeldBack = mode === 'practice' && count < practicePool(scope, bank).length;
+      const canRelease = scope?.subjectId && !settings.getState().releasedSubjects.includes(scope.subjectId);
+      if (!session && isHeldBack && canRelease) return offerRelease();
+      if (!session) return showToast(isHeldBack ? t.keptForMocks : t.noQuestions);
+      if (isShort) showToast(`${t.shorterTest(count)}${isHeldBack ? ` ${t.restKept}` : ''}`);
       return show(session);
     };
 

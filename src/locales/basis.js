@@ -1,3 +1,5 @@
+import { RECENT_LAW_YEAR } from '../constants/study';
+
 export default {
   en: {
     basis: 'Basis',
@@ -6,6 +8,8 @@ export default {
     officialText: (date) => `Official wording as of ${date}`,
     ourStatement: 'Our own statement of the rule, not the official wording',
     amended: (date) => `Last amended ${date}`,
+    amendedRecently: (date) =>
+      `Amended since ${RECENT_LAW_YEAR}, by a law or an annulment of ${date}. An older book may differ.`,
     deciding: (number) => `Paragraph ${number} · deciding`,
     unfold: 'Show the whole article',
     unfoldEnglish: 'Show the English text',
@@ -22,6 +26,8 @@ export default {
     officialText: (date) => `${date} itibarıyla resmî metin`,
     ourStatement: 'Kuralın bizim anlatımımızla özeti; resmî metin değildir',
     amended: (date) => `Son değişiklik: ${date}`,
+    amendedRecently: (date) =>
+      `Yeni değişiklik: ${date} tarihli kanun ya da iptal kararı. Eski kaynaklar farklı olabilir.`,
     deciding: (number) => `${number}. fıkra · belirleyici`,
     unfold: 'Maddenin tamamını göster',
     unfoldEnglish: 'İngilizce metni göster',

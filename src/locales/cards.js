@@ -1,4 +1,4 @@
-import { TURKISH_UNITS } from '../constants/study';
+import { RECENT_LAW_YEAR, TURKISH_UNITS } from '../constants/study';
 import { counted } from './common';
 
 export default {
@@ -7,6 +7,7 @@ export default {
     about: {
       deadline: 'How long you have, and from when.',
       quick: 'Each topic’s conditions, deadlines and critical notes.',
+      changes: `What is new since ${RECENT_LAW_YEAR}, and your book may not have.`,
     },
     tableAbout: 'Periods of the same length side by side, so that you stop mixing them up.',
     statuses: { due: 'To review', new: 'New', known: 'Known' },
@@ -15,6 +16,10 @@ export default {
     startsAt: 'Counted from',
     lists: { conditions: 'Conditions', deadlines: 'Deadlines', notes: 'Critical notes' },
     knewIt: 'Knew it',
+    changedOn: (date) => `Change of ${date}`,
+    todaysRule: 'Today’s rule',
+    before: 'Before: no longer the law',
+    noCards: 'There is no card to go through here.',
     reviewAgain: 'Review again',
     knownTimes: (count) => `Known ${counted(count, 'time')}`,
     deckDone: ({ known, total }) => `End of the deck. You know ${known} of ${total}.`,
@@ -26,6 +31,7 @@ export default {
     about: {
       deadline: 'Süre ne kadar, ne zaman işlemeye başlar?',
       quick: 'Her konunun şartları, süreleri ve kritik notları.',
+      changes: `${RECENT_LAW_YEAR} yılından beri değişen, kitabınızda olmayabilecek kurallar.`,
     },
     tableAbout: 'Aynı uzunluktaki süreler yan yana; birbirine karıştırmayın.',
     statuses: { due: 'Tekrar', new: 'Yeni', known: 'Bilinen' },
@@ -34,6 +40,10 @@ export default {
     startsAt: 'Başlangıç',
     lists: { conditions: 'Şartlar', deadlines: 'Süreler', notes: 'Kritik notlar' },
     knewIt: 'Bildim',
+    changedOn: (date) => `${date} tarihli değişiklik`,
+    todaysRule: 'Bugünkü kural',
+    before: 'Eskiden (artık geçerli değil)',
+    noCards: 'Burada çalışılacak kart yok.',
     reviewAgain: 'Tekrara ayır',
     knownTimes: (count) => `${count} kez bilindi`,
     deckDone: ({ known, total }) => `Deste bitti. ${total} karttan ${known} tanesini biliyorsunuz.`,

@@ -9,6 +9,11 @@ export default {
     topics: 'Topics',
     topic: 'Topic',
     solveTopic: 'Solve this topic',
+    reserved: (reserved, spare) =>
+      `Tests leave ${counted(reserved, 'unseen question')} for your mock exams${spare > 0 ? '' : ', so they now repeat ones that you have seen'}.`,
+    release: 'Release this subject’s to tests',
+    released: 'Tests may use every unseen question, so your mock exams will repeat some sooner.',
+    reserveAgain: 'Keep some for mocks',
 
     noMistakes: 'No mistakes yet — solve some questions',
     mistakesRule: 'A question leaves this list when you answer it correctly here twice in a row.',
@@ -37,6 +42,11 @@ export default {
     topics: 'Konular',
     topic: 'Konu',
     solveTopic: 'Bu konuyu çöz',
+    reserved: (reserved, spare) =>
+      `Görmediğiniz ${reserved} soru denemeler için saklanıyor${spare > 0 ? '' : '; bu yüzden testlerde artık gördüğünüz sorular çıkıyor'}.`,
+    release: 'Bu derste saklananları testlere aç',
+    released: 'Görmediğiniz bütün sorular testlere açık; denemelerde sorular daha erken tekrarlanır.',
+    reserveAgain: 'Denemeler için sakla',
 
     noMistakes: 'Henüz yanlışınız yok — biraz soru çözün',
     mistakesRule: 'Bir soruyu burada üst üste iki kez doğru cevapladığınızda soru listeden çıkar.',

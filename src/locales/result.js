@@ -1,4 +1,5 @@
 import { EXAM_QUESTIONS, PASS_MARK } from '../constants/exam';
+import { counted } from './common';
 
 export default {
   en: {
@@ -11,6 +12,7 @@ export default {
       missing === 0 ? `That reaches ${PASS_MARK}.` : `That is ${missing} short of ${PASS_MARK}.`,
     timeUsed: (minutes) => `${minutes} min used`,
     timeRanOut: 'Time ran out',
+    newQuestions: (count) => `${count} of ${EXAM_QUESTIONS} questions were new to you`,
     tooFewToTell: 'So few questions say little about the exam.',
     bySubject: 'By subject',
     review: 'Review',
@@ -25,6 +27,10 @@ export default {
     minutes: 'minutes',
     toPass: 'to pass',
     startNew: 'Start new',
+    freshMocks: (count) =>
+      count > 0
+        ? `${counted(count, 'fresh mock')} left, with no question that you have answered.`
+        : 'No fully fresh mock is left. A new one takes unseen questions first, then those seen longest ago.',
     pastAttempts: 'Past attempts',
     noAttempts: 'Your scores will be listed here.',
     attempt: (number) => `Mock exam ${number}`,
@@ -41,6 +47,7 @@ export default {
         : `${PASS_MARK} barajı için ${missing} doğru eksik.`,
     timeUsed: (minutes) => `${minutes} dakikada bitirdiniz`,
     timeRanOut: 'Süre doldu',
+    newQuestions: (count) => `${EXAM_QUESTIONS} sorunun ${count} tanesini ilk kez gördünüz`,
     tooFewToTell: 'Bu kadar az soru, sınav için ölçü olmaz.',
     bySubject: 'Derslere göre',
     review: 'İncele',
@@ -55,6 +62,10 @@ export default {
     minutes: 'dakika',
     toPass: 'baraj',
     startNew: 'Yeni deneme başlat',
+    freshMocks: (count) =>
+      count > 0
+        ? `Hiç çözmediğiniz sorulardan oluşan ${count} deneme kaldı.`
+        : 'Tamamı yeni sorulardan oluşan deneme kalmadı. Önce görmediğiniz, sonra en eski çözdüğünüz sorular gelir.',
     pastAttempts: 'Geçmiş denemeler',
     noAttempts: 'Sonuçlarınız burada sıralanacak.',
     attempt: (number) => `Deneme ${number}`,

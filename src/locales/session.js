@@ -10,7 +10,7 @@ export default {
     navigator: 'Overview',
     favourite: 'Favourite',
     flag: 'Flag for a second look',
-    guess: 'Guess',
+    guess: 'I guessed',
     strike: (letter) => `Strike out option ${letter}`,
     clear: 'Clear my answer',
     rightAnswer: 'Right answer',
@@ -37,6 +37,11 @@ export default {
     resume: 'Resume',
     discard: 'Discard and start new',
     noQuestions: 'There are no questions here yet.',
+    keptForMocks: 'Kept for mock exams',
+    allKept:
+      'The questions left here are kept fresh for your mock exams. You can release this subject’s to tests.',
+    releaseAndStart: 'Release and start',
+    restKept: 'The other questions are kept for mock exams.',
     shorterTest: (count) =>
       `This test is shorter: there ${count === 1 ? 'is' : 'are'} only ${counted(count, 'question')}.`,
 
@@ -52,7 +57,7 @@ export default {
     navigator: 'Sorular',
     favourite: 'Favori',
     flag: 'Sonra bakmak için işaretle',
-    guess: 'Tahmin',
+    guess: 'Tahmin ettim',
     strike: (letter) => `${letter} seçeneğini ele`,
     clear: 'Cevabımı sil',
     rightAnswer: 'Doğru cevap',
@@ -79,6 +84,11 @@ export default {
     resume: 'Devam et',
     discard: 'Bırak ve yenisine başla',
     noQuestions: 'Burada henüz soru yok.',
+    keptForMocks: 'Denemeler için saklanıyor',
+    allKept:
+      'Burada kalan sorular, denemelerde ilk kez görmeniz için saklanıyor. Bu dersin sorularını testlere açabilirsiniz.',
+    releaseAndStart: 'Aç ve başla',
+    restKept: 'Diğer sorular denemeler için saklanıyor.',
     shorterTest: (count) => `Bu test daha kısa: yalnızca ${count} soru var.`,
 
     lookup: 'Soru',

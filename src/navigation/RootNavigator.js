@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { findFocusedRoute, NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { hideAsync } from 'expo-splash-screen';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { deferredLoaders } from '../components/common/deferred';
@@ -11,9 +11,11 @@ import { useLanguage, useStrings, useTheme } from '../contexts/AppearanceContext
 import { useDeviceSync } from '../hooks/useDeviceSync';
 import { useIdleWork } from '../hooks/useIdleWork';
 import { useSetting } from '../hooks/useSetting';
+import { isGoingBack } from '../hooks/useSheetDismissal';
 import commonStrings from '../locales/common';
 import layout from '../styles/layout';
-import { OnboardingScreen, STACK_SCREENS, TAB_SCREENS } from './screens';
+import { addressOf, stateOf } from './addresses';
+import { FIRST_LAUNCH_SCREENS, STACK_SCREENS, TAB_SCREENS } from './screens';
 import TabBar from './TabBar';
 
 // On by default on a phone. In a browser it keeps the keyboard's focus out of tabs that are not shown.
@@ -26,16 +28,15 @@ const IN_BROWSER = Platform.OS === 'web';
 const PRELOAD_AFTER_MS = 150;
 const STACK_OPTIONS = { headerShown: false, cardStyle: layout.fill };
 
-// The address is only there to make the browser's Back button work: as on a phone, a launch opens Home.
-const LINKING = {
+const linkingFor = (bank, screens) => ({
   enabled: IN_BROWSER,
   prefixes: [],
-  getStateFromPath: () => ({ routes: [{ name: 'Tabs' }] }),
-  getPathFromState: (state) => {
-    const { name } = findFocusedRoute(state);
-    return ['Tabs', 'Home', 'Onboarding'].includes(name) ? '/' : `/?screen=${name}`;
-  },
-};
+  getPathFromState: addressOf,
+  getStateFromPath: (address) =>
+    stateOf(address, { bank, tabs: Object.keys(TAB_SCREENS), screens: Object.keys(screens) }),
+  // An address names the whole stack, so it replaces the present one.
+  getActionFromState: () => undefined,
+});
 
 const screensOf = (Navigator, screens) =>
   Object.entries(screens).map(([name, component]) => (
@@ -47,6 +48,8 @@ const Tabs = () => (
     {screensOf(Tab, TAB_SCREENS)}
   </Tab.Navigator>
 );
+
+const MAIN_SCREENS = { Tabs, ...STACK_SCREENS };
 
 // A phone has the bank on board. A browser fetches it now, so that going offline later breaks nothing.
 function* preloading(bank) {
@@ -60,6 +63,8 @@ const RootNavigator = () => {
   const language = useLanguage();
   const t = useStrings(commonStrings);
   const [onboarded] = useSetting('onboarded');
+  const screens = onboarded ? MAIN_SCREENS : FIRST_LAUNCH_SCREENS;
+  const linking = useMemo(() => linkingFor(bank, screens), [bank, screens]);
 
   useDeviceSync();
   useIdleWork(
@@ -73,7 +78,7 @@ const RootNavigator = () => {
   // A browser's Back button reaches past an open dialog.
   const handleLeave = (event) => {
     const { dialog, closeDialog } = notices.getState();
-    if (!dialog || event.data.action.type !== 'GO_BACK') return;
+    if (!dialog || !isGoingBack(event.data.action)) return;
     event.preventDefault();
     closeDialog();
   };
@@ -81,13 +86,13 @@ const RootNavigator = () => {
   return (
     <NavigationContainer
       theme={useTheme().navigation}
-      linking={LINKING}
+      linking={linking}
       documentTitle={{ formatter: () => t.appName }}
       onReady={hideAsync}
       onStateChange={notices.getState().closeDialog}
     >
       <Stack.Navigator screenOptions={STACK_OPTIONS} screenListeners={{ beforeRemove: handleLeave }}>
-        {screensOf(Stack, onboarded ? { Tabs, ...STACK_SCREENS } : { Onboarding: OnboardingScreen })}
+        {screensOf(Stack, screens)}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,35 +1,35 @@
 import { deferred } from '../components/common/deferred';
 import HomeScreen from '../screens/HomeScreen';
 
-// Only Home is in the first load. The others are fetched after it in this order, the most needed first.
-const QuestionScreen = deferred(() => import('../screens/QuestionScreen'));
+// Only Home is in the first load.
+const later = (names) =>
+  Object.fromEntries(names.map((name) => [name, deferred(() => import('./laterScreens'), name)]));
 
-export const TAB_SCREENS = {
-  Home: HomeScreen,
-  Subjects: deferred(() => import('../screens/SubjectsScreen')),
-  Exams: deferred(() => import('../screens/MockExamsScreen')),
-  Cards: deferred(() => import('../screens/CardsScreen')),
-  Statistics: deferred(() => import('../screens/StatisticsScreen')),
-};
+export const STACK_SCREENS = later([
+  'Question',
+  'Privacy',
+  'Subject',
+  'Topic',
+  'Result',
+  'Review',
+  'Lookup',
+  'Report',
+  'Gains',
+  'PlanCards',
+  'Mistakes',
+  'Difficult',
+  'Favourites',
+  'Deck',
+  'DeadlineTable',
+  'Search',
+  'Professions',
+  'Track',
+  'Road',
+  'Preferences',
+  'About',
+]);
 
-export const STACK_SCREENS = {
-  Question: QuestionScreen,
-  Subject: deferred(() => import('../screens/SubjectDetailScreen')),
-  Topic: deferred(() => import('../screens/TopicScreen')),
-  Result: deferred(() => import('../screens/ResultScreen')),
-  Review: deferred(() => import('../screens/ReviewScreen')),
-  Lookup: deferred(() => import('../screens/LookupScreen')),
-  Mistakes: deferred(() => import('../screens/MistakesScreen')),
-  Difficult: deferred(() => import('../screens/DifficultScreen')),
-  Favourites: deferred(() => import('../screens/FavouritesScreen')),
-  Deck: deferred(() => import('../screens/DeckScreen')),
-  DeadlineTable: deferred(() => import('../screens/DeadlineTableScreen')),
-  Search: deferred(() => import('../screens/SearchScreen')),
-  Professions: deferred(() => import('../screens/ProfessionsScreen')),
-  Track: deferred(() => import('../screens/TrackScreen')),
-  Road: deferred(() => import('../screens/RoadScreen')),
-  Preferences: deferred(() => import('../screens/PreferencesScreen')),
-  About: deferred(() => import('../screens/AboutScreen')),
-};
+export const TAB_SCREENS = { Home: HomeScreen, ...later(['Subjects', 'Exams', 'Cards', 'Statistics']) };
 
-export const OnboardingScreen = deferred(() => import('../screens/OnboardingScreen'));
+// The stores link to the privacy page, so it opens for someone who has never used the app.
+export const FIRST_LAUNCH_SCREENS = later(['Onboarding', 'Privacy']);

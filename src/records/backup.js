@@ -3,7 +3,7 @@ import { heldAnswers, isFinished } from '../domain/session';
 import { PRIMARY } from './collections';
 import { parseJson, soundRecords } from './encoding';
 import { time } from './fields';
-import { FORMAT_VERSION } from './schemas';
+import { FORMAT_VERSION, inFormat } from './schemas';
 
 const APP = 'hedef84';
 
@@ -32,11 +32,11 @@ const parseBackup = (text) => {
     throw new BackupRefusal(text.slice(0, 200).includes(`"${APP}"`) ? 'cutShort' : 'foreign');
   if (file?.app !== APP) throw new BackupRefusal('foreign');
   if (file.v > FORMAT_VERSION) throw new BackupRefusal('newer');
-  if (file.v !== FORMAT_VERSION || !time.schema.safeParse(file.createdAt).success)
-    throw new BackupRefusal('damaged');
+  if (!time.schema.safeParse(file.createdAt).success) throw new BackupRefusal('damaged');
 
   const collections = Object.entries(PRIMARY).map(([name, { kind }]) => {
-    const records = Array.isArray(file[name]) && soundRecords(kind, file[name]);
+    const storedKind = inFormat(kind, file.v);
+    const records = storedKind && Array.isArray(file[name]) && soundRecords(storedKind, file[name]);
     if (!records || records.length < file[name].length) throw new BackupRefusal('damaged');
     return [name, records];
   });

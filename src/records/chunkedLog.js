@@ -27,6 +27,10 @@ export const chunkedLog = (series, kind, { capacity, weightOf = () => 1 }) => {
       : shelf.write(nameOf(last.chunk + 1), kind, records));
   };
 
+  /** Puts `record` in the place of the one that was appended last. */
+  const amendLast = (shelf, record) =>
+    shelf.update(nameOf(chunks(shelf).at(-1)), kind, (records) => [...records.slice(0, -1), record]);
+
   const readAll = async (shelf) => {
     const all = [];
     for (const chunk of chunks(shelf)) all.push(...(await readChunk(shelf, chunk)).records);
@@ -48,5 +52,5 @@ export const chunkedLog = (series, kind, { capacity, weightOf = () => 1 }) => {
     for (const [chunk, batch] of batches.entries()) await shelf.write(nameOf(chunk), kind, batch);
   };
 
-  return { kind, chunks, readChunk, latest, append, readAll, writeAll };
+  return { kind, chunks, readChunk, latest, append, amendLast, readAll, writeAll };
 };

@@ -3,6 +3,8 @@ import { foldAnswers, NO_PROGRESS } from '../domain/progress';
 import { chunkedLog } from './chunkedLog';
 import { logSummary } from './logSummary';
 import * as schemas from './schemas';
+import * as sessionSchemas from './sessionSchemas';
+import { answerSummary, reviewSummary } from './summarySchemas';
 
 // A full chunk of answers is about 8 KB, and one of results about 16 KB.
 const ROWS = { capacity: 150 };
@@ -23,14 +25,14 @@ export const answers = chunkedLog('answers', schemas.answer, ROWS);
 export const reviews = chunkedLog('reviews', schemas.review, ROWS);
 
 // Mocks are apart from other results, since launch needs them and only Search needs the rest.
-export const exams = chunkedLog('exams', schemas.result, RESULTS);
-export const tests = chunkedLog('tests', schemas.result, RESULTS);
+export const exams = chunkedLog('exams', sessionSchemas.result, RESULTS);
+export const tests = chunkedLog('tests', sessionSchemas.result, RESULTS);
 
 // Named by its id, so that a new session never has to read, or overwrite, an earlier one.
-export const storedSession = (id) => singleValue(`sessions/${id}`, schemas.session);
+export const storedSession = (id) => singleValue(`sessions/${id}`, sessionSchemas.session);
 
 export const sessions = {
-  kind: schemas.session,
+  kind: sessionSchemas.session,
   ids: (shelf) => shelf.namesIn('sessions'),
   readAll: async (shelf) =>
     (await Promise.all(sessions.ids(shelf).map((id) => storedSession(id).readAll(shelf)))).flat(),
@@ -39,8 +41,8 @@ export const sessions = {
   },
 };
 
-export const progress = logSummary(answers, schemas.answerSummary, { empty: NO_PROGRESS, fold: foldAnswers });
-export const cardProgress = logSummary(reviews, schemas.reviewSummary, {
+export const progress = logSummary(answers, answerSummary, { empty: NO_PROGRESS, fold: foldAnswers });
+export const cardProgress = logSummary(reviews, reviewSummary, {
   empty: NO_CARD_PROGRESS,
   fold: foldReviews,
 });

@@ -84,6 +84,8 @@ export const createRecords = (storage, { onDrained }) => {
 
     logAnswer: (answer) => write('study', (shelf) => stored.answers.append(shelf, [answer])),
 
+    amendLastAnswer: (answer) => write('study', (shelf) => stored.answers.amendLast(shelf, answer)),
+
     saveSession: (session) => {
       write('study', (shelf) => saveSession(shelf, session), session.id);
       if (!isOpen(session)) refresh('study', stored.progress);

@@ -1,4 +1,4 @@
-import { FORMAT_VERSION, stamp as stampRow } from './schemas';
+import { FORMAT_VERSION, inFormat, stamp as stampRow } from './schemas';
 
 /** Unpacks the rows that are sound, and leaves out the others. */
 export const soundRecords = ({ schema, unpack, holds = () => true }, rows) =>
@@ -22,8 +22,9 @@ export const encode = (kind, records, stamp) =>
 export const decode = (kind, text) => {
   if (text === null) return { records: [], isDamaged: false };
   const value = parseJson(text);
-  if (value?.v !== FORMAT_VERSION || !Array.isArray(value.rows)) return { records: [], isDamaged: true };
-  const records = soundRecords(kind, value.rows);
+  const storedKind = inFormat(kind, value?.v);
+  if (!storedKind || !Array.isArray(value.rows)) return { records: [], isDamaged: true };
+  const records = soundRecords(storedKind, value.rows);
   const [stamp] = value.stamp ? soundRecords(stampRow, [value.stamp]) : [];
   return { records, stamp, isDamaged: records.length < value.rows.length };
 };

@@ -15,7 +15,7 @@ export const count = field(z.number().int().min(0));
 export const day = field(count.schema.max(LAST_DAY));
 export const option = field(count.schema.max(LAST_OPTION));
 export const flag = field(count.schema.max(1), Number, Boolean);
-export const indexes = field(z.array(count.schema));
+export const counts = field(z.array(count.schema));
 
 /** Milliseconds in the app, whole seconds in storage. */
 export const time = field(

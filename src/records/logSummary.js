@@ -37,17 +37,24 @@ export const logSummary = (log, parts, { empty, fold }) => {
     return { summary: fold(summary, rows), stamp: reached, isSaved: isSameStamp(stamp, reached) };
   };
 
-  const current = async (shelf) => {
-    const saved = await readSaved(shelf).catch(() => null);
-    return (saved && (await foldFrom(shelf, saved))) ?? foldFrom(shelf, { stamp: START, summary: empty });
-  };
-
-  const save = async (shelf) => {
-    const { summary, stamp, isSaved } = await current(shelf);
+  const write = async (shelf, { summary, stamp, isSaved }) => {
     if (isSaved) return;
     for (const part of names)
       await shelf.write(nameOf(part), parts[part], listedWithIds(summary[part]), stamp);
   };
 
-  return { read: async (shelf) => (await current(shelf)).summary, save };
+  const current = async (shelf) => {
+    const saved = await readSaved(shelf).catch(() => null);
+    const continued = saved && (await foldFrom(shelf, saved));
+    if (continued) return continued;
+    // Folding a long log is slow, so the outcome is kept at once. A full disk is no reason not to show it.
+    const whole = await foldFrom(shelf, { stamp: START, summary: empty });
+    await write(shelf, whole).catch(() => {});
+    return { ...whole, isSaved: true };
+  };
+
+  return {
+    read: async (shelf) => (await current(shelf)).summary,
+    save: async (shelf) => write(shelf, await current(shelf)),
+  };
 };

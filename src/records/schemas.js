@@ -1,31 +1,20 @@
 import { z } from 'zod/v3';
-import { PROFESSIONS } from '../constants/exam';
 import { DAILY_GOAL, LANGUAGES, TEXT_SCALES, THEMES } from '../constants/study';
-import { MODES } from '../domain/modes';
-import { isOpen, NO_MARKS } from '../domain/session';
-import {
-  choices,
-  count,
-  day,
-  field,
-  flag,
-  indexes,
-  itemId,
-  nullable,
-  oneOf,
-  option,
-  questionIds,
-  row,
-  text,
-  time,
-} from './fields';
+import { DAY_MS } from '../domain/days';
+import { count, day, field, flag, itemId, oneOf, option, row, text, time } from './fields';
 
-// Released data depends on every order in this file. docs/data-formats.md describes it.
-export const FORMAT_VERSION = 1;
+// Released data depends on every order in this file and in sessionSchemas.js. docs/data-formats.md describes it.
+export const FORMAT_VERSION = 2;
 
-const mode = oneOf(['practice', 'exam', 'mistakes', 'favourites', 'difficult', 'daily']);
+/** A kind of row as a format stored it, or null for an unknown format. A kind lists its `earlier` shapes. */
+export const inFormat = (kind, version) =>
+  Number.isInteger(version) && version >= 1 && version <= FORMAT_VERSION
+    ? (kind.earlier?.[version] ?? kind)
+    : null;
 
-export const answer = row({
+export const mode = oneOf(['practice', 'exam', 'mistakes', 'favourites', 'difficult', 'daily', 'plan']);
+
+const answerFields = {
   questionId: itemId,
   chosenIndex: option,
   isCorrect: flag,
@@ -36,97 +25,29 @@ export const answer = row({
   firstChoice: option,
   guessed: flag,
   sessionRef: text,
+};
+
+// Answers are most of what is stored, and a time counted from its own day is half as long.
+const answerInItsDay = row({
+  ...answerFields,
+  answeredAt: field(z.number().int().safe(), time.pack, time.unpack),
 });
+
+export const answer = {
+  schema: answerInItsDay.schema,
+  pack: (given) => answerInItsDay.pack({ ...given, answeredAt: given.answeredAt - given.day * DAY_MS }),
+  unpack: (values) => {
+    const given = answerInItsDay.unpack(values);
+    given.answeredAt += given.day * DAY_MS;
+    return given;
+  },
+  holds: ({ answeredAt }) => answeredAt >= 0,
+  earlier: { 1: row(answerFields) },
+};
 
 export const review = row({ cardId: itemId, knewIt: flag, reviewedAt: time, day });
 
 export const favourite = row({ id: itemId, createdAt: time });
-
-const sessionFields = {
-  id: text,
-  mode,
-  state: oneOf(['active', 'paused', 'finished', 'abandoned']),
-  subjectId: nullable(text),
-  topicId: nullable(text),
-  profession: nullable(oneOf(PROFESSIONS)),
-  startedAt: time,
-  finishedAt: nullable(time),
-  questionIds,
-  keys: choices,
-  answers: choices,
-};
-
-const listsAgree = (session) =>
-  session.keys.length === session.questionIds.length && session.answers.length === session.questionIds.length;
-
-export const result = {
-  ...row({
-    ...sessionFields,
-    finishedAt: time,
-    flagged: indexes,
-    guessed: indexes,
-    usedSec: nullable(count),
-    correct: count,
-    wrong: count,
-    blank: count,
-  }),
-  holds: listsAgree,
-};
-
-const marks = row({
-  index: count,
-  firstChoice: nullable(option),
-  answeredAt: nullable(time),
-  day: nullable(day),
-  seconds: count,
-  struck: count,
-  flagged: flag,
-});
-
-const openSession = row({
-  ...sessionFields,
-  currentIndex: count,
-  durationSec: nullable(count),
-  remainingSec: nullable(count),
-  withdrawn: nullable(questionIds),
-  guessed: indexes,
-  marks: field(z.array(marks.schema)),
-});
-
-// A revealed answer's marks are in the log already. Leaving them out keeps a long session's writes small.
-const storedMarks = (open) =>
-  MODES[open.mode].reveals
-    ? []
-    : open.marks.flatMap((own, index) => (own === NO_MARKS ? [] : [marks.pack({ ...own, index })]));
-
-const canBeLogged = ({ firstChoice, answeredAt, day: answeredOn }) =>
-  ![firstChoice, answeredAt, answeredOn].includes(null);
-
-export const session = {
-  schema: openSession.schema,
-  pack: (open) =>
-    openSession.pack({
-      ...open,
-      guessed: open.marks.flatMap(({ guessed }, index) => (guessed ? index : [])),
-      marks: storedMarks(open),
-    }),
-  unpack: (values) => {
-    const { guessed, ...open } = openSession.unpack(values);
-    const all = open.questionIds.map(() => NO_MARKS);
-    const mark = ({ index, ...changes }) => {
-      if (index < all.length) all[index] = { ...all[index], ...changes };
-    };
-    open.marks.map(marks.unpack).forEach(mark);
-    guessed.forEach((index) => mark({ index, guessed: true }));
-    return { ...open, marks: all };
-  },
-  holds: (open) =>
-    listsAgree(open) &&
-    open.currentIndex < open.questionIds.length &&
-    (isOpen(open) || (open.finishedAt !== null && open.withdrawn !== null)) &&
-    (MODES[open.mode].reveals ||
-      open.answers.every((given, index) => given === null || canBeLogged(open.marks[index]))),
-};
 
 const SETTINGS = {
   theme: z.enum(THEMES),
@@ -139,6 +60,7 @@ const SETTINGS = {
   reminderOn: z.boolean(),
   reminderAsked: z.boolean(),
   onboarded: z.boolean(),
+  releasedSubjects: z.array(text.schema),
 };
 
 /** One `[name, value]` row a setting, so that a bad one costs none of the others. */
@@ -151,36 +73,3 @@ export const setting = field(
 export const generation = count;
 
 export const stamp = row({ chunk: count, rows: count });
-
-// Launch reads thousands of these, so each gets one quick check: an id, then counts. They never come from a file.
-const summaryRow = (fields) => {
-  const { length } = Object.keys(fields);
-  const isSound = (values) =>
-    Array.isArray(values) &&
-    values.length === length &&
-    values.every((value, index) => index === 0 || (Number.isInteger(value) && value >= 0));
-  return { ...row(fields), schema: z.custom(isSound) };
-};
-
-export const answerSummary = {
-  questions: summaryRow({
-    id: itemId,
-    attempts: count,
-    correct: count,
-    lastSeenAt: time,
-    lastGradedDay: day,
-    lastChoice: option,
-  }),
-  mistakes: summaryRow({
-    id: itemId,
-    wrongCount: count,
-    lastWrongAt: time,
-    rightInARow: count,
-    resolved: flag,
-  }),
-  days: summaryRow({ id: field(day.schema, Number, String), answered: count, correct: count }),
-};
-
-export const reviewSummary = {
-  cards: summaryRow({ id: itemId, knownCount: count, lastSeenAt: time, due: flag }),
-};

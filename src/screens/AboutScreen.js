@@ -1,8 +1,7 @@
 import { expo } from '../../app.json';
-import AppText from '../components/common/AppText';
 import Panel from '../components/common/Panel';
 import PanelHeading from '../components/common/PanelHeading';
-import Section from '../components/common/Section';
+import TextSections from '../components/common/TextSections';
 import Screen from '../components/frame/Screen';
 import { useApp } from '../contexts/AppContext';
 import { useStrings } from '../contexts/AppearanceContext';
@@ -29,11 +28,7 @@ const AboutScreen = () => {
           detail={`${t.tagline}\n${t.version(expo.version)}`}
         />
       </Panel>
-      {t.sections(dates.ofIso(lawDates[0]), dates.ofIso(lawDates.at(-1))).map(([title, text]) => (
-        <Section key={title} title={title}>
-          <AppText>{text}</AppText>
-        </Section>
-      ))}
+      <TextSections sections={t.sections(dates.ofIso(lawDates[0]), dates.ofIso(lawDates.at(-1)))} />
     </Screen>
   );
 };

@@ -5,22 +5,20 @@ import Panel from '../components/common/Panel';
 import PanelHeading from '../components/common/PanelHeading';
 import RowGroup from '../components/common/RowGroup';
 import Screen from '../components/frame/Screen';
-import { CARD_KINDS } from '../constants/study';
-import { useApp } from '../contexts/AppContext';
+import { DECKS } from '../constants/study';
 import { useStrings } from '../contexts/AppearanceContext';
 import { deckStanding } from '../domain/cards';
-import { useScreenStore } from '../hooks/useScreenStore';
+import { useStudy } from '../hooks/useStudy';
 import cardStrings from '../locales/cards';
 import commonStrings from '../locales/common';
 
 const CardsScreen = ({ navigation }) => {
-  const { bank, progress } = useApp();
   const common = useStrings(commonStrings);
   const t = useStrings(cardStrings);
-  const known = useScreenStore(progress, (state) => state.cards);
+  const study = useStudy();
 
   const figuresOf = (kind) => {
-    const standing = deckStanding(bank.deck({ kind }), known);
+    const standing = deckStanding(study.bank.deck({ kind }), study);
     return Object.entries(t.statuses).map(([status, label]) => ({
       label,
       value: standing[status],
@@ -30,7 +28,7 @@ const CardsScreen = ({ navigation }) => {
 
   return (
     <Screen title={common.tabs.Cards} adPlacement="cards">
-      {CARD_KINDS.map((kind) => (
+      {DECKS.map((kind) => (
         <Panel key={kind}>
           <PanelHeading icon={kind} title={common.decks[kind]} detail={t.about[kind]} />
           <Figures figures={figuresOf(kind)} />

@@ -10,24 +10,25 @@ import { useApp } from '../contexts/AppContext';
 import { useStrings } from '../contexts/AppearanceContext';
 import { groupByLength } from '../domain/cards';
 import { useBankParts } from '../hooks/useBankParts';
+import { useRouteState } from '../hooks/useRouteState';
 import commonStrings from '../locales/common';
 import layout from '../styles/layout';
 
 const DeadlineTableScreen = () => {
   const { bank } = useApp();
   const t = useStrings(commonStrings);
-  const [{ subjectId, toggled }, setView] = useState({ subjectId: null, toggled: {} });
+  const [{ subjectId, toggled }, change] = useRouteState({ subjectId: null, toggled: {} });
   const [opened, setOpened] = useState(null);
   const cards = bank.deck({ kind: 'deadline', subjectId });
   const loading = useBankParts(cards.map((card) => card.subjectId));
 
   // One subject's table is short enough to start open; the whole one starts as an index of lengths.
   const isOpen = ({ id }) => Boolean(subjectId) !== Boolean(toggled[id]);
-  const toggle = ({ id }) => setView({ subjectId, toggled: { ...toggled, [id]: !toggled[id] } });
+  const toggle = ({ id }) => change({ toggled: { ...toggled, [id]: !toggled[id] } });
   const groups = loading.isReady ? groupByLength(cards.map(({ id }) => bank.item(id))) : [];
 
   const sheet = opened && (
-    <BasisSheet basis={opened.basis} onClose={() => setOpened(null)}>
+    <BasisSheet item={opened} onClose={() => setOpened(null)}>
       <CardBack card={opened} />
     </BasisSheet>
   );
@@ -38,7 +39,7 @@ const DeadlineTableScreen = () => {
         offersAll
         subjects={bank.subjectsWithCards('deadline')}
         value={subjectId}
-        onChange={(next) => setView({ subjectId: next, toggled: {} })}
+        onChange={(next) => change({ subjectId: next, toggled: {} })}
       />
       {loading.isReady ? (
         <SectionList

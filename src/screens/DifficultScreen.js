@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import Screen from '../components/frame/Screen';
 import QuestionList from '../components/question/QuestionList';
 import SolveAllButton from '../components/subjects/SolveAllButton';
@@ -7,6 +6,7 @@ import { useApp } from '../contexts/AppContext';
 import { useStrings } from '../contexts/AppearanceContext';
 import { difficultIn } from '../domain/picking';
 import { useProgress } from '../hooks/useProgress';
+import { useRouteState } from '../hooks/useRouteState';
 import commonStrings from '../locales/common';
 import practiceStrings from '../locales/practice';
 
@@ -14,7 +14,7 @@ const DifficultScreen = () => {
   const { bank } = useApp();
   const common = useStrings(commonStrings);
   const t = useStrings(practiceStrings);
-  const [subjectId, setSubjectId] = useState(bank.subjects[0].id);
+  const [{ subjectId }, change] = useRouteState({ subjectId: bank.subjects[0].id });
   const questions = difficultIn(bank.subject(subjectId), useProgress());
 
   return (
@@ -24,7 +24,11 @@ const DifficultScreen = () => {
       adPlacement="difficult"
       footer={<SolveAllButton mode="difficult" scope={{ subjectId }} />}
     >
-      <SubjectFilter subjects={bank.subjects} value={subjectId} onChange={setSubjectId} />
+      <SubjectFilter
+        subjects={bank.subjects}
+        value={subjectId}
+        onChange={(next) => change({ subjectId: next })}
+      />
       <QuestionList
         key={subjectId}
         questions={questions}

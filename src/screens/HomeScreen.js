@@ -1,28 +1,27 @@
+import ForecastPanel from '../components/coach/ForecastPanel';
+import PlanStep from '../components/coach/PlanStep';
 import IconButton from '../components/common/IconButton';
 import Screen from '../components/frame/Screen';
 import Countdown from '../components/home/Countdown';
 import DailyQuestion from '../components/home/DailyQuestion';
 import HomeTiles from '../components/home/HomeTiles';
-import NextStep from '../components/home/NextStep';
 import ResumeBanner from '../components/home/ResumeBanner';
 import TodaySummary from '../components/home/TodaySummary';
 import { useApp } from '../contexts/AppContext';
 import { useStrings } from '../contexts/AppearanceContext';
 import { questionOfTheDay } from '../domain/picking';
 import { resumable } from '../domain/session';
-import { useProgress } from '../hooks/useProgress';
 import { useScreenStore } from '../hooks/useScreenStore';
-import { useToday } from '../hooks/useToday';
+import { useStudy } from '../hooks/useStudy';
 import commonStrings from '../locales/common';
 
 const HomeScreen = ({ navigation }) => {
   const { bank, sessions } = useApp();
   const t = useStrings(commonStrings);
-  const today = useToday();
-  const progress = useProgress();
+  const study = useStudy();
+  const { today, progress } = study;
   const open = useScreenStore(sessions, (state) => state.open);
   const daily = questionOfTheDay(bank.examQuestions, today);
-
   const known = progress.questions[daily?.id];
 
   return (
@@ -54,11 +53,12 @@ const HomeScreen = ({ navigation }) => {
           testID={index === 0 ? 'resume-banner' : `resume-${session.mode}`}
         />
       ))}
-      <NextStep progress={progress} />
+      {!open.plan && <PlanStep study={study} />}
+      <ForecastPanel study={study} />
       {daily && (
         <DailyQuestion
           questionId={daily.id}
-          answer={known?.lastGradedDay === today ? known.lastChoice : null}
+          answer={known?.reviewedDay === today ? known.lastChoice : null}
         />
       )}
       <HomeTiles progress={progress} />

@@ -50,6 +50,12 @@ const PreferencesScreen = ({ navigation, route }) => {
           onPress={() => navigation.navigate('About')}
           testID="open-about"
         />
+        <ListRow
+          icon="privacy"
+          title={common.privacy}
+          onPress={() => navigation.navigate('Privacy')}
+          testID="open-privacy"
+        />
       </RowGroup>
     </Screen>
   );

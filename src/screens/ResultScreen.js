@@ -1,9 +1,14 @@
+import PlanStep from '../components/coach/PlanStep';
 import Button from '../components/common/Button';
 import Screen from '../components/frame/Screen';
+import ChangedAnswers from '../components/result/ChangedAnswers';
+import GapTopics from '../components/result/GapTopics';
 import ScoreSummary from '../components/result/ScoreSummary';
 import SubjectBreakdown from '../components/result/SubjectBreakdown';
+import TimeSpent from '../components/result/TimeSpent';
 import { useStrings } from '../contexts/AppearanceContext';
 import { useResult } from '../hooks/useResult';
+import { useStudy } from '../hooks/useStudy';
 import commonStrings from '../locales/common';
 import resultStrings from '../locales/result';
 import layout from '../styles/layout';
@@ -12,6 +17,7 @@ const ResultScreen = ({ navigation, route }) => {
   const common = useStrings(commonStrings);
   const t = useStrings(resultStrings);
   const result = useResult(route.params.resultId);
+  const study = useStudy();
   if (!result) return null;
 
   const footer = (
@@ -37,7 +43,11 @@ const ResultScreen = ({ navigation, route }) => {
   return (
     <Screen title={t.title} footer={footer}>
       <ScoreSummary result={result} />
+      {result.mode === 'plan' && <PlanStep study={study} />}
+      {result.mode === 'exam' && <GapTopics result={result} study={study} />}
       <SubjectBreakdown result={result} />
+      {result.seconds && <TimeSpent result={result} />}
+      {result.firstChoices && <ChangedAnswers result={result} />}
     </Screen>
   );
 };

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import BasisButton from '../components/basis/BasisButton';
 import VerdictSheet from '../components/basis/VerdictSheet';
 import ChipRow from '../components/common/ChipRow';
@@ -15,6 +14,7 @@ import { outcomeOf, REVIEW_FILTERS } from '../domain/scoring';
 import { liveIndexes } from '../domain/session';
 import { useBankItem } from '../hooks/useBankParts';
 import { useResult } from '../hooks/useResult';
+import { useRouteState } from '../hooks/useRouteState';
 import commonStrings from '../locales/common';
 import resultStrings from '../locales/result';
 import sessionStrings from '../locales/session';
@@ -25,17 +25,20 @@ const ReviewScreen = ({ navigation, route }) => {
   const session = useStrings(sessionStrings);
   const t = useStrings(resultStrings);
   const result = useResult(route.params.resultId);
-  const [view, setView] = useState({ filter: 'all' });
+  const [view, change] = useRouteState({ filter: 'all', place: 0 });
 
   const indexesOf = (name) =>
     result ? liveIndexes(result, bank.has).filter((at) => REVIEW_FILTERS[name](result, at)) : [];
   const indexes = indexesOf(view.filter);
-  const { filter, index = indexes[0], showsBasis } = view;
+  const { filter, showsBasis } = view;
+  const place = Math.min(view.place, indexes.length - 1);
+  const index = indexes[place];
   const [question, loading] = useBankItem(result?.questionIds[index]);
   if (!result) return null;
 
   const answer = result.answers[index];
-  const toggleBasis = () => setView({ ...view, showsBasis: !showsBasis });
+  const toggleBasis = () => change({ showsBasis: !showsBasis });
+  const handleFilter = (next) => change({ filter: next, place: 0 });
   const filters = Object.keys(REVIEW_FILTERS).map((value) => ({
     value,
     label: `${t.filters[value]} ${indexesOf(value).length}`,
@@ -43,8 +46,8 @@ const ReviewScreen = ({ navigation, route }) => {
   const footer = indexes.length > 0 && (
     <StepButtons
       indexes={indexes}
-      place={indexes.indexOf(index)}
-      onGo={(next) => setView({ filter, index: next })}
+      place={place}
+      onGo={(next) => change({ place: indexes.indexOf(next), showsBasis: false })}
       endLabel={common.done}
       onEnd={() => navigation.pop()}
     >
@@ -64,7 +67,7 @@ const ReviewScreen = ({ navigation, route }) => {
         label={t.filter}
         options={filters}
         value={filter}
-        onChange={(next) => setView({ filter: next })}
+        onChange={handleFilter}
         testID="filter"
       />
       {indexes.length === 0 && (
@@ -72,7 +75,7 @@ const ReviewScreen = ({ navigation, route }) => {
           icon="check"
           message={t.noneMatch}
           actionLabel={t.showAll}
-          onAction={() => setView({ filter: 'all' })}
+          onAction={() => handleFilter('all')}
         />
       )}
       {!loading.isReady && <Waiting {...loading} />}

@@ -25,7 +25,7 @@ const RoadScreen = ({ route }) => {
   return (
     <Screen
       title={t.roadTo(common.professions[profession])}
-      sheet={opened && <BasisSheet basis={opened.basis} onClose={() => setOpened(null)} />}
+      sheet={opened && <BasisSheet item={opened} onClose={() => setOpened(null)} />}
     >
       {!loading.isReady && <Waiting {...loading} />}
       <View>

@@ -1,6 +1,7 @@
 import AccuracyChart from '../components/charts/AccuracyChart';
 import ScoreChart from '../components/charts/ScoreChart';
 import StudyCalendar from '../components/charts/StudyCalendar';
+import ForecastPanel from '../components/coach/ForecastPanel';
 import AfterPaint from '../components/common/AfterPaint';
 import AppText from '../components/common/AppText';
 import EmptyState from '../components/common/EmptyState';
@@ -12,8 +13,9 @@ import { useApp } from '../contexts/AppContext';
 import { useLanguage, useStrings } from '../contexts/AppearanceContext';
 import { standingOn, totalAnswers } from '../domain/progress';
 import { longestStreak } from '../domain/streak';
-import { useProgress } from '../hooks/useProgress';
 import { useScreenStore } from '../hooks/useScreenStore';
+import { useStudy } from '../hooks/useStudy';
+import coachStrings from '../locales/coach';
 import commonStrings from '../locales/common';
 import statisticsStrings from '../locales/statistics';
 
@@ -25,7 +27,9 @@ const StatisticsScreen = ({ navigation }) => {
   const language = useLanguage();
   const common = useStrings(commonStrings);
   const t = useStrings(statisticsStrings);
-  const progress = useProgress();
+  const { method } = useStrings(coachStrings);
+  const study = useStudy();
+  const { progress } = study;
   const exams = useScreenStore(store, (state) => state.exams);
   const solved = totalAnswers(bank.questions, progress);
 
@@ -66,16 +70,21 @@ const StatisticsScreen = ({ navigation }) => {
       <Panel>
         <Figures figures={figures} />
       </Panel>
-      <Section title={exams.length > CHARTED_EXAMS ? t.latest(CHARTED_EXAMS) : t.mockScores}>
-        <Panel>
-          {scores.length > 0 ? (
-            <ScoreChart scores={scores} label={t.scoresRead(scores)} />
-          ) : (
-            <AppText color="muted">{t.noMocks}</AppText>
-          )}
-        </Panel>
-      </Section>
+      <ForecastPanel study={study}>
+        <AppText variant="caption" color="muted">
+          {method}
+        </AppText>
+      </ForecastPanel>
       <AfterPaint>
+        <Section title={exams.length > CHARTED_EXAMS ? t.latest(CHARTED_EXAMS) : t.mockScores}>
+          <Panel>
+            {scores.length > 0 ? (
+              <ScoreChart scores={scores} label={t.scoresRead(scores)} />
+            ) : (
+              <AppText color="muted">{t.noMocks}</AppText>
+            )}
+          </Panel>
+        </Section>
         <Section title={t.bySubject}>
           <Panel>
             <AccuracyChart rows={accuracies} />

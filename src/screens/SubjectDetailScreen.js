@@ -1,5 +1,6 @@
 import DeckLinks from '../components/cards/DeckLinks';
 import Screen from '../components/frame/Screen';
+import ReserveNote from '../components/subjects/ReserveNote';
 import StandingPanel from '../components/subjects/StandingPanel';
 import TestButtons from '../components/subjects/TestButtons';
 import TopicList from '../components/subjects/TopicList';
@@ -27,6 +28,7 @@ const SubjectDetailScreen = ({ route }) => {
         moreFigures={[{ value: subject.examWeight, label: t.inTheExam }]}
       >
         <TestButtons scope={scope} />
+        <ReserveNote subject={subject} progress={progress} />
       </StandingPanel>
       <DeckLinks scope={scope} />
       <TopicList topics={subject.examTopics} progress={progress} />

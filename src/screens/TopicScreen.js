@@ -1,6 +1,7 @@
 import DeckLinks from '../components/cards/DeckLinks';
 import Button from '../components/common/Button';
 import Screen from '../components/frame/Screen';
+import ReserveNote from '../components/subjects/ReserveNote';
 import StandingPanel from '../components/subjects/StandingPanel';
 import { useApp } from '../contexts/AppContext';
 import { useLanguage, useStrings } from '../contexts/AppearanceContext';
@@ -29,9 +30,10 @@ const TopicScreen = ({ route }) => {
       >
         <Button
           label={t.solveTopic}
-          onPress={() => start('practice', { subjectId, topicId, size: questions.length })}
+          onPress={() => start('practice', { subjectId, topicId })}
           testID="start-topic"
         />
+        <ReserveNote subject={bank.subject(subjectId)} questions={questions} progress={progress} />
       </StandingPanel>
       <DeckLinks scope={{ subjectId, topicId }} />
     </Screen>

@@ -6,6 +6,7 @@ import { createDeviceClock } from './ClockService';
 import { createBrowserFiles, createPhoneFiles } from './FileService';
 import { createBrowserLifecycle, createPhoneLifecycle } from './LifecycleService';
 import { createBrowserReminders, createPhoneReminders } from './ReminderService';
+import { createBrowserSharing, createPhoneSharing } from './SharingService';
 import { createDeviceStorage } from './StorageService';
 
 const browserServices = () => ({
@@ -13,6 +14,7 @@ const browserServices = () => ({
   files: createBrowserFiles(),
   lifecycle: createBrowserLifecycle(),
   reminders: createBrowserReminders(),
+  sharing: createBrowserSharing(),
 });
 
 const phoneServices = () => ({
@@ -20,6 +22,7 @@ const phoneServices = () => ({
   files: createPhoneFiles(),
   lifecycle: createPhoneLifecycle(),
   reminders: createPhoneReminders(),
+  sharing: createPhoneSharing(),
 });
 
 /** Everything that the app takes from the world outside it. */
@@ -29,7 +32,6 @@ export const createDeviceServices = () => ({
   clock: createDeviceClock(),
   random: Math.random,
   newId: randomUUID,
-
   ads: null,
   ...(Platform.OS === 'web' ? browserServices() : phoneServices()),
 });

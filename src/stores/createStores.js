@@ -26,7 +26,7 @@ export const createStores = (services) => {
 
   const settings = createSettingsStore({ records });
   const progress = createProgressStore({ records, clock });
-  const sessions = createSessionStore({ ...services, records, bank, progress });
+  const sessions = createSessionStore({ ...services, records, bank, progress, settings });
   const reminder = createReminderStore({ ...services, settings, notices });
 
   const hydrate = ({ parts, isWhole, isCurrent }) => {

@@ -25,7 +25,7 @@ export const createProgressStore = ({ records, clock }) =>
       set({ tests: [...stored, ...get().tests.filter(({ id }) => !storedIds.has(id))], hasAllTests: true });
     },
 
-    countAnswers: (answers) => set({ progress: foldAnswers(get().progress, answers) }),
+    countAnswers: (answers, before = get().progress) => set({ progress: foldAnswers(before, answers) }),
 
     addResult: (result) => {
       const list = result.mode === 'exam' ? 'exams' : 'tests';

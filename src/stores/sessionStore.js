@@ -2,47 +2,31 @@ import { createStore } from 'zustand';
 import { localDay } from '../domain/days';
 import { sortBy } from '../domain/lists';
 import { MODES } from '../domain/modes';
-import { withUngradedAnswers } from '../domain/progress';
 import * as rules from '../domain/session';
+import { studyContext } from '../domain/studyContext';
+import { createStopwatch } from './stopwatch';
 
 const SAVE_CLOCK_EVERY_SEC = 5;
 
 /** The unfinished sessions, one a mode, and the time spent in the one that is on screen. */
-export const createSessionStore = ({ records, bank, clock, random, newId, progress }) => {
-  // While a session is on screen: its mode, and the monotonic time up to which it has been charged.
-  let watch = null;
-
-  const unchargedMs = (mode) => (watch?.mode === mode ? clock.monotonic() - watch.chargedUntil : 0);
-
-  const stopWatching = ({ mode }) => {
-    if (watch?.mode === mode) watch = null;
-  };
-
-  const withTimeCharged = (session) => {
-    const elapsed = Math.floor(unchargedMs(session.mode) / 1000);
-    if (elapsed === 0) return session;
-    watch.chargedUntil += elapsed * 1000;
-    const { currentIndex, marks, remainingSec } = session;
-    return {
-      ...rules.withMarks(session, currentIndex, { seconds: marks[currentIndex].seconds + elapsed }),
-      remainingSec: remainingSec === null ? null : Math.max(0, remainingSec - elapsed),
-    };
-  };
+export const createSessionStore = ({ records, bank, clock, random, newId, progress, settings }) => {
+  const stopwatch = createStopwatch(clock);
 
   return createStore((set, get) => {
-    const keep = (session) => {
-      set({ open: { ...get().open, [session.mode]: session } });
+    const keep = (session, more) => {
+      set({ open: { ...get().open, [session.mode]: session }, ...more });
       records.saveSession(session);
     };
 
     const close = (session, state) => {
       const { [session.mode]: current, ...others } = get().open;
       const closed = rules.closeSession(session, state, clock.now(), bank.has);
+      set({ lastAnswer: null });
       progress.getState().countAnswers(rules.heldAnswers(closed));
       if (state === 'finished') progress.getState().addResult(rules.resultOf(closed));
       records.saveSession(closed);
       if (current?.id !== session.id) return;
-      stopWatching(session);
+      stopwatch.stop(session);
       set({ open: others });
     };
 
@@ -51,7 +35,7 @@ export const createSessionStore = ({ records, bank, clock, random, newId, progre
       (act) =>
       (mode, ...args) => {
         if (!get().open[mode]) return;
-        const session = withTimeCharged(get().open[mode]);
+        const session = stopwatch.charge(get().open[mode]);
         if (session.remainingSec === 0) close(session, 'finished');
         else act(session, ...args);
       };
@@ -67,13 +51,15 @@ export const createSessionStore = ({ records, bank, clock, random, newId, progre
 
     return {
       open: {},
+      // The answer at the end of the log, which can still be marked as a guess; and the progress before it.
+      lastAnswer: null,
 
       // A mode has two sessions if the first could not be read when the second was begun. The later one stays.
       hydrate: ({ sessions }) => {
         const open = Object.fromEntries(
           sortBy(sessions, ({ startedAt }) => startedAt).map((session) => [session.mode, session]),
         );
-        set({ open });
+        set({ open, lastAnswer: null });
         sessions.forEach((session) =>
           open[session.mode] === session ? skipWithdrawn(session) : close(session, 'abandoned'),
         );
@@ -83,33 +69,34 @@ export const createSessionStore = ({ records, bank, clock, random, newId, progre
       start: (mode, scope = {}) => {
         const now = clock.now();
         const known = progress.getState();
-        const questions = MODES[mode].pick(scope, {
+        const study = studyContext({
+          ...known,
           bank,
-          random,
-          favourites: known.favourites,
-          progress: withUngradedAnswers(known.progress, rules.heldAnswers(get().open.exam)),
+          progress: rules.withOpenExam(known.progress, get().open.exam),
+          settings: settings.getState(),
           today: localDay(now, clock.zone()),
         });
+        const questions = MODES[mode].pick(scope, { ...study, random });
         if (questions.length === 0) return null;
         get().discard(mode);
-        keep(rules.createSession({ id: newId(), mode, scope, questions, now }));
+        keep(rules.createSession({ id: newId(), mode, scope, questions, progress: study.progress, now }));
         return get().open[mode];
       },
 
       enter: action((session) => {
-        watch = { mode: session.mode, chargedUntil: clock.monotonic() };
+        stopwatch.start(session);
         keep({ ...session, state: 'active' });
       }),
 
       leave: action((session) => {
-        stopWatching(session);
+        stopwatch.stop(session);
         keep({ ...session, state: 'paused' });
         records.flush();
       }),
 
       /** Gives the milliseconds left, saves the clock every few seconds, and ends the exam at zero. */
       tick: (mode) => {
-        const uncharged = unchargedMs(mode);
+        const uncharged = stopwatch.unchargedMs(mode);
         const remainingMs = Math.max(0, (get().open[mode]?.remainingSec ?? 0) * 1000 - uncharged);
         if (remainingMs === 0 || uncharged >= SAVE_CLOCK_EVERY_SEC * 1000) saveClock(mode);
         return remainingMs;
@@ -123,19 +110,26 @@ export const createSessionStore = ({ records, bank, clock, random, newId, progre
           answeredAt,
           day: localDay(answeredAt, clock.zone()),
         });
-        if (MODES[session.mode].reveals) {
-          const answer = rules.answerAt(answered, index);
-          progress.getState().countAnswers([answer]);
-          records.logAnswer(answer);
-        }
-        return keep(answered);
+        if (!MODES[session.mode].reveals) return keep(answered);
+        const lastAnswer = { sessionId: session.id, index, before: progress.getState().progress };
+        const answer = rules.answerAt(answered, index);
+        progress.getState().countAnswers([answer]);
+        records.logAnswer(answer);
+        return keep(answered, { lastAnswer });
       }),
 
       goTo: action((session, currentIndex) => keep({ ...session, currentIndex })),
 
       toggleMark: action((session, mark) => {
         const index = session.currentIndex;
-        keep(rules.withMarks(session, index, { [mark]: !session.marks[index][mark] }));
+        if (!rules.canMark(session, get().lastAnswer)) return keep(session);
+        const marked = rules.withMarks(session, index, { [mark]: !session.marks[index][mark] });
+        if (rules.isFinal(session, index)) {
+          const answer = rules.answerAt(marked, index);
+          progress.getState().countAnswers([answer], get().lastAnswer.before);
+          records.amendLastAnswer(answer);
+        }
+        return keep(marked);
       }),
 
       toggleStrike: action((session, option) =>

@@ -12,10 +12,11 @@ const DEFAULT_SETTINGS = {
   reminderOn: false,
   reminderAsked: false,
   onboarded: false,
+  releasedSubjects: [],
 };
 
 export const createSettingsStore = ({ records }) =>
-  createStore((set) => ({
+  createStore((set, get) => ({
     ...DEFAULT_SETTINGS,
 
     hydrate: ({ settings }) => set({ ...DEFAULT_SETTINGS, ...settings }),
@@ -23,5 +24,11 @@ export const createSettingsStore = ({ records }) =>
     change: (changes) => {
       set(changes);
       records.saveSettings(changes);
+    },
+
+    /** Lets practice use the questions that a subject keeps for mocks, or keeps them again. */
+    setReleased: (subjectId, isReleased) => {
+      const others = get().releasedSubjects.filter((id) => id !== subjectId);
+      get().change({ releasedSubjects: isReleased ? [...others, subjectId] : others });
     },
   }));

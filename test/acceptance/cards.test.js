@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { bank, isShown, launch, openHome, tap, the } from '../support/screens';
+import { isShown, launch, openHome, tap, the } from '../support/screens';
+import { bank } from '../support/study';
 
 const frontOf = (id) => bank.item(id).front;
 const openEnforcementDeck = () => tap('tile-subjects', 'subject-enforcement', 'open-deck-deadline');

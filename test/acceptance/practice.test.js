@@ -5,7 +5,6 @@ import { storedRows } from '../support/runningApp';
 import {
   answer,
   answerMany,
-  bank,
   doubleTap,
   isShown,
   launch,
@@ -16,6 +15,7 @@ import {
   tap,
   the,
 } from '../support/screens';
+import { bank } from '../support/study';
 
 jest.mock('expo-haptics', () => ({
   NotificationFeedbackType: { Success: 'success', Error: 'error' },
@@ -123,12 +123,14 @@ test('with too few questions a test is shorter, and says so', async () => {
     content: contentWithout(
       bank
         .subject('tax')
-        .questions.slice(3)
+        .questions.slice(12)
         .map(({ id }) => id),
     ),
   });
   await startPractice('tax');
-  expect(the('toast')).toHaveTextContent('This test is shorter: there are only 3 questions.');
+  expect(the('toast')).toHaveTextContent(
+    'This test is shorter: there are only 3 questions. The other questions are kept for mock exams.',
+  );
 });
 
 test('Difficult runs the chosen subject’s hardest questions', async () => {

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
   answer,
-  bank,
   isShown,
   launch,
   openHome,
@@ -11,6 +10,7 @@ import {
   the,
   type,
 } from '../support/screens';
+import { bank } from '../support/study';
 
 const firstResult = () => screen.getAllByTestId('search-result')[0];
 

@@ -2,9 +2,13 @@ const { AxeBuilder } = require('@axe-core/playwright');
 const { sampleEntries } = require('../fakes/sampleEntries');
 const { expect, questions, test } = require('./app');
 
-// From Home. Every screen on the way is checked.
+const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+// An address, then taps. Every screen on the way is checked.
 const WALKS = [
+  ['Home', 'next-month', 'onboarding-date-next', 'onboarding-goal-next', 'onboarding-reminder-next'],
   [
+    'Home',
     'tab-subjects',
     'subject-civil',
     'topic-civil.wills',
@@ -14,15 +18,21 @@ const WALKS = [
     'finish-session',
     'confirm',
   ],
-  ['resume-banner', 'open-navigator'],
-  ['tab-exams', 'past-attempt', 'review'],
-  ['tab-statistics', 'tab-home', 'tab-cards', 'study-quick', 'flip-card'],
-  ['tile-table', 'length-7-day'],
-  ['tile-professions', 'track-judge', 'open-road'],
-  ['countdown', 'done', 'open-about'],
-  ['tile-mistakes'],
-  ['tile-difficult'],
-  ['tile-search'],
+  ['Home', 'resume-banner', 'open-navigator'],
+  ['Home', 'tab-exams', 'past-attempt', 'review'],
+  ['Home', 'tab-statistics', 'tab-home', 'tab-cards', 'study-quick', 'flip-card'],
+  ['Home', 'tile-table', 'length-7-day'],
+  ['Home', 'tile-professions', 'track-judge', 'open-road'],
+  ['Home', 'countdown', 'done', 'open-about', 'back', 'open-privacy'],
+  ['Home', 'next-step', 'option-A', 'report', 'back', 'finish-session', 'confirm'],
+  ['Home', 'open-gains'],
+  ['Home', 'tile-changes', 'flip-card', 'open-basis'],
+  ['Home', 'tile-favourites', /^listed-/],
+  ['Home', 'tile-mistakes'],
+  ['Home', 'tile-difficult'],
+  ['Home', 'tile-search'],
+  ['Home/PlanCards', 'flip-card'],
+  ['Home/Search,icra', 'search-field'],
 ];
 
 [
@@ -31,15 +41,18 @@ const WALKS = [
 ].forEach((settings) =>
   test(`every screen meets WCAG AA in ${settings.theme}, ${settings.language}`, async ({ app, page }) => {
     await page.emulateMedia({ reducedMotion: 'reduce' });
-    await app.openWith(await sampleEntries({ now: Date.now(), settings }));
+    await app.openWith(await sampleEntries({ now: Date.now(), settings: { ...settings, onboarded: false } }));
     const faults = [];
-    for (const walk of WALKS) {
-      await page.goto('/');
+    const check = async (name) => {
+      await expect(page.getByRole('progressbar')).toHaveCount(0);
+      const { violations } = await new AxeBuilder({ page }).withTags(WCAG_AA).analyze();
+      faults.push(...violations.map((violation) => `${name}: ${violation.id}: ${violation.nodes[0].html}`));
+    };
+    for (const [address, ...walk] of WALKS) {
+      await page.goto(`/?at=${address}`);
       for (const id of walk) {
         await app.tap(id);
-        await expect(page.getByRole('progressbar')).toHaveCount(0);
-        const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
-        faults.push(...violations.map((violation) => `${id}: ${violation.id}: ${violation.nodes[0].html}`));
+        await check(id);
       }
     }
     expect(faults).toEqual([]);

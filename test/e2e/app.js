@@ -5,6 +5,9 @@ const LETTERS = 'ABCDE';
 // Two taps on one spot any closer than this are a finger's bounce to the app.
 const TAP_MS = 110;
 
+const PRACTICE = ['tile-subjects', 'subject-enforcement', 'start-practice-10'];
+const OWN_FILE = /^\/($|_expo\/static\/|assets\/|favicon\.ico$|metadata\.json$)/;
+
 const questions = catalogue.subjects
   .flatMap(({ id }) => require(`../../src/bank/generated/${id}.json`).items)
   .filter(({ stem }) => stem);
@@ -38,7 +41,7 @@ const drive = (page) => {
   };
 };
 
-/** Every test also holds the app to a clean console, and to calling no other host. */
+/** Every test also holds the app to a clean console, and to requesting nothing but its own files. */
 const test = base.extend({
   app: async ({ page, baseURL }, provide) => {
     const complaints = [];
@@ -47,13 +50,15 @@ const test = base.extend({
       (message) => ['error', 'warning'].includes(message.type()) && complaints.push(message.text()),
     );
     page.on('pageerror', (error) => complaints.push(error.message));
-    page.on(
-      'request',
-      (request) => new URL(request.url()).origin === baseURL || complaints.push(request.url()),
-    );
+    page.on('request', (request) => {
+      const { origin, pathname } = new URL(request.url());
+      if (origin !== baseURL || request.method() !== 'GET' || !OWN_FILE.test(pathname))
+        complaints.push(request.url());
+    });
+    page.on('websocket', (socket) => complaints.push(socket.url()));
     await provide(drive(page));
     expect(complaints).toEqual([]);
   },
 });
 
-module.exports = { test, expect, drive, questions };
+module.exports = { test, expect, drive, questions, PRACTICE };

@@ -72,5 +72,6 @@ export const createFakeServices = ({ seed = 1, ...overrides } = {}) => ({
   files: createFakeFiles(),
   lifecycle: createFakeLifecycle(),
   reminders: createRecordingReminders(),
+  sharing: { isClipboard: false, share: jest.fn(async () => {}) },
   ...overrides,
 });

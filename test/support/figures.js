@@ -1,9 +1,8 @@
-import { deckStanding } from '../../src/domain/cards';
 import { localDay } from '../../src/domain/days';
 import { idsOf } from '../../src/domain/lists';
 import { difficultIn, starred } from '../../src/domain/picking';
-import { openMistakes, standingOn, totalAnswers, withUngradedAnswers } from '../../src/domain/progress';
-import { answeredOf, heldAnswers } from '../../src/domain/session';
+import { openMistakes, standingOn, totalAnswers } from '../../src/domain/progress';
+import { answeredOf, withOpenExam } from '../../src/domain/session';
 import { currentStreak, longestStreak } from '../../src/domain/streak';
 
 const mapValues = (object, change) =>
@@ -13,12 +12,11 @@ const mapValues = (object, change) =>
 export const figuresOf = ({ bank, services: { clock }, progress: store, sessions, settings }) => {
   const { favourites, cards, exams } = store.getState();
   const { open } = sessions.getState();
-  const progress = withUngradedAnswers(store.getState().progress, heldAnswers(open.exam));
+  const progress = withOpenExam(store.getState().progress, open.exam);
   const standing = (questions) => {
     const { solved, accuracy } = standingOn(questions, progress);
     return [solved, accuracy];
   };
-  const { due, known } = deckStanding(bank.deck({ kind: 'deadline' }), cards);
   return {
     dailyGoal: settings.getState().dailyGoal,
     total: totalAnswers(bank.questions, progress),
@@ -32,6 +30,6 @@ export const figuresOf = ({ bank, services: { clock }, progress: store, sessions
     favourites: idsOf(starred(bank.questions, favourites)).sort(),
     scores: exams.map(({ correct, wrong, blank }) => [correct, wrong, blank]),
     open: mapValues(open, (session) => ({ ...answeredOf(session, bank.has), answers: session.answers })),
-    deck: { due, known },
+    cards: mapValues(cards, ({ due }) => !due),
   };
 };

@@ -72,7 +72,6 @@ export const modelFigures = (model, bank, today) => {
       },
     ];
   };
-  const grades = Object.values(model.cards);
 
   return {
     dailyGoal: model.dailyGoal,
@@ -87,6 +86,6 @@ export const modelFigures = (model, bank, today) => {
     favourites: model.favourites.filter(bank.has).sort(),
     scores: model.scores,
     open: Object.fromEntries(Object.entries(model.open).map(describeOpen)),
-    deck: { due: grades.filter((knewIt) => !knewIt).length, known: grades.filter(Boolean).length },
+    cards: model.cards,
   };
 };

@@ -10,6 +10,7 @@ const MODES = [
   'favourites',
   'difficult',
   'daily',
+  'plan',
 ];
 // Few and small, so that the same questions come round again.
 const SUBJECTS = ['tax', 'advocacy'];
@@ -35,6 +36,9 @@ export const answer = (study, mode = openMode(study)) => {
   study.app.sessions.getState().answer(mode, choice);
   recordAnswer(study.model, mode, index, choice, study.today);
 };
+
+// It rewrites the end of the log, and must change no figure.
+const guess = (study) => study.app.sessions.getState().toggleMark(openMode(study), 'guessed');
 
 const end = (study) => {
   const [mode, how] = [openMode(study), study.oneOf(['finish', 'finish', 'discard'])];
@@ -88,6 +92,8 @@ export const EVERYDAY_STEPS = [
   end,
   end,
   end,
+  guess,
+  guess,
   star,
   reviewCard,
   changeGoal,

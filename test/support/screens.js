@@ -1,10 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import App from '../../App';
-import { createBank } from '../../src/bank/createBank';
-import { catalogue, parts } from '../../src/bank/generated/content';
 import { createFakeServices } from '../fakes/fakeServices';
 import { createKillableStorage } from '../fakes/killableStorage';
+import { bank } from './study';
 
 const PHONE = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
@@ -13,8 +12,6 @@ const PHONE = {
 // Long enough for a write to start. The app's clock stands still meanwhile.
 const SETTLE_MS = 50;
 const LETTERS = 'ABCDE';
-
-export const bank = createBank({ catalogue, parts });
 
 let running = null;
 let lastTapAt = 0;

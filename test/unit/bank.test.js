@@ -1,14 +1,13 @@
-import { createBank } from '../../src/bank/createBank';
-import { catalogue, parts } from '../../src/bank/generated/content';
 import { PROFESSIONS } from '../../src/constants/exam';
 import { ICONS } from '../../src/constants/icons';
+import { bank } from '../support/study';
 
 // Only verified items are built, so these fail if a change in the law voids too many.
-const bank = createBank({ catalogue, parts });
 
-test('the bank has 20 subjects, 170 topics, 800 questions and about 400 deadlines', () => {
+test('the bank has 20 subjects, 170 topics, 1,500 questions, about 400 deadlines and 50 changes in the law', () => {
   expect([bank.subjects.length, bank.topics.length]).toEqual([20, 170]);
-  expect(bank.questions.length).toBeGreaterThanOrEqual(800);
+  expect(bank.questions.length).toBeGreaterThanOrEqual(1500);
+  expect(bank.deck({ kind: 'changes' }).length).toBeGreaterThanOrEqual(50);
   expect(bank.deck({ kind: 'deadline' }).length).toBeGreaterThanOrEqual(380);
 });
 

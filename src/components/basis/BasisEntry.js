@@ -7,7 +7,8 @@ import basisStrings from '../../locales/basis';
 import { makeStyles } from '../../styles/makeStyles';
 import { SPACE } from '../../styles/theme';
 import AppText from '../common/AppText';
-import TextLink from '../common/TextLink';
+import OutsideLink from '../common/OutsideLink';
+import ArticleAlerts from './ArticleAlerts';
 import OfficialWording from './OfficialWording';
 
 const Note = (props) => <AppText variant="caption" color="citation" {...props} />;
@@ -47,6 +48,7 @@ const Provision = ({ entry }) => {
           .filter(Boolean)
           .join(' · ')}
       />
+      <ArticleAlerts entry={entry} />
       {needsStatement && (
         <>
           <Note>{article ? t.ourStatement : `${t.ourStatement} (${dates.ofIso(law.asOf)})`}</Note>
@@ -57,17 +59,17 @@ const Provision = ({ entry }) => {
         <>
           <Note>
             {t.officialText(dates.ofIso(article.asOf))}
-            {article.amended && `\n${t.amended(dates.ofIso(article.amended))}`}
+            {article.amended &&
+              !bank.alertsOn(entry).amended &&
+              `\n${t.amended(dates.ofIso(article.amended))}`}
           </Note>
           <OfficialWording article={article} deciding={deciding} />
         </>
       )}
-      <TextLink
+      <OutsideLink
         color="citation"
-        role="link"
-        icon="link"
         label={law.treaty ? t.sourcePage : t.officialPage}
-        onPress={() => Linking.openURL(law.url)}
+        open={() => Linking.openURL(law.url)}
       />
     </>
   );

@@ -31,10 +31,10 @@ const Verdict = ({ outcome }) => {
 /** A question's basis card: the verdict and the right option, the explanation, then the law. */
 const VerdictSheet = ({ question, answer, isDaily, ...sheet }) => {
   const t = useStrings(sessionStrings);
-  const { correctIndex, options, explanation, basis } = question;
+  const { correctIndex, options, explanation } = question;
 
   return (
-    <BasisSheet basis={basis} heading={<Verdict outcome={outcomeOf(answer, correctIndex)} />} {...sheet}>
+    <BasisSheet item={question} heading={<Verdict outcome={outcomeOf(answer, correctIndex)} />} {...sheet}>
       <View>
         <AppText variant="caption" color="citation">
           {t.rightAnswer}

@@ -12,7 +12,7 @@ const Periods = ({ card }) => {
   return (
     <View style={styles.periods}>
       {card.periods.map((period, index) => (
-        <View key={index} style={styles.period}>
+        <View key={index} style={styles.marked}>
           <AppText variant="display" color="ink" style={layout.centreText}>
             {t.period(period)}
           </AppText>
@@ -32,40 +32,68 @@ const Periods = ({ card }) => {
   );
 };
 
-const Lists = ({ card }) => {
+const Lines = ({ title, lines }) => {
   const styles = useStyles();
-  return Object.entries(useStrings(cardStrings).lists)
-    .filter(([list]) => card[list].length > 0)
-    .map(([list, title]) => (
-      <View key={list} style={layout.tightStack}>
-        <AppText variant="label" color="citation">
-          {title}
-        </AppText>
-        {card[list].map((line) => (
-          <View key={line} style={styles.line}>
-            <AppText variant="small" color="citation" aria-hidden>
-              •
-            </AppText>
-            <AppText variant="small" color="ink" style={layout.fill} isTurkish>
-              {line}
-            </AppText>
-          </View>
-        ))}
-      </View>
-    ));
+  return (
+    <View style={layout.tightStack}>
+      <AppText variant="label" color="citation">
+        {title}
+      </AppText>
+      {lines.map((line) => (
+        <View key={line} style={styles.line}>
+          <AppText variant="small" color="citation" aria-hidden>
+            •
+          </AppText>
+          <AppText variant="small" color="ink" style={layout.fill} isTurkish>
+            {line}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
 };
 
-const CardBack = ({ card }) => (
-  <>
-    <AppText variant="citation" color="ink" style={card.periods && layout.centreText} isTurkish>
-      {card.front}
-    </AppText>
-    {card.periods ? <Periods card={card} /> : <Lists card={card} />}
-  </>
-);
+const Lists = ({ card }) =>
+  Object.entries(useStrings(cardStrings).lists)
+    .filter(([list]) => card[list].length > 0)
+    .map(([list, title]) => <Lines key={list} title={title} lines={card[list]} />);
+
+const Change = ({ card }) => {
+  const styles = useStyles();
+  const t = useStrings(cardStrings);
+  return (
+    <>
+      <View style={styles.marked}>
+        <Lines title={t.todaysRule} lines={Object.keys(t.lists).flatMap((list) => card[list])} />
+      </View>
+      {card.before && (
+        <View style={layout.tightStack}>
+          <AppText variant="label" color="inkDanger">
+            {t.before}
+          </AppText>
+          <AppText variant="small" color="citation" isTurkish>
+            {card.before}
+          </AppText>
+        </View>
+      )}
+    </>
+  );
+};
+
+const CardBack = ({ card }) => {
+  const Body = (card.periods && Periods) ?? (card.changed ? Change : Lists);
+  return (
+    <>
+      <AppText variant="citation" color="ink" style={card.periods && layout.centreText} isTurkish>
+        {card.front}
+      </AppText>
+      <Body card={card} />
+    </>
+  );
+};
 
 const useStyles = makeStyles(({ colors }) => ({
-  period: { padding: SPACE.md, borderRadius: RADIUS.card, backgroundColor: colors.highlight },
+  marked: { padding: SPACE.md, borderRadius: RADIUS.card, backgroundColor: colors.highlight },
   periods: { flexGrow: 1, justifyContent: 'center', gap: SPACE.gutter },
   line: { flexDirection: 'row', gap: SPACE.sm },
 }));

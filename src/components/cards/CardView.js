@@ -13,15 +13,15 @@ import FlipCard from './FlipCard';
 const STATUS_COLORS = { due: 'warning', new: 'muted', known: 'success' };
 
 /** One card of a deck, under its place in the deck and over its citation. */
-const CardView = ({ card, known, place, total, onOpenBasis }) => {
+const CardView = ({ card, study, place, total, onOpenBasis }) => {
   const t = useStrings(cardStrings);
-  const status = cardStatus(known);
+  const status = cardStatus(card, study);
   return (
     <Page contentContainerStyle={[layout.page, styles.page]}>
       <View style={layout.spread}>
         <AppText variant="barLabel" testID="deck-place">{`${place + 1} / ${total}`}</AppText>
         <AppText variant="barLabel" color={STATUS_COLORS[status]} testID="card-status">
-          {status === 'known' ? t.knownTimes(known.knownCount) : t.statuses[status]}
+          {status === 'known' ? t.knownTimes(study.cards[card.id].knownCount) : t.statuses[status]}
         </AppText>
       </View>
       <Meter share={place / total} />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { CARD_KINDS } from '../../constants/study';
+import { DECKS } from '../../constants/study';
 import { useApp } from '../../contexts/AppContext';
 import { useStrings } from '../../contexts/AppearanceContext';
 import commonStrings from '../../locales/common';
@@ -11,7 +11,7 @@ const DeckLinks = ({ scope }) => {
   const { bank } = useApp();
   const navigation = useNavigation();
   const t = useStrings(commonStrings);
-  const decks = CARD_KINDS.map((kind) => ({ kind, size: bank.deck({ ...scope, kind }).length })).filter(
+  const decks = DECKS.map((kind) => ({ kind, size: bank.deck({ ...scope, kind }).length })).filter(
     ({ size }) => size > 0,
   );
   if (decks.length === 0) return null;

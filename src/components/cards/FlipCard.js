@@ -1,34 +1,11 @@
 import { useState } from 'react';
-import { View } from 'react-native';
-import { useApp } from '../../contexts/AppContext';
-import { useStrings } from '../../contexts/AppearanceContext';
 import { useHaptics } from '../../hooks/useHaptics';
-import cardStrings from '../../locales/cards';
-import layout from '../../styles/layout';
 import { makeStyles } from '../../styles/makeStyles';
-import { RADIUS, SIZE, SPACE } from '../../styles/theme';
-import AppText from '../common/AppText';
-import IconBadge from '../common/IconBadge';
+import { RADIUS, SPACE } from '../../styles/theme';
 import Motion from '../common/Motion';
 import Touchable from '../common/Touchable';
 import CardBack from './CardBack';
-
-const CardFront = ({ card }) => (
-  <>
-    <AppText variant="caption" color="muted" style={layout.centreText} isTurkish>
-      {useApp().bank.topic(card.topicId).name}
-    </AppText>
-    <View style={[layout.centre, useStyles().prompt]}>
-      <IconBadge name={card.subjectId} size={SIZE.header} />
-      <AppText variant="heading" style={layout.centreText} isTurkish testID="card-prompt">
-        {card.front}
-      </AppText>
-    </View>
-    <AppText variant="caption" color="primary" style={layout.centreText}>
-      {useStrings(cardStrings).tapToFlip}
-    </AppText>
-  </>
-);
+import CardFront from './CardFront';
 
 const FlipCard = ({ card }) => {
   const styles = useStyles();
@@ -67,7 +44,6 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   front: { backgroundColor: colors.surface },
   back: { backgroundColor: colors.parchment },
-  prompt: { flexGrow: 1, gap: SPACE.lg },
 }));
 
 export default FlipCard;

@@ -8,10 +8,10 @@ export const deferredLoaders = [];
  * A component whose code is left out of the first load.
  * Unlike React.lazy, it renders in the same frame once it has been preloaded, and a failed load can be retried.
  */
-export const deferred = (importModule) => {
+export const deferred = (importModule, exportName = 'default') => {
   let Loaded = null;
   const preload = async () => {
-    Loaded ??= (await importModule()).default;
+    Loaded ??= (await importModule())[exportName];
   };
   deferredLoaders.push(preload);
 

@@ -29,12 +29,12 @@ const useTiles = (progress) => {
   const difficult = sumOf(bank.subjects, (subject) => difficultIn(subject, progress).length);
 
   const tile = (id, screen, title, detail, more) => ({ id, icon: id, screen, title, detail, ...more });
+  const deckTile = (kind) =>
+    tile(kind, 'Deck', common.decks[kind], common.cards(bank.deck({ kind }).length), { params: { kind } });
   return [
     tile('subjects', 'Subjects', common.tabs.Subjects, t.subjects(bank.subjects.length)),
     tile('exams', 'Exams', common.tabs.Exams, t.attempts(exams.length), { icon: 'exam' }),
-    ...CARD_KINDS.map((kind) =>
-      tile(kind, 'Deck', common.decks[kind], common.cards(bank.deck({ kind }).length), { params: { kind } }),
-    ),
+    ...CARD_KINDS.map(deckTile),
     tile(
       'mistakes',
       'Mistakes',
@@ -59,6 +59,7 @@ const useTiles = (progress) => {
     tile('table', 'DeadlineTable', common.deadlineTable, t.byLength),
     tile('search', 'Search', common.search, t.searchHint),
     tile('settings', 'Preferences', common.settings, t.settingsHint),
+    deckTile('changes'),
   ];
 };
 

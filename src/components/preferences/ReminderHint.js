@@ -4,7 +4,7 @@ import { useApp } from '../../contexts/AppContext';
 import { useStrings } from '../../contexts/AppearanceContext';
 import preferenceStrings from '../../locales/preferences';
 import AppText from '../common/AppText';
-import TextLink from '../common/TextLink';
+import OutsideLink from '../common/OutsideLink';
 
 /** Says why the reminder cannot be on, if it cannot. */
 const ReminderHint = () => {
@@ -17,7 +17,7 @@ const ReminderHint = () => {
         {t.obstacles[obstacle]}
       </AppText>
       {obstacle === 'denied' && (
-        <TextLink icon="link" label={t.openSystemSettings} onPress={() => Linking.openSettings()} />
+        <OutsideLink label={t.openSystemSettings} open={() => Linking.openSettings()} />
       )}
     </View>
   );

@@ -1,5 +1,7 @@
+import { OPTION_LETTERS } from '../../constants/exam';
 import { isStruck } from '../../domain/session';
 import { useIsCramped } from '../../hooks/useIsCramped';
+import { useKeys } from '../../hooks/useKeys';
 import Option from './Option';
 
 const WIDTH_FOR_A_LETTER_BESIDE = 280;
@@ -20,6 +22,11 @@ const OptionList = ({
   onStrike,
 }) => {
   const isStacked = useIsCramped(WIDTH_FOR_A_LETTER_BESIDE);
+  useKeys((key) => {
+    const index = OPTION_LETTERS.indexOf(key.toUpperCase());
+    if (index >= 0) onChoose(index);
+  });
+
   const verdictOn = (index) => {
     if (index === question.correctIndex) return 'correct';
     return index === answer ? 'wrong' : undefined;

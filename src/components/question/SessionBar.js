@@ -1,8 +1,10 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import { useApp } from '../../contexts/AppContext';
 import { useStrings } from '../../contexts/AppearanceContext';
 import { MODES } from '../../domain/modes';
+import { canMark } from '../../domain/session';
 import { useOpenSession } from '../../hooks/useOpenSession';
 import sessionStrings from '../../locales/session';
 import { SPACE } from '../../styles/theme';
@@ -10,8 +12,13 @@ import IconToggle from '../common/IconToggle';
 import TextLink from '../common/TextLink';
 import QuestionBar from './QuestionBar';
 
-const MarkToggles = memo(function MarkToggles({ mode, isRevealed }) {
-  const { toggleMark } = useApp().sessions.getState();
+const MarkToggles = memo(function MarkToggles({ mode }) {
+  const { sessions } = useApp();
+  const { toggleMark } = sessions.getState();
+  const canGuess = useStore(
+    sessions,
+    ({ open, lastAnswer }) => mode in open && canMark(open[mode], lastAnswer),
+  );
   const t = useStrings(sessionStrings);
   const { flagged, guessed } = useOpenSession(mode, ({ marks, currentIndex }) => ({
     flagged: marks[currentIndex].flagged,
@@ -20,10 +27,11 @@ const MarkToggles = memo(function MarkToggles({ mode, isRevealed }) {
 
   return (
     <>
-      {!isRevealed && (
+      {(canGuess || guessed) && (
         <TextLink
           role="checkbox"
           aria-checked={guessed}
+          disabled={!canGuess}
           icon={guessed ? 'guessOn' : 'guess'}
           color={guessed ? 'primary' : 'muted'}
           label={t.guess}
@@ -47,9 +55,9 @@ const MarkToggles = memo(function MarkToggles({ mode, isRevealed }) {
   );
 });
 
-const SessionBar = ({ mode, isRevealed, ...props }) => (
+const SessionBar = ({ mode, ...props }) => (
   <QuestionBar {...props}>
-    <MarkToggles mode={mode} isRevealed={isRevealed} />
+    <MarkToggles mode={mode} />
   </QuestionBar>
 );
 

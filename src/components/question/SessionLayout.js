@@ -88,7 +88,6 @@ const SessionLayout = ({ mode, questionIds, currentIndex, answer }) => {
           mode={mode}
           label={t.place(place + 1, indexes.length)}
           questionId={questionIds[currentIndex]}
-          isRevealed={isRevealed}
         />
       }
       sheet={sheet}

@@ -1,4 +1,5 @@
 import { useStrings } from '../../contexts/AppearanceContext';
+import { useKeys } from '../../hooks/useKeys';
 import sessionStrings from '../../locales/session';
 import layout from '../../styles/layout';
 import { makeStyles } from '../../styles/makeStyles';
@@ -6,10 +7,17 @@ import { RADIUS, SIZE } from '../../styles/theme';
 import Button from '../common/Button';
 import IconButton from '../common/IconButton';
 
+const ARROW_STEPS = { ArrowLeft: -1, ArrowRight: 1 };
+
 /** Previous and next through `indexes`, around `children`. On the last question, next gives way to `endLabel`. */
 const StepButtons = ({ indexes, place, onGo, endLabel, onEnd, children }) => {
   const styles = useStyles();
   const t = useStrings(sessionStrings);
+  useKeys((key) => {
+    const index = indexes[place + ARROW_STEPS[key]];
+    if (index !== undefined) onGo(index);
+  });
+
   const forward =
     place < indexes.length - 1
       ? {

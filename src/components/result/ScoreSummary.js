@@ -7,19 +7,15 @@ import { useDates } from '../../hooks/useDates';
 import { useSessionTitle } from '../../hooks/useSessionTitle';
 import commonStrings from '../../locales/common';
 import resultStrings from '../../locales/result';
-import sessionStrings from '../../locales/session';
 import layout from '../../styles/layout';
 import ScoreArc from '../charts/ScoreArc';
 import AppText from '../common/AppText';
-import Figures from '../common/Figures';
 import Panel from '../common/Panel';
+import OutcomeFigures from './OutcomeFigures';
 import PassSeal from './PassSeal';
-
-const OUTCOME_COLORS = { correct: 'success', wrong: 'danger', blank: 'muted' };
 
 const ScoreSummary = ({ result }) => {
   const common = useStrings(commonStrings);
-  const { outcomes } = useStrings(sessionStrings);
   const t = useStrings(resultStrings);
   const titleOf = useSessionTitle();
   const dates = useDates();
@@ -31,12 +27,6 @@ const ScoreSummary = ({ result }) => {
   const examNote =
     result.usedSec === EXAM_SECONDS ? t.timeRanOut : t.timeUsed(Math.max(1, Math.ceil(result.usedSec / 60)));
   const practiceNote = total < PRACTICE_SIZES[0] ? t.tooFewToTell : t.rateGap(missing);
-  const figures = Object.entries(OUTCOME_COLORS).map(([outcome, color]) => ({
-    value: result[outcome],
-    label: outcomes[outcome],
-    color,
-    testID: `count-${outcome}`,
-  }));
 
   return (
     <>
@@ -68,10 +58,15 @@ const ScoreSummary = ({ result }) => {
           <AppText variant="small" color="muted" style={layout.centreText}>
             {isExam ? examNote : practiceNote}
           </AppText>
+          {result.newCount !== null && (
+            <AppText variant="small" color="muted" style={layout.centreText} testID="new-count">
+              {t.newQuestions(result.newCount)}
+            </AppText>
+          )}
         </View>
       </Panel>
       <Panel>
-        <Figures figures={figures} />
+        <OutcomeFigures figureOf={(outcome) => result[outcome]} testID="count" />
       </Panel>
     </>
   );

@@ -51,9 +51,10 @@ test.each([
   ['foreign', () => '%PDF-1.7'],
   ['foreign', () => ''],
   ['foreign', () => 'null'],
-  ['newer', (text) => text.replace('"v":1', '"v":2')],
+  ['newer', (text) => text.replace('"v":2', '"v":3')],
   ['damaged', (text) => text.replace('"answers":[', '"answers":[["__proto__",0,0,1,1,1,0,0,0,"a"],')],
   ['damaged', (text) => text.replace('"reviews"', '"other"')],
+  ['damaged', (text) => text.replace('"v":2', '"v":0')],
   ['tooLarge', (text) => text.padEnd(20 * 1024 * 1024 + 1)],
   ['noSpace', (text) => text],
 ])('a file is refused as %s, and nothing changes', async (reason, spoil) => {
@@ -94,14 +95,16 @@ test('progress can be reset when storage is full to the last byte', async () => 
 });
 
 // These files are what released versions wrote. They are never edited: a new format adds its own pair.
-describe('format 1', () => {
+describe.each([1, 2])('format %i', (format) => {
   const fixture = (name) => fs.readFileSync(path.join(__dirname, '..', '..', 'fixtures', name), 'utf8');
 
   const fromStorage = () =>
-    runApp(createFakeServices({ storage: createMemoryStorage(JSON.parse(fixture('storage-v1.json'))) }));
+    runApp(
+      createFakeServices({ storage: createMemoryStorage(JSON.parse(fixture(`storage-v${format}.json`))) }),
+    );
   const fromBackup = async () => {
     const app = await runApp(createFakeServices());
-    await restore(app, fixture('backup-v1.json'));
+    await restore(app, fixture(`backup-v${format}.json`));
     return app;
   };
 
@@ -133,5 +136,30 @@ describe('format 1', () => {
     expect(practice).toMatchObject({ subjectId: 'civil', currentIndex: 2 });
     expect(exam).toMatchObject({ remainingSec: 9270, currentIndex: 4, state: 'paused' });
     expect(exam.marks[4]).toMatchObject({ guessed: true, seconds: 30, day: 20_826 });
+
+    const { seconds, firstChoices, newCount } = exams[0];
+    expect([
+      newCount,
+      seconds?.[3],
+      firstChoices?.[3],
+      exam.newCount,
+      app.settings.getState().releasedSubjects,
+    ]).toEqual(format === 1 ? [null, undefined, undefined, null, []] : [118, 5, 4, 97, ['tax']]);
+  });
+
+  test('takes new answers beside the old ones, with nothing set aside, and schedules the old mistakes', async () => {
+    const first = await fromStorage();
+    const before = first.progress.getState().progress;
+    await first.perform(() => first.answer('practice', 5, true));
+    await first.perform(() => ['practice', 'exam'].forEach(first.sessions.getState().finish));
+
+    const app = await runApp(first.services);
+    const { progress, exams } = app.progress.getState();
+    expect(figuresOf(app)).toEqual(figuresOf(first));
+    expect(progress).toMatchObject(first.progress.getState().progress);
+    expect(exams.map(({ correct }) => correct)).toEqual([90, expect.any(Number)]);
+    expect((await first.services.storage.keys()).filter((key) => key.includes('damaged'))).toEqual([]);
+    expect(Object.values(before.questions).filter(({ interval }) => interval === 1)).toHaveLength(22);
+    expect(Math.min(...Object.values(progress.questions).map(({ lastSeenAt }) => lastSeenAt))).toBe(NOW);
   });
 });

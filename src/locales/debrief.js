@@ -1,0 +1,49 @@
+import { PASS_MARK } from '../constants/exam';
+import { counted } from './common';
+
+export default {
+  en: {
+    closeTheGap: 'Close the gap',
+    widenTheLead: 'Widen your lead',
+    worth: (lost, missing) => {
+      const cost = `These topics cost you ${counted(lost, 'correct answer')}`;
+      if (missing === 0) return `${cost}.`;
+      return lost >= missing
+        ? `${cost}: enough to reach ${PASS_MARK}.`
+        : `${cost}, of the ${missing} that you needed.`;
+    },
+    time: 'Where the time went',
+    minutes: (count) => `${count} min`,
+    seconds: (count) => `${count} s`,
+    slowest: (allowed) => `Your slowest subjects, a question. The exam allows ${allowed} s.`,
+    changes: 'Changed answers',
+    noChanges: 'You changed no answer.',
+    changeKinds: { gained: 'Put right', lost: 'Spoiled', neither: 'No difference' },
+    changesVerdict: (net) => {
+      if (net === 0) return 'Changing your mind left your score as it was.';
+      return `Changing your mind ${net > 0 ? 'gained' : 'cost'} you ${counted(Math.abs(net), 'correct answer')}.`;
+    },
+  },
+  tr: {
+    closeTheGap: 'Açığı kapatın',
+    widenTheLead: 'Farkı açın',
+    worth: (lost, missing) => {
+      const cost = `Bu konularda ${lost} soru kaçırdınız`;
+      if (missing === 0) return `${cost}.`;
+      return lost >= missing
+        ? `${cost}; bunlar ${PASS_MARK} barajı için yeterdi.`
+        : `${cost}; baraj için ${missing} doğru daha gerekiyordu.`;
+    },
+    time: 'Süre nereye gitti?',
+    minutes: (count) => `${count} dk`,
+    seconds: (count) => `${count} sn`,
+    slowest: (allowed) => `Soru başına en çok oyalandığınız dersler. Sınavda her soruya ${allowed} sn düşer.`,
+    changes: 'Değiştirilen cevaplar',
+    noChanges: 'Hiçbir cevabınızı değiştirmediniz.',
+    changeKinds: { gained: 'Düzelen', lost: 'Bozulan', neither: 'Fark etmeyen' },
+    changesVerdict: (net) => {
+      if (net === 0) return 'Cevap değiştirmek sonucunuzu etkilemedi.';
+      return `Cevap değiştirmek size ${Math.abs(net)} doğru ${net > 0 ? 'kazandırdı' : 'kaybettirdi'}.`;
+    },
+  },
+};

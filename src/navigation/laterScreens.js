@@ -1,0 +1,27 @@
+// One file of the web build holds all of these. Were each its own, what they share would join the first load.
+export { default as About } from '../screens/AboutScreen';
+export { default as Cards } from '../screens/CardsScreen';
+export { default as DeadlineTable } from '../screens/DeadlineTableScreen';
+export { default as Deck } from '../screens/DeckScreen';
+export { default as Difficult } from '../screens/DifficultScreen';
+export { default as Exams } from '../screens/MockExamsScreen';
+export { default as Favourites } from '../screens/FavouritesScreen';
+export { default as Gains } from '../screens/GainsScreen';
+export { default as Lookup } from '../screens/LookupScreen';
+export { default as Mistakes } from '../screens/MistakesScreen';
+export { default as Onboarding } from '../screens/OnboardingScreen';
+export { default as PlanCards } from '../screens/PlanCardsScreen';
+export { default as Preferences } from '../screens/PreferencesScreen';
+export { default as Privacy } from '../screens/PrivacyScreen';
+export { default as Professions } from '../screens/ProfessionsScreen';
+export { default as Question } from '../screens/QuestionScreen';
+export { default as Report } from '../screens/ReportScreen';
+export { default as Result } from '../screens/ResultScreen';
+export { default as Review } from '../screens/ReviewScreen';
+export { default as Road } from '../screens/RoadScreen';
+export { default as Search } from '../screens/SearchScreen';
+export { default as Statistics } from '../screens/StatisticsScreen';
+export { default as Subject } from '../screens/SubjectDetailScreen';
+export { default as Subjects } from '../screens/SubjectsScreen';
+export { default as Topic } from '../screens/TopicScreen';
+export { default as Track } from '../screens/TrackScreen';

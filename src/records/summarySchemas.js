@@ -1,0 +1,41 @@
+import { z } from 'zod/v3';
+import { count, day, field, flag, itemId, option, row, time } from './fields';
+
+// Launch reads thousands of these, so each gets one quick check: an id, then counts. They never come from a file.
+const summaryRow = (fields) => {
+  const { length } = Object.keys(fields);
+  const isSound = (values) =>
+    Array.isArray(values) &&
+    values.length === length &&
+    values.every((value, index) => index === 0 || (Number.isInteger(value) && value >= 0));
+  return { ...row(fields), schema: z.custom(isSound) };
+};
+
+const memory = { stability: count, hardness: count, reviewedDay: day, interval: count };
+
+export const answerSummary = {
+  questions: summaryRow({
+    id: itemId,
+    attempts: count,
+    correct: count,
+    lastSeenAt: time,
+    lastChoice: option,
+    firstDay: day,
+    firstRight: flag,
+    retestDay: day,
+    retestRight: flag,
+    ...memory,
+  }),
+  mistakes: summaryRow({
+    id: itemId,
+    wrongCount: count,
+    lastWrongAt: time,
+    rightInARow: count,
+    resolved: flag,
+  }),
+  days: summaryRow({ id: field(day.schema, Number, String), answered: count, correct: count }),
+};
+
+export const reviewSummary = {
+  cards: summaryRow({ id: itemId, knownCount: count, lastSeenAt: time, due: flag, ...memory }),
+};
