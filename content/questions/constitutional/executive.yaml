@@ -411,7 +411,7 @@ questions:
       - text: Ferda ve İnci
         correct: true
       - text: Ferda, Halit ve İnci
-        why: Cumhurbaşkanı seçilmek için aranan yükseköğrenim şartı milletvekilleri için de geçerlidir.
+        why: Yükseköğrenim yapmamış kişi, milletvekili olsa da Cumhurbaşkanı seçilemez.
     explanation: >-
       Ferda ile İnci kırk yaşını doldurmuş ve yükseköğrenim yapmıştır; milletvekili veya doğuştan vatandaş olmaları
       gerekmez. Gürkan yaş, Halit ise öğrenim şartını taşımaz.

@@ -32,6 +32,42 @@
   item: 15d240faa5cce043
   readBy: model-01a
   readOn: 2027-01-08
+01-053:
+  articles:
+    2709/68: 8c1c67357e4b3a05
+    2820/11: c01bb373633907f5
+  sheet: 6917c058f8e0e685
+  solvedBy: [model-r01]
+  item: 677f9d1f4d1b68d7
+  readBy: model-r01
+  readOn: 2027-01-09
+01-054:
+  articles:
+    2709/76: 1314f8f7caaba421
+  sheet: e09b33fb61c14386
+  solvedBy: [model-r01]
+  item: 9b122280cd126c7f
+  readBy: model-r01
+  readOn: 2027-01-09
+01-055:
+  articles:
+    2709/79: a588636748236c0a
+    6216/45: d46dd11114ad0b10
+    2709/85: dd2fa5a6de03cbe0
+  sheet: 639e13c03327d0f8
+  solvedBy: [model-r01]
+  item: 0afe189d3b5beb24
+  readBy: model-r01
+  readOn: 2027-01-09
+01-056:
+  articles:
+    2709/69: 9da74912d6be8c10
+    2709/84: 6397d52aaedacf98
+  sheet: 9b2110dffb507ff8
+  solvedBy: [model-r01]
+  item: fa3eadc6c8328fbd
+  readBy: model-r01
+  readOn: 2027-01-09
 01-d05:
   articles:
     2709/78: 75553cc854ddb718

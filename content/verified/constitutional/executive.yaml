@@ -63,6 +63,53 @@
   item: f836d93365378909
   readBy: model-e1
   readOn: 2027-01-08
+01-064:
+  articles:
+    2709/105: 7b5e3f5697323a48
+    2709/75: 10b63d95f1090a71
+  sheet: 2366893cc46695f7
+  solvedBy: [model-r01]
+  item: bddb5b3d3ef75443
+  readBy: model-r01
+  readOn: 2027-01-09
+01-065:
+  articles:
+    2709/117: 967ff7babbfacccf
+  sheet: 64921c1fe50a3eb0
+  solvedBy: [model-r01]
+  item: d278996fb864812c
+  readBy: model-r01
+  readOn: 2027-01-09
+01-066:
+  articles:
+    6271/3: 8826155e36ce1356
+  sheet: 5c44403d79e7d201
+  solvedBy: [model-r01]
+  item: 4ad1d3c08a5ab50f
+  readBy: model-r01
+  readOn: 2027-01-09
+01-067:
+  articles:
+    6271/4: 98ec9f34384c810a
+  sheet: 1f855bf5fb9279e3
+  solvedBy: [model-r01]
+  item: 81542d3fdf52f8fa
+  readBy: model-r01
+  readOn: 2027-01-09
+01-068:
+  articles:
+    6271/6: 3ed8756ef604d285
+  sheet: 6c8c1dc828876fff
+  solvedBy: [model-r01]
+  fault: 'misleading: read alone, one why says that the higher-education condition also applies to deputies, for whom AY 76/2 asks only primary school.'
+01-069:
+  articles:
+    6271/7: dab594210878bbcb
+  sheet: f704900bceeb367d
+  solvedBy: [model-r01]
+  item: 284b90668c2f5eb0
+  readBy: model-r01
+  readOn: 2027-01-09
 01-d14:
   articles:
     2709/106: a936a597012417db

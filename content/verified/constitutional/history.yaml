@@ -16,6 +16,18 @@
   item: 47a55fbc98731ce1
   readBy: model-01a
   readOn: 2027-01-08
+01-043:
+  sheet: bd25a384cef593a6
+  solvedBy: [model-r01]
+  item: 2d489db9d78c01ae
+  readBy: model-r01
+  readOn: 2027-01-09
+01-044:
+  sheet: 5e616613554bf87c
+  solvedBy: [model-r01]
+  item: 174d7b415c56fcab
+  readBy: model-r01
+  readOn: 2027-01-09
 01-q03:
   item: fe9da3890ef76579
   readBy: model-01b

@@ -35,6 +35,29 @@
   item: fa0e315ebc154e25
   readBy: model-01b
   readOn: 2027-01-08
+01-070:
+  articles:
+    2709/138: 42b7221bd53d9188
+  sheet: 536d30b1c4d20c8e
+  solvedBy: [model-r01]
+  item: 15f7e96fd26ab4dc
+  readBy: model-r01
+  readOn: 2027-01-09
+01-071:
+  articles:
+    2709/139: 21ad01559b5b92d1
+    2709/140: 02fb91ed6ec06427
+  sheet: f0345502c3394fc2
+  solvedBy: [model-r01]
+  fault: 'duplicate: 15-056 has the same abolished court, the same continuing salary in its key and the same forced-retirement option.'
+01-072:
+  articles:
+    2709/142: a0d4649031a1cd03
+  sheet: 3bcac087258571aa
+  solvedBy: [model-r01]
+  item: b519cfc78bb40a95
+  readBy: model-r01
+  readOn: 2027-01-09
 01-d21:
   articles:
     2709/160: 6c2526b2e8bed713

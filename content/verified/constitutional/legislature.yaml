@@ -68,6 +68,64 @@
   item: 74769c64c86c3181
   readBy: model-e1
   readOn: 2027-01-08
+01-057:
+  articles:
+    2709/82: 11c9dffaf5345e0d
+  sheet: 0a03c066172ba350
+  solvedBy: [model-r01]
+  item: b18c96c02b8b9714
+  readBy: model-r01
+  readOn: 2027-01-09
+01-058:
+  articles:
+    2709/87: afe8c7e5680b4bdb
+    2709/96: 3dda7baa4a04a09e
+    2709/75: 10b63d95f1090a71
+  sheet: 79881a772f21c73f
+  solvedBy: [model-r01]
+  item: 0376719bb4648b43
+  readBy: model-r01
+  readOn: 2027-01-09
+01-059:
+  articles:
+    2709/92: 358e3a509559a52b
+  sheet: 5c457dbef5ec75bd
+  solvedBy: [model-r01]
+  fault: 'language: the facts assert the urgency test of AY 92/2 as a conclusion and recite the exceptions of 92/1 in its own words.'
+01-060:
+  articles:
+    2709/93: b1766f5c8d2ff774
+    2709/75: 10b63d95f1090a71
+  sheet: da9c0f1e5f742d17
+  solvedBy: [model-r01]
+  item: e6301928f3c46d07
+  readBy: model-r01
+  readOn: 2027-01-09
+01-061:
+  articles:
+    2709/94: 5fb50fb80c936741
+    2709/75: 10b63d95f1090a71
+  sheet: 6880c4d63ed7521a
+  solvedBy: [model-r01]
+  item: 060bf1f28baedc00
+  readBy: model-r01
+  readOn: 2027-01-09
+01-062:
+  articles:
+    2709/95: b6b8a610d43377a6
+  sheet: 191e972111179afe
+  solvedBy: [model-r01]
+  item: 889a9a5bbf3e0715
+  readBy: model-r01
+  readOn: 2027-01-09
+01-063:
+  articles:
+    2709/97: 364daa1914c1828f
+  sheet: 8f7e59191f3de136
+  solvedBy: [model-r01]
+  item: 1593a438c3f7770c
+  readBy: model-r01
+  readOn: 2027-01-09
 01-d08:
   articles:
     2709/89: 6e6e70d9aa23bd2b

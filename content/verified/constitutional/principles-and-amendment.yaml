@@ -26,6 +26,30 @@
   item: e825aa08fa52812d
   readBy: model-audit-a1
   readOn: 2027-01-09
+01-045:
+  articles:
+    2709/10: b078ddc8f9fcf714
+  sheet: 2801f64ab6c9245a
+  solvedBy: [model-r01]
+  item: d4c74e066888f5c2
+  readBy: model-r01
+  readOn: 2027-01-09
+01-046:
+  articles:
+    2709/176: 8446968981e9fab3
+    2709/Başlangıç: 4fbde0d93a54366c
+  sheet: 128d0d716328c82d
+  solvedBy: [model-r01]
+  fault: 'label: the petition is only a frame; the item asks from recall where a definition stands and what AY 176 says, so it is a rule.'
+01-047:
+  articles:
+    2709/7: 8e89e59090e6b952
+    2709/104: 71c1e7a649e336e0
+  sheet: 97d48d99f96c1422
+  solvedBy: [model-r01]
+  item: 1ed0f3407ca41f99
+  readBy: model-r01
+  readOn: 2027-01-09
 01-q05:
   articles:
     2709/4: 7b11f3df763e9398

@@ -53,6 +53,50 @@
   item: 9667d7610fc6178a
   readBy: model-01a
   readOn: 2027-01-08
+01-048:
+  articles:
+    2709/33: 4d2231df517ad63b
+    2709/20: 313374e4b4c4fee6
+    2709/22: a05dea467522cde5
+    2709/28: e40f0644d91a737f
+  sheet: cda64b84e1512f93
+  solvedBy: [model-r01]
+  item: 4470eb18201d8393
+  readBy: model-r01
+  readOn: 2027-01-09
+01-049:
+  articles:
+    2709/30: 1e9623089eb8fb5a
+    2709/29: 3342856b4c529295
+    2709/28: e40f0644d91a737f
+  sheet: 97a36a1a9ff0204e
+  solvedBy: [model-r01]
+  item: ee4b913415cf5438
+  readBy: model-r01
+  readOn: 2027-01-09
+01-050:
+  articles:
+    2709/74: dc8ccc2f45d9126c
+  sheet: 2aa9259249373d75
+  solvedBy: [model-r01]
+  item: 163978203b73fb7a
+  readBy: model-r01
+  readOn: 2027-01-09
+01-051:
+  articles:
+    2709/20: 313374e4b4c4fee6
+  sheet: 383edcd73caa7594
+  solvedBy: [model-r01]
+  item: 5028f36b8a5aa429
+  readBy: model-r01
+  readOn: 2027-01-09
+01-052:
+  articles:
+    2709/53: d30a2a3fbfa65ce8
+    2709/54: c6b84f45a9a7eec5
+  sheet: f2104dda7df2beb1
+  solvedBy: [model-r01]
+  fault: 'language: the key is the longest option and the only one that covers both disputes, and it can be picked without knowing either board.'
 01-d01:
   articles:
     2709/19: 9733d8ca7d5f21b2
