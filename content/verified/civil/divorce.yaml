@@ -69,6 +69,69 @@
   item: a31d841c273171ab
   readBy: model-04a
   readOn: 2027-01-08
+05-118:
+  articles:
+    4721/169: df6d4327ece46492
+    4721/175: d03d2f0ab84b0185
+    6100/26: 2e91460e2ee15bb0
+  amended:
+    4721/175: 2026-06-04
+  sheet: 7beeb221dae3e3cd
+  solvedBy: [model-r04]
+  item: 1bc46174dbc2853b
+  readBy: model-r04
+  readOn: 2027-01-09
+05-119:
+  articles:
+    4721/172: 53e6d98e93a5fafc
+  sheet: 731c8ad6183040b3
+  solvedBy: [model-r04]
+  item: 9dbe014538b2da82
+  readBy: model-r04
+  readOn: 2027-01-09
+05-120:
+  articles:
+    4721/173: 0040b58ca02003a6
+    4721/11: 0c36c0425aa3d240
+  sheet: 456e9e74d1550c27
+  solvedBy: [model-r04]
+  item: 6c5363303b949d2e
+  readBy: model-r04
+  readOn: 2027-01-09
+05-121:
+  articles:
+    4721/178: 8a5728ec6f3a0474
+    4721/177: ecafc9252eff2f62
+  sheet: eb0001137edd695d
+  solvedBy: [model-r04]
+  item: 49b3dff42c5fc004
+  readBy: model-r04
+  readOn: 2027-01-09
+05-122:
+  articles:
+    4721/181: 41b75ccb4699ca72
+  sheet: 36f5345ce94e6115
+  solvedBy: [model-r04]
+  item: 073cafd911a7d9d2
+  readBy: model-r04
+  readOn: 2027-01-09
+05-123:
+  articles:
+    4721/182: 2ab82619aa1000ea
+    4721/183: d2aff08558b0434b
+  sheet: c6468440f92c0bf7
+  solvedBy: [model-r04]
+  item: 42402556800ac645
+  readBy: model-r04
+  readOn: 2027-01-09
+05-124:
+  articles:
+    4721/184: fc0b5c4f2497a6c8
+  sheet: 98cfa9bc796baec1
+  solvedBy: [model-r04]
+  item: a4a76f1344e4062d
+  readBy: model-r04
+  readOn: 2027-01-09
 05-d12:
   articles:
     4721/161: 4043fc87ab4ea932

@@ -58,6 +58,59 @@
   item: d9fdafe6292925ad
   readBy: model-04a
   readOn: 2027-01-08
+05-112:
+  articles:
+    4721/118: 26f0775b9b90c4d5
+  sheet: 7e68f25b1d3273e3
+  solvedBy: [model-r04]
+  item: c4992c02e82d14fa
+  readBy: model-r04
+  readOn: 2027-01-09
+05-113:
+  articles:
+    4721/128: a7210d8b12252d5a
+    4721/127: 3ed2b3dc00c4990e
+  sheet: c08e7e7c4127998b
+  solvedBy: [model-r04]
+  item: 3e1045fbf4415633
+  readBy: model-r04
+  readOn: 2027-01-09
+05-114:
+  articles:
+    4721/154: c230e897a78db9a3
+    4721/132: 461a8359d2baaa16
+  sheet: f56972e7b85537d3
+  solvedBy: [model-r04]
+  fault: 'label: a rule with a name in front ("Pelin ... öğrenmek ister"); every option is a conditional statement of the rule and no fact changes the answer.'
+05-115:
+  articles:
+    4721/142: 260417d679b9a421
+    4721/141: 93537305d4c21883
+    4721/143: fb71dd8d03862bb7
+  sheet: 18196abfefef557d
+  solvedBy: [model-r04]
+  fault: 'language: "nikâhı kıyılır" in the facts asserts the very conclusion asked. Also the why on the venue suggests that an irregular venue would void the marriage, against TMK 155, which is uncited.'
+05-116:
+  articles:
+    4721/150: dfb32fe5a79bee5d
+    4721/148: ef7f339e9aa117a9
+    4721/149: fadeb70c846c30fa
+  sheet: f7ff73acf1a00bff
+  solvedBy: [model-r04]
+  item: 828bc293eb74cc68
+  readBy: model-r04
+  readOn: 2027-01-09
+05-117:
+  articles:
+    4721/156: 8fee94362fcddbf3
+    4721/157: 8369a0662c7a2514
+    4721/158: c8d1db48479384c7
+    4721/160: ce6094eb46965c83
+  sheet: 70a76acd08b6c7f2
+  solvedBy: [model-r04]
+  item: c8d920083a8646d5
+  readBy: model-r04
+  readOn: 2027-01-09
 05-d08:
   articles:
     4721/123: 11b64b2636d8862a

@@ -35,6 +35,31 @@
   item: bf3c32f7291414ec
   readBy: model-04a
   readOn: 2027-01-08
+05-095:
+  articles:
+    4721/5: 1bd39dbf117e1f57
+    6098/36: a8e1fc5afa71ebe1
+  sheet: 3a057f8d8aa231ce
+  solvedBy: [model-r04]
+  item: b959aa9513d1a44c
+  readBy: model-r04
+  readOn: 2027-01-09
+05-096:
+  articles:
+    4721/7: 8a766bf6300539db
+  sheet: 428d3c4c4e2f4aba
+  solvedBy: [model-r04]
+  item: 1fa9bdd05ee2a80b
+  readBy: model-r04
+  readOn: 2027-01-09
+05-097:
+  articles:
+    4721/6: 9089b60a817b8b91
+  sheet: c22b093cdc29b771
+  solvedBy: [model-r04]
+  item: bca39a3d5345756b
+  readBy: model-r04
+  readOn: 2027-01-09
 05-q01:
   articles:
     4721/1: 401c6a89c69bd739

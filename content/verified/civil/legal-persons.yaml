@@ -55,6 +55,58 @@
   item: b4a9ea0d824c0973
   readBy: model-audit-a2
   readOn: 2027-01-09
+05-106:
+  articles:
+    4721/50: 4ae4694b2d117dc9
+    4721/85: b6b54fbedd6c4ebe
+  sheet: a68caef9b8b73e3b
+  solvedBy: [model-r04]
+  item: c4f08329b14eef6f
+  readBy: model-r04
+  readOn: 2027-01-09
+05-107:
+  articles:
+    4721/75: 892b2975239f5410
+  sheet: cdbe8627eb8a25dd
+  solvedBy: [model-r04]
+  item: 499861befae3484d
+  readBy: model-r04
+  readOn: 2027-01-09
+05-108:
+  articles:
+    4721/82: 030e5878833151f6
+    4721/69: 00f2b732b53e47d0
+  sheet: 330c72f84f5c5e77
+  solvedBy: [model-r04]
+  fault: 'language: "derneğe üye olan" can be read as qualifying only the spouse, so the membership of the grandchild and the sibling, on which the answer depends, is not clearly stated.'
+05-109:
+  articles:
+    4721/83: 674339fcf9c192fc
+  sheet: bb27e0fcda00725d
+  solvedBy: [model-r04]
+  item: 462233f2d5112715
+  readBy: model-r04
+  readOn: 2027-01-09
+05-110:
+  articles:
+    4721/107: e2ba2f125b2d188b
+  sheet: 5ce4804bf267f838
+  solvedBy: [model-r04]
+  item: 7967be4437c3df66
+  readBy: model-r04
+  readOn: 2027-01-09
+05-111:
+  articles:
+    4721/67: 0816a4c0c6b6b6b3
+    4721/70: 6ab118229a8d0d17
+    4721/68: cc9358986470d4a4
+    4721/80: 3967de24e955adad
+    4721/63: 3d1b337745dd658c
+  sheet: 7ad3a3b8403cf953
+  solvedBy: [model-r04]
+  item: 28f4aa726a8726d9
+  readBy: model-r04
+  readOn: 2027-01-09
 05-d05:
   articles:
     4721/83: 674339fcf9c192fc

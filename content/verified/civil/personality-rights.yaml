@@ -23,6 +23,22 @@
   item: 1879114d97c1fca0
   readBy: model-e2
   readOn: 2027-01-08
+05-104:
+  articles:
+    4721/26: 7341f385e9470777
+  sheet: c63fece3e3a70142
+  solvedBy: [model-r04]
+  item: a57d697731a39dbd
+  readBy: model-r04
+  readOn: 2027-01-09
+05-105:
+  articles:
+    4721/40: 38b9f17fbbc8b106
+  sheet: 583018dc82bdd510
+  solvedBy: [model-r04]
+  item: 7b001609df226f24
+  readBy: model-r04
+  readOn: 2027-01-09
 05-d04:
   articles:
     4721/27: 65eb71c2cc2da437

@@ -64,6 +64,61 @@
   item: 1dc76ad63b8de83a
   readBy: model-04b
   readOn: 2027-01-08
+05-098:
+  articles:
+    4721/21: 45af77450c01cc84
+    4721/22: ceb26670ae005b55
+  sheet: b518460beea3e72e
+  solvedBy: [model-r04]
+  item: 8e06e442fb3a99b3
+  readBy: model-r04
+  readOn: 2027-01-09
+05-099:
+  articles:
+    4721/28: 506fc7dbec467e56
+  sheet: 4eb860c79cb13447
+  solvedBy: [model-r04]
+  item: 091349fa0cfade2d
+  readBy: model-r04
+  readOn: 2027-01-09
+05-100:
+  articles:
+    4721/29: a3a69965ff61de11
+    4721/580: f7dd1145c25b654d
+    4721/496: 8cadecfe347ad0ea
+  sheet: 2cac00fc1188dfc0
+  solvedBy: [model-r04]
+  item: b018772505037afa
+  readBy: model-r04
+  readOn: 2027-01-09
+05-101:
+  articles:
+    4721/30: 19c61b10feb3f08f
+  sheet: c5362d7674c4248f
+  solvedBy: [model-r04]
+  item: 3784320a61531dce
+  readBy: model-r04
+  readOn: 2027-01-09
+05-102:
+  articles:
+    4721/34: e4f1969229af7e7b
+    4721/35: 5b3e8de6bc135cd8
+  sheet: b0ddc4e8add16070
+  solvedBy: [model-r04]
+  item: abfaf620477f3675
+  readBy: model-r04
+  readOn: 2027-01-09
+05-103:
+  articles:
+    4721/9: 990476a558293c13
+    4721/8: b6dbb66065e2f4b1
+    4721/13: 289f1510a6e28ea9
+    4721/15: b57148879d6830d9
+    4721/599: eac9b8cea89cc4bd
+    4721/342: 8e7ceed48640c62a
+  sheet: 087c9434d2ac0a37
+  solvedBy: [model-r04]
+  fault: 'citation: the deciding article, TMK 15 (acts of a person without discernment have no effect), is listed fourth; TMK 9, listed first, does not decide the key.'
 05-d01:
   articles:
     4721/33: 8e6e57143acf2426
