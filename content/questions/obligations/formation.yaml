@@ -224,7 +224,8 @@ questions:
     stem: >-
       Nazlı, gitarını 20.000 TL'ye satmayı Onur'a mektupla önerir ve kabul için on gün tanır. Bu mektup pazartesi,
       Nazlı'nın vazgeçtiğini bildiren ikinci mektubu ise salı günü Onur'un posta kutusuna bırakılır. Kutuyu çarşamba
-      açan Onur önce ikinci, sonra ilk mektubu okur; gönderdiği kabul süresi içinde Nazlı'ya ulaşır.
+      açan Onur önce ikinci, sonra ilk mektubu okur. Yine de öneriyi kabul ettiğini yazar; yanıtı on gün dolmadan
+      Nazlı'ya ulaşır.
 
       6098 sayılı Türk Borçlar Kanunu'na göre aşağıdakilerden hangisi doğrudur?
     options:

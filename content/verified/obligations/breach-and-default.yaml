@@ -46,6 +46,47 @@
   item: 2bf32f58465e4583
   readBy: model-07a
   readOn: 2027-01-08
+06-104:
+  articles:
+    6098/113: 45d31ec017275929
+  sheet: 76b52149c980bafe
+  solvedBy: [model-r07]
+  item: d20d67ff77bcf19e
+  readBy: model-r07
+  readOn: 2027-01-09
+06-105:
+  articles:
+    6098/119: 7c90278203efd9c8
+    6098/117: d83d4e6e0efea44d
+    6098/114: 41b6972e7447f69a
+  sheet: a75190db4c1ebf5c
+  solvedBy: [model-r07]
+  item: fc86fd3b6b065f9e
+  readBy: model-r07
+  readOn: 2027-01-09
+06-106:
+  articles:
+    6098/120: a7085f3b752d1758
+    6098/88: 22c76f54b4c25bab
+  sheet: a04fcd5b6e2f7ccd
+  solvedBy: [model-r07]
+  fault: 'citation: the limit to non-commercial dealings is given as the word of TBK 88 and 120, which do not say it; TTK 8/1, on which that step rests, is uncited.'
+06-107:
+  articles:
+    6098/121: 89d4557f91607895
+  sheet: 7e5ba74ae1dde720
+  solvedBy: [model-r07]
+  item: 716244ee17ee132d
+  readBy: model-r07
+  readOn: 2027-01-09
+06-108:
+  articles:
+    6098/126: 3acd3577c52ca6da
+  sheet: 14b89d37745f8389
+  solvedBy: [model-r07]
+  item: 7225466ff879cd64
+  readBy: model-r07
+  readOn: 2027-01-09
 06-q15:
   articles:
     6098/117: d83d4e6e0efea44d

@@ -49,6 +49,50 @@
   item: 16c45ceca96699e1
   readBy: model-06a
   readOn: 2027-01-08
+06-075:
+  articles:
+    6098/10: d9365d7788ce5aad
+    6098/3: 9e50891955ff96e0
+  sheet: 93df447230db3156
+  solvedBy: [model-r07]
+  fault: 'language: "gönderdiği kabul süresi içinde" reads as the compound "kabul süresi", so the stem never clearly says that Onur accepted.'
+06-076:
+  articles:
+    6098/8: e929c1565cbf3c2b
+    6098/7: cc25fb7dd474d4be
+  sheet: 5ad0ce61906e5e80
+  solvedBy: [model-r07]
+  item: 8eba0459d64f1c46
+  readBy: model-r07
+  readOn: 2027-01-09
+06-077:
+  articles:
+    6098/9: aef62db98cdbce68
+  sheet: 495e4d4b352f538a
+  solvedBy: [model-r07]
+  item: 32395a13ee747f7c
+  readBy: model-r07
+  readOn: 2027-01-09
+06-078:
+  articles:
+    6098/14: 4a05f4d62e25cbfa
+    6098/17: 0e93c31d6c958e76
+    6098/15: fbe59d20fa6edf06
+    6098/16: d308c263074e2696
+  sheet: 34977ce0c6e3670c
+  solvedBy: [model-r07]
+  item: dd52360547f3effd
+  readBy: model-r07
+  readOn: 2027-01-09
+06-079:
+  articles:
+    6098/21: 85cec28d7bb45a1f
+    6098/22: 076e96a0a63c5e38
+  sheet: dcf47b69dce0153f
+  solvedBy: [model-r07]
+  item: f8cdfcbf4de8fe64
+  readBy: model-r07
+  readOn: 2027-01-09
 06-q01:
   articles:
     6098/1: df24b8345aad7a11

@@ -55,6 +55,60 @@
   item: e110891224154b88
   readBy: model-07a
   readOn: 2027-01-08
+06-080:
+  articles:
+    6098/32: 4f9e214717964f33
+    6098/30: 6b2450c9c85164d9
+  sheet: 37334d24ea637c64
+  solvedBy: [model-r07]
+  item: b50a146e0b18f9c5
+  readBy: model-r07
+  readOn: 2027-01-09
+06-081:
+  articles:
+    6098/33: 78a0123c811de87e
+    6098/31: b4342ea91d533699
+    6098/30: 6b2450c9c85164d9
+    6098/34: 94e0e4e7d97234e0
+  sheet: 7ae009d6bd9ac030
+  solvedBy: [model-r07]
+  item: 45c0181238bfaa79
+  readBy: model-r07
+  readOn: 2027-01-09
+06-082:
+  articles:
+    6098/31: b4342ea91d533699
+  sheet: 6f12d7da53076113
+  solvedBy: [model-r07]
+  item: 698c82df4a9cc5d0
+  readBy: model-r07
+  readOn: 2027-01-09
+06-083:
+  articles:
+    6098/35: 69592d136a8bc049
+    6098/30: 6b2450c9c85164d9
+  sheet: 1f979e001e361108
+  solvedBy: [model-r07]
+  item: 1deeeed778158bb2
+  readBy: model-r07
+  readOn: 2027-01-09
+06-084:
+  articles:
+    6098/38: ff9d000160bb58a1
+  sheet: 807b78a53cf1de5d
+  solvedBy: [model-r07]
+  item: e92da1a5626a1e29
+  readBy: model-r07
+  readOn: 2027-01-09
+06-085:
+  articles:
+    6098/27: 1b02935f76f78405
+    6098/115: be85e0f9c9a53c55
+  sheet: a4e47563543449da
+  solvedBy: [model-r07]
+  item: 46ed58fc7db9dd38
+  readBy: model-r07
+  readOn: 2027-01-09
 06-d01:
   articles:
     6098/39: cf4fb301d7bda777

@@ -41,6 +41,50 @@
   item: 635ef7c205943394
   readBy: model-07b
   readOn: 2027-01-08
+06-099:
+  articles:
+    6098/97: a08d2dfc0fbb7be1
+  sheet: db41e867ec7c9b1e
+  solvedBy: [model-r07]
+  item: 66cef52a77739a9c
+  readBy: model-r07
+  readOn: 2027-01-09
+06-100:
+  articles:
+    6098/98: 0f78ff855ba0dd34
+  sheet: 8935a9fce25809f9
+  solvedBy: [model-r07]
+  item: 1711bcf31170093c
+  readBy: model-r07
+  readOn: 2027-01-09
+06-101:
+  articles:
+    6098/83: d1ccdf8951bef5c9
+    6098/84: e3cfae63d4b375ca
+    6098/86: 896f864c80e6046c
+  sheet: 96da58771c1a0241
+  solvedBy: [model-r07]
+  item: 6f83467b4c532442
+  readBy: model-r07
+  readOn: 2027-01-09
+06-102:
+  articles:
+    6098/96: e16f96c58d239eaa
+    6098/91: 573128b8829356a5
+  sheet: 915b2e6bba0fa286
+  solvedBy: [model-r07]
+  item: 55d55fb24fc2ca2a
+  readBy: model-r07
+  readOn: 2027-01-09
+06-103:
+  articles:
+    6098/103: 2aba4d5c38f9fdc2
+    6098/104: ba6e9b1d68919da3
+  sheet: 8fc8cf2b5f147f43
+  solvedBy: [model-r07]
+  item: 4f6c993a1a27458b
+  readBy: model-r07
+  readOn: 2027-01-09
 06-d08:
   articles:
     6098/92: abef41c6acde997a

@@ -26,6 +26,20 @@
   item: e8db09e2f22b1dfe
   readBy: model-07a
   readOn: 2027-01-08
+06-086:
+  articles:
+    6098/40: 701bb9eff9380430
+  sheet: ba5ec4ba3e4604b4
+  solvedBy: [model-r07]
+  fault: 'language: in one why "farksızsa da" reads as "although it is indifferent", turning the condition of 40/2 into a concession, and the undisclosed capacity is left out.'
+06-087:
+  articles:
+    6098/45: 5d7135052489f7dd
+    6098/43: 295a787a9ee22ba6
+    6098/46: b2ef087861ff73b9
+  sheet: c26884940f0bf1fe
+  solvedBy: [model-r07]
+  fault: 'language: "yetkinin bittiğini bilen" puts the words of the 45/2 test in the facts and gives away the first step, that death ended the authority.'
 06-q05:
   articles:
     6098/40: 701bb9eff9380430

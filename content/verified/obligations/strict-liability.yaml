@@ -24,6 +24,30 @@
   item: 1e6782221052aa65
   readBy: model-07a
   readOn: 2027-01-08
+06-093:
+  articles:
+    6098/65: dfe9869ecef4f607
+  sheet: b7e845a2407631e0
+  solvedBy: [model-r07]
+  item: e6301b477f791828
+  readBy: model-r07
+  readOn: 2027-01-09
+06-094:
+  articles:
+    6098/68: d20454b8546d247c
+  sheet: 03e1ece19ee09f2e
+  solvedBy: [model-r07]
+  item: 1d0290cfc66c3c94
+  readBy: model-r07
+  readOn: 2027-01-09
+06-095:
+  articles:
+    6098/70: f04ff9c4e2512aff
+  sheet: b6933d97bd18e62a
+  solvedBy: [model-r07]
+  item: 3c99b5685c6071cc
+  readBy: model-r07
+  readOn: 2027-01-09
 06-q09:
   articles:
     6098/66: a12998603bad2ab1

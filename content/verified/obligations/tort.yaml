@@ -43,6 +43,48 @@
   item: 0311c79b0be96dc7
   readBy: model-07a
   readOn: 2027-01-08
+06-088:
+  articles:
+    6098/56: 10b0d5ab332b83f3
+    6098/54: 821926528e775f5c
+    6098/49: 35c2b64be465bd32
+  sheet: f046a2be248185fd
+  solvedBy: [model-r07]
+  item: c015f04d1eb3aaef
+  readBy: model-r07
+  readOn: 2027-01-09
+06-089:
+  articles:
+    6098/59: df9581b9de5c1df1
+  sheet: 5543ab5336cffe7d
+  solvedBy: [model-r07]
+  item: 693e4217e34026f6
+  readBy: model-r07
+  readOn: 2027-01-09
+06-090:
+  articles:
+    6098/73: d9e475b5524a502c
+  sheet: aff6fb36e568b8b8
+  solvedBy: [model-r07]
+  item: 8981fbf51c79af1c
+  readBy: model-r07
+  readOn: 2027-01-09
+06-091:
+  articles:
+    6098/76: 6030278b96af7949
+    6098/75: b83a9365422862a0
+    6098/51: 15a2af41959609cd
+  sheet: 8d02005fe4a5f71f
+  solvedBy: [model-r07]
+  item: ddb7fcdcf3f87fc4
+  readBy: model-r07
+  readOn: 2027-01-09
+06-092:
+  articles:
+    6098/53: b102f79a68938d7a
+  sheet: 6a6d938bb1cfd5a2
+  solvedBy: [model-r07]
+  fault: 'citation: the heir takes the treatment costs by succession (TMK 599/2), which is neither cited nor explained; item III also reads as costs that Harun paid for his sibling.'
 06-d04:
   articles:
     6098/72: 02cab1c5efd7c0af

@@ -23,6 +23,33 @@
   item: d2a0406346dd91af
   readBy: model-07a
   readOn: 2027-01-08
+06-096:
+  articles:
+    6098/79: 17f4d16e7a95e887
+  sheet: cf7f398a61c97a38
+  solvedBy: [model-r07]
+  item: de8aab45e31664af
+  readBy: model-r07
+  readOn: 2027-01-09
+06-097:
+  articles:
+    6098/82: 92e0f97b586e0190
+    6098/77: 46efdcc688e9d319
+  sheet: 270405559821644c
+  solvedBy: [model-r07]
+  item: f7c20692c9b8e15e
+  readBy: model-r07
+  readOn: 2027-01-09
+06-098:
+  articles:
+    6098/529: b5a64c389123bfef
+    6098/527: a0ababa20344aa5d
+    6098/530: 04e53141b3f8753a
+  sheet: a08f1bddc994a579
+  solvedBy: [model-r07]
+  item: 39a5ce1d0e18e7df
+  readBy: model-r07
+  readOn: 2027-01-09
 06-d07:
   articles:
     6098/82: 92e0f97b586e0190
