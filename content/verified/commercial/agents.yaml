@@ -45,6 +45,48 @@
   item: 75a9f97e2c3d3870
   readBy: model-audit-a3
   readOn: 2027-01-09
+07-096:
+  articles:
+    6102/108: bd41c874f2e15def
+    6102/107: ba9d784a8074aed7
+  sheet: ba05dfb3afa09984
+  solvedBy: [model-r09]
+  item: cf349e5a4a84b483
+  readBy: model-r09
+  readOn: 2027-01-09
+07-097:
+  articles:
+    6102/106: dfe37f676375111a
+    6102/105: 58b78f1ac11fcfb6
+  sheet: a4e408802bfbde15
+  solvedBy: [model-r09]
+  item: f981ea1c317396aa
+  readBy: model-r09
+  readOn: 2027-01-09
+07-098:
+  articles:
+    6102/123: d5e06775d319302f
+  sheet: 5deac45fd769b12d
+  solvedBy: [model-r09]
+  item: edf6695219b18685
+  readBy: model-r09
+  readOn: 2027-01-09
+07-099:
+  articles:
+    6098/550: bf76f35e254880df
+    6098/547: d374ea931dc0dbfe
+    6098/554: 9bd99b6139493d8f
+  sheet: a489e83d85329813
+  solvedBy: [model-r09]
+  item: 830ddba9c388b69d
+  readBy: model-r09
+  readOn: 2027-01-09
+07-100:
+  articles:
+    6098/535: 9c693a4298504257
+  sheet: 04cfe8b645801d78
+  solvedBy: [model-r09]
+  fault: 'citation: TBK 535 gives only the two differences; the duty to hand over the collected prices (508/1 through 532/2) is uncited.'
 07-d14:
   articles:
     6102/121: 91379a2884e88062

@@ -25,6 +25,24 @@
   item: 597b0f398e7f64df
   readBy: model-09a
   readOn: 2027-01-08
+07-094:
+  articles:
+    6102/101: 54a47de2634c0f1e
+  sheet: 7a4117a9600b588d
+  solvedBy: [model-r09]
+  item: 67c3af411e2021ad
+  readBy: model-r09
+  readOn: 2027-01-09
+07-095:
+  articles:
+    6102/99: 9bb86c681f8b7c85
+    6102/94: e033331ee469246c
+    6102/98: 7438a792df180290
+  sheet: d4985c549e5c049d
+  solvedBy: [model-r09]
+  item: 0405bc9b5b5803eb
+  readBy: model-r09
+  readOn: 2027-01-09
 07-d11:
   articles:
     6102/82: ea0e13bf35cbcfe3

@@ -38,6 +38,40 @@
   item: 356a7069ace43c2c
   readBy: model-09a
   readOn: 2027-01-08
+07-101:
+  articles:
+    6102/128: 28305c402f5ea605
+  sheet: 3612db33e75d3293
+  solvedBy: [model-r09]
+  item: 9c999d72e74299a5
+  readBy: model-r09
+  readOn: 2027-01-09
+07-102:
+  articles:
+    6102/159: 63194c87226986a0
+    6102/136: 874530fc0ef9bf5f
+    6102/180: b4bd7aebad7be78d
+  sheet: 3d373332f08828ab
+  solvedBy: [model-r09]
+  item: b5269cd3e6d4e080
+  readBy: model-r09
+  readOn: 2027-01-09
+07-103:
+  articles:
+    6102/153: bbf16ca13ce60b83
+    6102/157: 57252476e238927c
+  sheet: 09275254eecd1904
+  solvedBy: [model-r09]
+  item: 73f84c7d1893ebcf
+  readBy: model-r09
+  readOn: 2027-01-09
+07-104:
+  articles:
+    6102/202: 865a901c7e01ba07
+    6102/555: 24f970b576341658
+  sheet: fcd11dcaffb08408
+  solvedBy: [model-r09]
+  fault: 'language: the first sentence leaves open whose depot is sold; the basis text also omits the reference in 202/1 (e) that makes 555 apply.'
 07-d17:
   articles:
     6102/192: 6f457a277d99953f

@@ -44,6 +44,41 @@
   item: 728e2979b98c7abb
   readBy: model-09b
   readOn: 2027-01-08
+07-078:
+  articles:
+    6102/7: 0941abd40ec837e1
+    6098/163: 70d555ee2c42a9cb
+  sheet: 65cc5b3979ff4c1e
+  solvedBy: [model-r09]
+  item: cb0a128ea1aef8ae
+  readBy: model-r09
+  readOn: 2027-01-09
+07-079:
+  articles:
+    6102/5: 6beb8ce0dd8f29ba
+  sheet: e9e8a58bb9aa86f3
+  solvedBy: [model-r09]
+  item: dab53917b3ffec82
+  readBy: model-r09
+  readOn: 2027-01-09
+07-080:
+  articles:
+    6102/10: 09dccbd8e3c0cf6f
+  sheet: 0c61f7dfab386d0c
+  solvedBy: [model-r09]
+  item: e19c97e8e14945da
+  readBy: model-r09
+  readOn: 2027-01-09
+07-081:
+  articles:
+    6102/3: 1ed3262bab19b6ca
+    6102/19: d33db9ecf9010ad9
+    6102/11: c7210cb1b8116abe
+  sheet: 4530dc0a775bb511
+  solvedBy: [model-r09]
+  item: 81bf64a4b1569efd
+  readBy: model-r09
+  readOn: 2027-01-09
 07-d01:
   articles:
     6102/5/A: e690f1581ccf1479

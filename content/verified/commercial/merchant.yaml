@@ -43,6 +43,42 @@
   item: dac204e13a6e7203
   readBy: model-e3
   readOn: 2027-01-08
+07-082:
+  articles:
+    6102/15: 739668b4acb8a66b
+    6102/22: 8d00c15c024aa27e
+    6102/20: 976865b7a330f8e0
+    6102/53: 7030a4fb761bf50d
+    4721/950: 2abd871faa68dcee
+  sheet: 9ec37e6e4af33193
+  solvedBy: [model-r09]
+  item: 5d1fe70d0930f7a7
+  readBy: model-r09
+  readOn: 2027-01-09
+07-083:
+  articles:
+    6102/20: 976865b7a330f8e0
+  sheet: ded4360e641992c4
+  solvedBy: [model-r09]
+  item: 99912e73e58ef1e8
+  readBy: model-r09
+  readOn: 2027-01-09
+07-084:
+  articles:
+    6102/17: da1e41a91b0b6423
+    6102/1064: c5f9010ddaf06aeb
+    6102/124: a942152da0f67e94
+  sheet: bb4340cfd401b530
+  solvedBy: [model-r09]
+  fault: 'language: the facts recite the definition in TTK 1064/1 (aralarında yaptıkları sözleşme, adına ve hesabına).'
+07-085:
+  articles:
+    6102/12: 7419c7e28512b5a6
+  sheet: dffaa867b790e435
+  solvedBy: [model-r09]
+  item: fa26cbbc086b590c
+  readBy: model-r09
+  readOn: 2027-01-09
 07-d02:
   articles:
     6102/21: bef1d6c51bdcfba4

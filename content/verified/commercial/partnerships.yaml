@@ -44,6 +44,41 @@
   item: 9a90edc7072a4e4e
   readBy: model-09a
   readOn: 2027-01-08
+07-105:
+  articles:
+    6098/623: 487852e312086b98
+  sheet: 4395b2e5bbfb3ea9
+  solvedBy: [model-r09]
+  item: 13ae0e4695afacbe
+  readBy: model-r09
+  readOn: 2027-01-09
+07-106:
+  articles:
+    6102/223: e33c5a1c1f9fa3f5
+  sheet: 3a712b22520a0adf
+  solvedBy: [model-r09]
+  item: f35a1a26c0468399
+  readBy: model-r09
+  readOn: 2027-01-09
+07-107:
+  articles:
+    6102/230: 53cb87cc5a43ad7d
+    6102/304: 74dbd58b9cf4d0cb
+  sheet: 3c0c10c5036a4834
+  solvedBy: [model-r09]
+  item: 7df14f6990f9e524
+  readBy: model-r09
+  readOn: 2027-01-09
+07-108:
+  articles:
+    6102/328: d49b6f18325d5edf
+    6102/316: 303637b75ad9daba
+    6102/304: 74dbd58b9cf4d0cb
+  sheet: 9a7e2302485ec12b
+  solvedBy: [model-r09]
+  item: 5eab730407ae977e
+  readBy: model-r09
+  readOn: 2027-01-09
 07-d19:
   articles:
     6102/264: baa8860811ab1c95

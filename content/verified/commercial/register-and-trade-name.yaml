@@ -51,6 +51,44 @@
   item: b33b96d08645157e
   readBy: model-09a
   readOn: 2027-01-08
+07-086:
+  articles:
+    6102/36: 6a05b1601fb0629f
+  sheet: f84d55f06fa8345c
+  solvedBy: [model-r09]
+  fault: 'language: the basis text is garbled; "sicil kaydı, ilanı, ilan bölünmüşse" reads as a list and hides the main rule.'
+07-087:
+  articles:
+    6102/32: 6e9c20f4c9f3fb11
+  sheet: 2529fb54c5ef8f60
+  solvedBy: [model-r09]
+  item: 9783bdf4f695befc
+  readBy: model-r09
+  readOn: 2027-01-09
+07-088:
+  articles:
+    6102/43: 8721fdae2d2e9e49
+    6102/42: 19255f29fcc39128
+    6102/41: 142945985fd3d339
+  sheet: 1633aa355e7abf77
+  solvedBy: [model-r09]
+  fault: 'citation: the lawful names carry an addition that TTK 46/1 allows, and a why states that rule, but it is uncited.'
+07-089:
+  articles:
+    6102/47: d2016edf9e196970
+  sheet: b4979ee03193b5d6
+  solvedBy: [model-r09]
+  item: 97e1bd84b5ba8e84
+  readBy: model-r09
+  readOn: 2027-01-09
+07-090:
+  articles:
+    6102/52: e4ed0334b022af1e
+    6102/45: a4e9a38e3ae5218c
+    6102/50: a80a7de41193809d
+  sheet: 077037566686437f
+  solvedBy: [model-r09]
+  fault: 'language: the false statement is the only option that denies anything, so it can be picked without the law.'
 07-d06:
   articles:
     6102/30: eccb386a421293c5

@@ -36,6 +36,32 @@
   item: 1146155366a5ab6e
   readBy: model-09a
   readOn: 2027-01-08
+07-091:
+  articles:
+    6102/54: 0ea84bafb762d6f0
+    6102/55: 8dab049960ee68a9
+  sheet: 930b2014017b39d0
+  solvedBy: [model-r09]
+  item: 3a03225494b2dfbf
+  readBy: model-r09
+  readOn: 2027-01-09
+07-092:
+  articles:
+    6102/58: 65bf24db85acf3de
+  sheet: c5ecfc358b1e6d4f
+  solvedBy: [model-r09]
+  fault: 'misleading: a why puts the owner last in line without limiting this to the non-damages actions; damages follow the TBK (58/3), which the item never says.'
+07-093:
+  articles:
+    6102/62: f976ffd585943bd8
+    6102/56: 00d26c59e6274949
+    6102/63: e7d569958ee731ea
+    6102/55: 8dab049960ee68a9
+  sheet: c955354bf7ac3c25
+  solvedBy: [model-r09]
+  item: 2e85c0f30a0e5971
+  readBy: model-r09
+  readOn: 2027-01-09
 07-d09:
   articles:
     6102/60: 76b72648ef3758e8
