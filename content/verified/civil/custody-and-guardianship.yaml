@@ -48,6 +48,47 @@
   item: a67f5d3aefafb696
   readBy: model-05a
   readOn: 2027-01-08
+05-134:
+  articles:
+    4721/406: 16bc8a72b1324fc5
+    4721/407: 87ccb53ee55bef84
+    4721/409: eae7552e8c7c80a9
+  amended:
+    4721/407: 2024-03-02
+    4721/409: 2024-03-02
+  sheet: 3101b6905c10a35a
+  solvedBy: [model-r05]
+  fault: 'misleading: the explanation lets prodigality and a hearing suffice, dropping the need for continuous protection and care that 406 requires on these facts.'
+05-135:
+  articles:
+    4721/348: 8711ba7f26c17705
+    4721/350: 8a52a8105e244ca4
+    4721/354: e8facad91375bc26
+    4721/351: f1717989200bac3b
+  sheet: 5f6fc78ab3507705
+  solvedBy: [model-r05]
+  item: ed8c8f7e259e9d62
+  readBy: model-r05
+  readOn: 2027-01-09
+05-136:
+  articles:
+    4721/417: 30f636f5a5961214
+    4721/416: 8508f8f3880226b6
+  sheet: 61994dd430d85bcc
+  solvedBy: [model-r05]
+  item: c3b6fdac05df3a30
+  readBy: model-r05
+  readOn: 2027-01-09
+05-137:
+  articles:
+    6284/8: 427432f7d81f6592
+    6284/4: f6bdae0a2f96bd4d
+    6284/9: c5d3ccfedb9ea24f
+  sheet: b7d6a151c3536247
+  solvedBy: [model-r05]
+  item: 9fe1f624fb5149fb
+  readBy: model-r05
+  readOn: 2027-01-09
 05-d25:
   articles:
     4721/461: e7b18a4c114903c0

@@ -60,6 +60,46 @@
   item: 61b90ea95b255c84
   readBy: model-05a
   readOn: 2027-01-08
+05-151:
+  articles:
+    4721/613: ad4e6966a39e4715
+    4721/612: 211643ed2a22e3e5
+  sheet: 0f8cfeb5009a20a8
+  solvedBy: [model-r05]
+  item: bf17fefa35bf9a99
+  readBy: model-r05
+  readOn: 2027-01-09
+05-152:
+  articles:
+    4721/629: b374ebea73ea55cf
+    4721/628: f57e0f47621a9a17
+  sheet: 28bbb6643d6404c4
+  solvedBy: [model-r05]
+  item: 6ccd3080d34523c6
+  readBy: model-r05
+  readOn: 2027-01-09
+05-153:
+  articles:
+    4721/681: 6a2bf8299904d502
+  sheet: 24aa75fe407cffbe
+  solvedBy: [model-r05]
+  item: 11b36fad333f1855
+  readBy: model-r05
+  readOn: 2027-01-09
+05-154:
+  articles:
+    4721/676: 616a6a2d30e33dbe
+  sheet: 917eeb9f9d5dc6ce
+  solvedBy: [model-r05]
+  item: a14cad432158fdc1
+  readBy: model-r05
+  readOn: 2027-01-09
+05-155:
+  articles:
+    4721/617: 7167820f290f6933
+  sheet: b4efe288196ad606
+  solvedBy: [model-r05]
+  fault: 'language: "payından önce" in a why, the explanation and the basis reads as "before his share" where "out of his share, first" is meant; "alacaklılar ödenir" is ungrammatical.'
 05-d32:
   articles:
     4721/606: d5e8e7129e02d316

@@ -45,6 +45,40 @@
   item: 2efe6cad7d4d5f40
   readBy: model-05a
   readOn: 2027-01-08
+05-138:
+  articles:
+    4721/499: 7e6e0a4268635d74
+    4721/495: 2a4fd6db83dd6bac
+    4721/496: 8cadecfe347ad0ea
+    4721/497: c833956e793c9245
+  sheet: b25e88b4c5e5caad
+  solvedBy: [model-r05]
+  fault: 'misleading: the text for 496 reads as if siblings inherit only when both parents have died, and as if descendants of every degree inherit together; the paragraph of 497 that places the uncle is uncited.'
+05-139:
+  articles:
+    4721/498: 988520c5309dc4e5
+    4721/495: 2a4fd6db83dd6bac
+  sheet: 50646d397ec57587
+  solvedBy: [model-r05]
+  item: 18d59f479a927e57
+  readBy: model-r05
+  readOn: 2027-01-09
+05-140:
+  articles:
+    4721/496: 8cadecfe347ad0ea
+    4721/499: 7e6e0a4268635d74
+    4721/497: c833956e793c9245
+  sheet: 2ee91137780bf95f
+  solvedBy: [model-r05]
+  fault: 'misleading: a why gives the spouse a half whenever anyone is left in the parental class, without the condition that there are no descendants.'
+05-141:
+  articles:
+    4721/497: c833956e793c9245
+  sheet: 10fb7a495111a591
+  solvedBy: [model-r05]
+  item: 1f94a53923e15fae
+  readBy: model-r05
+  readOn: 2027-01-09
 05-q19:
   articles:
     4721/495: 2a4fd6db83dd6bac

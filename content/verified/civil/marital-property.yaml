@@ -51,6 +51,55 @@
   item: c8df9bfcd19d0c9c
   readBy: model-05a
   readOn: 2027-01-08
+05-125:
+  articles:
+    4721/189: d8679128c1e7c8fb
+    4721/188: 2da8cdcd24732396
+  sheet: 9257feb994ad9992
+  solvedBy: [model-r05]
+  item: 3624057dd5806525
+  readBy: model-r05
+  readOn: 2027-01-09
+05-126:
+  articles:
+    4721/229: c4c82503964eef7a
+    4721/225: 58cce791f7b1f735
+    4721/231: 36cda31f9c01663b
+    4721/236: 9f79ee4c1911cadd
+  sheet: fe537291eb457267
+  solvedBy: [model-r05]
+  item: 4a9f6ec09ac30bfc
+  readBy: model-r05
+  readOn: 2027-01-09
+05-127:
+  articles:
+    4721/206: 9fedd07f641b69cd
+    4721/207: 439cbd0ca88b1762
+    4721/225: 58cce791f7b1f735
+    4721/212: 5e7e7944b786ad51
+    4721/208: 6270ac8c568dea8a
+  sheet: a06c109eff1d42dd
+  solvedBy: [model-r05]
+  item: 801899db09a06031
+  readBy: model-r05
+  readOn: 2027-01-09
+05-128:
+  articles:
+    4721/222: 91506e8e7893a3e0
+  sheet: 3763d43cc35d878e
+  solvedBy: [model-r05]
+  item: 04d93bd8b954e437
+  readBy: model-r05
+  readOn: 2027-01-09
+05-129:
+  articles:
+    4721/240: eae1316e5d08c66c
+    4721/652: f74d44c5ed8bbe0f
+  sheet: 38d86e0b99d84cd0
+  solvedBy: [model-r05]
+  item: 3dc45d6b5da7a188
+  readBy: model-r05
+  readOn: 2027-01-09
 05-d19:
   articles:
     4721/229: c4c82503964eef7a

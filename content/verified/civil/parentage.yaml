@@ -39,6 +39,42 @@
   item: 25edaf5021201591
   readBy: model-05a
   readOn: 2027-01-08
+05-130:
+  articles:
+    4721/291: 11b6eff8aad4b4de
+    4721/289: 95335cb1043a4b1d
+  amended:
+    4721/291: 2024-11-07
+    4721/289: 2024-11-07
+  sheet: 8433ef2c7b609d1c
+  solvedBy: [model-r05]
+  item: f4a593f901f27f02
+  readBy: model-r05
+  readOn: 2027-01-09
+05-131:
+  articles:
+    4721/300: daa6972c2f1be669
+    4721/297: fb67bebe8fd9a879
+  sheet: d5738ace1c8e8f26
+  solvedBy: [model-r05]
+  item: 003d4ed97f49ca3e
+  readBy: model-r05
+  readOn: 2027-01-09
+05-132:
+  articles:
+    4721/310: 63aa95bf760598f8
+    4721/309: 442aac864dc1c9d9
+  sheet: c2fc35cb860dc85a
+  solvedBy: [model-r05]
+  item: fbf8dad293bde325
+  readBy: model-r05
+  readOn: 2027-01-09
+05-133:
+  articles:
+    4721/328: c441a4383094600e
+  sheet: 0e1a7b9ead35fd78
+  solvedBy: [model-r05]
+  fault: 'misleading: a why says that taking a job is no limit to the duty, though 328/2 owes only what the circumstances warrant; and nothing says that a child without means may still claim support under 364 once her education ends.'
 05-d21:
   articles:
     4721/289: 95335cb1043a4b1d

@@ -31,6 +31,35 @@
   item: 3bcfd359de5a15cd
   readBy: model-audit-a2
   readOn: 2027-01-09
+05-148:
+  articles:
+    4721/507: f5c612f96b3581fc
+    4721/509: a7fdc32ba0965420
+    4721/506: 48ab7b65febb988d
+    4721/505: e077e048cad38390
+  sheet: a36b7409727df2ef
+  solvedBy: [model-r05]
+  item: 7c49e320cc619653
+  readBy: model-r05
+  readOn: 2027-01-09
+05-149:
+  articles:
+    4721/511: 8655137dce4e4238
+    4721/506: 48ab7b65febb988d
+    4721/495: 2a4fd6db83dd6bac
+    4721/560: 9ed9369a491fe0f0
+  sheet: 599136c1dbbfbb83
+  solvedBy: [model-r05]
+  fault: 'citation: the answer needs the disinheritance to have a valid ground (510), which is uncited and unexplained; also "babaları Nusret" in the explanation reads as if the grandfather were the father.'
+05-150:
+  articles:
+    4721/571: 6c77862a2688c04e
+    4721/557: 9f2d3f2f02f02995
+  sheet: 248ae8a214be6acd
+  solvedBy: [model-r05]
+  item: a6c5627d3a5dab8f
+  readBy: model-r05
+  readOn: 2027-01-09
 05-d30:
   articles:
     4721/571: 6c77862a2688c04e

@@ -58,6 +58,62 @@
   item: 01957ab4258df5aa
   readBy: model-e2
   readOn: 2027-01-08
+05-142:
+  articles:
+    4721/541: 5ae1f5730387776d
+  sheet: 559b4a81c626f602
+  solvedBy: [model-r05]
+  item: d4b79f99d24aa1b1
+  readBy: model-r05
+  readOn: 2027-01-09
+05-143:
+  articles:
+    4721/517: 2947bae8dd1ee59a
+    4721/516: 3d4fcfc402a9edeb
+  sheet: 6e119b0162b3e79c
+  solvedBy: [model-r05]
+  item: 9d79536c424f9676
+  readBy: model-r05
+  readOn: 2027-01-09
+05-144:
+  articles:
+    4721/515: e6a238f668affa31
+    4721/557: 9f2d3f2f02f02995
+  sheet: c93971e4530b8540
+  solvedBy: [model-r05]
+  item: c6cb37096ddcf1ee
+  readBy: model-r05
+  readOn: 2027-01-09
+05-145:
+  articles:
+    4721/525: fd705c37e55c998b
+    4721/522: 2616fb2aabeba9b0
+    4721/521: 52685f24f73a20e0
+  sheet: 57888a957c932b86
+  solvedBy: [model-r05]
+  item: 8acd658b91ecbe44
+  readBy: model-r05
+  readOn: 2027-01-09
+05-146:
+  articles:
+    4721/546: 2e1a694b1afbed30
+    4721/510: c7c8c8d0afb0312b
+    4721/527: 71d48d8c0ff8e04a
+    4721/548: 213cd7e2de1f79b4
+  sheet: 980053f04744cff5
+  solvedBy: [model-r05]
+  item: 8eefd4bcaaa9b8f2
+  readBy: model-r05
+  readOn: 2027-01-09
+05-147:
+  articles:
+    4721/558: 487fbbcb590752fb
+    4721/536: e927b7c9296d0b76
+  sheet: 34cf41c59d9f4265
+  solvedBy: [model-r05]
+  item: 11cd2dacc3bb95ea
+  readBy: model-r05
+  readOn: 2027-01-09
 05-d27:
   articles:
     4721/559: baabf20187b2e5f0
