@@ -50,6 +50,49 @@
   item: ce709b382c587450
   readBy: model-audit-a3
   readOn: 2027-01-09
+09-051:
+  articles:
+    2004/79/a: ab7cca58a3939b98
+  sheet: 7c387a645a96c98b
+  solvedBy: [model-r13]
+  item: 577c97e81c52068d
+  readBy: model-r13
+  readOn: 2027-01-09
+09-052:
+  articles:
+    2004/96: 3d8b43b1bd983209
+    2004/99: bc252d35a0aea998
+  sheet: 7409ce7f1a4ca5c8
+  solvedBy: [model-r13]
+  item: ce29eae0a372590d
+  readBy: model-r13
+  readOn: 2027-01-09
+09-053:
+  articles:
+    2004/86: fb6debe867e48a35
+  sheet: bf8ed33235be324d
+  solvedBy: [model-r13]
+  item: 44c4ff719fe57a9c
+  readBy: model-r13
+  readOn: 2027-01-09
+09-054:
+  articles:
+    2004/83/a: cb9303a91354d288
+    2004/82: 662e61d42ab27333
+    2004/83: afcd59d1b04df635
+  sheet: f5061451d07a375e
+  solvedBy: [model-r13]
+  fault: 'misleading: a quarter is taught as the floor for any salary; the exception that "memur" steers around (for a worker it is the ceiling, İş K. 35, TBK 410) is not named.'
+09-055:
+  articles:
+    2004/88: fe734f0d31b9ae12
+    2004/80: 112985fe9b0f08bf
+    2004/85: 325f4fc606f8532f
+  sheet: 082576096f2b8b03
+  solvedBy: [model-r13]
+  item: '0552112988160405'
+  readBy: model-r13
+  readOn: 2027-01-09
 09-d18:
   articles:
     2004/78: e59dccda39556c16

@@ -43,6 +43,45 @@
   item: ff6c0edb77d52df9
   readBy: model-13a
   readOn: 2027-01-08
+09-065:
+  articles:
+    2004/158: 916a3aa6414fbf5b
+  sheet: 083d6c6e4d8e2c9b
+  solvedBy: [model-r13]
+  item: 0192533bd1fd1f66
+  readBy: model-r13
+  readOn: 2027-01-09
+09-066:
+  articles:
+    2004/177: f4221ce06daf019d
+  sheet: f5920c65e01d5207
+  solvedBy: [model-r13]
+  fault: 'language: the facts for (M) and (N) repeat the test in 177/1 almost word for word.'
+09-067:
+  articles:
+    2004/192: 3724c9714ee69598
+  sheet: 63218b525680ba48
+  solvedBy: [model-r13]
+  item: 71806b4d0be1f11e
+  readBy: model-r13
+  readOn: 2027-01-09
+09-068:
+  articles:
+    2004/195: 6f8d4edac24ee568
+    2004/196: a8f4506663f5cbf4
+    2004/197: 6608dab56e76b753
+    2004/198: 47de2bef433a866f
+  sheet: 01707421cb00f380
+  solvedBy: [model-r13]
+  item: 25dccafbcf7e1f2f
+  readBy: model-r13
+  readOn: 2027-01-09
+09-069:
+  articles:
+    2004/235: f61edc49b55ec25d
+  sheet: b41c26b69199809e
+  solvedBy: [model-r13]
+  fault: 'misleading: a why and the basis send every objection to rank to a complaint, dropping the words of 235/2 that make an objection to the rank of another creditor an action against that creditor.'
 09-d37:
   articles:
     2004/155: 2cc285613ad85c3c

@@ -42,6 +42,40 @@
   item: 6c1a1845144cb742
   readBy: model-13b
   readOn: 2027-01-08
+09-059:
+  articles:
+    2004/170: 52381b7ef3df2492
+  sheet: 28b851ad29bfc3ef
+  solvedBy: [model-r13]
+  item: 2ea63228bf3db424
+  readBy: model-r13
+  readOn: 2027-01-09
+09-060:
+  articles:
+    2004/172: 0ca17d356776a45d
+    2004/174: 1d4265cf3d81e79a
+  sheet: db8427b8ceb4e2a9
+  solvedBy: [model-r13]
+  item: 7fbcb4daa0b714d7
+  readBy: model-r13
+  readOn: 2027-01-09
+09-061:
+  articles:
+    2004/150/e: 5e198f34b02ae7cc
+  sheet: bbebc1a435c1a61a
+  solvedBy: [model-r13]
+  item: 0638485d0463be8a
+  readBy: model-r13
+  readOn: 2027-01-09
+09-062:
+  articles:
+    2004/150/f: 9ba1d4c39a1f049b
+    2004/152: 978ec102d80b23da
+  sheet: 461549bb41dfc7e1
+  solvedBy: [model-r13]
+  item: bd9670870dacc197
+  readBy: model-r13
+  readOn: 2027-01-09
 09-d28:
   articles:
     2004/168: 0d9445e3371156eb

@@ -26,6 +26,37 @@
   item: d8d822ff318cfd15
   readBy: model-13a
   readOn: 2027-01-08
+09-070:
+  articles:
+    2004/297: 85590b4a3d7f93fb
+    2004/296: d963cedeb077f347
+    2004/288: 57d5ce270c0fc6d2
+  amended:
+    2004/297: 2024-04-04
+  sheet: 4fe6f3cc5ef56750
+  solvedBy: [model-r13]
+  item: 81d3c812da886e76
+  readBy: model-r13
+  readOn: 2027-01-09
+09-071:
+  articles:
+    2004/308/c: bff4ecc2e846b910
+  sheet: adc10bfb05b426ed
+  solvedBy: [model-r13]
+  item: 6d34fb946041c732
+  readBy: model-r13
+  readOn: 2027-01-09
+09-072:
+  articles:
+    2004/308/e: d084cd460b4eb6e8
+    2004/308/f: 01ac9e1344a5af66
+  amended:
+    2004/308/e: 2024-03-02
+  sheet: 59487e4e71a4634c
+  solvedBy: [model-r13]
+  item: f082900999bbf4e4
+  readBy: model-r13
+  readOn: 2027-01-09
 09-d42:
   articles:
     2004/287: 8c66d2559ad5b867

@@ -33,6 +33,32 @@
   item: f41617d764db3648
   readBy: model-13a
   readOn: 2027-01-08
+09-048:
+  articles:
+    2004/33: 462e27a04c65264f
+    2004/34: a299cf47b0cbad9d
+    2004/39: 3aa41a7f249bd56f
+  sheet: 8398cf479a94f457
+  solvedBy: [model-r13]
+  item: 024a42e7ad74f152
+  readBy: model-r13
+  readOn: 2027-01-09
+09-049:
+  articles:
+    2004/24: ac84f86da8c825c9
+  sheet: c69a8a63267b2e72
+  solvedBy: [model-r13]
+  fault: 'misleading: a why says that a value written in the judgment would be taken, without the exception in 24/4 for a disputed value.'
+09-050:
+  articles:
+    2004/275: b666b66e783619e2
+    2004/272: 9dab87dfc0110524
+    6325/18/B: 6ab5f05d2e152b78
+  amended:
+    6325/18/B: 2024-11-07
+  sheet: 00da35d6858b80bb
+  solvedBy: [model-r13]
+  fault: 'misleading: the text for 272 lets any lessor evict on expiry, and the explanation does not name the exception that the empty plot steers around (homes and roofed workplaces, TBK 347/1).'
 09-d14:
   articles:
     2004/33: 462e27a04c65264f

@@ -51,6 +51,49 @@
   item: f055257801cac2c7
   readBy: model-13a
   readOn: 2027-01-08
+09-043:
+  articles:
+    2004/63: b49224fe85607c97
+  sheet: 51dc6edca7a37721
+  solvedBy: [model-r13]
+  item: a3bdd928acdec2ae
+  readBy: model-r13
+  readOn: 2027-01-09
+09-044:
+  articles:
+    2004/71: c93e9ae57f35e4a9
+  sheet: f7b4aca9f956a64c
+  solvedBy: [model-r13]
+  item: 905115afaac1e4e8
+  readBy: model-r13
+  readOn: 2027-01-09
+09-045:
+  articles:
+    2004/75: 9eb1ef5aa646522e
+    2004/74: 51600312f3b73c50
+    2004/76: 4f7b25d15ec85378
+  sheet: 66bcadb9bdb3f4b2
+  solvedBy: [model-r13]
+  item: 799189aff2bf2c72
+  readBy: model-r13
+  readOn: 2027-01-09
+09-046:
+  articles:
+    2004/42: e68cec04d95a19c9
+    2004/58: 30ece8fc45f664ed
+    2577/2: ffcaf708b64d7c4b
+  sheet: d37a808d9ce8b47e
+  solvedBy: [model-r13]
+  fault: 'language: "komşusundan ödünç verdiği" and "arkadaşından senetsiz verdiği" read as the wrong case and blur who lent to whom.'
+09-047:
+  articles:
+    2004/43: 413e5d07a1743a53
+    2004/44: 95d039a29d5bb554
+  sheet: eb7235db59b008cd
+  solvedBy: [model-r13]
+  item: 6f5167da53bf2551
+  readBy: model-r13
+  readOn: 2027-01-09
 09-d05:
   articles:
     2004/60: 42ec7d1ef9a2b610

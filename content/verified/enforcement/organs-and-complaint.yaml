@@ -31,6 +31,47 @@
   item: 6a8fa318d7cd31bf
   readBy: model-13a
   readOn: 2027-01-08
+09-039:
+  articles:
+    2004/9: d698f5ccb17f2d80
+  sheet: 23c19d0c0e14dfba
+  solvedBy: [model-r13]
+  item: d65df0e96d5d1fec
+  readBy: model-r13
+  readOn: 2027-01-09
+09-040:
+  articles:
+    2004/50: 83ade2b828ea75a0
+    6100/10: bb381b50a379151e
+  sheet: fcffb91ee0b7c70d
+  solvedBy: [model-r13]
+  item: b53c8ba37e030496
+  readBy: model-r13
+  readOn: 2027-01-09
+09-041:
+  articles:
+    2004/56: f78dad7472889473
+    2004/52: bdda1bbf03866dcc
+    2004/62: 997bd00b28505014
+    2004/19: 44adba9935bd71ad
+  amended:
+    2004/19: 2024-03-02
+  sheet: ab67683db42155e1
+  solvedBy: [model-r13]
+  item: 0ade74a432661f8e
+  readBy: model-r13
+  readOn: 2027-01-09
+09-042:
+  articles:
+    2004/363: c9a630a0b20abec4
+    2004/22: 710cf6941c373803
+  amended:
+    2004/363: 2024-03-02
+  sheet: 897b3d6dff92ce42
+  solvedBy: [model-r13]
+  item: 32e299abc387d5e6
+  readBy: model-r13
+  readOn: 2027-01-09
 09-d01:
   articles:
     2004/16: 39fc2d4c9353b974

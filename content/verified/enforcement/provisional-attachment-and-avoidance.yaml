@@ -27,6 +27,27 @@
   item: 7cab7dd5d7d62087
   readBy: model-e4
   readOn: 2027-01-08
+09-063:
+  articles:
+    2004/257: a2145637172c7ab2
+    2004/258: 3bb17bcb51edf04f
+    2004/259: 451f82dc2193ac72
+    2004/265: 03a9544d28148a69
+    2004/266: 1487c6b2ddc5bd27
+  sheet: 54f2f108d8d2065e
+  solvedBy: [model-r13]
+  item: a82c31967d017b2d
+  readBy: model-r13
+  readOn: 2027-01-09
+09-064:
+  articles:
+    2004/277: e748839dc84ea21c
+    2004/105: 624da8d059aa82ab
+  sheet: f2e40004fc8da1c5
+  solvedBy: [model-r13]
+  item: 1473a8ed740e2cde
+  readBy: model-r13
+  readOn: 2027-01-09
 09-d33:
   articles:
     2004/261: 8421fdcc62fc1488

@@ -24,6 +24,33 @@
   item: 49e9396fb4c3951f
   readBy: model-13a
   readOn: 2027-01-08
+09-056:
+  articles:
+    2004/111: 0102a1f804e68fda
+    2004/111/a: 0a688bd6efc03177
+    2004/113: fccf643a5ee2c4bc
+  sheet: ef3bb74f7d001c95
+  solvedBy: [model-r13]
+  item: f5ea921a9a46fa17
+  readBy: model-r13
+  readOn: 2027-01-09
+09-057:
+  articles:
+    2004/142: 9052958ac1c641ce
+    2004/16: 39fc2d4c9353b974
+  sheet: 1247ae163fdb9591
+  solvedBy: [model-r13]
+  item: ff6a947233798716
+  readBy: model-r13
+  readOn: 2027-01-09
+09-058:
+  articles:
+    2004/143: 876e7a62535fcb23
+  sheet: 8537f60667a587b2
+  solvedBy: [model-r13]
+  item: bd9b221c1d9bd58c
+  readBy: model-r13
+  readOn: 2027-01-09
 09-d24:
   articles:
     2004/106: e4d15038464593e5
