@@ -191,6 +191,11 @@ questions:
         text: >-
           İlçedeki genel ve özel kolluğun amiri olan kaymakamın, kolluk mensuplarının yerini geçici ya da sürekli
           değiştirmesi valinin tasvibine bağlıdır.
+      - law: '5442'
+        article: '28'
+        text: >-
+          İlçede bir genel idare biriminin başındaki görevli ilçe idare şube başkanı, onun emrindekiler ise ikinci
+          derecede memur sayılır.
 
   - id: 03-044
     form: rule

@@ -137,7 +137,7 @@ questions:
 
       I. Bir mahkemenin verdiği ihtiyati tedbir kararı
 
-      II. Elektrik dağıtımı kamu hizmetini yürüten özel şirketin arıza bildirimlerine ilgisiz kalması
+      II. Bir bölgenin elektrik dağıtımını üstlenen özel şirketin arıza bildirimlerine ilgisiz kalması
 
       III. Bir meslek odasının üyesine belge vermemesi
 
@@ -157,8 +157,8 @@ questions:
         why: Kamu kurumu niteliğindeki meslek kuruluşları, Kurumun işleyişini inceleyebildiği idareler arasındadır.
     explanation: >-
       İhtiyati tedbir kararı yargı yetkisinin kullanılmasıdır; tatbikattaki harekât planı ise sırf askerî bir
-      faaliyettir. Kurum bu iki şikâyeti inceleyemez. Dağıtım şirketi ile meslek odası Kanun'un idare tanımına
-      girdiğinden bunların olaydaki tutum ve işlemleri Kurumun görev alanındadır.
+      faaliyettir. Kurum bu iki şikâyeti inceleyemez. Kamu hizmeti yürüten dağıtım şirketi ile meslek odası Kanun'un
+      idare tanımına girdiğinden bunların olaydaki tutum ve işlemleri Kurumun görev alanındadır.
     basis:
       - law: '6328'
         article: '5'

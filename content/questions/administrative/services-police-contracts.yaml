@@ -261,9 +261,9 @@ questions:
         why: İhtiyacın tek kişiden karşılanabilmesi, küçük alımlardaki parasal sınıra bağlı olmayan ayrı bir doğrudan temin sebebidir.
       - text: Alımdan önce ilan yapılması zorunludur.
         why: Kanun'da sayılan doğrudan temin hâllerinde ihtiyaç ilan yapılmadan karşılanabilir.
-      - text: Firmadan teminat alınması zorunludur.
-        why: Kanun'da sayılan doğrudan temin hâllerinde alım teminat alınmadan yapılabilir.
-      - text: Seçilen yol, temel ihale usullerinden biridir.
+      - text: İhale yetkilisinin alım için birini görevlendirmesi gerekmez.
+        why: Doğrudan teminde fiyat araştırmasını, ihale yetkilisinin görevlendireceği kişi veya kişiler yapar.
+      - text: Seçilen yol, Kanun'daki üç ihale usulünden biridir.
         why: Doğrudan temin bir ihale usulü değildir; Kanun'daki usuller açık ihale, belli istekliler arasında ihale ve pazarlıktır.
       - text: Alım için ihale komisyonu kurulması zorunlu değildir.
         correct: true

@@ -37,6 +37,39 @@
   item: 90bd7ec4b62801fe
   readBy: model-03a
   readOn: 2027-01-08
+03-049:
+  articles:
+    2709/124: 5d7df329e6af9996
+    2709/127: 5c5014cd6f5ecf45
+  sheet: 359502de48736b22
+  solvedBy: [model-r03]
+  item: 4dfc269e0abbe6d7
+  readBy: model-r03
+  readOn: 2027-01-09
+03-050:
+  sheet: 12f58b520c1536d7
+  solvedBy: [model-r03]
+  item: a636a2fafd904b9d
+  readBy: model-r03
+  readOn: 2027-01-09
+03-051:
+  articles:
+    2709/125: 5b2417ded0680ed4
+  sheet: 296da6973b3ec0a2
+  solvedBy: [model-r03]
+  item: a3fd7b46c9758ab3
+  readBy: model-r03
+  readOn: 2027-01-09
+03-052:
+  sheet: b2bd5e8a530b9f0b
+  solvedBy: [model-r03]
+  fault: 'language: the facts use the defining words of the karma işlem (belirli bir sırayla).'
+03-053:
+  sheet: 185d9c2f1ce0d529
+  solvedBy: [model-r03]
+  item: 6468ea0ae4974082
+  readBy: model-r03
+  readOn: 2027-01-09
 03-q07:
   articles:
     2577/2: ffcaf708b64d7c4b

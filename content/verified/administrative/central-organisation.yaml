@@ -24,6 +24,34 @@
   item: e550cec6366cd2f9
   readBy: model-e1
   readOn: 2027-01-08
+03-042:
+  articles:
+    2709/130: d20238362941e8f1
+    2709/123: 6297a9b4c7578d58
+  sheet: 0804cb1efbd16edc
+  solvedBy: [model-r03]
+  item: 8f9be43ae769355c
+  readBy: model-r03
+  readOn: 2027-01-09
+03-043:
+  articles:
+    5442/31: f23517718ce25d50
+    5442/32: b06c05564381693f
+  sheet: 78263f604e768eb4
+  solvedBy: [model-r03]
+  fault: 'citation: that the district director is an ilçe idare şube başkanı, the step that separates I from II, rests on article 28, which is uncited.'
+03-044:
+  articles:
+    2709/136: fd725a4108b79c29
+    2709/134: f2e8aefa887d2b3f
+    2709/133: 7b9a607a113119b2
+    2709/130: d20238362941e8f1
+    2709/135: eb4061644c127683
+  sheet: d51fb0118cb7ae7f
+  solvedBy: [model-r03]
+  item: c1a31138222af01c
+  readBy: model-r03
+  readOn: 2027-01-09
 03-q03:
   articles:
     5442/9: 582eded8353c8871

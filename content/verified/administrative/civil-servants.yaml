@@ -60,6 +60,63 @@
   item: 53b6678dfab9fa8b
   readBy: model-e1
   readOn: 2027-01-08
+03-054:
+  articles:
+    657/11: 4d31e41ae4335ff4
+  sheet: 5b236de85b0ae0e3
+  solvedBy: [model-r03]
+  item: 5be51e4154423b5f
+  readBy: model-r03
+  readOn: 2027-01-09
+03-055:
+  articles:
+    657/97: fe60db05ac3cb7d4
+    657/94: 510338c6541c3e19
+    657/95: 2a8e1f82fabc68ff
+  sheet: 2b5f7ab00c146062
+  solvedBy: [model-r03]
+  fault: 'misleading: the one-year wait for leaving early is taught without the permanent bar of 97/D (emergency, war, disaster), which the facts steer around.'
+03-056:
+  articles:
+    657/135: 9502f42b395b4b48
+  sheet: 8b0dc35740467d3a
+  solvedBy: [model-r03]
+  item: caca898b5092d2aa
+  readBy: model-r03
+  readOn: 2027-01-09
+03-057:
+  articles:
+    657/28: 2869784034c4a399
+  sheet: 78bb89c636c7714b
+  solvedBy: [model-r03]
+  fault: 'language: the stem singles out one person in a sentence of his own with "ise yalnızca sermaye koyarak", which gives the answer away.'
+03-058:
+  articles:
+    657/48: bb8ac46f69edebfb
+  sheet: 82126ca9f651cb65
+  solvedBy: [model-r03]
+  item: 0388f558c87b42cf
+  readBy: model-r03
+  readOn: 2027-01-09
+03-059:
+  articles:
+    4483/4: 308a6976cc57a3d9
+    4483/5: 5dc0e7bb4d92ce84
+    4483/6: 24b3ce9e81e48f90
+    4483/7: 740163a2a3351d19
+  sheet: ebe67274bfe9ef01
+  solvedBy: [model-r03]
+  fault: 'citation: the scope rule (2/1) behind the first sentence of the explanation, and the competence of the kaymakam (3/1-a) that two options need, are uncited.'
+03-060:
+  articles:
+    657/131: feda9f272ca60c39
+    657/130: 499752b0a8d4b7fb
+    657/129: 7dfc200147b0d710
+  sheet: fec631d1e2b1e0fd
+  solvedBy: [model-r03]
+  item: 498db2f186912f68
+  readBy: model-r03
+  readOn: 2027-01-09
 03-d04:
   articles:
     657/54: b28c2b4e171d3061

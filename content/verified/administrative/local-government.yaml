@@ -36,6 +36,46 @@
   item: e14f9d51d6d1f55e
   readBy: model-audit-a1
   readOn: 2027-01-09
+03-045:
+  articles:
+    5393/45: 694863ce8bfda928
+    5393/46: 163e02dc561b5cb5
+    5393/40: e6d57786c15362a6
+  sheet: 648d769b90138391
+  solvedBy: [model-r03]
+  item: 6c68d4e9c7bc0347
+  readBy: model-r03
+  readOn: 2027-01-09
+03-046:
+  articles:
+    5393/30: 9cfa0ef1cc5de846
+    5393/31: 9ac6ed0dfffd4c10
+  sheet: fb54b2cb27afaa7f
+  solvedBy: [model-r03]
+  item: 1b3c6ba4ca2ffa3b
+  readBy: model-r03
+  readOn: 2027-01-09
+03-047:
+  articles:
+    5393/4: 6f5c5ddfdebe5fe2
+  amended:
+    5393/4: 2025-06-18
+  sheet: f4ecdfa062b370c0
+  solvedBy: [model-r03]
+  item: 903cd5c30c503d04
+  readBy: model-r03
+  readOn: 2027-01-09
+03-048:
+  articles:
+    5216/5: 2951bcd91a09ca7a
+    5216/4: 289e8bf6f361c081
+    5216/12: 6c0ce91f63057064
+    5216/17: 78814c32302d5460
+  sheet: 38735ee1a0de332c
+  solvedBy: [model-r03]
+  item: 543a178095856234
+  readBy: model-r03
+  readOn: 2027-01-09
 03-d01:
   articles:
     5393/23: 247ee4c10048d52f

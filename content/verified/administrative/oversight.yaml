@@ -28,6 +28,22 @@
   item: dddda807d6251e0b
   readBy: model-03a
   readOn: 2027-01-08
+03-071:
+  articles:
+    6328/5: 4c51afb6abfc6570
+    6328/3: 4125a5155ece751b
+  sheet: 44e8e8e9e05c21e9
+  solvedBy: [model-r03]
+  fault: 'language: item II repeats the statutory test of 3/1-e (kamu hizmeti yürüten).'
+03-072:
+  articles:
+    4982/13: de80f63237fb9801
+    2577/7: 9e0151d649d9c94f
+  sheet: 7cf322fae2e81488
+  solvedBy: [model-r03]
+  item: 308b371c3d1369c1
+  readBy: model-r03
+  readOn: 2027-01-09
 03-d16:
   articles:
     6328/17: 950efea34c74e440

@@ -33,6 +33,28 @@
   item: 485266a0775252d1
   readBy: model-audit-a1
   readOn: 2027-01-09
+03-039:
+  articles:
+    2709/125: 5b2417ded0680ed4
+  sheet: 0384abf3d7378bf9
+  solvedBy: [model-r03]
+  item: 13cc75ab8b451e61
+  readBy: model-r03
+  readOn: 2027-01-09
+03-040:
+  sheet: 27d3397721052d7f
+  solvedBy: [model-r03]
+  item: c7b8b146db72c474
+  readBy: model-r03
+  readOn: 2027-01-09
+03-041:
+  articles:
+    5442/3: 730e3b4addaa8f00
+  sheet: 9838393b995cd29b
+  solvedBy: [model-r03]
+  item: b71360fce0a26dfe
+  readBy: model-r03
+  readOn: 2027-01-09
 03-q01:
   articles:
     2709/127: 5c5014cd6f5ecf45

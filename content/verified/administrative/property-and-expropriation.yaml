@@ -36,6 +36,37 @@
   item: 5dbb809e607bf366
   readBy: model-audit-a1
   readOn: 2027-01-09
+03-065:
+  articles:
+    2942/30: 64471329a312084c
+  sheet: f58da5e5ee21b20d
+  solvedBy: [model-r03]
+  item: 23fdb8a4716f88d5
+  readBy: model-r03
+  readOn: 2027-01-09
+03-066:
+  articles:
+    2942/5: 7cd8545c83eff8a8
+    2942/6: 1bed265c9ed03255
+  sheet: 3d0b148a00f18bf1
+  solvedBy: [model-r03]
+  item: dd1fa2799e6a4303
+  readBy: model-r03
+  readOn: 2027-01-09
+03-067:
+  articles:
+    2709/46: 1ea83a8a9c122033
+  sheet: c47b27e43b75ebc0
+  solvedBy: [model-r03]
+  fault: 'language: the facts call Rıza a küçük çiftçi, the very words of the exception in 46/3 that the candidate should spot.'
+03-068:
+  articles:
+    2709/43: 2bdb7b8f059facde
+  sheet: 490f562fa98f7914
+  solvedBy: [model-r03]
+  item: c93266b4287fda31
+  readBy: model-r03
+  readOn: 2027-01-09
 03-d12:
   articles:
     2942/14: 4f89a4c8c4bee000

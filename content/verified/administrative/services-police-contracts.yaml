@@ -35,6 +35,40 @@
   item: 5706ad92e971ec15
   readBy: model-03a
   readOn: 2027-01-08
+03-061:
+  articles:
+    2559/4/A: 923c45b17e2db0f5
+  sheet: 44c01d6390350c21
+  solvedBy: [model-r03]
+  item: 7c7ac7523f37c77f
+  readBy: model-r03
+  readOn: 2027-01-09
+03-062:
+  articles:
+    2559/2: 95dbf905af385f0f
+  sheet: afdfa213d6c6dcac
+  solvedBy: [model-r03]
+  item: c3f959c1a3e8ac2a
+  readBy: model-r03
+  readOn: 2027-01-09
+03-063:
+  articles:
+    4734/22: a71a2e04dea4159a
+    4734/18: c9ef0bd10f3efa60
+  sheet: a934c678ae3e7fe7
+  solvedBy: [model-r03]
+  fault: 'misleading: the why answers an option on the "temel" procedures with a list that includes pazarlık, though 5/4 makes only two of them temel. The key is also the only option that denies a duty, against three that say "zorunludur".'
+03-064:
+  articles:
+    2886/36: 07b057288600a953
+    2886/1: b4ab2cd3cec8d0a3
+    2886/45: f3d8da45ea6f5f61
+    4734/18: c9ef0bd10f3efa60
+  sheet: b7095919a6e3eff6
+  solvedBy: [model-r03]
+  item: 0044683d3ad86846
+  readBy: model-r03
+  readOn: 2027-01-09
 03-d11:
   articles:
     4734/55: ac2cd808ca6a97c1
