@@ -213,7 +213,7 @@ questions:
       - text: Davayı gören mahkeme – Kesin
         correct: true
       - text: Davayı gören mahkeme – İstinafa tabi
-        why: Kanun yolunun esas hükme göre belirlenmesi hâkimin reddine ilişkindir; yalnız kâtibin reddi üzerine verilen karar kesindir.
+        why: Kanun yolunun esas hükme göre belirlenmesi hâkimin reddine ilişkindir; kâtip tek başına reddedildiğinde verilen karar ise kesindir.
       - text: Diğer asliye hukuk mahkemesi – Kesin
         why: Hâkimin reddini inceleyen merci, kâtip hakkında ikisi aynı işte birlikte reddedildiğinde karar verir; Coşkun hâkimi reddetmemiştir.
       - text: Diğer asliye hukuk mahkemesi – İstinafa tabi

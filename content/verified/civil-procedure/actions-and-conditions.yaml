@@ -61,6 +61,50 @@
   item: b1faf8801443e300
   readBy: model-11a
   readOn: 2027-01-08
+08-100:
+  articles:
+    6100/105: ef0c7905f6c0cab1
+    6100/108: 1eb58f1b5c862d47
+  sheet: 65c34b0d0a9a7516
+  solvedBy: [model-r11]
+  item: d003c3b860d9db7b
+  readBy: model-r11
+  readOn: 2027-01-09
+08-101:
+  articles:
+    6100/106: 3008369db1623a54
+  sheet: aaa83f0e12360cda
+  solvedBy: [model-r11]
+  item: 5a534d6d54d76205
+  readBy: model-r11
+  readOn: 2027-01-09
+08-102:
+  articles:
+    6100/110: f0826a3492640343
+    6100/12: 032ec760ad8281fe
+    6100/10: bb381b50a379151e
+    6100/111: 0a56cb99f5f1c7a7
+  sheet: 3b09ac3aadd0b7c4
+  solvedBy: [model-r11]
+  item: 72ca1ef176a29d72
+  readBy: model-r11
+  readOn: 2027-01-09
+08-103:
+  articles:
+    6100/112: dbccfca280426eca
+  sheet: bb3728917cd441f7
+  solvedBy: [model-r11]
+  item: 6f61057161db1805
+  readBy: model-r11
+  readOn: 2027-01-09
+08-104:
+  articles:
+    6100/113: 68ecd1cbea8074de
+  sheet: 39d2258347ec9411
+  solvedBy: [model-r11]
+  item: 3447e95cc355d669
+  readBy: model-r11
+  readOn: 2027-01-09
 08-q13:
   articles:
     6100/109: 4fa1dc7661b84b57

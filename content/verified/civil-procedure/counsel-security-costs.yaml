@@ -47,6 +47,41 @@
   item: 0b57a57869028caa
   readBy: model-11a
   readOn: 2027-01-08
+08-093:
+  articles:
+    6100/77: bb9219e3932c5b8d
+    6100/331: e3df0e30969fd9ce
+  sheet: 311b78034ebae159
+  solvedBy: [model-r11]
+  item: e3e3f43dd6bed9ce
+  readBy: model-r11
+  readOn: 2027-01-09
+08-094:
+  articles:
+    6100/81: d6308442f6c61887
+    6100/82: e9602789b4b9efd1
+  sheet: 665377be3bc219db
+  solvedBy: [model-r11]
+  item: 43719d1436a7a0ed
+  readBy: model-r11
+  readOn: 2027-01-09
+08-095:
+  articles:
+    6100/327: 8c4f1d4116f9455d
+    6100/323: a94eca35af77ba0a
+  sheet: 46b97dba29c8403e
+  solvedBy: [model-r11]
+  item: effe0d6ed08b344c
+  readBy: model-r11
+  readOn: 2027-01-09
+08-096:
+  articles:
+    6100/336: b9348b82cebd6056
+  sheet: ae1c782e2e814214
+  solvedBy: [model-r11]
+  item: 2d1f7c8dee5aa2bd
+  readBy: model-r11
+  readOn: 2027-01-09
 08-d04:
   articles:
     6100/82: e9602789b4b9efd1

@@ -31,6 +31,33 @@
   item: 53da058dac287e82
   readBy: model-11a
   readOn: 2027-01-08
+08-085:
+  articles:
+    6100/40: 15bf57986b5763ae
+  sheet: 2d3bf25b14d41514
+  solvedBy: [model-r11]
+  item: 87a3807ed4d51797
+  readBy: model-r11
+  readOn: 2027-01-09
+08-086:
+  articles:
+    6100/43: cc312f35f5703d97
+  amended:
+    6100/43: 2024-03-02
+  sheet: 9f0dbcb68e3f2bb6
+  solvedBy: [model-r11]
+  item: 79bab787740b2d85
+  readBy: model-r11
+  readOn: 2027-01-09
+08-087:
+  articles:
+    6100/45: 5c22036d06d972db
+    6100/43: cc312f35f5703d97
+  amended:
+    6100/43: 2024-03-02
+  sheet: b5051107bcd0be2a
+  solvedBy: [model-r11]
+  fault: 'language: in one why, "yalnız kâtibin reddi üzerine verilen karar kesindir" reads as "only that decision is final", which HMK 43/1 contradicts.'
 08-d02:
   articles:
     6100/43: cc312f35f5703d97

@@ -54,6 +54,60 @@
   item: b5af2744191fcc47
   readBy: model-11a
   readOn: 2027-01-08
+08-076:
+  articles:
+    6100/12: 032ec760ad8281fe
+  sheet: 90b54db51df5710c
+  solvedBy: [model-r11]
+  item: 6dc7b6338747cd8a
+  readBy: model-r11
+  readOn: 2027-01-09
+08-077:
+  articles:
+    6100/7: 6a71976b5d2e2fd6
+  sheet: 0a1aab1a71cfdc9f
+  solvedBy: [model-r11]
+  item: 28aa87e4513f627f
+  readBy: model-r11
+  readOn: 2027-01-09
+08-078:
+  articles:
+    6100/14: 787002ee935e8853
+  sheet: 3d103688933eb692
+  solvedBy: [model-r11]
+  item: d892a83ad2f49cd5
+  readBy: model-r11
+  readOn: 2027-01-09
+08-079:
+  articles:
+    6100/15: b9b1d0737aee5086
+    6100/6: 18c79d4c89ee06b7
+    6100/14: 787002ee935e8853
+    6100/10: bb381b50a379151e
+  sheet: efeb98882d124c5f
+  solvedBy: [model-r11]
+  item: cab089438a0ac4a8
+  readBy: model-r11
+  readOn: 2027-01-09
+08-080:
+  articles:
+    6100/23: 808a14548963f6d1
+    6100/21: c5896c1ef4b338b7
+    6100/22: 9bab01fb81f134d3
+  sheet: 2a04abeb7c65d859
+  solvedBy: [model-r11]
+  item: 68fa25d7ec0be0cf
+  readBy: model-r11
+  readOn: 2027-01-09
+08-081:
+  articles:
+    6100/8: 2a9dd4b461376c4d
+    6100/6: 18c79d4c89ee06b7
+  sheet: 058fa1d8e88c8d74
+  solvedBy: [model-r11]
+  item: 1f589e3b0a8b0707
+  readBy: model-r11
+  readOn: 2027-01-09
 08-d01:
   articles:
     6100/20: 7d7e84beb0da2bf3

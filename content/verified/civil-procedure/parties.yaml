@@ -54,6 +54,47 @@
   item: d656cf92b95fb780
   readBy: model-11b
   readOn: 2027-01-08
+08-088:
+  articles:
+    6100/57: ca23ec7338b8c9fb
+    6100/59: 78d4085518ed0cf4
+    4721/640: dfdb607b06ca3e23
+    6098/61: 70b3e5b63b3627d0
+  sheet: b8f9d42d58daf3c9
+  solvedBy: [model-r11]
+  fault: 'misleading: the why on joint sureties calls suing them together a mere option and omits TBK 587/2 (a surety pursued alone may refuse more than his share); the deciding HMK 59 is not first.'
+08-089:
+  articles:
+    6100/55: 98fae17e2c44aeed
+  sheet: 88720665a3d20b80
+  solvedBy: [model-r11]
+  item: 6e152807bf400e39
+  readBy: model-r11
+  readOn: 2027-01-09
+08-090:
+  articles:
+    6100/68: fbcbf726c0314b69
+  sheet: 16239cedd9f6dbf3
+  solvedBy: [model-r11]
+  item: 6907aff48656b31c
+  readBy: model-r11
+  readOn: 2027-01-09
+08-091:
+  articles:
+    6100/64: 65721b3856c24098
+    6100/69: 9e693aa50cb99cdf
+  sheet: 26cddfe3f5fcd0b2
+  solvedBy: [model-r11]
+  item: fc45c5cf6482c782
+  readBy: model-r11
+  readOn: 2027-01-09
+08-092:
+  articles:
+    6100/70: 493810028e1397db
+    6100/308: 29ac75689219f875
+  sheet: a42030e43c1a4d93
+  solvedBy: [model-r11]
+  fault: 'citation: HMK 70/1 needs an express provision for the prosecutor to sue and the explanation relies on one, but TMK 146 is uncited.'
 08-q07:
   articles:
     6100/57: ca23ec7338b8c9fb

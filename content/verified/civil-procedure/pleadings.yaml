@@ -54,6 +54,64 @@
   item: 06e045c26bf6a016
   readBy: model-11a
   readOn: 2027-01-08
+08-105:
+  articles:
+    6100/120: 65ad36ef61b2b40f
+    6100/114: c50f1cb1e12e1c11
+    6100/115: cea619b1a500b4dd
+    6100/324: f72c5289cc9f6749
+    6100/119: a1a4640a54fbb13f
+  sheet: 5213e2df77565adf
+  solvedBy: [model-r11]
+  fault: 'misleading: a why says deemed waiver of evidence is peculiar to the evidence advance; HMK 140/5 attaches it to unfiled documents too.'
+08-106:
+  articles:
+    6100/128: f73a945e0b4f5ebd
+    6100/130: b7dd500f771803c5
+  sheet: a001a89bfece6437
+  solvedBy: [model-r11]
+  item: c769621f315530b2
+  readBy: model-r11
+  readOn: 2027-01-09
+08-107:
+  articles:
+    6100/130: b7dd500f771803c5
+    6100/129: 663b4cf353a55b13
+    6100/19: 5ac61c293e9408a3
+    6100/128: f73a945e0b4f5ebd
+  sheet: 48271a929fffcee2
+  solvedBy: [model-r11]
+  item: 66b9ec47552253f1
+  readBy: model-r11
+  readOn: 2027-01-09
+08-108:
+  articles:
+    6100/131: f9ca4343c887f342
+    6100/116: da060949cdbf71d0
+    6100/114: c50f1cb1e12e1c11
+    6100/115: cea619b1a500b4dd
+  sheet: fec25de960c1b254
+  solvedBy: [model-r11]
+  fault: 'duplicate: same facts and point as 08-029 (an answer pleading only payment, then a later petition mixing a first objection with a condition of action); its rule alone gives this key.'
+08-109:
+  articles:
+    6100/132: fc8d910a76e8617d
+    6100/13: 97e2e75a8201d953
+    6100/134: 0b98ee49d833e607
+    6100/135: 23ed5391c5074ab2
+    6100/120: 65ad36ef61b2b40f
+  sheet: 9e4b2bf79f068685
+  solvedBy: [model-r11]
+  fault: 'citation: the fee on a counterclaim is derived from HMK 135 and 120, though Harçlar K. 6/1 decides it expressly and is uncited.'
+08-110:
+  articles:
+    6100/136: 5d33f7ebcf4296e7
+    6100/92: f1eafc8ec71a2a90
+  sheet: fa1fe5b39bdd70e2
+  solvedBy: [model-r11]
+  item: bad14d8b18539666
+  readBy: model-r11
+  readOn: 2027-01-09
 08-d10:
   articles:
     6100/119: a1a4640a54fbb13f

@@ -25,6 +25,35 @@
   item: 605d86b6813acba1
   readBy: model-11a
   readOn: 2027-01-08
+08-082:
+  articles:
+    6100/24: 8c31925df1b25662
+    6100/25: e0835a4c2c7abe55
+    6100/28: 0ed3fdeb20e2ba69
+    6100/29: 053b2f45868f9696
+    6100/30: 1637864dc6af9072
+  sheet: 621f7110b82c72a1
+  solvedBy: [model-r11]
+  item: '0212710423725e42'
+  readBy: model-r11
+  readOn: 2027-01-09
+08-083:
+  articles:
+    6100/27: 80e5c3d3893a6b26
+    6100/30: 1637864dc6af9072
+  sheet: a2a3168f0c54941c
+  solvedBy: [model-r11]
+  item: a1d72bc1db1075a1
+  readBy: model-r11
+  readOn: 2027-01-09
+08-084:
+  articles:
+    6100/28: 0ed3fdeb20e2ba69
+  sheet: 0c6cad85df393741
+  solvedBy: [model-r11]
+  item: 32272e6bf0bd899a
+  readBy: model-r11
+  readOn: 2027-01-09
 08-q03:
   articles:
     6100/24: 8c31925df1b25662

@@ -44,6 +44,37 @@
   item: dcfb8b7c6c616d70
   readBy: model-11a
   readOn: 2027-01-08
+08-097:
+  articles:
+    7201/21: 367d4136027ef542
+    7201/10: cd3e84bf8819287f
+    7201/20: 4909204ffe5b0755
+    7201/28: 119180cadc9e0801
+  sheet: eb9dbbfbca035a69
+  solvedBy: [model-r11]
+  item: 68ee4920bcfe2fec
+  readBy: model-r11
+  readOn: 2027-01-09
+08-098:
+  articles:
+    7201/31: d1365a0fc870eeb9
+    6100/127: 1c89df321d8dcdc1
+    6100/92: f1eafc8ec71a2a90
+  sheet: 59b0b6bc19fe3cc3
+  solvedBy: [model-r11]
+  item: 367e24e5adf12610
+  readBy: model-r11
+  readOn: 2027-01-09
+08-099:
+  articles:
+    6100/99: 008dc0b37b3dcbb2
+    6100/100: 5d02ab1d2ca6728d
+    6100/101: 2d750b323d52a014
+  sheet: 9ea9c918b560fa54
+  solvedBy: [model-r11]
+  item: 232ef74feee0e0e1
+  readBy: model-r11
+  readOn: 2027-01-09
 08-d06:
   articles:
     6100/96: 8c9cda6f5c0643ac
