@@ -153,9 +153,9 @@ questions:
 
       I. Birbiriyle ilgisiz fiilleri nedeniyle ayrı ayrı kınama cezası alan iki memur, cezaların iptalini ortak dilekçeyle ister.
 
-      II. Devlet hastanesindeki hatalı tedavi nedeniyle tazminat isteyen hasta, hiçbir miktar göstermez.
+      II. Devlet hastanesindeki hatalı tedavi için tazminat başvurusu idarece reddedilen hasta, dava dilekçesinde miktar göstermez.
 
-      III. Bir fırıncı, ruhsatının iptalini ve bu iptale dayanılarak fırınının mühürlenmesini aynı dilekçeyle dava eder.
+      III. Ruhsatı iptal edilen ve bu yüzden fırını mühürlenen fırıncı, iki işleme karşı tek dilekçeyle dava açar.
 
       2577 sayılı Kanun'a göre mahkeme bunlardan hangilerinde dilekçenin reddine karar vermelidir?
     options:

@@ -214,7 +214,7 @@ questions:
 
       II. On üç üyenin katıldığı gizli oylamada yedi oy alan üye, Başkan ilan edilir.
 
-      III. Bir bölüm, başkanvekilinin başkanlığında dört üyenin katılımıyla toplanıp bir bireysel başvuruyu karara bağlar.
+      III. Bir bölüm, toplantıyı yöneten başkanvekili dâhil beş kişiyle toplanıp bir bireysel başvuruyu karara bağlar.
 
       6216 sayılı Kanun'a göre bunlardan hangileri kanuna uygundur?
     options:
@@ -299,7 +299,7 @@ questions:
       - text: Parti, ret sebebini ispat için yemine dayanamaz.
         why: Anayasa Mahkemesi üyesinin reddinde deliller dilekçeyle birlikte bildirilir ve yemin delil sayılmaz.
       - text: Ret istemi hakkında verilecek karar kesindir.
-        why: Genel Kurul, üyenin reddi istemini kesin olarak karara bağlar.
+        why: Üyenin reddi istemi, işe bakan Genel Kurulda ya da bölümde kesin olarak karara bağlanır.
       - text: L, çekinmesinin görüşüldüğü toplantıya katılır.
         why: Reddi istenen üyeden farklı olarak çekinen üye, konunun görüşüldüğü Genel Kurul toplantısında yer alır.
       - text: L, çekinmesi hakkındaki oylamada oy kullanır.
@@ -317,5 +317,5 @@ questions:
         article: '60'
         paragraphs: [2, 4]
         text: >-
-          Ret istemi, reddi istenen üye olmadan incelenir ve verilen karar kesindir. Dilekçede ret sebepleri
-          delilleriyle birlikte gösterilir; yemine delil olarak dayanılamaz.
+          Ret istemini Genel Kurul ya da bölüm, reddi istenen üye olmadan inceler; verilen karar kesindir. Dilekçede
+          ret sebepleri delilleriyle birlikte gösterilir; yemine delil olarak dayanılamaz.

@@ -43,6 +43,34 @@
   item: f3b80e9f99dea623
   readBy: model-02a
   readOn: 2027-01-08
+04-025:
+  articles:
+    2577/10: 407456288acf9af2
+    2577/8: b051455713dbe951
+  sheet: 3a170b06fd8c7936
+  solvedBy: [model-r02]
+  item: ba492d4632e7d63d
+  readBy: model-r02
+  readOn: 2027-01-09
+04-026:
+  articles:
+    2577/12: 4deabeb0ab39dc0f
+    2577/7: 9e0151d649d9c94f
+    2577/13: d77b64e1bb3e45fe
+  sheet: 0bfb92264e58ae89
+  solvedBy: [model-r02]
+  item: 0f00158eef114237
+  readBy: model-r02
+  readOn: 2027-01-09
+04-027:
+  articles:
+    2577/2: ffcaf708b64d7c4b
+    2577/1: 377333063a5d4c76
+  sheet: f0e79bd1bb67163d
+  solvedBy: [model-r02]
+  item: 71db413fe29e4214
+  readBy: model-r02
+  readOn: 2027-01-09
 04-d03:
   articles:
     2577/10: 407456288acf9af2

@@ -24,6 +24,23 @@
   item: 52b661dde20781b6
   readBy: model-02b
   readOn: 2027-01-08
+04-035:
+  articles:
+    2577/49: f6757bb87bd05aa2
+    2577/50: eb91c49856e1101f
+  sheet: 017ff091b79980e8
+  solvedBy: [model-r02]
+  item: e7a2aae4342a1ed7
+  readBy: model-r02
+  readOn: 2027-01-09
+04-036:
+  articles:
+    2577/53: 2664fe3af7128cad
+  sheet: edeea1504f5843dd
+  solvedBy: [model-r02]
+  item: 670390e8dffdb920
+  readBy: model-r02
+  readOn: 2027-01-09
 04-d19:
   articles:
     2577/45: 39c391f2ed1c34b8

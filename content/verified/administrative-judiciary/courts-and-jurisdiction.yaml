@@ -56,6 +56,30 @@
   item: 867e8ecdfab57fe9
   readBy: model-e1
   readOn: 2027-01-08
+04-022:
+  articles:
+    2577/43: 4d7408a1f5db5f6e
+  sheet: 635e7edf43efda05
+  solvedBy: [model-r02]
+  fault: 'language: the facts repeat the test of 43/1-b in its own words and so name the deciding court.'
+04-023:
+  articles:
+    2247/24: ae32f8f09ec3e7b2
+    2247/25: c920e72e2973a949
+    2247/14: e576082a47eb8ae7
+    2247/17: 7f63b3a8272f01a8
+  sheet: 941dcac9aeed2aa2
+  solvedBy: [model-r02]
+  item: 1793ba4173169cd2
+  readBy: model-r02
+  readOn: 2027-01-09
+04-024:
+  articles:
+    2577/37: 070918f338e47a3a
+    2576/6: 24d28bc14804329e
+  sheet: a1ce807159807f59
+  solvedBy: [model-r02]
+  fault: 'citation: the why against the enforcement court relies on the remedy in Law 6183 (58/1, read with 2576 art. 13), which is uncited.'
 04-d01:
   articles:
     2247/12: 1272353e4b1ca993

@@ -26,6 +26,30 @@
   item: ae810fac70215691
   readBy: model-02a
   readOn: 2027-01-08
+04-028:
+  articles:
+    2577/4: 198905c12db18a03
+  sheet: fd6f152d018cb709
+  solvedBy: [model-r02]
+  item: c999bb88f2417df2
+  readBy: model-r02
+  readOn: 2027-01-09
+04-029:
+  articles:
+    2577/5: 30344931e2e6b7c4
+    2577/3: 9668d4935f24978d
+    2577/15: cf526d1c18e36073
+  sheet: c5c526e65863da34
+  solvedBy: [model-r02]
+  fault: 'key: item II does not say that the patient first applied to the administration (13/1); without that the petition is referred to the authority under 14/3-b and 15/1-e before its form is examined. Item III also reads as if the baker sued to have his own licence annulled.'
+04-030:
+  articles:
+    2577/6: 9d71ed8f4892157c
+  sheet: 67c26d57e6388621
+  solvedBy: [model-r02]
+  item: 723f0a00eb14f7b3
+  readBy: model-r02
+  readOn: 2027-01-09
 04-d11:
   articles:
     2577/14: 6e2ed518621f07cd

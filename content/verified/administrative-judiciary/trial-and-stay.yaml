@@ -34,6 +34,39 @@
   item: 79670f9797356f73
   readBy: model-02a
   readOn: 2027-01-08
+04-031:
+  articles:
+    2577/20: ff87fac57a451a97
+  sheet: 2d6cd8be676e1edb
+  solvedBy: [model-r02]
+  item: 318b9b81e22c61eb
+  readBy: model-r02
+  readOn: 2027-01-09
+04-032:
+  articles:
+    2577/20/B: f54baa6089fc46a5
+    2577/8: b051455713dbe951
+  sheet: edd37c73f108389e
+  solvedBy: [model-r02]
+  item: 4ba6fd018d287b75
+  readBy: model-r02
+  readOn: 2027-01-09
+04-033:
+  articles:
+    2577/26: 40e89459cc0e7f14
+  sheet: 8dde511f328f8b26
+  solvedBy: [model-r02]
+  item: cee9c17b130cd1fb
+  readBy: model-r02
+  readOn: 2027-01-09
+04-034:
+  articles:
+    2577/31: 4595e5d67e8ad92d
+  sheet: 05ff4caa5b90af36
+  solvedBy: [model-r02]
+  item: f9f0a7a67d5928eb
+  readBy: model-r02
+  readOn: 2027-01-09
 04-d14:
   articles:
     2577/27: afb3111c8ae13e9c

@@ -42,6 +42,38 @@
   item: b8e2b946b085b4e0
   readBy: model-02a
   readOn: 2027-01-08
+02-022:
+  articles:
+    6216/7: c76d638bd77a78da
+  sheet: e1d404cf4fb0c91f
+  solvedBy: [model-r02]
+  item: 811febab241070f1
+  readBy: model-r02
+  readOn: 2027-01-09
+02-023:
+  articles:
+    6216/22: dc2be892d629b447
+    6216/12: 56249121a2dcd9be
+    6216/14: c7f48126354e8dd5
+    6216/6: 309496178ff1c677
+  sheet: 01bca2f9fe2dd706
+  solvedBy: [model-r02]
+  fault: 'language: item III, the only lawful one, repeats the quorum wording of 22/1 word for word instead of giving facts.'
+02-024:
+  articles:
+    6216/16: 733b7be2bdbf5c0e
+  sheet: fdc194ec0eed921e
+  solvedBy: [model-r02]
+  item: 003d5f0e7ae964c2
+  readBy: model-r02
+  readOn: 2027-01-09
+02-025:
+  articles:
+    6216/61: f07d4e200e572319
+    6216/60: 851a1b5e8be51980
+  sheet: c14a0b414695f7d4
+  solvedBy: [model-r02]
+  fault: 'misleading: a why says that the Plenary decides a challenge to a member; under 60/2 it is the Plenary or the section, and the basis omits this.'
 02-d01:
   articles:
     2709/147: 2cc9752d130186ff

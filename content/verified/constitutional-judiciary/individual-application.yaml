@@ -48,6 +48,43 @@
   item: 58def6ea4de06b82
   readBy: model-e1
   readOn: 2027-01-08
+02-031:
+  articles:
+    6216/51: 7ba4e2bca7cdaf7c
+    6216/60: 851a1b5e8be51980
+  sheet: 2eaa5128fa84215a
+  solvedBy: [model-r02]
+  item: 0bb0de04e0e266c0
+  readBy: model-r02
+  readOn: 2027-01-09
+02-032:
+  articles:
+    6216/45: d46dd11114ad0b10
+    echr-p1/1: 22aa3fc3b27d72b5
+    echr-p1/2: 05271b5534cac14e
+    echr/11: 7b6c6ddada7e64a0
+    echr/6: 5bc4f04a230fa0d1
+  sheet: 3594c2896a327e41
+  solvedBy: [model-r02]
+  item: b4bbdbf6129ff77b
+  readBy: model-r02
+  readOn: 2027-01-09
+02-033:
+  articles:
+    6216/47: aa2aef56f03f7e06
+  sheet: d9d5180c722994fb
+  solvedBy: [model-r02]
+  item: dea3403d3283bdaf
+  readBy: model-r02
+  readOn: 2027-01-09
+02-034:
+  articles:
+    6216/50: 5de9aa595e9589e2
+  sheet: 6b615858313f264e
+  solvedBy: [model-r02]
+  item: 49713caec09564b6
+  readBy: model-r02
+  readOn: 2027-01-09
 02-d08:
   articles:
     6216/47: aa2aef56f03f7e06

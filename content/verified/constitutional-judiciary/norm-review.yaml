@@ -62,6 +62,44 @@
   item: dacaa884d5ef85b7
   readBy: model-02a
   readOn: 2027-01-08
+02-026:
+  articles:
+    6216/38: b6783d52b8890f4e
+  sheet: f5d79b95989364e7
+  solvedBy: [model-r02]
+  item: 8273247850e230e4
+  readBy: model-r02
+  readOn: 2027-01-09
+02-027:
+  articles:
+    6216/39: 94e6d0775613942a
+    6216/38: b6783d52b8890f4e
+  sheet: fa113dc5bc92a7e6
+  solvedBy: [model-r02]
+  item: 063214ab2f8b0901
+  readBy: model-r02
+  readOn: 2027-01-09
+02-028:
+  articles:
+    6216/42: 07b8584aa318f430
+  sheet: 3b0c05afe3312673
+  solvedBy: [model-r02]
+  fault: 'duplicate: it only joins the treaty ban of 02-011 and the list of reform laws of 01-010; the unused 7 November 1982 limit decides nothing.'
+02-029:
+  articles:
+    2709/153: c7a2801149b852ab
+  sheet: 8c570c70e85c8ba5
+  solvedBy: [model-r02]
+  item: 75b8bfcf89ca7c80
+  readBy: model-r02
+  readOn: 2027-01-09
+02-030:
+  articles:
+    2709/150: ac99048f24d358d5
+    2709/151: 86b1a24c0e5cf727
+  sheet: 9314d10d6d683735
+  solvedBy: [model-r02]
+  fault: 'citation: the ordinary-period condition is put under AY 150, but comes from the uncited 148/1; the explanation does not name the emergency-decree exception that the facts steer around.'
 02-d03:
   articles:
     6216/37: 6d7e0bdd06a4d40c

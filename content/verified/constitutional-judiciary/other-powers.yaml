@@ -24,6 +24,23 @@
   item: 06817140db5e359a
   readBy: model-02a
   readOn: 2027-01-08
+02-035:
+  articles:
+    6216/57: bab7f1fb815ddf8f
+  amended:
+    6216/57: 2025-06-18
+  sheet: a9364a47d528d1cf
+  solvedBy: [model-r02]
+  item: f4e2bcf6dff51c78
+  readBy: model-r02
+  readOn: 2027-01-09
+02-036:
+  articles:
+    6216/52: e064b5f1c6bee598
+    6216/55: c911992e03e7e8a1
+  sheet: 90f947258271bf85
+  solvedBy: [model-r02]
+  fault: 'label: the story decides nothing; three abstract rules are recalled, so it is a rule question.'
 02-d12:
   articles:
     6216/58: 7c825053f609601d
