@@ -204,7 +204,7 @@ questions:
       - text: 2 yıl – 6 yıl
         correct: true
       - text: 2 yıl – 8 yıl
-        why: Yağmaya teşebbüste indirim yapılması zorunludur; mahkemenin takdiri indirimin oranına ilişkindir.
+        why: Yağmaya teşebbüste indirim yapılması zorunludur; mahkemeye bırakılan, indirimin oranını belirlemektir.
       - text: 4 yıl – 5 yıl 4 ay
         why: Üçte birden yarıya kadar indirim teşebbüsün değil, süreli cezalarda olası kastın oranıdır.
       - text: 4 yıl – 6 yıl

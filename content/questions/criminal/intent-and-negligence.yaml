@@ -244,9 +244,10 @@ questions:
       - text: Yalnızca takdiri indirim nedeni olabilir.
         why: Kanun, bilinçli taksirde failin kişisel ve ailevi mağduriyeti için takdiri indirimden ayrı bir indirim öngörür.
     explanation: >-
-      Cevdet ölümü öngördüğü, fakat istemediği için bilinçli taksirle hareket etmiştir. Cezayı gereksiz kılacak
-      ölçüdeki kişisel ve ailevi mağduriyet basit taksirde ceza verilmemesine yol açar; bilinçli taksirde ise
-      mahkemeye cezayı yarıdan altıda bire kadar indirme yetkisi verir.
+      Cevdet ölümü öngördüğü, fakat istemediği için bilinçli taksirle hareket etmiştir. Netice faili, münhasıran
+      kişisel ve ailevi durumu bakımından cezayı gereksiz kılacak ölçüde mağdur etmişse basit taksirde ceza verilmez;
+      bilinçli taksirde ise ceza yarıdan altıda bire kadar indirilebilir. Cevdet oğlunu yitirdiği ve olayda başka
+      kimse zarar görmediği için mahkeme bu indirimi yapabilir.
     basis:
       - law: '5237'
         article: '22'

@@ -204,7 +204,9 @@ questions:
       - text: 12 yıl
         why: Yarı indirimle bulunan on iki yıl, süreli hapis gerektiren suça yardımdaki sekiz yıllık üst sınırı aşar.
       - text: 16 yıl
-        why: Üçte bir indirim yardım etmenin değil, bilinmeyen azmettireni ortaya çıkarmanın karşılığıdır.
+        why: >-
+          Üçte bir, yardım etme indiriminin değil, bilinmeyen azmettireni ortaya çıkaran suç ortağının süreli hapis
+          cezasında yapılabilecek indirimin oranıdır.
       - text: 24 yıl
         why: Yalçın suç kararını doğurmadığı ve üretime katılmadığı için azmettiren ya da fail gibi tam ceza almaz.
     explanation: >-

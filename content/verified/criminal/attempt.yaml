@@ -35,6 +35,34 @@
   item: e0270a5bbfcf735c
   readBy: model-14a
   readOn: 2027-01-08
+10-072:
+  articles:
+    5326/13: 5e328ac208523eac
+  sheet: 6127a5c4881e8985
+  solvedBy: [model-r14]
+  item: 23dd2db7a2c782ba
+  readBy: model-r14
+  readOn: 2027-01-09
+10-073:
+  articles:
+    5237/35: 1ff56df5688a62fa
+  amended:
+    5237/35: 2025-06-04
+  sheet: d7308aadc537171a
+  solvedBy: [model-r14]
+  fault: 'language: "mahkemenin takdiri indirimin oranına ilişkindir" reads as the takdiri indirim of TCK 62, a different institution from the reduction for attempt.'
+10-074:
+  articles:
+    5237/316: a63d983725c48894
+    5237/309: 1d2370242c3e7721
+    5237/35: 1ff56df5688a62fa
+  amended:
+    5237/35: 2025-06-04
+  sheet: b449d666c9c53079
+  solvedBy: [model-r14]
+  item: 1a49ebdf2ce98ffb
+  readBy: model-r14
+  readOn: 2027-01-09
 10-q07:
   articles:
     5237/35: 1ff56df5688a62fa

@@ -44,6 +44,49 @@
   item: fdfb6af8d36a7201
   readBy: model-14a
   readOn: 2027-01-08
+10-079:
+  articles:
+    5237/43: 9f953dbdec2dd8b2
+    5237/44: 5e4534e64ae32ef4
+  sheet: ec76eecab04ab7e9
+  solvedBy: [model-r14]
+  item: 8257f8e872b537dc
+  readBy: model-r14
+  readOn: 2027-01-09
+10-080:
+  articles:
+    5237/43: 9f953dbdec2dd8b2
+  sheet: fc990cd89157f5b7
+  solvedBy: [model-r14]
+  item: defdaf78e418b7d6
+  readBy: model-r14
+  readOn: 2027-01-09
+10-081:
+  articles:
+    5326/15: daba04ed23d06fc7
+  sheet: 8f67df150bd14c4f
+  solvedBy: [model-r14]
+  item: e27119670c45f8bd
+  readBy: model-r14
+  readOn: 2027-01-09
+10-082:
+  articles:
+    5237/66: 8dbb78950f1b5611
+    5237/43: 9f953dbdec2dd8b2
+  sheet: ef5ad48c23b099f5
+  solvedBy: [model-r14]
+  fault: 'citation: half of the answer classifies the offence of TCK 109, which is uncited; the exception for child victims in 66/6, which the facts steer around, is named nowhere.'
+10-083:
+  articles:
+    5237/106: 19973dcaf19a0cf3
+    5237/42: 74225882c2693d07
+  amended:
+    5237/106: 2025-06-04
+  sheet: 476bf6abd546fca8
+  solvedBy: [model-r14]
+  item: c8cf90060f1e0fb7
+  readBy: model-r14
+  readOn: 2027-01-09
 10-q11:
   articles:
     5237/43: 9f953dbdec2dd8b2

@@ -65,6 +65,60 @@
   item: 38d99bf1e6bcd5aa
   readBy: model-14a
   readOn: 2027-01-08
+10-066:
+  articles:
+    5237/24: 2692db5dc863ec93
+    2709/137: 1202dcd2d00b4f37
+  sheet: 16771f1e85b68c7d
+  solvedBy: [model-r14]
+  item: e26b21d5c979049a
+  readBy: model-r14
+  readOn: 2027-01-09
+10-067:
+  articles:
+    5237/27: 8479bbb501db6f17
+    5271/223: ef97f5f46b68c069
+    5237/25: 84b8d87952008068
+  sheet: 41a96c497f9c4ba1
+  solvedBy: [model-r14]
+  item: 7aaa4bb437e253ea
+  readBy: model-r14
+  readOn: 2027-01-09
+10-068:
+  articles:
+    5237/28: 99d9ebd03e06d67e
+  sheet: 859ad05908941d4c
+  solvedBy: [model-r14]
+  item: c4e524e16c59e8d2
+  readBy: model-r14
+  readOn: 2027-01-09
+10-069:
+  articles:
+    5237/26: 6ee835bd807b2693
+  sheet: e111ace5a793d324
+  solvedBy: [model-r14]
+  item: a86a532397e15d6e
+  readBy: model-r14
+  readOn: 2027-01-09
+10-070:
+  articles:
+    5237/30: a6b66f2552c003c1
+    5237/25: 84b8d87952008068
+  sheet: 540929902eb885ea
+  solvedBy: [model-r14]
+  fault: 'misleading: a why and the basis require an attack that already exists, while TCK 25/1 also covers one that is certain to occur or recur; 30/2, which rules out an option, is uncited.'
+10-071:
+  articles:
+    5237/31: 30b388bd1e16d6a0
+    5237/87: 7fba589356269e78
+  amended:
+    5237/31: 2026-08-08
+    5237/87: 2025-06-04
+  sheet: 524d7b4b2e13a7ff
+  solvedBy: [model-r14]
+  item: 63baf8c6c627a17e
+  readBy: model-r14
+  readOn: 2027-01-09
 10-q05:
   articles:
     5237/25: 84b8d87952008068

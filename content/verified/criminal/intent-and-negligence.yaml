@@ -49,6 +49,47 @@
   item: 338003c57ca8d991
   readBy: model-14a
   readOn: 2027-01-08
+10-061:
+  articles:
+    5237/22: 60a3ba639e3efe5a
+  sheet: 4be1ebffd1c14f8a
+  solvedBy: [model-r14]
+  fault: 'misleading: the explanation states the relief of TCK 22/6 without its "münhasıran" condition, which the facts steer around (nobody else is harmed).'
+10-062:
+  articles:
+    5237/22: 60a3ba639e3efe5a
+    5237/40: f1d4529a1b679713
+  sheet: fcaeb120b987aff9
+  solvedBy: [model-r14]
+  item: 8623ddec12af0527
+  readBy: model-r14
+  readOn: 2027-01-09
+10-063:
+  articles:
+    5237/21: e037906b62604afd
+    5237/22: 60a3ba639e3efe5a
+  sheet: ce7d2208d52754e7
+  solvedBy: [model-r14]
+  item: 916bf695db119056
+  readBy: model-r14
+  readOn: 2027-01-09
+10-064:
+  articles:
+    5237/83: 27765aeab1220d0b
+  sheet: 909c89aff454ba7d
+  solvedBy: [model-r14]
+  item: 9f10e8b6bc393181
+  readBy: model-r14
+  readOn: 2027-01-09
+10-065:
+  articles:
+    5326/9: 7dcb001b03f846a9
+    5237/22: 60a3ba639e3efe5a
+  sheet: 4d9813be126e8b6d
+  solvedBy: [model-r14]
+  item: d4aee50c498723ad
+  readBy: model-r14
+  readOn: 2027-01-09
 10-q03:
   articles:
     5237/21: e037906b62604afd

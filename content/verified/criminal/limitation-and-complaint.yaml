@@ -26,6 +26,32 @@
   item: f37f58c53888a3f1
   readBy: model-15a
   readOn: 2027-01-08
+10-089:
+  articles:
+    5237/64: ac992ecbe3bc190c
+  sheet: d10ee4e8e35c4374
+  solvedBy: [model-r14]
+  item: 63863bae687a6889
+  readBy: model-r14
+  readOn: 2027-01-09
+10-090:
+  articles:
+    5237/65: afe027cd238f1bd4
+    5237/74: 4ca8900327fc9121
+  sheet: ef12ca514bd4ca8f
+  solvedBy: [model-r14]
+  item: 58cd557005726b72
+  readBy: model-r14
+  readOn: 2027-01-09
+10-091:
+  articles:
+    5237/71: ae8d9ba02a75b677
+    5237/68: a944658e53aca8d8
+  sheet: e5038b0c2e9c619b
+  solvedBy: [model-r14]
+  item: 5fa254f3451b12a7
+  readBy: model-r14
+  readOn: 2027-01-09
 10-d04:
   articles:
     5237/73: 80b01efd5d83168a

@@ -47,6 +47,41 @@
   item: e8a33444c21755be
   readBy: model-14a
   readOn: 2027-01-08
+10-075:
+  articles:
+    5237/39: 18ab96c4f7800fca
+  sheet: b745b31141d09144
+  solvedBy: [model-r14]
+  fault: 'misleading: a why presents the one-third reduction of TCK 38/3 as the due result of exposing the instigator, though it is discretionary and does not apply to life sentences.'
+10-076:
+  articles:
+    5237/40: f1d4529a1b679713
+    5237/35: 1ff56df5688a62fa
+  amended:
+    5237/35: 2025-06-04
+  sheet: 1f82d79da0db34c8
+  solvedBy: [model-r14]
+  item: f920f034d2b0b6e9
+  readBy: model-r14
+  readOn: 2027-01-09
+10-077:
+  articles:
+    5326/14: 9f783141f781c77a
+  sheet: cc444485fce0ee50
+  solvedBy: [model-r14]
+  item: cd3dee9051f2ca97
+  readBy: model-r14
+  readOn: 2027-01-09
+10-078:
+  articles:
+    5237/38: faffe566fdb52ddd
+    5237/37: fabfb6ce97a47f6b
+    5237/39: 18ab96c4f7800fca
+  sheet: 5abb6800dc1cd8fa
+  solvedBy: [model-r14]
+  item: 362013ac1615c472
+  readBy: model-r14
+  readOn: 2027-01-09
 10-q09:
   articles:
     5237/38: faffe566fdb52ddd

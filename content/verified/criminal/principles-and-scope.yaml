@@ -31,6 +31,44 @@
   item: b5e2f2a841a487db
   readBy: model-14a
   readOn: 2027-01-08
+10-057:
+  articles:
+    5237/11: 33596ededd031c98
+    5237/14: e5fe93c700eeaea4
+  sheet: 8119cf02b8eaff51
+  solvedBy: [model-r14]
+  item: a45d3f205491d2be
+  readBy: model-r14
+  readOn: 2027-01-09
+10-058:
+  articles:
+    5237/13: 6f74a79d099fc53e
+    5237/12: be01cf6b6f8398b7
+  sheet: 6debb67b2c56daeb
+  solvedBy: [model-r14]
+  item: 1ae6849299a2c1da
+  readBy: model-r14
+  readOn: 2027-01-09
+10-059:
+  articles:
+    5237/10: 626b6a892d0e80bf
+    5237/16: 89b4eb330b1af8e0
+  sheet: 7a64e1afd395d9b7
+  solvedBy: [model-r14]
+  item: 033fd1a2edf48606
+  readBy: model-r14
+  readOn: 2027-01-09
+10-060:
+  articles:
+    5237/20: fedaa9bf20d9b2fa
+    5237/4: ecfa63aadd083c9f
+    5237/5: d09baad91248d857
+    5237/30: a6b66f2552c003c1
+  sheet: b92b6d310ef9be36
+  solvedBy: [model-r14]
+  item: e3bb92fd42757875
+  readBy: model-r14
+  readOn: 2027-01-09
 10-q01:
   articles:
     5237/2: 241115832ad41a0e

@@ -38,6 +38,53 @@
   item: e1505836d0802d82
   readBy: model-14a
   readOn: 2027-01-08
+10-084:
+  articles:
+    5237/52: 79061dd8c7cee9e7
+  amended:
+    5237/52: 2024-03-02
+  sheet: 3514fcdf0fb847f3
+  solvedBy: [model-r14]
+  item: 5be5983e1e360691
+  readBy: model-r14
+  readOn: 2027-01-09
+10-085:
+  articles:
+    5237/53: e45c718ce2f16854
+    5237/49: fe43e96e89bf0016
+  sheet: 887ae43c3f4ba9f3
+  solvedBy: [model-r14]
+  item: a6f44b5f9a637098
+  readBy: model-r14
+  readOn: 2027-01-09
+10-086:
+  articles:
+    5237/55: d9591b6894f06fcf
+    5237/54: b4eabc2e540efe5a
+  sheet: 7b1b7d7a110c33f0
+  solvedBy: [model-r14]
+  item: 2d6fd7c71b9eb54b
+  readBy: model-r14
+  readOn: 2027-01-09
+10-087:
+  articles:
+    5237/49: fe43e96e89bf0016
+    5237/62: b20fd929293a46ab
+    5237/63: 816833bfd68cf7f7
+  amended:
+    5237/63: 2024-03-02
+  sheet: 627e47cb38576637
+  solvedBy: [model-r14]
+  fault: 'language: the facts use the words of the test in TCK 62/2 ("mahkemeyi etkilemek için"), which gives one option away.'
+10-088:
+  articles:
+    5326/27: b32221e653a111a9
+    5326/17: 9d9d708b23279be4
+  sheet: dfa80e99564f1175
+  solvedBy: [model-r14]
+  item: 7f1011e214dafd86
+  readBy: model-r14
+  readOn: 2027-01-09
 10-d01:
   articles:
     5326/27: b32221e653a111a9
