@@ -281,7 +281,7 @@ questions:
     stem: >-
       Şu kişiler, belgeleriyle tapu müdürlüğüne tek başlarına başvurup birer arsanın adlarına tescilini ister:
 
-      I. Bedeli ödediği hâlde malikin devirden kaçındığı, şerh edilmiş satış vaadinin alacaklısı (A)
+      I. Lehindeki satış vaadini şerh ettirip bedeli ödeyen, fakat maliki devre razı edemeyen (A)
 
       II. Mülkiyetin kendisine geçirilmesine ilişkin mahkeme kararı kesinleşen (B)
 

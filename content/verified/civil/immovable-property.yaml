@@ -36,6 +36,40 @@
   item: 663270a5e7c18a13
   readBy: model-06a
   readOn: 2027-01-08
+05-169:
+  articles:
+    4721/747: 60d05284681498f1
+  sheet: e70fe38e38266895
+  solvedBy: [model-r06]
+  item: 9a648096e0169bdb
+  readBy: model-r06
+  readOn: 2027-01-09
+05-170:
+  articles:
+    4721/724: 829bbc5ae6ff0d82
+    4721/722: 47c868cb073713c8
+    4721/723: f4b2b32092d2b58d
+  sheet: 299ce4beba93e29c
+  solvedBy: [model-r06]
+  item: fd6984fbf1672ebd
+  readBy: model-r06
+  readOn: 2027-01-09
+05-171:
+  articles:
+    4721/740: 8c76d72fc18ff13b
+  sheet: b113599dfc1ecc60
+  solvedBy: [model-r06]
+  item: 2f98f4cd7d3c9c81
+  readBy: model-r06
+  readOn: 2027-01-09
+05-172:
+  articles:
+    4721/716: 14da7413effcdb4a
+    4721/600: d6bfd51bf78afb56
+    4721/1009: f33b2f6a0668808e
+  sheet: 6542d07f404cab07
+  solvedBy: [model-r06]
+  fault: 'language: item I is garbled; "Bedeli ödediği hâlde malikin devirden kaçındığı" reads as if the owner paid the price.'
 05-d45:
   articles:
     4721/712: 6a0d8ceb3e731523

@@ -36,6 +36,41 @@
   item: 1abfefbec603340a
   readBy: model-06a
   readOn: 2027-01-08
+05-161:
+  articles:
+    4721/1010: 022dffa0531649a3
+    4721/1020: 188c801360b1f77e
+  sheet: 1a8358cf29462499
+  solvedBy: [model-r06]
+  item: ec433600417907e4
+  readBy: model-r06
+  readOn: 2027-01-09
+05-162:
+  articles:
+    4721/1022: cd451d5fdda4c9d8
+  sheet: 7ffbf1bf6d678232
+  solvedBy: [model-r06]
+  item: 7e84095fe4c5651b
+  readBy: model-r06
+  readOn: 2027-01-09
+05-163:
+  articles:
+    4721/1027: a778db4fecf0304b
+  sheet: fc68f509c15e7469
+  solvedBy: [model-r06]
+  item: aeb01f974f3b2eb8
+  readBy: model-r06
+  readOn: 2027-01-09
+05-164:
+  articles:
+    4721/1012: f999d5e7e3bbca70
+    4721/1008: 6c5a14b3acb4f0aa
+    4721/1009: f33b2f6a0668808e
+  sheet: 1c972847dba1aa30
+  solvedBy: [model-r06]
+  item: 261bf77a114c8151
+  readBy: model-r06
+  readOn: 2027-01-09
 05-d42:
   articles:
     2644/26: 260ca24b2f11a808

@@ -35,6 +35,42 @@
   item: c309e002a3d52337
   readBy: model-06a
   readOn: 2027-01-08
+05-165:
+  articles:
+    4721/698: 492cf430479665a3
+  sheet: 23bb8bc03c34125f
+  solvedBy: [model-r06]
+  item: 499dfbb8946644b8
+  readBy: model-r06
+  readOn: 2027-01-09
+05-166:
+  articles:
+    4721/701: 1484258bc30d5666
+    4721/857: 28b4b1dfa89bd069
+    4721/702: 013db057c79d025c
+    4721/640: dfdb607b06ca3e23
+  sheet: 304967836b86c6f8
+  solvedBy: [model-r06]
+  fault: 'citation: the deciding article, TMK 857/3, is not first; the rule for heirs on protecting the estate (640/4) is left out of the cited paragraphs.'
+05-167:
+  articles:
+    634/19: 3b1eac1cc4ee615e
+    634/4: da1a640ecac76860
+    634/42: da1e075d1b5d90f9
+  sheet: 150e658609cf7fa4
+  solvedBy: [model-r06]
+  item: 8cf0f388f55259b2
+  readBy: model-r06
+  readOn: 2027-01-09
+05-168:
+  articles:
+    634/30: 432594f32ecd88c8
+    634/29: dac62a9fd3251bd3
+  sheet: 82379717ea79ff10
+  solvedBy: [model-r06]
+  item: d2cf069aac761c46
+  readBy: model-r06
+  readOn: 2027-01-09
 05-d43:
   articles:
     4721/698: 492cf430479665a3

@@ -45,6 +45,44 @@
   item: a808ac23e7f5a754
   readBy: model-06a
   readOn: 2027-01-08
+05-177:
+  articles:
+    4721/888: b1924301be617486
+    4721/890: 5cadc824b7323340
+  sheet: 02dcf92b69771607
+  solvedBy: [model-r06]
+  item: 8502478a1f30ec4d
+  readBy: model-r06
+  readOn: 2027-01-09
+05-178:
+  articles:
+    4721/939: e71458450ff9b812
+    4721/940: 0bf3304286f0eea4
+  sheet: 5381b1ae82bd53a3
+  solvedBy: [model-r06]
+  item: 5bf1f888d875177f
+  readBy: model-r06
+  readOn: 2027-01-09
+05-179:
+  articles:
+    4721/961: cf929208033abe67
+    4721/955: 8881e8fc217edb10
+  sheet: f280c510379ae2ee
+  solvedBy: [model-r06]
+  item: da513c72d78e76ce
+  readBy: model-r06
+  readOn: 2027-01-09
+05-180:
+  articles:
+    4721/864: 8f04e066e7031e98
+    4721/881: 2cc1ddf495e7e114
+    4721/891: 7f1f4072598d93b6
+    4721/884: 633ce0177547c85e
+  sheet: d0dc6d3072985377
+  solvedBy: [model-r06]
+  item: e05cc7d311ecc771
+  readBy: model-r06
+  readOn: 2027-01-09
 05-d51:
   articles:
     4721/895: a185305246584300

@@ -56,6 +56,48 @@
   item: c7f869958f802473
   readBy: model-06b
   readOn: 2027-01-08
+05-156:
+  articles:
+    4721/994: 7ea4154f98a5f1a2
+  sheet: a0007517b8a2cc59
+  solvedBy: [model-r06]
+  item: 8c54e120a54ce0e3
+  readBy: model-r06
+  readOn: 2027-01-09
+05-157:
+  articles:
+    4721/991: 4ed552dbaf59d658
+    4721/990: 6daba1cd5c2adb9f
+    4721/989: 252d104fa4af5261
+  sheet: 7a8ca145bb53b59f
+  solvedBy: [model-r06]
+  item: 43a4caae389b6df8
+  readBy: model-r06
+  readOn: 2027-01-09
+05-158:
+  articles:
+    4721/775: '5503680858712e70'
+    4721/776: 7cafe4502d37122b
+    4721/772: 8a9b08df60ea7403
+  sheet: 75dac7cb8ea2cbf2
+  solvedBy: [model-r06]
+  fault: 'language: item III recites the definition of treasure in TMK 772/1 instead of giving facts to classify.'
+05-159:
+  articles:
+    4721/764: 7a1912402c8f6773
+  sheet: 3a05a4292bd4ab33
+  solvedBy: [model-r06]
+  item: aa3fbdc1cfbd1527
+  readBy: model-r06
+  readOn: 2027-01-09
+05-160:
+  articles:
+    4721/983: 143ee60cb7e00a50
+    4721/981: bf325cf38202f153
+    4721/992: c7ff13ca7a2b8969
+  sheet: 3b3813d141f079cb
+  solvedBy: [model-r06]
+  fault: 'language: the options give the answer away; the false statement is the only negative one, and denies the action that two other options affirm.'
 05-d38:
   articles:
     4721/984: b43f41280c3a3677

@@ -37,6 +37,43 @@
   item: b88c542046bab6f5
   readBy: model-e2
   readOn: 2027-01-08
+05-173:
+  articles:
+    4721/836: f8d8941ae0739c33
+  sheet: 31b477c91f67616b
+  solvedBy: [model-r06]
+  item: eeec72c6e46fff41
+  readBy: model-r06
+  readOn: 2027-01-09
+05-174:
+  articles:
+    4721/813: 75c0cf95fa491515
+    4721/812: 4c741d0eef25dd00
+    4721/815: 603391ac15c06728
+  sheet: 4e0ea401c157add8
+  solvedBy: [model-r06]
+  item: d1167c94a9f4861c
+  readBy: model-r06
+  readOn: 2027-01-09
+05-175:
+  articles:
+    4721/838: 3ae76bd7eafc24cc
+    4721/837: d4a43eca68d14e8c
+    4721/779: b40be42a0b8602e1
+  sheet: fcadc207e4bae182
+  solvedBy: [model-r06]
+  item: 0af07e01399e3c88
+  readBy: model-r06
+  readOn: 2027-01-09
+05-176:
+  articles:
+    4721/848: d652a80c1f2449ba
+    4721/849: ddb39dedc2065a67
+  sheet: eb821241df02feab
+  solvedBy: [model-r06]
+  item: d6eb6d1885fce2bf
+  readBy: model-r06
+  readOn: 2027-01-09
 05-d49:
   articles:
     4721/797: e056f76e43edea17
