@@ -66,6 +66,56 @@
   item: fe4c75f8565e0e7e
   readBy: model-10a
   readOn: 2027-01-08
+07-130:
+  articles:
+    6102/671: 73eb7228236ca2ec
+    6102/672: f9b6cc9dd01a8f55
+    6102/673: 0a063d609568d8fa
+  sheet: 7776a1a3901e78b1
+  solvedBy: [model-r10]
+  item: cee496ff654904d1
+  readBy: model-r10
+  readOn: 2027-01-09
+07-131:
+  articles:
+    6102/676: 113ca20a2f18f23f
+    6102/778: 4bd9123294173f5c
+  sheet: eafe360905d23b1d
+  solvedBy: [model-r10]
+  item: 0341b3c08fcb78c6
+  readBy: model-r10
+  readOn: 2027-01-09
+07-132:
+  articles:
+    6102/680: e196bf5366fe7ed2
+    6102/778: 4bd9123294173f5c
+    6102/779: 7181edc121492062
+  sheet: cf613786d40c17df
+  solvedBy: [model-r10]
+  item: 13457be8ac9966bc
+  readBy: model-r10
+  readOn: 2027-01-09
+07-133:
+  articles:
+    6102/704: 1c84464588b88c08
+  sheet: fa4c77699795ac33
+  solvedBy: [model-r10]
+  fault: 'language: in "9 Şubat 2026''da görüldüğünde ödenecek" the date reads as the day of sight, not as the day of issue that three options count from.'
+07-134:
+  articles:
+    6102/699: aeb8fd35f8691ca3
+    6102/695: 106652fa1c0c2973
+  sheet: 58f1a133bdf35a32
+  solvedBy: [model-r10]
+  fault: 'misleading: a why says the drawee can withdraw by striking out the acceptance until the bill is returned, without the exception for written notice (TTK 699/2).'
+07-135:
+  articles:
+    6102/692: d13f256c39e844b8
+  sheet: 76f46a02b6f83cca
+  solvedBy: [model-r10]
+  item: c91b2db761e76692
+  readBy: model-r10
+  readOn: 2027-01-09
 07-d31:
   articles:
     6102/704: 1c84464588b88c08

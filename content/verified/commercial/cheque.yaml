@@ -41,6 +41,42 @@
   item: 6f801b25a186d6bb
   readBy: model-10a
   readOn: 2027-01-08
+07-141:
+  articles:
+    6102/814: 41cf52a1d8a45652
+    6102/796: 9ebfd56a52bc03b9
+  sheet: 565ffa1b23a5b2f0
+  solvedBy: [model-r10]
+  item: 1c02aeecc5c5fdc1
+  readBy: model-r10
+  readOn: 2027-01-09
+07-142:
+  articles:
+    6102/783: 376f23df5a4cb623
+    6102/810: 0430731cc16300be
+    6102/808: 8e083b6cba90ea55
+  sheet: 4202f7521d82d579
+  solvedBy: [model-r10]
+  item: 1fe19cf255256682
+  readBy: model-r10
+  readOn: 2027-01-09
+07-143:
+  articles:
+    6102/812: bf4cc3b101ffdc93
+  sheet: 31bd7a4050577907
+  solvedBy: [model-r10]
+  item: 542609b2eb2ec077
+  readBy: model-r10
+  readOn: 2027-01-09
+07-144:
+  articles:
+    5941/5: 47d7fe01f78126ac
+    5941/6: 902ea0b2b8eac0ee
+  sheet: 683180949c830477
+  solvedBy: [model-r10]
+  item: f38ba699fa3279c3
+  readBy: model-r10
+  readOn: 2027-01-09
 07-d37:
   articles:
     6102/796: 9ebfd56a52bc03b9

@@ -60,6 +60,57 @@
   item: fde0ff13867a1fb3
   readBy: model-10a
   readOn: 2027-01-08
+07-136:
+  articles:
+    6102/682: 7b1116a67b59132d
+    6102/778: 4bd9123294173f5c
+  sheet: 1def219cc27ec3b7
+  solvedBy: [model-r10]
+  item: 4ce42016970c02dd
+  readBy: model-r10
+  readOn: 2027-01-09
+07-137:
+  articles:
+    6102/688: 4a40281b4f4ee2f5
+    6102/778: 4bd9123294173f5c
+  sheet: a5927176823dd864
+  solvedBy: [model-r10]
+  item: 7324aad4be2bd1f8
+  readBy: model-r10
+  readOn: 2027-01-09
+07-138:
+  articles:
+    6102/690: 4e4ae75102a2cd81
+    6102/689: 659d31d3bcc8e9db
+    6102/714: 8bee9b06a7436886
+    6102/687: d706f3c4361272fa
+    6098/188: 46e0b8c24ba4645c
+    6102/778: 4bd9123294173f5c
+  sheet: 5c807f1f7a483e3d
+  solvedBy: [model-r10]
+  item: 020afffcade8d460
+  readBy: model-r10
+  readOn: 2027-01-09
+07-139:
+  articles:
+    6102/748: 6f20e6a0e16f37ca
+    6102/778: 4bd9123294173f5c
+  sheet: d88860faea0e41d6
+  solvedBy: [model-r10]
+  item: 7636f924c6190e14
+  readBy: model-r10
+  readOn: 2027-01-09
+07-140:
+  articles:
+    6102/751: 13b506f1f2f962e6
+    6102/750: 373cf375bca8c70a
+    6102/749: 9379e88df1f016b1
+    6102/778: 4bd9123294173f5c
+  sheet: 7333f169e6a29d1f
+  solvedBy: [model-r10]
+  item: fa0e41d7dd1baeb2
+  readBy: model-r10
+  readOn: 2027-01-09
 07-d33:
   articles:
     6102/714: 8bee9b06a7436886

@@ -36,6 +36,31 @@
   item: ae3b1ee94ee1f557
   readBy: model-10a
   readOn: 2027-01-08
+07-127:
+  articles:
+    6102/659: 0d4b97396df4f2e5
+  sheet: 914216958f4a8416
+  solvedBy: [model-r10]
+  item: 80e4d1ac35e72c4e
+  readBy: model-r10
+  readOn: 2027-01-09
+07-128:
+  articles:
+    6102/652: 0a9ebd016703f9f8
+    6102/651: 3edf89e6739490ec
+    6102/646: cf357065e133bf39
+  sheet: 065e9eaccb8f35de
+  solvedBy: [model-r10]
+  item: 14d8e98cf8485a70
+  readBy: model-r10
+  readOn: 2027-01-09
+07-129:
+  articles:
+    6102/830: f81d6ed7441df9e3
+    6102/826: 8816e56cccf4a99b
+  sheet: 639cbe879b0da915
+  solvedBy: [model-r10]
+  fault: 'citation: the answer needs the finding that the paper has every other element of a note, and TTK 776, which lists them, is uncited.'
 07-d30:
   articles:
     6102/761: 18dc3057cd20c4ad

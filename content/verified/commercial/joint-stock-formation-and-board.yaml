@@ -49,6 +49,56 @@
   item: e5f95e35c2c1b503
   readBy: model-10a
   readOn: 2027-01-08
+07-109:
+  articles:
+    6102/344: 2ddaaa8d5b29df1e
+  sheet: 64a9c61cdc89aa48
+  solvedBy: [model-r10]
+  item: 9d6c15494448973c
+  readBy: model-r10
+  readOn: 2027-01-09
+07-110:
+  articles:
+    6102/363: 117bb8cf2e015228
+  sheet: af546016572c69b2
+  solvedBy: [model-r10]
+  item: 16ae3ef95c567917
+  readBy: model-r10
+  readOn: 2027-01-09
+07-111:
+  articles:
+    6102/371: 501bd162d9c02b7c
+  sheet: 386003e9c7d7681d
+  solvedBy: [model-r10]
+  fault: 'language: the facts carry the test''s own words from TTK 371 ("iyiniyetli", "işletme konusu", "bildiği ispatlanan"), and these labels sort the three items for the candidate.'
+07-112:
+  articles:
+    6102/393: 75547c7775642778
+    4721/17: 49a859457c1687a6
+    4721/18: 851bc3e7e103e763
+  sheet: 67c7643358b895eb
+  solvedBy: [model-r10]
+  item: a97a4b50bbf4e5d5
+  readBy: model-r10
+  readOn: 2027-01-09
+07-113:
+  articles:
+    6102/391: b09ee1ca81b69dd4
+    6102/408: bcc7b6859a3c2f3d
+  sheet: 9c31dc70a1982fba
+  solvedBy: [model-r10]
+  item: 150f5440e2ff53d6
+  readBy: model-r10
+  readOn: 2027-01-09
+07-114:
+  articles:
+    6102/558: 265e7aeb9a28d4a3
+    6102/555: 24f970b576341658
+  sheet: 56bc8e1a6bb867fe
+  solvedBy: [model-r10]
+  item: fc9ac54d2cd08c79
+  readBy: model-r10
+  readOn: 2027-01-09
 07-d20:
   articles:
     6102/344: 2ddaaa8d5b29df1e

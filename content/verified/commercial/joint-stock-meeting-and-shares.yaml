@@ -69,6 +69,65 @@
   item: a07269b952282d30
   readBy: model-10a
   readOn: 2027-01-08
+07-115:
+  articles:
+    6102/416: d26a069a74819a35
+    6102/418: e050f036321e86b2
+  sheet: 807cd70217bf6c91
+  solvedBy: [model-r10]
+  item: 570ddc79826f586c
+  readBy: model-r10
+  readOn: 2027-01-09
+07-116:
+  articles:
+    6102/420: 3683f9e8561febde
+  sheet: 7c9c13a8daaa9bd6
+  solvedBy: [model-r10]
+  item: b8d43f98b1f7fb29
+  readBy: model-r10
+  readOn: 2027-01-09
+07-117:
+  articles:
+    6102/436: 6ec355a527af3a20
+  sheet: e7873ca2354d96d8
+  solvedBy: [model-r10]
+  item: bb9a618e91b1b3b5
+  readBy: model-r10
+  readOn: 2027-01-09
+07-118:
+  articles:
+    6102/447: f4302d71f3f47a6f
+    6102/445: e934cdb03bed712e
+    6102/480: 0fb5794ebe21adae
+  sheet: 057fb6a8062d2c0a
+  solvedBy: [model-r10]
+  item: fe45284fb684ec63
+  readBy: model-r10
+  readOn: 2027-01-09
+07-119:
+  articles:
+    6102/461: babbc525454281b5
+  sheet: e7e7721299d53d28
+  solvedBy: [model-r10]
+  item: 9439b62689c65091
+  readBy: model-r10
+  readOn: 2027-01-09
+07-120:
+  articles:
+    6102/531: 1ca06105d6fa686c
+  sheet: 015f5b2ae78b4f6d
+  solvedBy: [model-r10]
+  item: dc30171018485c25
+  readBy: model-r10
+  readOn: 2027-01-09
+07-121:
+  articles:
+    6102/494: acdd32b7b5111c4a
+  sheet: 2fc374a1f3c518d2
+  solvedBy: [model-r10]
+  item: 2bc211759dad610e
+  readBy: model-r10
+  readOn: 2027-01-09
 07-d23:
   articles:
     6102/445: e934cdb03bed712e

@@ -42,6 +42,47 @@
   item: 855acec7302e0197
   readBy: model-10a
   readOn: 2027-01-08
+07-122:
+  articles:
+    6102/574: 52fa30612e2200f2
+  sheet: 3d751132e16b4745
+  solvedBy: [model-r10]
+  item: 994c87b330ebaaf0
+  readBy: model-r10
+  readOn: 2027-01-09
+07-123:
+  articles:
+    6102/626: d0ff03d2e64e5029
+    6102/613: a52540dcff259b3e
+  sheet: 45741446acfd7f12
+  solvedBy: [model-r10]
+  fault: "misleading: the explanation states the managers' ban on competing as binding by law, without the exception that the facts steer around: the articles may provide otherwise (TTK 626/2)."
+07-124:
+  articles:
+    6102/630: e200880e3eddb964
+  sheet: efdab59da214ab64
+  solvedBy: [model-r10]
+  item: db278cdfbc894820
+  readBy: model-r10
+  readOn: 2027-01-09
+07-125:
+  articles:
+    6102/641: 4d89103ef6d46fed
+    6102/638: 9a5b8b64338c718c
+    6102/639: b59569f159620576
+  sheet: 897c09fc7fb7e2c5
+  solvedBy: [model-r10]
+  item: f8ac819f63eceb28
+  readBy: model-r10
+  readOn: 2027-01-09
+07-126:
+  articles:
+    6102/640: 9a22475f0deb0898
+  sheet: 4b5d614dbc92dddc
+  solvedBy: [model-r10]
+  item: d5b1378c08619cd8
+  readBy: model-r10
+  readOn: 2027-01-09
 07-d28:
   articles:
     6102/595: bea492669ef25dfb
