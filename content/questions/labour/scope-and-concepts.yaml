@@ -188,7 +188,7 @@ questions:
     professions: [lawyer]
     stem: >-
       İş müfettişi, bir seramik şirketinin paketleme işi için yaptığı alt işverenlik sözleşmesinin muvazaalı olduğunu
-      saptar ve gerekçeli rapor iki işverene tebliğ edilir. Tespite karşı çıkmak isteyen şirket avukatına
+      saptar ve gerekçeli rapor iki işverene tebliğ edilir. Tespite karşı çıkmak isteyen şirket, avukatına
       başvurduğunda tebliğin üzerinden otuz beş gün geçmiştir; bunun yirmi beşi iş günüdür.
 
       4857 sayılı İş Kanunu'na göre avukat bu rapor hakkında hangi görüşü bildirmelidir?

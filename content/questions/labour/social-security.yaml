@@ -285,7 +285,7 @@ questions:
       Kız kardeşi Tuğba ise Meslekî Eğitim Kanunu'na göre yapılmış çıraklık sözleşmesiyle bir kuaförde meslek
       öğrenmektedir. İkisi de iş kazası ve meslek hastalığı sigortasına tabidir.
 
-      5510 sayılı Kanun'a göre Songül ve Tuğba hakkında sırasıyla hangi sigorta kolları da uygulanır?
+      5510 sayılı Kanun'a göre Songül ve Tuğba hakkında, buna ek olarak sırasıyla hangi sigorta kolları uygulanır?
     options:
       - text: Hastalık – Hastalık
         why: İnfaz kurumu atölyesinde çalıştırılan hükümlüye hastalık sigortası değil, analık sigortası uygulanır.
@@ -403,17 +403,19 @@ questions:
       - text: Eylül
         why: Başka yoldan kapsamda olmayan avukat stajyeri staj süresince genel sağlık sigortalısıdır; primini Türkiye Barolar Birliği öder.
     explanation: >-
-      Clara'nın genel sağlık sigortası için dayanabileceği tek sıfat, oturma izni almış yabancı olmasıdır. Bu kişiler
-      Türkiye'de bir yıldan kısa süredir yerleşikse kapsama girmez; Clara ise sekiz aydır Türkiye'dedir.
+      Clara'nın genel sağlık sigortası için dayanabileceği tek sıfat, oturma izni almış yabancı olmasıdır. Bu sıfat,
+      Türkiye'de bir yıldan kısa süredir yerleşik olanı kapsama sokmaz; Clara ise sekiz aydır Türkiye'dedir. Türkiye'de
+      sigortalı olarak çalışan yabancılar ile süresinde talepte bulunan yabancı öğrenciler için bu bir yıl aranmaz.
     basis:
       - law: '5510'
         article: '60'
-        paragraphs: [1, 3, 8]
+        paragraphs: [1, 3, 7, 8]
         text: >-
           Türkiye'de oturan isteğe bağlı sigortalılar, işsizlik ödeneği alanlar ve vatansız olarak tanınanlar kural
           olarak genel sağlık sigortalısıdır. Başka yoldan kapsamda olmayan avukat stajyerleri de staj boyunca, primleri
           Türkiye Barolar Birliğince ödenerek sigortalı olur. Yerleşme süresi bir yılı bulmayan yabancı, oturma iznine
-          dayanarak kapsama giremez.
+          dayanarak kapsama giremez. Sigortalı çalışanlar ile öğretim yılının başlamasından itibaren üç ay içinde
+          talepte bulunan yabancı öğrenciler bu bir yılı beklemez.
 
   - id: 12-072
     form: case

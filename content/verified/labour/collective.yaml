@@ -42,6 +42,49 @@
   item: cd2e40abd685c121
   readBy: model-e4
   readOn: 2027-01-08
+12-062:
+  articles:
+    6356/7: 8352d4868fbdd8b6
+    6356/3: 7ab531b8aeaa02a4
+  sheet: 84fa3ddcbb0dec20
+  solvedBy: [model-r17]
+  item: 3d590668f22e5821
+  readBy: model-r17
+  readOn: 2027-01-09
+12-063:
+  articles:
+    6356/19: e59983f7bf4bce79
+  sheet: 9383f10456b1ec5e
+  solvedBy: [model-r17]
+  item: a974cb0cb2a3c78e
+  readBy: model-r17
+  readOn: 2027-01-09
+12-064:
+  articles:
+    6356/35: 4d19238887722ea5
+    6356/37: 3223d77afb8ac56a
+    6356/36: 03922208f67933c4
+  sheet: da227b418b7dda55
+  solvedBy: [model-r17]
+  item: e58c746f8e438677
+  readBy: model-r17
+  readOn: 2027-01-09
+12-065:
+  articles:
+    6356/62: 6dadc36890f38e48
+  sheet: 1cfcfc6590dd3fd7
+  solvedBy: [model-r17]
+  item: 6661337aed739046
+  readBy: model-r17
+  readOn: 2027-01-09
+12-066:
+  articles:
+    6356/63: 40a1bae79591adea
+  sheet: 63eebbf632e46ad3
+  solvedBy: [model-r17]
+  item: 87c4edabd3133352
+  readBy: model-r17
+  readOn: 2027-01-09
 12-d20:
   articles:
     6356/19: e59983f7bf4bce79

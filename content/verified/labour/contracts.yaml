@@ -24,6 +24,32 @@
   item: 515df02ec201ee66
   readBy: model-17a
   readOn: 2027-01-08
+12-042:
+  articles:
+    4857/30: c08b5962a837e713
+  sheet: 4090b77fcc92a137
+  solvedBy: [model-r17]
+  item: ad28474ad46addf8
+  readBy: model-r17
+  readOn: 2027-01-09
+12-043:
+  articles:
+    4857/72: 8f46f86f400c90b3
+    4857/73: 36ef3d9aac786884
+    4857/71: bcca8264d8721096
+  sheet: f479569ed9075a09
+  solvedBy: [model-r17]
+  item: 1a454948a5b25256
+  readBy: model-r17
+  readOn: 2027-01-09
+12-044:
+  articles:
+    6331/13: e5ef081497b7a2b9
+  sheet: 55a625da9e99afd7
+  solvedBy: [model-r17]
+  item: ca6e65c67a2c1bfc
+  readBy: model-r17
+  readOn: 2027-01-09
 12-d04:
   articles:
     4857/15: e4f8ecdc594f2c44

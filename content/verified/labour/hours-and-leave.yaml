@@ -39,6 +39,49 @@
   item: 80641768c04e663b
   readBy: model-e4
   readOn: 2027-01-08
+12-048:
+  articles:
+    4857/68: 4389ad9d7437e679
+  sheet: a6a9c1c0d0ac5d40
+  solvedBy: [model-r17]
+  item: d47101d474cc82ca
+  readBy: model-r17
+  readOn: 2027-01-09
+12-049:
+  articles:
+    4857/69: adf5abf6da73e344
+  sheet: 51423d811a396791
+  solvedBy: [model-r17]
+  item: 0690f043b14368f4
+  readBy: model-r17
+  readOn: 2027-01-09
+12-050:
+  articles:
+    4857/66: 5d88a91845d86ca1
+    4857/68: 4389ad9d7437e679
+  sheet: 94e1e9275a1de237
+  solvedBy: [model-r17]
+  item: efa89e3fb9ce1e64
+  readBy: model-r17
+  readOn: 2027-01-09
+12-051:
+  articles:
+    4857/56: 72e636f3c131990c
+    4857/57: cbb3179132f92648
+  sheet: 1597d921862e351a
+  solvedBy: [model-r17]
+  item: 94f343735ec8d847
+  readBy: model-r17
+  readOn: 2027-01-09
+12-052:
+  articles:
+    4857/47: 64bae912835f1357
+    4857/44: 5e73d15e9949a515
+  sheet: 748b6f0d42abcd3b
+  solvedBy: [model-r17]
+  item: 2dbeb641a43199e4
+  readBy: model-r17
+  readOn: 2027-01-09
 12-d08:
   articles:
     4857/41: 8d701ce4a1d24f51

@@ -30,6 +30,34 @@
   sheet: 1533fc45ad2c601d
   solvedBy: [model-audit-a4]
   fault: 'misleading: the explanation says flatly that moving the workplace to another province is a substantial change. The stem steers around the exception (a transfer power reserved in the contract, whose good-faith use falls outside İş K. 22 in Yargıtay practice), but no teaching line names it.'
+12-059:
+  articles:
+    4857/19: 55d1d1c38cb7728c
+    4857/25: 6398a7ebeba715c0
+  sheet: eb1f6b872a2a170c
+  solvedBy: [model-r17]
+  item: b4f23eed82a8c7b2
+  readBy: model-r17
+  readOn: 2027-01-09
+12-060:
+  articles:
+    7036/6: d9e16463aa8598d0
+  sheet: 8bf3cc119087de3c
+  solvedBy: [model-r17]
+  item: 6661d79e55731e07
+  readBy: model-r17
+  readOn: 2027-01-09
+12-061:
+  articles:
+    7036/8: 4f60c9b4874458c6
+    6356/43: 99c434f7542473f9
+    6356/24: 9600932e50ea3229
+    6356/53: 8f298d7daa63272f
+  sheet: 5a86a96dbc89494f
+  solvedBy: [model-r17]
+  item: 0f85745133b57773
+  readBy: model-r17
+  readOn: 2027-01-09
 12-d16:
   articles:
     4857/20: a663f0c08c142267

@@ -32,6 +32,37 @@
   item: de632fd593896853
   readBy: model-17a
   readOn: 2027-01-08
+12-038:
+  articles:
+    4857/1: 4bb234fed19a55f0
+    4857/4: 61605e0be1daf102
+  sheet: 196a4631d6164ff7
+  solvedBy: [model-r17]
+  item: 3855e5109367c14d
+  readBy: model-r17
+  readOn: 2027-01-09
+12-039:
+  articles:
+    4857/3: 37e236b3c3c85c91
+  sheet: 55e5586004550bf4
+  solvedBy: [model-r17]
+  fault: 'language: without a comma "şirket avukatına" reads as one compound, so the clause loses its subject and the lawyer becomes the objector.'
+12-040:
+  articles:
+    4857/5: 8fdd364bc5f6234c
+  sheet: a508e7fa89c2691c
+  solvedBy: [model-r17]
+  item: 81e37c8e2b16f446
+  readBy: model-r17
+  readOn: 2027-01-09
+12-041:
+  articles:
+    4857/6: 8b8eef178c9fce83
+  sheet: ac8b7be605ceb541
+  solvedBy: [model-r17]
+  item: 2d59bf4765bae6c5
+  readBy: model-r17
+  readOn: 2027-01-09
 12-d01:
   articles:
     4857/6: 8b8eef178c9fce83

@@ -55,6 +55,53 @@
   item: 990d3a2a2d98fbf2
   readBy: model-audit-a4
   readOn: 2027-01-09
+12-067:
+  articles:
+    5510/8: 4c2f7f85fbde5ae5
+    5510/7: fedc7593d796724e
+  sheet: 17c808921cc17e50
+  solvedBy: [model-r17]
+  item: a22315dc18776091
+  readBy: model-r17
+  readOn: 2027-01-09
+12-068:
+  articles:
+    5510/5: 6131ca8e104a1d57
+  sheet: cf7b354794a246e2
+  solvedBy: [model-r17]
+  fault: 'language: "hangi sigorta kolları da uygulanır" is ungrammatical; the additive particle cannot follow the question phrase.'
+12-069:
+  articles:
+    5510/32: 26bc6fe98936f172
+  sheet: 93085683a542d663
+  solvedBy: [model-r17]
+  item: a69adef756ad6481
+  readBy: model-r17
+  readOn: 2027-01-09
+12-070:
+  articles:
+    5510/34: 05fd0155999164c6
+  sheet: 1b2a9e55a399b3c8
+  solvedBy: [model-r17]
+  item: 77510a2006b9a7b9
+  readBy: model-r17
+  readOn: 2027-01-09
+12-071:
+  articles:
+    5510/60: d9c9641dd9dacd3a
+  amended:
+    5510/60: 2025-01-09
+  sheet: 5440a36632507f10
+  solvedBy: [model-r17]
+  fault: 'misleading: the explanation excludes foreigners with a residence permit in their first year without the exceptions that the facts steer around: insured workers (60/1-a) and students (60/7).'
+12-072:
+  articles:
+    4447/52: 0cd7c57ff8bb788e
+  sheet: 76f0881f0f651943
+  solvedBy: [model-r17]
+  item: 6dd7870d3718db5b
+  readBy: model-r17
+  readOn: 2027-01-09
 12-d24:
   articles:
     5510/13: 2fc3a969eab2bcd1

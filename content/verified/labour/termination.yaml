@@ -61,6 +61,54 @@
   item: e18231e0cdb2c767
   readBy: model-17a
   readOn: 2027-01-08
+12-053:
+  articles:
+    4857/23: b198ad574810ffc0
+  sheet: 8baff239e5b81d38
+  solvedBy: [model-r17]
+  item: 938c23e0771e98b8
+  readBy: model-r17
+  readOn: 2027-01-09
+12-054:
+  articles:
+    4857/27: dcf467b9afb21f2e
+  sheet: af4d6011f14e9458
+  solvedBy: [model-r17]
+  fault: 'key: "izin vermez" is the trigger of 27/2 (plain pay for the leave), which the item never mentions; it makes a second sum defensible beside that of 27/3.'
+12-055:
+  articles:
+    4857/28: 1a9d5582e900361d
+  sheet: a0e7af463b1a0f48
+  solvedBy: [model-r17]
+  item: 8ba1f0c2c22bf893
+  readBy: model-r17
+  readOn: 2027-01-09
+12-056:
+  articles:
+    1475/14: b803c16005c020b0
+  sheet: c1e59b6f5abb1f32
+  solvedBy: [model-r17]
+  item: 18df13a3d7d96d3b
+  readBy: model-r17
+  readOn: 2027-01-09
+12-057:
+  articles:
+    4857/25: 6398a7ebeba715c0
+    4857/17: f5954595ae565d65
+  sheet: 274294cfe47e0895
+  solvedBy: [model-r17]
+  item: dd7ad42eda25c275
+  readBy: model-r17
+  readOn: 2027-01-09
+12-058:
+  articles:
+    4857/59: 0c996b5ea74c7938
+    1475/14: b803c16005c020b0
+    4857/25: 6398a7ebeba715c0
+    4857/Geçici 1: 2f8189dc340e7374
+  sheet: 821d3cf515c754d1
+  solvedBy: [model-r17]
+  fault: 'misleading: the explanation has the theft itself forfeit severance pay; it takes a dismissal on that ground within the six working days of article 26, which is unnamed and uncited.'
 12-d12:
   articles:
     4857/17: f5954595ae565d65

@@ -22,6 +22,34 @@
   item: a372ffbe0b32ae71
   readBy: model-17a
   readOn: 2027-01-08
+12-045:
+  articles:
+    4857/40: c5c5defda5a014f9
+    4857/46: ace3efcf600af8e4
+  amended:
+    4857/46: 2025-07-10
+  sheet: dd899d2276eafd4d
+  solvedBy: [model-r17]
+  fault: 'citation: article 40 applies only to the force majeure of 24/III or 25/III; the explanation applies the test of 24/III, which is uncited.'
+12-046:
+  articles:
+    4857/Ek 3: ea08a7c446ebeae4
+    4857/Geçici 8: 25fefa6a6e2ffec5
+    4857/59: 0c996b5ea74c7938
+  sheet: 26ac2519029f8cc2
+  solvedBy: [model-r17]
+  item: f5ace91227274aba
+  readBy: model-r17
+  readOn: 2027-01-09
+12-047:
+  articles:
+    4857/39: 1cfa3d3a6ecaf6ef
+    4857/4: 61605e0be1daf102
+  sheet: ca07317456d7c567
+  solvedBy: [model-r17]
+  item: dc2773341baa1c50
+  readBy: model-r17
+  readOn: 2027-01-09
 12-d06:
   articles:
     4857/34: 6d954fb8ef73bf68
