@@ -241,8 +241,8 @@ questions:
     stem: >-
       Erhan, arkadaşının işletmesi için aldığı faizli ödünce, azamî 900.000 TL için geçerli biçimde müteselsil kefil
       olur; ödünç sözleşmesindeki ceza koşulundan sorumlu olmayı da açıkça kabul eder. Borçlu temerrüde düşer. Alacaklı,
-      Erhan'a ödeme yapabileceği kadar önceden haber vererek borçluyu takip eder, fakat sonuç alamaz. Alacak
-      kalemlerinin toplamı 700.000 TL'dir.
+      temerrüdü ve takip başlatacağını aynı gün Erhan'a bildirir; bir ay sonra borçluyu takip eder, fakat sonuç alamaz.
+      Alacak kalemlerinin toplamı 700.000 TL'dir.
 
 
       6098 sayılı Türk Borçlar Kanunu'na göre alacaklı, bu kalemlerden hangisini Erhan'dan **isteyemez**?

@@ -36,6 +36,41 @@
   item: 2c3cc9ff6531571a
   readBy: model-08a
   readOn: 2027-01-08
+06-119:
+  articles:
+    6098/184: bc96d39f1a33c1fb
+    6098/186: d87e015cf3a2f980
+    6098/183: a5eefcc153622ce7
+  sheet: 90dd7eb27e515dfc
+  solvedBy: [model-r08]
+  item: 8290857dca4d05c1
+  readBy: model-r08
+  readOn: 2027-01-09
+06-120:
+  articles:
+    6098/201: 8913786e163c4688
+    6098/195: 0719487bc0da7921
+    6098/205: 2a1fcec90dd666cc
+  sheet: b246695e134ff7b0
+  solvedBy: [model-r08]
+  item: cc65b6eacd7faba9
+  readBy: model-r08
+  readOn: 2027-01-09
+06-121:
+  articles:
+    6098/202: b699488428da65ae
+  sheet: ce744329708fd5b1
+  solvedBy: [model-r08]
+  item: bb24ac730dc8ff52
+  readBy: model-r08
+  readOn: 2027-01-09
+06-122:
+  articles:
+    6098/127: 80fe72952def0bc9
+    6098/596: bf4131e014cc8ca8
+  sheet: e30e276b84899262
+  solvedBy: [model-r08]
+  fault: 'misleading: the text of TBK 127 ("üçüncü kişi ... borçlu ödemeden önce alacaklıya bildirmişse") reads as if the third person gives notice before the debtor pays; the notice must come from the debtor.'
 06-d13:
   articles:
     6098/202: b699488428da65ae

@@ -57,6 +57,57 @@
   item: 8fe163d9da51b567
   readBy: model-08a
   readOn: 2027-01-08
+06-109:
+  articles:
+    6098/137: 723755ac8b3e5021
+    6098/136: 9fe0d3f6aaab7926
+    6098/208: cad56bbfae460baf
+  sheet: d0c095ce9d499fb2
+  solvedBy: [model-r08]
+  item: 3767386b1207586c
+  readBy: model-r08
+  readOn: 2027-01-09
+06-110:
+  articles:
+    6098/158: f86455eeb043a81c
+  sheet: a0713a5cb88cb1a1
+  solvedBy: [model-r08]
+  fault: 'label: every option is a length of extra period, so the facts decide nothing and this is a rule question; also one why says "yanlışlıkla reddedilen", which reads as dismissed by mistake.'
+06-111:
+  articles:
+    6098/160: de2a7320517905fa
+    6098/148: 15e50d05d16e2d1b
+    6098/146: 487422584b8ed934
+  sheet: 4c91c757394f71b1
+  solvedBy: [model-r08]
+  fault: 'citation: the answer needs limitation to run from maturity and not from the first demand, but TBK 149/1 is uncited.'
+06-112:
+  articles:
+    6098/159: c5b9d29112231897
+    6098/146: 487422584b8ed934
+    4721/864: 8f04e066e7031e98
+  sheet: 6d0fad09cb2c0eb4
+  solvedBy: [model-r08]
+  fault: 'citation: the answer needs limitation to run from maturity and not from the first demand, but TBK 149/1 is uncited.'
+06-113:
+  articles:
+    6098/142: 5ba737c9634fa999
+    6098/141: edb6084cb7e3e8c7
+    6098/145: 4aab133832a7df9a
+    2004/200: 13e2293d8b2f20c0
+  sheet: 65085b05b8c59450
+  solvedBy: [model-r08]
+  item: 054bdbeaf356e96b
+  readBy: model-r08
+  readOn: 2027-01-09
+06-114:
+  articles:
+    6098/135: e416071fd351874e
+  sheet: bfc1de1588ecf1f1
+  solvedBy: [model-r08]
+  item: dcfa874d2be14223
+  readBy: model-r08
+  readOn: 2027-01-09
 06-d09:
   articles:
     6098/146: 487422584b8ed934

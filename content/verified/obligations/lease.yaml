@@ -66,6 +66,57 @@
   item: fe9f2cf8ee52b695
   readBy: model-08a
   readOn: 2027-01-08
+06-130:
+  articles:
+    6098/353: 545c8b1b18a86388
+    6098/350: bf365e4694ce25f9
+    6098/351: 8a1577cf793765f8
+  sheet: eb5cae880320fc91
+  solvedBy: [model-r08]
+  fault: 'language: the stem says the lawyer will go to a mediator before the action, which gives away that an action lies and rules out three options; the text of TBK 350 also turns "bakmakla yükümlü olduğu" into "baktığı".'
+06-131:
+  articles:
+    6098/328: adc1c381f53847e2
+    6098/329: 9e7ae146d9bbdc8f
+  sheet: d57cf9c39ca233e5
+  solvedBy: [model-r08]
+  item: 565cefa881107655
+  readBy: model-r08
+  readOn: 2027-01-09
+06-132:
+  articles:
+    6098/316: 1ae9ee317b580bac
+  sheet: c328f85bb6c3ca85
+  solvedBy: [model-r08]
+  item: 23dd194295d90113
+  readBy: model-r08
+  readOn: 2027-01-09
+06-133:
+  articles:
+    6098/323: f8c1756ef03c86f7
+  sheet: 1bd7b433e93cddb9
+  solvedBy: [model-r08]
+  item: 12ffca37f9f6b179
+  readBy: model-r08
+  readOn: 2027-01-09
+06-134:
+  articles:
+    6098/325: 2c603faa225f025e
+  sheet: 4e8925946ac153b1
+  solvedBy: [model-r08]
+  item: 8dadb5fd353f8ba1
+  readBy: model-r08
+  readOn: 2027-01-09
+06-135:
+  articles:
+    6098/349: d375b7eafe95beb9
+    6098/348: cac46b849ee259ab
+    4721/194: 0e16ddff9636c141
+  sheet: bf91a2ec82db2fdc
+  solvedBy: [model-r08]
+  item: 22aaf732b4a449ec
+  readBy: model-r08
+  readOn: 2027-01-09
 06-d22:
   articles:
     6098/315: 9d8c4a6b90fde5bd

@@ -74,6 +74,69 @@
   item: a65c3366d56c8063
   readBy: model-08a
   readOn: 2027-01-08
+06-123:
+  articles:
+    6502/10: 531fd9bdd643e7b9
+    6502/12: 9cbb71bedd99b722
+  sheet: 424277c821ad0001
+  solvedBy: [model-r08]
+  item: d38f5802fe90d7d1
+  readBy: model-r08
+  readOn: 2027-01-09
+06-124:
+  articles:
+    6098/225: f5ea78e371d4eb95
+    6098/221: fe7897eb65797226
+    6098/231: d3e910fc63f92844
+  sheet: 11a80309b45361be
+  solvedBy: [model-r08]
+  item: bae2cb5e0627469f
+  readBy: model-r08
+  readOn: 2027-01-09
+06-125:
+  articles:
+    6098/228: a3997d43803ca4d9
+    6098/219: 71fca352bda8d9e8
+  sheet: 4aa5341b7bf2a06b
+  solvedBy: [model-r08]
+  item: f2053980f0019e61
+  readBy: model-r08
+  readOn: 2027-01-09
+06-126:
+  articles:
+    6098/235: ddbd994e614066c9
+  sheet: 995b34903da643af
+  solvedBy: [model-r08]
+  item: 61e6360fce0aabd8
+  readBy: model-r08
+  readOn: 2027-01-09
+06-127:
+  articles:
+    6098/242: 2dcea8d6671f3a5f
+    6098/237: 6e5487038e040189
+  sheet: f0deb71c166116c9
+  solvedBy: [model-r08]
+  item: a5186ebb9e18ba06
+  readBy: model-r08
+  readOn: 2027-01-09
+06-128:
+  articles:
+    6098/296: 096490e02ba903e7
+    6098/295: eb5ee9d0294e3f05
+  sheet: fe3f9d1daca818b4
+  solvedBy: [model-r08]
+  item: 9c34c90ec8e505ac
+  readBy: model-r08
+  readOn: 2027-01-09
+06-129:
+  articles:
+    6098/252: 11de605d1089d503
+    6098/250: 983374ff3a4db8a3
+  sheet: 97546f85f818eeee
+  solvedBy: [model-r08]
+  item: f0b12148352e8eb7
+  readBy: model-r08
+  readOn: 2027-01-09
 06-d14:
   articles:
     6098/231: d3e910fc63f92844

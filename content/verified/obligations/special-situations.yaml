@@ -47,6 +47,41 @@
   item: e46f52487a82900e
   readBy: model-audit-a2
   readOn: 2027-01-09
+06-115:
+  articles:
+    6098/166: 1ced9c4e2401b269
+    6098/163: 70d555ee2c42a9cb
+  sheet: 3affe4c05d62acda
+  solvedBy: [model-r08]
+  item: c0058fcf8e260711
+  readBy: model-r08
+  readOn: 2027-01-09
+06-116:
+  articles:
+    6098/164: 9fb1df986a0596ba
+    6098/166: 1ced9c4e2401b269
+  sheet: 339e469cf4f6a1c3
+  solvedBy: [model-r08]
+  item: d418b4e2275163e4
+  readBy: model-r08
+  readOn: 2027-01-09
+06-117:
+  articles:
+    6098/169: 581a291111af2e81
+  sheet: 581f46483b3c3ed4
+  solvedBy: [model-r08]
+  item: 5177667e5291b342
+  readBy: model-r08
+  readOn: 2027-01-09
+06-118:
+  articles:
+    6098/173: d0f1867700433165
+    6098/170: 0ef1c1507118cc42
+  sheet: 731770a291d711d2
+  solvedBy: [model-r08]
+  item: 1c9b3c80fbe8ff59
+  readBy: model-r08
+  readOn: 2027-01-09
 06-q19:
   articles:
     6098/162: bba41a4beb15c171

@@ -43,6 +43,48 @@
   item: d0732a37cdc2f939
   readBy: model-08a
   readOn: 2027-01-08
+06-140:
+  articles:
+    6098/598: 7a42e2b179a05c07
+  sheet: 4d0fecdd92e85273
+  solvedBy: [model-r08]
+  item: 09d01e8b2f05e5a0
+  readBy: model-r08
+  readOn: 2027-01-09
+06-141:
+  articles:
+    6098/589: a56115bc01158a82
+  sheet: 97960ec8ae91940d
+  solvedBy: [model-r08]
+  fault: 'language: "Erhan''a ödeme yapabileceği kadar önceden haber vererek" is unclear about who pays, restates the test of 589/2, and does not say that the default was notified, which TTK 7 requires for default interest against the surety of a commercial debt.'
+06-142:
+  articles:
+    6098/576: 3219515f9455111a
+    6098/578: e9f6be09c12d9bc7
+    6098/579: b21dce059080919f
+  sheet: f5829f80e6eb9bfb
+  solvedBy: [model-r08]
+  item: 5f18fc5e483a139a
+  readBy: model-r08
+  readOn: 2027-01-09
+06-143:
+  articles:
+    6098/392: dc6e9e92cf1c2658
+  sheet: 42c9b7a075bd4813
+  solvedBy: [model-r08]
+  item: 0a565ef4ff4a510d
+  readBy: model-r08
+  readOn: 2027-01-09
+06-144:
+  articles:
+    6098/380: e7cd8559ad8d5265
+    6098/379: 3af0f94043643d63
+    6098/381: ea99a5ab2fce28c5
+  sheet: afd468dce079cc16
+  solvedBy: [model-r08]
+  item: 4a4c6e34ce28e0a6
+  readBy: model-r08
+  readOn: 2027-01-09
 06-d35:
   articles:
     6098/598: 7a42e2b179a05c07

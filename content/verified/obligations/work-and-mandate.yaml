@@ -35,6 +35,40 @@
   item: a4a2f60fa0598875
   readBy: model-e2
   readOn: 2027-01-08
+06-136:
+  articles:
+    6098/475: f862bac1a6ea8de1
+  sheet: 73efa0e09c01e978
+  solvedBy: [model-r08]
+  item: 4056cd558b9f1697
+  readBy: model-r08
+  readOn: 2027-01-09
+06-137:
+  articles:
+    6098/483: bdb06540a8fd02fd
+  sheet: 495e79d11f4b611b
+  solvedBy: [model-r08]
+  item: 1af84d1007bbb209
+  readBy: model-r08
+  readOn: 2027-01-09
+06-138:
+  articles:
+    6098/507: 1b82f71ba323c0bd
+    6098/506: da6ef9e63ab3d8bb
+  sheet: c5076564ce974423
+  solvedBy: [model-r08]
+  item: bb2488c49d797a0b
+  readBy: model-r08
+  readOn: 2027-01-09
+06-139:
+  articles:
+    6098/514: e54b251ea3922111
+    6098/513: e97c985b8442806a
+    6098/512: 292bdde53f895a77
+    6098/508: 165a88aec6dc7748
+  sheet: fa5b040316de4126
+  solvedBy: [model-r08]
+  fault: 'citation: the key turns on liability for an expense, but TBK 510/1, which puts expenses on the principal, is uncited and the explanation skips that step.'
 06-d31:
   articles:
     6098/478: 3fc4460fdae85412
