@@ -252,7 +252,7 @@ questions:
       - text: Bütün soruşturma işlemlerini yapabilir.
         correct: true
       - text: Savcıya ulaşılabildiği için kendiliğinden işlem yapamaz.
-        why: Suçüstü ve acele hâllerde olay savcının iş gücünü aşıyorsa, savcıya ulaşılabilse de sulh ceza hâkimi soruşturma yapabilir.
+        why: Suçüstü ve gecikmesinde sakınca bulunan hâllerde olay savcının iş gücünü aşıyorsa, savcıya ulaşılabilse de sulh ceza hâkimi soruşturma yapabilir.
       - text: Delil toplayabilir, fakat kolluğa emir veremez.
         why: Soruşturmayı üstlenen sulh ceza hâkiminin emrettiği tedbir ve araştırmaları kolluk yerine getirmek zorundadır.
       - text: Ancak adalet komisyonu görevlendirirse işlem yapabilir.

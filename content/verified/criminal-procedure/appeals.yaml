@@ -32,6 +32,49 @@
   item: c8f9e1c8ba4f343b
   readBy: model-16a
   readOn: 2027-01-08
+11-069:
+  articles:
+    5271/273: 9c8f86a911e8b687
+    5271/39: 0887f1503cf9efe1
+  amended:
+    5271/273: 2024-03-02
+  sheet: 85d7ff0d9a19037b
+  solvedBy: [model-r16]
+  item: 7addb39ab083f964
+  readBy: model-r16
+  readOn: 2027-01-09
+11-070:
+  articles:
+    5271/283: 48d41923026c0969
+    5271/265: 2b386846bf83f3c8
+    5271/272: c3227ee028684193
+    5271/262: 49040fec18eae7e7
+  amended:
+    5271/272: 2024-03-02
+  sheet: e9d54d2e32f9aba5
+  solvedBy: [model-r16]
+  item: 5db6834b3898c1bb
+  readBy: model-r16
+  readOn: 2027-01-09
+11-071:
+  articles:
+    5271/280: e9c5b0590e63a4cd
+    5271/289: d372e60f4cd452be
+    5271/303: 3c06f4bdc6cb1c16
+  amended:
+    5271/280: 2025-12-24
+  sheet: 36353df814fbb732
+  solvedBy: [model-r16]
+  item: 37d7c56b7bf55c90
+  readBy: model-r16
+  readOn: 2027-01-09
+11-072:
+  articles:
+    5271/314: a6e9f2c04a4cadc3
+    5271/311: cefac967bdc4d0b2
+  sheet: 947f49319badc3a1
+  solvedBy: [model-r16]
+  fault: 'citation: a retrial request that alleges an offence needs a final conviction as a rule (CMK 316); the key relies on this, but it is neither cited nor explained.'
 11-d29:
   articles:
     5271/268: 0e8cdddb434791e4

@@ -45,6 +45,42 @@
   item: e30e823ecc3439b8
   readBy: model-16a
   readOn: 2027-01-08
+11-051:
+  articles:
+    5271/90: 5bda2448080200d3
+  sheet: da071227463f869a
+  solvedBy: [model-r16]
+  item: 9e3e41f546db694b
+  readBy: model-r16
+  readOn: 2027-01-09
+11-052:
+  articles:
+    5271/101: ea65c813abcae339
+  sheet: 399b3e7f9ea8d905
+  solvedBy: [model-r16]
+  item: f0736ac1b8d48eb2
+  readBy: model-r16
+  readOn: 2027-01-09
+11-053:
+  articles:
+    5271/110/A: a7436dc64ab1c5de
+  sheet: da90014d2ca71971
+  solvedBy: [model-r16]
+  item: 2816b26c30b25936
+  readBy: model-r16
+  readOn: 2027-01-09
+11-054:
+  articles:
+    5271/144: cacc98e698aae52d
+    5271/141: 93fea056efc52f07
+  amended:
+    5271/144: 2024-03-02
+    5271/141: 2024-03-02
+  sheet: 46d8211bbd0e85ce
+  solvedBy: [model-r16]
+  item: 49b290fbae6f325c
+  readBy: model-r16
+  readOn: 2027-01-09
 11-d07:
   articles:
     5271/91: 5801a7b9bb57d9f5

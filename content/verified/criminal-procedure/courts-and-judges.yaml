@@ -41,6 +41,33 @@
   item: 73ce280e1bd6c6f9
   readBy: model-15a
   readOn: 2027-01-08
+11-040:
+  articles:
+    5271/12: 9fcb718314087bfb
+    5271/13: aa6c86e0b0e9dee5
+  sheet: 377ed2bfab117ccd
+  solvedBy: [model-r16]
+  item: 9d3417e3f7df6ec6
+  readBy: model-r16
+  readOn: 2027-01-09
+11-041:
+  articles:
+    5271/6: 472a8e2c3cf7734d
+    5271/5: ca742a05d8875553
+    5271/10: 4e9dde610cb5d5dd
+  sheet: 8a6dd2d5905fb95f
+  solvedBy: [model-r16]
+  fault: 'citation: the step that interrogation does not bar a ruling of no competence (the trap in item II) rests on CMK 4/1, which is uncited.'
+11-042:
+  articles:
+    5271/29: 5e7d899acfef5a2f
+    5271/27: 80a0ea3cd8aeb917
+    5271/28: d215995981e082bc
+  sheet: 069b99f2fc4e3cbc
+  solvedBy: [model-r16]
+  item: f5526035fdf61e17
+  readBy: model-r16
+  readOn: 2027-01-09
 11-d01:
   articles:
     5271/25: d475417c5de90f80

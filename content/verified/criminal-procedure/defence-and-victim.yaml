@@ -51,6 +51,52 @@
   item: 2f112c56bf07f58d
   readBy: model-15a
   readOn: 2027-01-08
+11-043:
+  articles:
+    5271/147: ac0241dafc084b1d
+  sheet: 9f65ff070637793a
+  solvedBy: [model-r16]
+  item: dd3e4d60a5d95891
+  readBy: model-r16
+  readOn: 2027-01-09
+11-044:
+  articles:
+    5271/154: ede8128e2e727996
+  sheet: 2c5ad4d7df871ae2
+  solvedBy: [model-r16]
+  item: 05ac72585be546d6
+  readBy: model-r16
+  readOn: 2027-01-09
+11-045:
+  articles:
+    5271/236: 6bd215d4ca116fac
+    5271/233: 83cf810f2b2c27c1
+  amended:
+    5271/236: 2024-11-14
+  sheet: 10167a743880b1d1
+  solvedBy: [model-r16]
+  item: 0f2ab0d66e01a3e3
+  readBy: model-r16
+  readOn: 2027-01-09
+11-046:
+  articles:
+    5271/243: 379c23217dce91cc
+    5271/240: c28cae527b790735
+    5271/241: c808174db9e4f4ec
+    5271/242: 3188d23d06ef5bac
+  sheet: 6f96ac2171b4a7a0
+  solvedBy: [model-r16]
+  item: ab09ee1d80d9f98b
+  readBy: model-r16
+  readOn: 2027-01-09
+11-047:
+  articles:
+    5271/151: 770efb04cdccc2d9
+  sheet: c2a4f825625b275a
+  solvedBy: [model-r16]
+  item: 130c912dd34c48d7
+  readBy: model-r16
+  readOn: 2027-01-09
 11-d04:
   articles:
     5271/146: 2a93d4e36dbc7fb8

@@ -37,6 +37,33 @@
   item: c13c3e36fc106177
   readBy: model-e4
   readOn: 2027-01-08
+11-048:
+  articles:
+    5271/50: c1827954b8316394
+    5271/51: e90dcdfa5908fa59
+  sheet: e8cc7d21c01962e9
+  solvedBy: [model-r16]
+  fault: 'citation: ruling out the fiancee needs CMK 45/1-a, to which 51 only refers; no basis text says that she may refuse to testify.'
+11-049:
+  articles:
+    5271/80: f061fc182a29f622
+  amended:
+    5271/80: 2026-07-16
+  sheet: 30ca5627337adb17
+  solvedBy: [model-r16]
+  item: 25a74e5abd48c099
+  readBy: model-r16
+  readOn: 2027-01-09
+11-050:
+  articles:
+    5271/206: 48c6b462f3fa9126
+    5271/207: 139edcc6735d1e71
+    5271/135: c5aa53259bb5c531
+  sheet: e92433adef85bd70
+  solvedBy: [model-r16]
+  item: aea3f36cce3c28ac
+  readBy: model-r16
+  readOn: 2027-01-09
 11-d05:
   articles:
     5271/74: 52efe8933e2d81ab

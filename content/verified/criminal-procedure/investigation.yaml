@@ -36,6 +36,36 @@
   item: beddb1d074057a7a
   readBy: model-16a
   readOn: 2027-01-08
+11-058:
+  articles:
+    5271/161: 92d90fee8b459a62
+  sheet: e5a025dd3c2df352
+  solvedBy: [model-r16]
+  item: c6e4a273bae3017f
+  readBy: model-r16
+  readOn: 2027-01-09
+11-059:
+  articles:
+    5271/160: 0b7d2441adaa91e4
+  sheet: ff942d2e35134abb
+  solvedBy: [model-r16]
+  item: ac3c9814cbc9281e
+  readBy: model-r16
+  readOn: 2027-01-09
+11-060:
+  articles:
+    5271/163: 025b8b2c950e263b
+  sheet: c64cb5f20d19c849
+  solvedBy: [model-r16]
+  fault: 'language: a why states the condition of 163/1 as "acele hâl", a different term of the Code (161/3), instead of "gecikmesinde sakınca bulunan hâl".'
+11-061:
+  articles:
+    5271/159: 741f36b463857bb8
+  sheet: edbf23a386b4f677
+  solvedBy: [model-r16]
+  item: aedd1879e6366441
+  readBy: model-r16
+  readOn: 2027-01-09
 11-d19:
   articles:
     5271/173: 4594cfa43b95d6bd

@@ -36,6 +36,30 @@
   item: 0818b55820356266
   readBy: model-16a
   readOn: 2027-01-08
+11-055:
+  articles:
+    5271/126: d5c69d79a3627724
+    5271/45: e23e95c1c15acdd3
+    4721/17: 49a859457c1687a6
+  sheet: 16bc458e0169ce5d
+  solvedBy: [model-r16]
+  item: 8e273302c0ed9321
+  readBy: model-r16
+  readOn: 2027-01-09
+11-056:
+  articles:
+    5271/140: daa0722350fee7ea
+  sheet: 51686e8b0c5bfbc4
+  solvedBy: [model-r16]
+  fault: 'citation: the doubling for an undercover investigator also gives exactly eight weeks; only the uncited catalogue in CMK 139/7 excludes it for usury, and the explanation passes over it.'
+11-057:
+  articles:
+    5271/128/A: dbb06b1245745403
+  amended:
+    5271/128/A: 2025-12-24
+  sheet: e14c34967de6fd20
+  solvedBy: [model-r16]
+  fault: 'misleading: the why on the prosecutor order drops that it must be written and given within the suspension, and it and the basis say "acele hâl" (the term for oral orders in 161/3) for "gecikmesinde sakınca bulunan hâl".'
 11-d15:
   articles:
     5271/127: 6afbbf8e7ec7a121

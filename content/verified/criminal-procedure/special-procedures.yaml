@@ -25,6 +25,27 @@
   item: 685ea1526c03ee37
   readBy: model-16a
   readOn: 2027-01-08
+11-067:
+  articles:
+    5271/254: 7093720b873415e5
+  amended:
+    5271/254: 2024-11-07
+  sheet: c12ddae0dbe73215
+  solvedBy: [model-r16]
+  item: 6f52930442ff6dc3
+  readBy: model-r16
+  readOn: 2027-01-09
+11-068:
+  articles:
+    5271/255: 185f816d970d7070
+    5271/253: d48f3d241f00f1e3
+  amended:
+    5271/253: 2026-08-08
+  sheet: 78dfdc26926594b9
+  solvedBy: [model-r16]
+  item: a4ec905e131b6350
+  readBy: model-r16
+  readOn: 2027-01-09
 11-d26:
   articles:
     5271/253: d48f3d241f00f1e3

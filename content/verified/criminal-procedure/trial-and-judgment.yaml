@@ -42,6 +42,50 @@
   item: aed5df470cdb25c1
   readBy: model-16a
   readOn: 2027-01-08
+11-062:
+  articles:
+    5271/201: 0a2ee53209e5594b
+  sheet: 4ef73cc6e7ba93d8
+  solvedBy: [model-r16]
+  item: 79b11c306962e4ac
+  readBy: model-r16
+  readOn: 2027-01-09
+11-063:
+  articles:
+    5271/229: 6e152118bd3e8631
+  sheet: 4ced137b1cb86323
+  solvedBy: [model-r16]
+  item: 515ff958c46a0abc
+  readBy: model-r16
+  readOn: 2027-01-09
+11-064:
+  articles:
+    5271/185: 64f5f7e514680066
+    5271/187: e9116fd4aca2ef0c
+    5271/182: 16b1fa0c70521e87
+  sheet: 171312fabbfbca5a
+  solvedBy: [model-r16]
+  item: 1dfbda54bb536c3d
+  readBy: model-r16
+  readOn: 2027-01-09
+11-065:
+  articles:
+    5271/247: 8b4bf0ad4707517a
+    5271/248: a9007ebc3082ce9d
+    5271/246: 845deec8c9d77cb0
+  amended:
+    5271/247: 2026-07-16
+  sheet: 0601ab1639ada651
+  solvedBy: [model-r16]
+  fault: 'misleading: the basis text confines 248/5 and the safe conduct of 248/7 to a fugitive abroad; the cited paragraphs have no such limit.'
+11-066:
+  articles:
+    5271/218: 9207fa7b729ccc6d
+  sheet: 0dc711465dc71000
+  solvedBy: [model-r16]
+  item: f0248a7e4b1c56fc
+  readBy: model-r16
+  readOn: 2027-01-09
 11-d23:
   articles:
     5271/176: 50c075b5b30a0b2e
