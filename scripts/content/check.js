@@ -5,6 +5,7 @@ const { loadContent } = require('./load');
 const RULES = [
   ...require('./rules/identity'),
   ...require('./rules/citations'),
+  ...require('./rules/relevance'),
   ...require('./rules/cards'),
   ...require('./rules/copying'),
   ...require('./rules/nearDuplicates'),

@@ -1,3 +1,4 @@
+import { twoDigits } from '../domain/days';
 import { groupBy, idsOf, sortBy } from '../domain/lists';
 import { createItemSearch } from './itemSearch';
 
@@ -5,22 +6,28 @@ export const ROADS_PART = 'roads';
 
 const byId = (entries) => new Map(entries.map((entry) => [entry.id, entry]));
 
-const keyOf = ({ law, article }) => `${law}/${article}`;
-
 const readSubject = (subject) => {
+  const idOf = (ending) => `${twoDigits(subject.order)}-${ending}`;
   const topics = subject.topics.map((topic) => {
-    const place = { subjectId: subject.id, topicId: topic.id };
+    const [subjectId, topicId] = [subject.id, topic.id];
     return {
       ...topic,
-      subjectId: subject.id,
-      questions: topic.questions.map(([id, correctIndex, difficulty, ...professions]) => ({
-        id,
+      subjectId,
+      questions: topic.questions.map(([ending, correctIndex, difficulty, ...professions]) => ({
+        id: idOf(ending),
         correctIndex,
         difficulty,
         professions,
-        ...place,
+        subjectId,
+        topicId,
       })),
-      cards: topic.cards.map(([id, kind, changed]) => ({ id, kind, changed, ...place })),
+      cards: topic.cards.map(([ending, kind, changed]) => ({
+        id: idOf(ending),
+        kind,
+        changed,
+        subjectId,
+        topicId,
+      })),
     };
   });
   const examTopics = topics.filter(({ examEligible }) => examEligible);
@@ -28,10 +35,10 @@ const readSubject = (subject) => {
 };
 
 /**
- * The bundled content. Ids, topics and keys are at hand at once; text comes a part at a time, through `load`.
- * A subject's `questions` leave out its profession topics.
+ * The bundled content. Ids, topics and keys are at hand at once; text comes a part at a time, through `load`,
+ * and the laws' names come with the first part. A subject's `questions` leave out its profession topics.
  */
-export const createBank = ({ catalogue, parts }) => {
+export const createBank = ({ catalogue, loadLaws, parts }) => {
   const subjects = catalogue.subjects.map(readSubject);
   const topics = subjects.flatMap((subject) => subject.topics);
   const questions = topics.flatMap((topic) => topic.questions);
@@ -41,26 +48,23 @@ export const createBank = ({ catalogue, parts }) => {
     ({ changed }) => -Date.parse(changed),
   );
   const decks = groupBy(cards, ({ kind }) => kind).set('changes', newestChanges);
-  const [subjectWith, topicWith, questionWith, lawWith] = [subjects, topics, questions, catalogue.laws].map(
-    byId,
-  );
+  const [subjectWith, topicWith, questionWith] = [subjects, topics, questions].map(byId);
 
   // Read from the id, so that it also answers for a question that has been withdrawn.
   const subjectOf = (id) => subjects[Number(id.slice(0, 2)) - 1];
+  const partOf = (id) => subjectOf(id)?.id ?? ROADS_PART;
 
   const loadedParts = new Map();
   const itemWith = new Map();
-  const articles = {};
-  const alerts = {};
+  let lawWith = null;
+  const laws = () => [...lawWith.values()];
 
   const loadPart = async (name) => {
     if (loadedParts.has(name)) return;
-    const module = await parts[name]();
-    const part = module.default ?? module;
-    part.items.forEach((item) => itemWith.set(item.id, item));
-    Object.assign(articles, part.articles);
-    Object.assign(alerts, part.alerts);
-    loadedParts.set(name, part.items);
+    const [part, listed] = await Promise.all([parts[name](), loadLaws()]);
+    lawWith ??= byId(listed.laws);
+    part.readItems().forEach((item) => itemWith.set(item.id, item));
+    loadedParts.set(name, part);
   };
 
   return {
@@ -69,15 +73,12 @@ export const createBank = ({ catalogue, parts }) => {
     questions,
     cards,
     examQuestions: subjects.flatMap((subject) => subject.questions),
-    laws: catalogue.laws,
     subject: (id) => subjectWith.get(id),
     topic: (id) => topicWith.get(id),
-    law: (id) => lawWith.get(id),
-    cite: ({ law, article }) => law && `${lawWith.get(law).short} ${article}`,
     has: (questionId) => questionWith.has(questionId),
     hasItem: (id) => questionWith.has(id) || [...idsOf(cards), ...catalogue.steps].includes(id),
     subjectOf,
-    partOf: (id) => subjectOf(id)?.id ?? ROADS_PART,
+    partOf,
     track: (profession) => questions.filter(({ professions }) => professions.includes(profession)),
     // The topics that are about the profession itself.
     trackTopics: (profession) =>
@@ -96,10 +97,17 @@ export const createBank = ({ catalogue, parts }) => {
     partNames: Object.keys(parts),
     load: (names) => Promise.all(names.map(loadPart)),
     isLoaded: (name) => loadedParts.has(name),
-    itemsIn: (name) => loadedParts.get(name),
+    itemsIn: (name) => loadedParts.get(name).readItems(),
     item: (id) => itemWith.get(id),
-    search: createItemSearch(catalogue.laws),
-    article: (citation) => articles[keyOf(citation)],
-    alertsOn: (citation) => alerts[keyOf(citation)] ?? {},
+    laws,
+    law: (id) => lawWith.get(id),
+    cite: ({ law, article }) => law && `${lawWith.get(law).short} ${article}`,
+    search: createItemSearch(laws),
+    /** The official `wording` of an article that a loaded item cites, if the build has it, and its `alerts`. */
+    provision: (itemId, { law, article }) => {
+      const { articles, alerts } = loadedParts.get(partOf(itemId)).readLaw();
+      const key = `${law}/${article}`;
+      return { wording: articles[key], alerts: alerts[key] ?? {} };
+    },
   };
 };

@@ -5,8 +5,9 @@ const wordsOf = (item) =>
   item.stem ? [item.stem, ...item.options, item.explanation] : [item.front, item.back];
 
 /** Finds questions and cards by words or by citation, among the subjects that `index` has been given. */
-export const createItemSearch = (laws) => {
+export const createItemSearch = (listLaws) => {
   const indexed = new Map();
+  let laws = null;
   const shortNameOf = ({ law }) => laws.find(({ id }) => id === law)?.short;
   const textOf = (item) => searchable(item.id, ...item.basis.map(shortNameOf), ...wordsOf(item));
   let readCitation = null;
@@ -15,6 +16,7 @@ export const createItemSearch = (laws) => {
     indexedCount: () => indexed.size,
 
     index: (name, items) => {
+      laws ??= listLaws();
       readCitation ??= citationReader(laws);
       if (!indexed.has(name))
         indexed.set(

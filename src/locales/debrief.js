@@ -15,7 +15,7 @@ export default {
     time: 'Where the time went',
     minutes: (count) => `${count} min`,
     seconds: (count) => `${count} s`,
-    slowest: (allowed) => `Your slowest subjects, a question. The exam allows ${allowed} s.`,
+    slowest: (allowed) => `Time per question in your slowest subjects. The exam allows ${allowed} seconds.`,
     changes: 'Changed answers',
     noChanges: 'You changed no answer.',
     changeKinds: { gained: 'Put right', lost: 'Spoiled', neither: 'No difference' },
@@ -37,7 +37,8 @@ export default {
     time: 'Süre nereye gitti?',
     minutes: (count) => `${count} dk`,
     seconds: (count) => `${count} sn`,
-    slowest: (allowed) => `Soru başına en çok oyalandığınız dersler. Sınavda her soruya ${allowed} sn düşer.`,
+    slowest: (allowed) =>
+      `Soru başına en çok oyalandığınız dersler. Sınavda her soruya ${allowed} saniye düşer.`,
     changes: 'Değiştirilen cevaplar',
     noChanges: 'Hiçbir cevabınızı değiştirmediniz.',
     changeKinds: { gained: 'Düzelen', lost: 'Bozulan', neither: 'Fark etmeyen' },

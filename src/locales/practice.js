@@ -11,7 +11,7 @@ export default {
     solveTopic: 'Solve this topic',
     reserved: (reserved, spare) =>
       `Tests leave ${counted(reserved, 'unseen question')} for your mock exams${spare > 0 ? '' : ', so they now repeat ones that you have seen'}.`,
-    release: 'Release this subject’s to tests',
+    release: 'Release them for this subject',
     released: 'Tests may use every unseen question, so your mock exams will repeat some sooner.',
     reserveAgain: 'Keep some for mocks',
 

@@ -8,10 +8,10 @@ import { enableScreens } from 'react-native-screens';
 import { deferredLoaders } from '../components/common/deferred';
 import { useApp } from '../contexts/AppContext';
 import { useLanguage, useStrings, useTheme } from '../contexts/AppearanceContext';
+import { closeInsteadOfLeaving } from '../hooks/useBackToClose';
 import { useDeviceSync } from '../hooks/useDeviceSync';
 import { useIdleWork } from '../hooks/useIdleWork';
 import { useSetting } from '../hooks/useSetting';
-import { isGoingBack } from '../hooks/useSheetDismissal';
 import commonStrings from '../locales/common';
 import layout from '../styles/layout';
 import { addressOf, stateOf } from './addresses';
@@ -76,12 +76,12 @@ const RootNavigator = () => {
   }, [language]);
 
   // A browser's Back button reaches past an open dialog.
-  const handleLeave = (event) => {
-    const { dialog, closeDialog } = notices.getState();
-    if (!dialog || !isGoingBack(event.data.action)) return;
-    event.preventDefault();
-    closeDialog();
-  };
+  const listenersFor = ({ navigation }) => ({
+    beforeRemove: (event) => {
+      const { dialog, closeDialog } = notices.getState();
+      if (dialog) closeInsteadOfLeaving(event, navigation, closeDialog);
+    },
+  });
 
   return (
     <NavigationContainer
@@ -91,7 +91,7 @@ const RootNavigator = () => {
       onReady={hideAsync}
       onStateChange={notices.getState().closeDialog}
     >
-      <Stack.Navigator screenOptions={STACK_OPTIONS} screenListeners={{ beforeRemove: handleLeave }}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS} screenListeners={listenersFor}>
         {screensOf(Stack, screens)}
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,9 +1,12 @@
 import { FORMAT_VERSION, inFormat, stamp as stampRow } from './schemas';
 
 /** Unpacks the rows that are sound, and leaves out the others. */
-export const soundRecords = ({ schema, unpack, holds = () => true }, rows) =>
+export const soundRecords = (
+  { schema, isSound = (row) => schema.safeParse(row).success, unpack, holds = () => true },
+  rows,
+) =>
   rows
-    .filter((row) => schema.safeParse(row).success)
+    .filter(isSound)
     .map((row) => unpack(row))
     .filter(holds);
 

@@ -55,14 +55,15 @@ export const choices = field(
 /** An object stored as the bare list of its values, which costs a fifth of the space. */
 export const row = (fields) => {
   const entries = Object.entries(fields);
+  const names = Object.keys(fields);
+  const unpackers = entries.map(([, { unpack }]) => unpack);
   return field(
     z.tuple(entries.map(([, { schema }]) => schema)),
     (record) => entries.map(([name, { pack }]) => pack(record[name])),
     (values) => {
       const record = {};
-      entries.forEach(([name, { unpack }], index) => {
-        record[name] = unpack(values[index]);
-      });
+      for (let index = 0; index < names.length; index += 1)
+        record[names[index]] = unpackers[index](values[index]);
       return record;
     },
   );

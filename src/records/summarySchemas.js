@@ -1,4 +1,3 @@
-import { z } from 'zod/v3';
 import { count, day, field, flag, itemId, option, row, time } from './fields';
 
 // Launch reads thousands of these, so each gets one quick check: an id, then counts. They never come from a file.
@@ -8,7 +7,7 @@ const summaryRow = (fields) => {
     Array.isArray(values) &&
     values.length === length &&
     values.every((value, index) => index === 0 || (Number.isInteger(value) && value >= 0));
-  return { ...row(fields), schema: z.custom(isSound) };
+  return { ...row(fields), isSound };
 };
 
 const memory = { stability: count, hardness: count, reviewedDay: day, interval: count };

@@ -1,10 +1,13 @@
 import { expo } from '../../app.json';
+import { ROADS_PART } from '../bank/createBank';
 import Panel from '../components/common/Panel';
 import PanelHeading from '../components/common/PanelHeading';
 import TextSections from '../components/common/TextSections';
+import Waiting from '../components/common/Waiting';
 import Screen from '../components/frame/Screen';
 import { useApp } from '../contexts/AppContext';
 import { useStrings } from '../contexts/AppearanceContext';
+import { useBankParts } from '../hooks/useBankParts';
 import { useDates } from '../hooks/useDates';
 import aboutStrings from '../locales/about';
 import commonStrings from '../locales/common';
@@ -14,7 +17,9 @@ const AboutScreen = () => {
   const common = useStrings(commonStrings);
   const t = useStrings(aboutStrings);
   const dates = useDates();
-  const lawDates = bank.laws
+  // Any part brings the list of laws, and this one is small.
+  const loading = useBankParts([ROADS_PART]);
+  const lawDates = (loading.isReady ? bank.laws() : [])
     .filter(({ treaty }) => !treaty)
     .map(({ asOf }) => asOf)
     .sort();
@@ -28,7 +33,11 @@ const AboutScreen = () => {
           detail={`${t.tagline}\n${t.version(expo.version)}`}
         />
       </Panel>
-      <TextSections sections={t.sections(dates.ofIso(lawDates[0]), dates.ofIso(lawDates.at(-1)))} />
+      {loading.isReady ? (
+        <TextSections sections={t.sections(dates.ofIso(lawDates[0]), dates.ofIso(lawDates.at(-1)))} />
+      ) : (
+        <Waiting {...loading} />
+      )}
     </Screen>
   );
 };

@@ -1,4 +1,5 @@
 import PlanStep from '../components/coach/PlanStep';
+import AfterPaint from '../components/common/AfterPaint';
 import Button from '../components/common/Button';
 import Screen from '../components/frame/Screen';
 import ChangedAnswers from '../components/result/ChangedAnswers';
@@ -45,9 +46,11 @@ const ResultScreen = ({ navigation, route }) => {
       <ScoreSummary result={result} />
       {result.mode === 'plan' && <PlanStep study={study} />}
       {result.mode === 'exam' && <GapTopics result={result} study={study} />}
-      <SubjectBreakdown result={result} />
-      {result.seconds && <TimeSpent result={result} />}
-      {result.firstChoices && <ChangedAnswers result={result} />}
+      <AfterPaint>
+        <SubjectBreakdown result={result} />
+        {result.seconds && <TimeSpent result={result} />}
+        {result.firstChoices && <ChangedAnswers result={result} />}
+      </AfterPaint>
     </Screen>
   );
 };

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
-import { catalogue, parts } from '../bank/generated/content';
+import * as content from '../bank/generated/content';
 import { createDeviceClock } from './ClockService';
 import { createBrowserFiles, createPhoneFiles } from './FileService';
 import { createBrowserLifecycle, createPhoneLifecycle } from './LifecycleService';
@@ -27,7 +27,7 @@ const phoneServices = () => ({
 
 /** Everything that the app takes from the world outside it. */
 export const createDeviceServices = () => ({
-  content: { catalogue, parts },
+  content,
   storage: createDeviceStorage(),
   clock: createDeviceClock(),
   random: Math.random,

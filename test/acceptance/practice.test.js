@@ -35,7 +35,9 @@ test('acceptance 7, basis card', async () => {
   await startPractice();
   const question = bank.item(await answer(true));
   const [deciding] = question.basis;
-  const official = bank.article(deciding)?.paragraphs[(deciding.paragraphs?.[0] ?? 1) - 1];
+  const official = bank.provision(question.id, deciding).wording?.paragraphs[
+    (deciding.paragraphs?.[0] ?? 1) - 1
+  ];
 
   expect(the('verdict')).toHaveTextContent('Correct');
   [

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { catalogue, parts } from '../../src/bank/generated/content';
+import * as content from '../../src/bank/generated/content';
 import {
   answerMany,
   isShown,
@@ -16,7 +16,8 @@ const refuse = () => {
   throw new Error('The disk refused');
 };
 
-const withPart = (name, load) => ({ content: { catalogue, parts: { ...parts, [name]: load } } });
+const { parts } = content;
+const withPart = (name, load) => ({ content: { ...content, parts: { ...parts, [name]: load } } });
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -54,8 +55,8 @@ test('a launch that can read nothing still opens Home, and the history returns b
 test('a rendering error shows the recovery screen and keeps the session', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   const broken = async () => {
-    const part = (await parts['constitutional-judiciary']()).default;
-    return { ...part, items: part.items.map((item) => ({ ...item, options: null })) };
+    const part = await parts['constitutional-judiciary']();
+    return { ...part, readItems: () => part.readItems().map((item) => ({ ...item, options: null })) };
   };
   await openHome(withPart('constitutional-judiciary', broken));
   await startExam();

@@ -1,4 +1,5 @@
 const { AxeBuilder } = require('@axe-core/playwright');
+const { DAY_MS } = require('../../src/domain/days');
 const { sampleEntries } = require('../fakes/sampleEntries');
 const { expect, questions, test } = require('./app');
 
@@ -41,7 +42,9 @@ const WALKS = [
 ].forEach((settings) =>
   test(`every screen meets WCAG AA in ${settings.theme}, ${settings.language}`, async ({ app, page }) => {
     await page.emulateMedia({ reducedMotion: 'reduce' });
-    await app.openWith(await sampleEntries({ now: Date.now(), settings: { ...settings, onboarded: false } }));
+    await app.openWith(
+      await sampleEntries({ now: Date.now() - DAY_MS, settings: { ...settings, onboarded: false } }),
+    );
     const faults = [];
     const check = async (name) => {
       await expect(page.getByRole('progressbar')).toHaveCount(0);

@@ -9,7 +9,7 @@ const PRACTICE = ['tile-subjects', 'subject-enforcement', 'start-practice-10'];
 const OWN_FILE = /^\/($|_expo\/static\/|assets\/|favicon\.ico$|metadata\.json$)/;
 
 const questions = catalogue.subjects
-  .flatMap(({ id }) => require(`../../src/bank/generated/${id}.json`).items)
+  .flatMap(({ id }) => require(`../../src/bank/generated/${id}.items.json`))
   .filter(({ stem }) => stem);
 
 const drive = (page) => {

@@ -154,6 +154,6 @@ test('the first load is within its budget, and holds no question text', () => {
   const { scriptBytes, fontBytes, code } = firstLoad('dist/web');
   expect(scriptBytes).toBeLessThanOrEqual(400_000);
   expect(fontBytes).toBeLessThanOrEqual(300_000);
-  expect(code).toContain('05-001');
+  expect(code).toContain('civil.wills');
   expect(code).not.toContain('basisText');
 });

@@ -1,5 +1,6 @@
 import { seededIds, seededRandom } from '../../dev/seededRandom';
-import { catalogue, parts } from '../../src/bank/generated/content';
+import * as content from '../../src/bank/generated/content';
+import { twoDigits } from '../../src/domain/days';
 import { createMemoryStorage } from './memoryStorage';
 import { createRecordingReminders } from './recordingReminders';
 
@@ -48,21 +49,23 @@ const createFakeFiles = () => {
 
 /** The bundled bank as a later release would have it, with some questions withdrawn. */
 export const contentWithout = (ids) => ({
-  parts,
+  ...content,
   catalogue: {
-    ...catalogue,
-    subjects: catalogue.subjects.map((subject) => ({
+    ...content.catalogue,
+    subjects: content.catalogue.subjects.map((subject) => ({
       ...subject,
       topics: subject.topics.map((topic) => ({
         ...topic,
-        questions: topic.questions.filter(([id]) => !ids.includes(id)),
+        questions: topic.questions.filter(
+          ([ending]) => !ids.includes(`${twoDigits(subject.order)}-${ending}`),
+        ),
       })),
     })),
   },
 });
 
 export const createFakeServices = ({ seed = 1, ...overrides } = {}) => ({
-  content: { catalogue, parts },
+  content,
   storage: createMemoryStorage(),
   clock: createFakeClock(),
   random: seededRandom(seed),

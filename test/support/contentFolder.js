@@ -80,7 +80,10 @@ const createContentFolder = ({ questions = [aQuestion()], cards = [] } = {}) => 
     build: () => {
       const { code, output } = run('build');
       if (code !== 0) throw new Error(output);
-      return JSON.parse(read('bank/gardens.json'));
+      return {
+        items: JSON.parse(read('bank/gardens.items.json')),
+        ...JSON.parse(read('bank/gardens.law.json')),
+      };
     },
     builtIds: () => folder.build().items.map(({ id }) => id),
   };

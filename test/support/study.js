@@ -1,8 +1,8 @@
 import { createBank } from '../../src/bank/createBank';
-import { catalogue, parts } from '../../src/bank/generated/content';
+import * as content from '../../src/bank/generated/content';
 import { foldAnswers, NO_PROGRESS } from '../../src/domain/progress';
 
-export const bank = createBank({ catalogue, parts });
+export const bank = createBank(content);
 
 export const TODAY = 20_826;
 

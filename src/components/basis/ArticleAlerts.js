@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { useApp } from '../../contexts/AppContext';
 import { useStrings } from '../../contexts/AppearanceContext';
 import { useDates } from '../../hooks/useDates';
 import basisStrings from '../../locales/basis';
@@ -16,10 +15,9 @@ const Alert = ({ icon, ...text }) => (
 );
 
 /** Where an older book, or the article's wording alone, would mislead. */
-const ArticleAlerts = ({ entry }) => {
+const ArticleAlerts = ({ amended, notice }) => {
   const t = useStrings(basisStrings);
   const dates = useDates();
-  const { amended, notice } = useApp().bank.alertsOn(entry);
   return (
     <>
       {amended && (

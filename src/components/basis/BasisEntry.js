@@ -30,12 +30,12 @@ const Source = ({ name, place }) => (
   </View>
 );
 
-const Provision = ({ entry }) => {
+const Provision = ({ itemId, entry }) => {
   const { bank } = useApp();
   const t = useStrings(basisStrings);
   const dates = useDates();
   const law = bank.law(entry.law);
-  const article = bank.article(entry);
+  const { wording: article, alerts } = bank.provision(itemId, entry);
   const deciding = entry.paragraphs ?? (article?.paragraphs.length === 1 ? [1] : []);
   // Our statement stands in for the article, or points the way through one that has no marked paragraph.
   const needsStatement = entry.text && (article?.language !== 'tr' || deciding.length === 0);
@@ -48,7 +48,7 @@ const Provision = ({ entry }) => {
           .filter(Boolean)
           .join(' · ')}
       />
-      <ArticleAlerts entry={entry} />
+      <ArticleAlerts {...alerts} />
       {needsStatement && (
         <>
           <Note>{article ? t.ourStatement : `${t.ourStatement} (${dates.ofIso(law.asOf)})`}</Note>
@@ -59,9 +59,7 @@ const Provision = ({ entry }) => {
         <>
           <Note>
             {t.officialText(dates.ofIso(article.asOf))}
-            {article.amended &&
-              !bank.alertsOn(entry).amended &&
-              `\n${t.amended(dates.ofIso(article.amended))}`}
+            {article.amended && !alerts.amended && `\n${t.amended(dates.ofIso(article.amended))}`}
           </Note>
           <OfficialWording article={article} deciding={deciding} />
         </>
@@ -75,12 +73,12 @@ const Provision = ({ entry }) => {
   );
 };
 
-const BasisEntry = ({ entry }) => {
+const BasisEntry = ({ itemId, entry }) => {
   const t = useStrings(basisStrings);
   return (
     <View style={useStyles().entry}>
       {entry.law ? (
-        <Provision entry={entry} />
+        <Provision itemId={itemId} entry={entry} />
       ) : (
         <>
           <Source name={entry.doctrine} place={`${t.doctrine} · ${entry.locus}`} />

@@ -13,7 +13,7 @@ const BasisSheet = ({ item, children, ...props }) => {
     <Sheet isParchment label={useStrings(basisStrings).basis} testID="basis-card" {...props}>
       {children}
       {item.basis.map((entry, index) => (
-        <BasisEntry key={index} entry={entry} />
+        <BasisEntry key={index} itemId={item.id} entry={entry} />
       ))}
       <Button
         isInBar

@@ -1,8 +1,8 @@
-import { catalogue } from '../../../src/bank/generated/content';
+import { laws } from '../../../src/bank/generated/laws.json';
 import { citationReader, cites } from '../../../src/domain/citations';
 import { searchable, wordMatcher } from '../../../src/domain/search';
 
-const readCitation = citationReader(catalogue.laws);
+const readCitation = citationReader(laws);
 
 test.each([
   ['HMK 345', '6100', '345'],
