@@ -41,6 +41,55 @@
   item: 7c4e1066554b61c6
   readBy: model-audit-a4
   readOn: 2027-01-09
+08-137:
+  articles:
+    6100/353: 6aebfb5e29f4bfaf
+    6100/355: 6b93f867e0bd8b49
+    6100/4: d35f1f3ea835f534
+    6100/1: 1f52ee840f75b523
+  sheet: 3807f822efa8f2e0
+  solvedBy: [model-r12]
+  item: 10b7ed733dce124f
+  readBy: model-r12
+  readOn: 2027-01-09
+08-138:
+  articles:
+    6100/349: 09cc17818ac2abb5
+    6100/345: 4776dc15e58d5a3b
+  sheet: 2e1be75fd32f616a
+  solvedBy: [model-r12]
+  item: e549ef48bf4c82ee
+  readBy: model-r12
+  readOn: 2027-01-09
+08-139:
+  articles:
+    6100/362: cbe6fe3909130351
+    6100/4: d35f1f3ea835f534
+    6100/382: 1a91010e30567043
+  amended:
+    6100/362: 2026-07-16
+  sheet: b5bd868ada9c10ef
+  solvedBy: [model-r12]
+  fault: 'label: no fact in the stem changes the answer; it is the list in 362/1 with a name in front, so a rule.'
+08-140:
+  articles:
+    6100/363: f4729c33593364af
+  sheet: e06d5d2e068f126b
+  solvedBy: [model-r12]
+  item: e9291e5bf00c5d3a
+  readBy: model-r12
+  readOn: 2027-01-09
+08-141:
+  articles:
+    6100/380: 82297338bb5efce1
+    6100/375: fd5266df1f259b3a
+    6100/377: e3d828c12912c86d
+    2004/39: 3aa41a7f249bd56f
+  sheet: 69bfca9f77fdb75c
+  solvedBy: [model-r12]
+  item: 4e9b7f8de3256219
+  readBy: model-r12
+  readOn: 2027-01-09
 08-d29:
   articles:
     6100/345: 4776dc15e58d5a3b

@@ -35,6 +35,38 @@
   item: 7aa897cbbbf23521
   readBy: model-12a
   readOn: 2027-01-08
+08-129:
+  articles:
+    6100/312: 3f5f837bbfee6f03
+  sheet: 44179070954605f1
+  solvedBy: [model-r12]
+  item: e051b143a2041326
+  readBy: model-r12
+  readOn: 2027-01-09
+08-130:
+  articles:
+    6100/315: 4479acecf4b48dd5
+  sheet: 652247236fa0a261
+  solvedBy: [model-r12]
+  fault: 'citation: the first step, that an agreement before the court is a sulh and not a waiver, rests on 313/1, which is uncited.'
+08-131:
+  articles:
+    6100/299: 0a4c9fa1f1761ca5
+    6100/298: 1cbe59d46664a3cc
+  sheet: c65410f063b6f4b6
+  solvedBy: [model-r12]
+  item: 4b145fe34678df97
+  readBy: model-r12
+  readOn: 2027-01-09
+08-132:
+  articles:
+    6100/306: effc17c82f7649ea
+    6100/305: 350904b31f813b40
+  sheet: ef99d3ca616ccaa8
+  solvedBy: [model-r12]
+  item: f03664c02f5833cc
+  readBy: model-r12
+  readOn: 2027-01-09
 08-d23:
   articles:
     6100/294: a4d428d35cdbe309

@@ -23,6 +23,34 @@
   item: c5d2e43ade1ec15b
   readBy: model-12a
   readOn: 2027-01-08
+08-142:
+  articles:
+    6325/18/A: bbd957a53d91034d
+    6325/18/B: 6ab5f05d2e152b78
+  amended:
+    6325/18/A: 2024-11-07
+    6325/18/B: 2024-11-07
+  sheet: '4567e58206314221'
+  solvedBy: [model-r12]
+  fault: 'misleading: a why states the sanction for every absent party, though it is not applied against a consumer (TKHK 73/A/2); the both-absent rule of 18/A/11, which the facts steer around, is never named.'
+08-143:
+  articles:
+    6325/5: 04c6e85287a9c80a
+  sheet: 41bc54bb7a8c1d2a
+  solvedBy: [model-r12]
+  fault: 'language: in item I the misplaced "görüşmelerde" says that the materials were used in the talks, blurring where the admission was made.'
+08-144:
+  articles:
+    6100/422: 8e98f8d23499a7b0
+    6100/408: 0024383d7b0dda66
+    6100/413: 29624a834887ea96
+    6100/415: 29bd4550f134469f
+    6100/427: 13aad40f958c0c28
+  sheet: b29671c0f6f96c5a
+  solvedBy: [model-r12]
+  item: 83f9dd972b76788e
+  readBy: model-r12
+  readOn: 2027-01-09
 08-d34:
   articles:
     6325/18/A: bbd957a53d91034d

@@ -66,6 +66,63 @@
   item: bd161e66566eaf44
   readBy: model-12a
   readOn: 2027-01-08
+08-123:
+  articles:
+    6100/225: 1de2cdd2aec1ab32
+    6100/226: 1cb305632b2d9bf4
+    6100/187: d9fac1b8d3fadc49
+    4721/184: fc0b5c4f2497a6c8
+    6098/237: 6e5487038e040189
+  sheet: d0c5e8629eb3e14b
+  solvedBy: [model-r12]
+  item: 0a86df903509dfe7
+  readBy: model-r12
+  readOn: 2027-01-09
+08-124:
+  articles:
+    6100/281: ef90ae8cf6c36f1a
+    6100/92: f1eafc8ec71a2a90
+  sheet: 1a321ea303bda574
+  solvedBy: [model-r12]
+  item: 004d9990f69a4fab
+  readBy: model-r12
+  readOn: 2027-01-09
+08-125:
+  articles:
+    6100/291: 6bb1eb8bbfdf4cea
+    6100/190: 044a9d231b4d12e7
+  sheet: 2da2f1c9efbe3259
+  solvedBy: [model-r12]
+  item: 9212a37b7593a220
+  readBy: model-r12
+  readOn: 2027-01-09
+08-126:
+  articles:
+    6100/286: 5d06a72bc474d608
+    6100/285: 7ff7fc4be3843439
+  sheet: cc2424922fb3cba7
+  solvedBy: [model-r12]
+  item: 947a475e635c4604
+  readBy: model-r12
+  readOn: 2027-01-09
+08-127:
+  articles:
+    6100/266: 954528e153e08e46
+    6100/267: 8358a57ddcf34338
+    6100/268: cba42c7d9e9d4ef3
+  sheet: 919458e03c702401
+  solvedBy: [model-r12]
+  item: 69906c9669df20db
+  readBy: model-r12
+  readOn: 2027-01-09
+08-128:
+  articles:
+    6100/292: 17cbbe72221cb2dd
+  sheet: 964c33fbde90339f
+  solvedBy: [model-r12]
+  item: e295c23b0943d44b
+  readBy: model-r12
+  readOn: 2027-01-09
 08-d20:
   articles:
     6100/281: ef90ae8cf6c36f1a

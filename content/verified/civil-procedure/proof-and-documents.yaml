@@ -60,6 +60,57 @@
   item: 3791f8c8a38a9296
   readBy: model-12a
   readOn: 2027-01-08
+08-117:
+  articles:
+    6100/201: 10b639d529210d45
+    6100/203: 4ea0ddf2eaba8e40
+  sheet: b56fa47fa3ef1ddb
+  solvedBy: [model-r12]
+  item: b2b175713ee19a6a
+  readBy: model-r12
+  readOn: 2027-01-09
+08-118:
+  articles:
+    6100/220: 997dbb4c2baf147f
+    6100/221: 5029a6b535e37279
+  sheet: 931322f35b502b34
+  solvedBy: [model-r12]
+  fault: 'language: "Belgenin içeriğinde ... beyanını" reads as a statement inside the document; 220/3 concerns a statement about its content.'
+08-119:
+  articles:
+    6100/211: a871b6c168dd22eb
+    6100/208: 5e73aa28d45ceca6
+  sheet: f8cd67488697f958
+  solvedBy: [model-r12]
+  item: 6d31220a0e6e57f0
+  readBy: model-r12
+  readOn: 2027-01-09
+08-120:
+  articles:
+    6100/214: b5da39b5f092f1cf
+  sheet: a7a6de8c87bfbb3c
+  solvedBy: [model-r12]
+  item: a9479153a83ddd33
+  readBy: model-r12
+  readOn: 2027-01-09
+08-121:
+  articles:
+    6100/205: c2d44e7a257c9cfe
+    6100/199: 3e7658ecf62b3d4a
+    6100/210: 94a18c11c70fe0dd
+    6100/219: a1d43beeb3ce52e8
+  sheet: 64aa5b0aa9978049
+  solvedBy: [model-r12]
+  fault: 'language: "davalının ... taşıdığını söylediği" reads, like the clause beside it, as the defendant admitting the signature; it is meant as the claim of the plaintiff.'
+08-122:
+  articles:
+    6100/191: b0c5f3d8f51b8ddf
+    6100/190: 044a9d231b4d12e7
+  sheet: 202deb21f8ffeef4
+  solvedBy: [model-r12]
+  item: c8a0ab4805b5ab8d
+  readBy: model-r12
+  readOn: 2027-01-09
 08-d19:
   articles:
     6100/208: 5e73aa28d45ceca6

@@ -38,6 +38,48 @@
   item: b5bc0543b348f457
   readBy: model-12a
   readOn: 2027-01-08
+08-133:
+  articles:
+    6100/319: 6e42b4a18b74ee15
+    6100/316: a48a96b6f218010b
+    6100/317: 007232eb19442d9e
+    6100/141: 87d2c97bea84103e
+    6100/322: 0fbfaba69221f6dd
+  sheet: 8607d048c1b8b8c3
+  solvedBy: [model-r12]
+  item: 1f0ebb8ffa3e28d6
+  readBy: model-r12
+  readOn: 2027-01-09
+08-134:
+  articles:
+    6100/388: 956cef88237612bc
+    6100/383: 2c6bfc0211c29cfd
+    6100/384: 96c01da5bafbd070
+    6100/385: 06ef4b8dfee3d6f2
+    6100/387: 512d8d9544defd44
+  sheet: 033bfd49514b7929
+  solvedBy: [model-r12]
+  item: 6dbab586fd143096
+  readBy: model-r12
+  readOn: 2027-01-09
+08-135:
+  articles:
+    6100/392: 3491ab010731282a
+    6100/389: 1f52c77c16f1980a
+    6100/390: 369bc44c010ec777
+  sheet: ececfe60dec68afd
+  solvedBy: [model-r12]
+  item: fa2e53eb736e7d84
+  readBy: model-r12
+  readOn: 2027-01-09
+08-136:
+  articles:
+    6100/401: facf0c7f7ef53c07
+  sheet: b49d63f80c121116
+  solvedBy: [model-r12]
+  item: 1f138128cc26d4ae
+  readBy: model-r12
+  readOn: 2027-01-09
 08-d25:
   articles:
     6100/393: cf266721c074c0ef

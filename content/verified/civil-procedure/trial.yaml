@@ -58,6 +58,62 @@
   item: 6f2a9fb33d2da4ff
   readBy: model-e3
   readOn: 2027-01-08
+08-111:
+  articles:
+    6100/177: c26a7e3cea2f8c10
+  sheet: d3a38eeae0c2e2a1
+  solvedBy: [model-r12]
+  item: 96a508469f179e81
+  readBy: model-r12
+  readOn: 2027-01-09
+08-112:
+  articles:
+    6100/186: 13b653113264f260
+  sheet: 4c1c9307d9ad5992
+  solvedBy: [model-r12]
+  item: 4151081d8afe5da6
+  readBy: model-r12
+  readOn: 2027-01-09
+08-113:
+  articles:
+    6100/151: 81edef1106ebfaee
+    6100/153: 11a47c88ea3e88b2
+    6100/79: b709c000c2927d82
+  sheet: 178b1b5e8435625f
+  solvedBy: [model-r12]
+  item: 780ae6219ec4066b
+  readBy: model-r12
+  readOn: 2027-01-09
+08-114:
+  articles:
+    6100/171: 617da8c5b93bcb0d
+  sheet: 403f08214945b283
+  solvedBy: [model-r12]
+  item: 5329df0369a3b1e7
+  readBy: model-r12
+  readOn: 2027-01-09
+08-115:
+  articles:
+    6100/149: 3d2d52e3ce34119b
+    6100/154: f4842a9120b267e7
+    6100/174: ff9f19f04de20b7c
+  amended:
+    6100/149: 2026-07-16
+  sheet: 2f295baeb351bc3e
+  solvedBy: [model-r12]
+  item: d99fea5f08dabee7
+  readBy: model-r12
+  readOn: 2027-01-09
+08-116:
+  articles:
+    6100/164: bb96e4763ea0ef54
+    6100/163: 87a76cab52209517
+    6100/165: b923a45b8256034b
+  sheet: 886f1af968ecb63a
+  solvedBy: [model-r12]
+  item: ec44546718a0b9de
+  readBy: model-r12
+  readOn: 2027-01-09
 08-d15:
   articles:
     6100/150: 70c118cff6f48b7d
