@@ -309,7 +309,7 @@ questions:
       **yanlıştır**?
     options:
       - text: Suçun mağduru, on beş yaşını bitirmiş çocuktur.
-        why: Reşit olmayanla cinsel ilişki hükmü on beş yaşını bitirmiş çocukları korur; mağdur daha küçükse çocukların cinsel istismarı hükümleri uygulanır.
+        why: Reşit olmayanla cinsel ilişki hükmü on beş yaşını bitirmiş çocukları korur; mağdur daha küçükse ya da fiilin hukuki anlam ve sonuçlarını algılama yeteneği gelişmemişse çocukların cinsel istismarı hükümleri uygulanır.
       - text: Suçun temel şekli resen soruşturulur.
         correct: true
       - text: Fail ile mağdur arasında evlenme yasağı varsa şikâyet aranmaz.

@@ -354,7 +354,7 @@ questions:
       - law: '5237'
         article: '160'
         text: >-
-          Sahibinin kaybettiği ya da yanlışlıkla eline geçen eşyayı geri vermeyen, yetkililere de bildirmeyen ve onun
+          Hata sonucu eline geçen ya da sahibince kaybedilmiş eşyayı geri vermeyen, yetkililere de bildirmeyen ve onun
           üzerinde malik gibi tasarruf eden kişi şikâyet üzerine cezalandırılır.
       - law: '5237'
         article: '141'

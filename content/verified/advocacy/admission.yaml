@@ -53,6 +53,45 @@
   item: 4763f1b0759f6807
   readBy: model-e5
   readOn: 2027-01-08
+15-082:
+  articles:
+    1136/16: 5da4eab841276be0
+  amended:
+    1136/16: 2024-11-14
+  sheet: 21967df857bd86d2
+  solvedBy: [model-r15]
+  item: 0cd86fd0f6a6c60d
+  readBy: model-r15
+  readOn: 2027-01-09
+15-083:
+  articles:
+    1136/4: b9de48c7e0baa35a
+  sheet: 7a126c4a3a9cba7a
+  solvedBy: [model-r15]
+  item: 71eb775f27febfbf
+  readBy: model-r15
+  readOn: 2027-01-09
+15-084:
+  articles:
+    1136/23: c956cd699b092d56
+    1136/15: 44e7116455ea1d91
+    1136/25: c4d89b6075b9fea5
+  sheet: 541d8603d12335ef
+  solvedBy: [model-r15]
+  item: 5edb733c3efc8b82
+  readBy: model-r15
+  readOn: 2027-01-09
+15-085:
+  articles:
+    1136/74: 77085b85a17f909c
+    1136/5: c46f702d951ee1b7
+    1136/72: d1b670bd43ce0b1b
+    1136/73: 0c0e49e1ce0957e5
+  sheet: 0e312912048d6569
+  solvedBy: [model-r15]
+  item: 0578a2c02639d6ed
+  readBy: model-r15
+  readOn: 2027-01-09
 15-d01:
   articles:
     1136/15: 44e7116455ea1d91

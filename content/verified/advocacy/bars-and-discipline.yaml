@@ -43,6 +43,39 @@
   item: 106e8eec3ed08a05
   readBy: model-audit-a6
   readOn: 2027-01-09
+15-093:
+  articles:
+    1136/159: d9b11906da7015cc
+  amended:
+    1136/159: 2025-12-24
+  sheet: b78d7f3d601811b6
+  solvedBy: [model-r15]
+  fault: 'misleading: the explanation and basis say that the longer criminal period applies to an act that is also a crime, without the one-year limit in 159/3 where the board awaits the prosecution.'
+15-094:
+  articles:
+    1136/139: c666e97dc11b3392
+    1136/141: ed5a423c9eedb466
+  sheet: 8539cae70e1868c2
+  solvedBy: [model-r15]
+  item: 2c9f3956fd1371f5
+  readBy: model-r15
+  readOn: 2027-01-09
+15-095:
+  articles:
+    1136/81: 145b3677e35ce437
+    1136/95: 9ef48db46807990c
+  sheet: eb75b94fd29a9a66
+  solvedBy: [model-r15]
+  fault: 'citation: the deciding article, 95/2, is not first; the list in 81 is open-ended and does not settle the key.'
+15-096:
+  articles:
+    1136/140: a05ae12b90761c9d
+    1136/153: 563e7120a6e6b638
+  sheet: a096b11d08ceed05
+  solvedBy: [model-r15]
+  item: 85bcf46f820e5d00
+  readBy: model-r15
+  readOn: 2027-01-09
 15-d08:
   articles:
     1136/157: cbb831f039fab8e3

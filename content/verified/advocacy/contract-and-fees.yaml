@@ -24,6 +24,31 @@
   item: b34126391874f13e
   readBy: model-19a
   readOn: 2027-01-08
+15-090:
+  articles:
+    1136/165: 18fd50a1c1768a40
+  sheet: 74e2e8d31c287c36
+  solvedBy: [model-r15]
+  item: b2979217a3276d1f
+  readBy: model-r15
+  readOn: 2027-01-09
+15-091:
+  articles:
+    1136/171: 228dbf982580c700
+    1136/173: 07079e80619359be
+  sheet: acc222e8be9064d1
+  solvedBy: [model-r15]
+  item: 63018c28fd5ea5c1
+  readBy: model-r15
+  readOn: 2027-01-09
+15-092:
+  articles:
+    1136/179: eb8d67a55bb4a8e6
+  sheet: 9c40ea5d04066558
+  solvedBy: [model-r15]
+  item: 781ba677d3d106b5
+  readBy: model-r15
+  readOn: 2027-01-09
 15-d07:
   articles:
     1136/172: f5794c7980a019a8

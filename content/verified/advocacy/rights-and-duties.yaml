@@ -59,6 +59,43 @@
   item: ba1ce1a97bd8b3da
   readBy: model-19a
   readOn: 2027-01-08
+15-086:
+  articles:
+    1136/59: 22ac5638a621ccc6
+    1136/60: 9aeb3b97d78e15b7
+  amended:
+    1136/59: 2025-12-24
+  sheet: 2804dcddcd4818ff
+  solvedBy: [model-r15]
+  item: f7cb546840e7bedc
+  readBy: model-r15
+  readOn: 2027-01-09
+15-087:
+  articles:
+    1136/56: a4da3c660c97524d
+  sheet: 2d3d46dc3a32601b
+  solvedBy: [model-r15]
+  item: 312879cfe4244329
+  readBy: model-r15
+  readOn: 2027-01-09
+15-088:
+  articles:
+    1136/35: ee3199c2885c78b9
+    1136/63: d94bf60b13a4a043
+  sheet: cd09191cd45d9f8f
+  solvedBy: [model-r15]
+  item: 08d9ba90635be8ec
+  readBy: model-r15
+  readOn: 2027-01-09
+15-089:
+  articles:
+    1136/43: 93d5b67a9b385c16
+    1136/55: 54b306fb473c296e
+  sheet: c2064aed32d357f8
+  solvedBy: [model-r15]
+  item: c3e08e3dc3be1b7d
+  readBy: model-r15
+  readOn: 2027-01-09
 15-d04:
   articles:
     1136/39: f771059a8bd6d855

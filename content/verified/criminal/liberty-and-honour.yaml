@@ -39,6 +39,44 @@
   item: aa951e10e2f3cdcc
   readBy: model-15a
   readOn: 2027-01-08
+10-096:
+  articles:
+    5237/129: 0cc7014b0ec57a52
+    5237/128: 25c02fd9f5491392
+  sheet: a67a322876790457
+  solvedBy: [model-r15]
+  item: a4de4ed2dff14775
+  readBy: model-r15
+  readOn: 2027-01-09
+10-097:
+  articles:
+    5237/131: 4061f02dd60bcf29
+    5237/130: 14a05cd7785e8382
+  sheet: 6f286531a7b7f243
+  solvedBy: [model-r15]
+  item: 075e837534bea034
+  readBy: model-r15
+  readOn: 2027-01-09
+10-098:
+  articles:
+    5237/139: 6da9208d345bd9f2
+    5237/136: 75e98b2416b26062
+    5237/132: c22d19b49b903611
+    5237/133: c50a9219468cead2
+    5237/134: 4ddff3f2aa8a6988
+    5237/123: daedb5df94e304c8
+  sheet: 79045d032f3dfeb1
+  solvedBy: [model-r15]
+  item: 30792810f4b1547c
+  readBy: model-r15
+  readOn: 2027-01-09
+10-099:
+  articles:
+    5237/104: 3ea83bbfff6671a2
+    5237/103: 9d3279c70718243e
+  sheet: dff915578379c071
+  solvedBy: [model-r15]
+  fault: 'misleading: a why divides articles 103 and 104 by age alone; 103/1 (a) also covers those over fifteen who cannot grasp the meaning of the act.'
 10-q19:
   articles:
     5237/102: 78d8a29ded88fb21

@@ -34,6 +34,41 @@
   item: 95e3985576ec2eac
   readBy: model-15a
   readOn: 2027-01-08
+10-092:
+  articles:
+    5237/85: 180dede096a7b922
+    5237/87: 7fba589356269e78
+  amended:
+    5237/87: 2025-06-04
+  sheet: 7ba8976ecf13b70c
+  solvedBy: [model-r15]
+  fault: 'language: the option ending "ölüme neden olmadan" reads as "without causing death", and nobody would pick intentional wounding for a forgotten wire.'
+10-093:
+  articles:
+    5237/97: db1df57e33de04cd
+    5237/98: b4e69a791cb7ab61
+  sheet: d65a37d81c125989
+  solvedBy: [model-r15]
+  item: 9ed52aec9e770acd
+  readBy: model-r15
+  readOn: 2027-01-09
+10-094:
+  articles:
+    5237/99: 03a0ea4589b86df8
+    5237/100: 46c1a0eaa510ae9f
+  sheet: 99dc0911e199eba1
+  solvedBy: [model-r15]
+  fault: 'misleading: the explanation states the twenty-week limit of 99/6 without its conditions, a specialist physician and a hospital.'
+10-095:
+  articles:
+    5237/93: 70d53b85d060dea3
+    5237/92: 927e6d411832c338
+    5237/91: 07da7f8685b8db0c
+  sheet: d63fa87cf2488d24
+  solvedBy: [model-r15]
+  item: 5877ae23bcb392ba
+  readBy: model-r15
+  readOn: 2027-01-09
 10-q17:
   articles:
     5237/82: b14c3272cfff2513

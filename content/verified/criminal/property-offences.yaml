@@ -45,6 +45,59 @@
   item: 9735dcd75a71df01
   readBy: model-15a
   readOn: 2027-01-08
+10-100:
+  articles:
+    5237/150: 0b7f167115be3143
+    5237/144: e1b158368e9d2e3e
+    5237/159: 728de6658d2b98d4
+  sheet: c2b45028feebc523
+  solvedBy: [model-r15]
+  item: 4d4e5c256f645527
+  readBy: model-r15
+  readOn: 2027-01-09
+10-101:
+  articles:
+    5237/146: ee48f7e0b9e5b2c5
+    5237/143: 5c9a622201f350c0
+    5237/141: 672ebab247d275d7
+    5237/6: 82378c13bb74caab
+  sheet: 3d685f616db26d27
+  solvedBy: [model-r15]
+  item: aacf3d4ceed73733
+  readBy: model-r15
+  readOn: 2027-01-09
+10-102:
+  articles:
+    5237/158: d292aa82b6c64004
+    5237/245: 6001ca83f3e7aa4e
+  amended:
+    5237/158: 2026-07-16
+  sheet: 2f9f0b4bd4e102c7
+  solvedBy: [model-r15]
+  item: cd33d918a9d8be40
+  readBy: model-r15
+  readOn: 2027-01-09
+10-103:
+  articles:
+    5237/160: 279d9b1940ffa07a
+    5237/141: 672ebab247d275d7
+    5237/155: 28bfe7073bcf8257
+    5237/157: 1f7c5e8af20f63ea
+    5237/165: 8550a38a94e3e8fb
+  amended:
+    5237/155: 2025-12-24
+  sheet: 348304dbf8551783
+  solvedBy: [model-r15]
+  fault: 'language: the deciding basis text reads as if the thing came by mistake into the hands of its owner, and drops the term "hata sonucu".'
+10-104:
+  articles:
+    5237/163: dc022a85fde937b0
+    5237/168: 6ff6f7956468cb75
+  sheet: 5b003be5eced396b
+  solvedBy: [model-r15]
+  item: 8f3862ea097ea774
+  readBy: model-r15
+  readOn: 2027-01-09
 10-q21:
   articles:
     5237/141: 672ebab247d275d7

@@ -48,6 +48,46 @@
   item: 7876318072a48c52
   readBy: model-e4
   readOn: 2027-01-08
+10-105:
+  articles:
+    5237/170: b715b6ef143939e8
+  amended:
+    5237/170: 2025-12-24
+  sheet: cb4ddbda3e981096
+  solvedBy: [model-r15]
+  item: aa01fdeb04e74835
+  readBy: model-r15
+  readOn: 2027-01-09
+10-106:
+  articles:
+    5237/207: 372bbc864550c463
+    5237/204: d939bdc9777c7aa2
+    5237/208: a88fe5d8f5ac1259
+  sheet: ec83c28234dd3eab
+  solvedBy: [model-r15]
+  item: e9be2594ac60d0e8
+  readBy: model-r15
+  readOn: 2027-01-09
+10-107:
+  articles:
+    5237/245: 6001ca83f3e7aa4e
+    5237/168: 6ff6f7956468cb75
+  sheet: 4bfeb8d4198dc4ea
+  solvedBy: [model-r15]
+  item: 88701e86986cc65c
+  readBy: model-r15
+  readOn: 2027-01-09
+10-108:
+  articles:
+    5237/273: a9a7cc889299a38b
+    5237/272: 71527ff92ae1c777
+    5237/274: 7e49f48e53584333
+    5237/275: c0deabcdb73899c9
+  sheet: d7e71f04384f986f
+  solvedBy: [model-r15]
+  item: 7f8f726c3ae4da20
+  readBy: model-r15
+  readOn: 2027-01-09
 10-q23:
   articles:
     5237/247: e04fb39fd29b5a6b
