@@ -62,6 +62,32 @@
   item: 87f267855beeea15
   readBy: model-18b
   readOn: 2027-01-08
+14-025:
+  articles:
+    213/103: c7a2d2d4c2136ebf
+    213/101: 2ad76320995d0772
+  sheet: fb3bb02a1200b533
+  solvedBy: [model-r18]
+  fault: 'misleading: a why says service at the registered residence is tried before public notice, as if notice followed a failed try; under VUK 102/5 a second try and a note on the door follow.'
+14-026:
+  articles:
+    213/112: efa8cb494711f499
+  amended:
+    213/112: 2024-07-28
+  sheet: 0472a01d67f2969f
+  solvedBy: [model-r18]
+  item: 094dec25ce6995b0
+  readBy: model-r18
+  readOn: 2027-01-09
+14-027:
+  articles:
+    213/28: 085283c8f4beabef
+    213/25: 3daf38e67682de0d
+  sheet: 11959d5d170ca117
+  solvedBy: [model-r18]
+  item: 5e256c2b7458e132
+  readBy: model-r18
+  readOn: 2027-01-09
 14-d03:
   articles:
     213/107/A: b32af74223d3c176

@@ -32,6 +32,39 @@
   item: 60f8a1d14aadc69e
   readBy: model-18a
   readOn: 2027-01-08
+14-028:
+  articles:
+    213/138: fcb62dc5b3a50f6e
+    213/135: ffa18c816b583d2d
+    213/139: d3ce15da33c208e6
+    213/140: 5d65145334799160
+    213/114: 86a41463ed4caada
+  sheet: ccd0bf214820280a
+  solvedBy: [model-r18]
+  item: b1d43c69b2270db1
+  readBy: model-r18
+  readOn: 2027-01-09
+14-029:
+  articles:
+    213/129: d017bce694f24318
+    213/128: 431270b0a32e7246
+    213/130: b00f1414f4965a5b
+    213/131: 87c424ae12a6f0e2
+  amended:
+    213/131: 2025-07-20
+  sheet: bd52f6e8a4de8d6a
+  solvedBy: [model-r18]
+  fault: 'language: the facts repeat the wording of the test in VUK 131/2 almost word for word.'
+14-030:
+  articles:
+    213/168: ac1204d14c655c5d
+    213/157: d7c34224939229b2
+    213/18: 3aa4ef59f5b82971
+  sheet: 4211335aceeb290b
+  solvedBy: [model-r18]
+  item: 475b15b97ae238d9
+  readBy: model-r18
+  readOn: 2027-01-09
 14-d06:
   articles:
     213/168: ac1204d14c655c5d

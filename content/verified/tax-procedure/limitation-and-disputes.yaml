@@ -25,6 +25,38 @@
   item: 2fe8aa2f55ffa968
   readBy: model-18a
   readOn: 2027-01-08
+14-034:
+  articles:
+    213/Ek 7: 1bc6ea998315ccc9
+    213/Ek 1: b2ada1cd2f39603b
+    2577/7: 9e0151d649d9c94f
+  amended:
+    213/Ek 7: 2024-07-28
+    213/Ek 1: 2024-07-28
+  sheet: e6b05cd6b246fc0a
+  solvedBy: [model-r18]
+  item: ff88363a75e99621
+  readBy: model-r18
+  readOn: 2027-01-09
+14-035:
+  articles:
+    213/125: 3417f4961676418d
+    213/117: 245724e83be95c23
+    213/120: 4afe3e799ec00d65
+    213/126: b9462de0fdf1855c
+    213/114: 86a41463ed4caada
+  sheet: 5898b0893efcf141
+  solvedBy: [model-r18]
+  item: 7bbbac21c0cd0da3
+  readBy: model-r18
+  readOn: 2027-01-09
+14-036:
+  articles:
+    213/378: 59fdb61a0ec5787b
+    213/377: 14559fa3cf50caa2
+  sheet: b7f3562d713cb2a1
+  solvedBy: [model-r18]
+  fault: 'citation: the stem and explanation rely on the ihtirazi kayıt exception, which is in neither cited article; İYUK 27/4 is uncited.'
 14-d13:
   articles:
     213/114: 86a41463ed4caada

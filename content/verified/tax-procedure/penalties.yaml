@@ -34,6 +34,39 @@
   item: 9324303a5c2f17a2
   readBy: model-e1
   readOn: 2027-01-08
+14-031:
+  articles:
+    213/336: 624875b2dec2625a
+    213/353: 4d19e34dbb400ac7
+    213/337: 74eb50048c2caedd
+  amended:
+    213/353: 2024-07-28
+  sheet: 61dd582c9eb2563f
+  solvedBy: [model-r18]
+  item: eab1ea95a587170b
+  readBy: model-r18
+  readOn: 2027-01-09
+14-032:
+  articles:
+    213/376: c9101c8599053e68
+  amended:
+    213/376: 2024-07-28
+  sheet: 98ff45e78ea942e6
+  solvedBy: [model-r18]
+  fault: 'misleading: the halving is taught without the higher reduction for small irregularity fines in VUK Ek 1/1, which the facts steer around and nothing names or cites.'
+14-033:
+  articles:
+    213/374: a9a45d7b97a03a14
+    213/352: cb60d1f1ceb3797f
+    213/353: 4d19e34dbb400ac7
+  amended:
+    213/352: 2024-07-28
+    213/353: 2024-07-28
+  sheet: e3dbe20db0be009d
+  solvedBy: [model-r18]
+  item: 436ef8608bb5311b
+  readBy: model-r18
+  readOn: 2027-01-09
 14-d10:
   articles:
     213/371: 626b372ca8dbdc71

@@ -37,6 +37,31 @@
   item: aae3abec9e326021
   readBy: model-e1
   readOn: 2027-01-08
+14-022:
+  articles:
+    213/17: c1187f75ed810cfc
+  sheet: 19fe311b4050e44c
+  solvedBy: [model-r18]
+  item: f5199a7c4e50bd62
+  readBy: model-r18
+  readOn: 2027-01-09
+14-023:
+  articles:
+    213/5: e72694b1890e3e52
+  sheet: 016ca5fb04822e96
+  solvedBy: [model-r18]
+  item: 17c245460351cdf6
+  readBy: model-r18
+  readOn: 2027-01-09
+14-024:
+  articles:
+    213/16: ee5fdb109027db7b
+    193/92: ff24a7d63a4cd1d6
+  sheet: 2e1247b04fa6aa47
+  solvedBy: [model-r18]
+  item: d2644b4c6475f6d8
+  readBy: model-r18
+  readOn: 2027-01-09
 14-d01:
   articles:
     213/16: ee5fdb109027db7b

@@ -31,6 +31,32 @@
   item: 37255b23bbc7fdaa
   readBy: model-18a
   readOn: 2027-01-08
+13-034:
+  articles:
+    6183/18: 4df685fdd36bd63d
+    6183/13: 1c7a60d5303ddcd2
+  sheet: 36e781cef25af756
+  solvedBy: [model-r18]
+  item: f50d39d0cfb290e0
+  readBy: model-r18
+  readOn: 2027-01-09
+13-035:
+  articles:
+    6183/48: c1b3c4992fa2617c
+  amended:
+    6183/48: 2026-05-21
+  sheet: 9768d2d67ffcb79e
+  solvedBy: [model-r18]
+  item: dc8b52c1b0561dc9
+  readBy: model-r18
+  readOn: 2027-01-09
+13-036:
+  articles:
+    6183/Mükerrer 35: ca5da56588fdfe00
+    6183/35: 7918e1d15e53366e
+  sheet: 337d60a75f487458
+  solvedBy: [model-r18]
+  fault: 'citation: that the shareholder is not liable, and why the paid-up capital matters, rests on TTK 329/2, which is uncited.'
 13-d04:
   articles:
     6183/58: 1830a1105628ba59

@@ -67,6 +67,47 @@
   item: 1a8324120b499a68
   readBy: model-e1
   readOn: 2027-01-08
+13-025:
+  articles:
+    193/Mükerrer 80: f6d38b4b82ad64b7
+  sheet: baec928546babe26
+  solvedBy: [model-r18]
+  item: 29a2fdc60b53c593
+  readBy: model-r18
+  readOn: 2027-01-09
+13-026:
+  articles:
+    193/41: 668b81b0b4cce1e8
+    193/40: 64248dedf5a31406
+  amended:
+    193/41: 2026-04-02
+    193/40: 2026-04-22
+  sheet: b5560168f82eec90
+  solvedBy: [model-r18]
+  item: de54f0f20cd877e8
+  readBy: model-r18
+  readOn: 2027-01-09
+13-027:
+  articles:
+    193/75: 0014cdcbb982b5a9
+    193/37: a77b2949da5acd8c
+  sheet: 4d3d3b377291340e
+  solvedBy: [model-r18]
+  fault: 'citation: GVK 37/3 decides the key but is cited after GVK 75.'
+13-028:
+  articles:
+    5520/3: 948c0552011a575c
+  sheet: f7f7ab1c7196dd37
+  solvedBy: [model-r18]
+  item: cb07af22b7fed597
+  readBy: model-r18
+  readOn: 2027-01-09
+13-029:
+  articles:
+    5520/13: 28dd9852312ee93a
+  sheet: d833e277d6057dff
+  solvedBy: [model-r18]
+  fault: 'misleading: the basis states the rule without the Treasury-loss condition of KVK 13/7, which the stem steers around and nothing explains.'
 13-d01:
   articles:
     193/92: ff24a7d63a4cd1d6

@@ -33,6 +33,30 @@
   item: dbea4231cc27b251
   readBy: model-18a
   readOn: 2027-01-08
+13-022:
+  articles:
+    213/2: d207069c18626d14
+    213/1: 7ba111ad1a45ce96
+  sheet: 04c5c06044f3f800
+  solvedBy: [model-r18]
+  fault: 'label: marked as a case, but the company and its purchases decide nothing; it asks which listed levy lies outside VUK.'
+13-023:
+  articles:
+    213/3: 64ae5492271c3a1a
+  sheet: 630417c1e63d50df
+  solvedBy: [model-r18]
+  item: 133231a88e19f778
+  readBy: model-r18
+  readOn: 2027-01-09
+13-024:
+  articles:
+    7338/3: a4fdae73dd223f26
+    7338/4: 91d290183eeda3ad
+    7338/2: 8bcaf3f55a747052
+    7338/1: b1ec620b7b0671c5
+  sheet: 6412065229b62907
+  solvedBy: [model-r18]
+  fault: 'misleading: the basis text puts the corporate-tax condition of VİVK 3 (a) on the association itself; it qualifies the bodies that the association owns or founds.'
 13-q01:
   articles:
     2709/73: b5de1f3dabfef3ae

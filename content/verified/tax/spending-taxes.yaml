@@ -25,6 +25,25 @@
   item: 2a6228e79a35efdf
   readBy: model-e1
   readOn: 2027-01-08
+13-030:
+  articles:
+    3065/3: 0f66719405af5740
+  sheet: abb95565c959c4b6
+  solvedBy: [model-r18]
+  item: 792605c13760975e
+  readBy: model-r18
+  readOn: 2027-01-09
+13-031:
+  articles:
+    488/3: 8b5431d41646cff6
+    488/5: 8b1f26d6b397399a
+    488/6: 099a62b51eebd22c
+    488/8: f3582ba4ad7bb1ba
+  sheet: 5efe32970b723489
+  solvedBy: [model-r18]
+  item: 5856eb5801aae7f7
+  readBy: model-r18
+  readOn: 2027-01-09
 13-q05:
   articles:
     3065/1: f9c48bd413cb9619

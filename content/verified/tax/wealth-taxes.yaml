@@ -24,6 +24,25 @@
   item: 99685487143d7301
   readBy: model-18a
   readOn: 2027-01-08
+13-032:
+  articles:
+    7338/19: 9ff4a1c783701670
+    7338/6: 7097182a26d6e6b3
+    7338/5: dbf840a6d155f282
+  sheet: f0a1a0f17dce4c6c
+  solvedBy: [model-r18]
+  item: d0e15aae4fd7ce86
+  readBy: model-r18
+  readOn: 2027-01-09
+13-033:
+  articles:
+    1319/13: 1794347fb8896f26
+    1319/12: c477ea478425ad07
+  sheet: 69e4dfd1ce49a871
+  solvedBy: [model-r18]
+  item: 3d4e8e3d0409ed72
+  readBy: model-r18
+  readOn: 2027-01-09
 13-d03:
   articles:
     7338/9: bcc640194b8bd70c
