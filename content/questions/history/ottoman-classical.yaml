@@ -213,9 +213,9 @@ questions:
       - text: Çift resmi – ispenç
         why: Çift resmi kural olarak Müslüman, ispenç gayrimüslim reayadan her yıl para olarak alınan olağan vergilerdir.
     explanation: >-
-      Veli'nin ürününden oran üzerinden verdiği pay, şer'î vergilerden sayılan öşürdür. Sefer gibi olağanüstü bir
-      ihtiyaç için padişahın emriyle hanelerden toplanan para ise örfi bir vergi olan avarızdır; avarız sonraki
-      dönemde düzenli bir vergiye dönüşmüştür.
+      Veli'nin ürününden sipahiye verdiği paya öşür denir; Osmanlı hukukçuları mirî arazide bu adla alınan şer'î vergiyi
+      nitelikçe harac-ı mukaseme saymıştır. Sefer gibi olağanüstü bir ihtiyaç için padişahın emriyle hanelerden toplanan
+      para ise örfi bir vergi olan avarızdır; avarız sonraki dönemde düzenli bir vergiye dönüşmüştür.
     basis:
       - doctrine: Osmanlı hukuk tarihi
         locus: Şer'î ve örfi vergiler

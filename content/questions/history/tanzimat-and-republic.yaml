@@ -238,7 +238,7 @@ questions:
           Aksi ispat edilmedikçe kişi borçsuz sayılır. Telef edilen malın miktarı çekişmeliyse zarar verenin sözü esas
           alınır; daha fazlasını ileri süren mal sahibi bunu ispat etmelidir.
       - doctrine: Mecelle-i Ahkâm-ı Adliye
-        locus: Küllî kaideler, delil, yemin ve ikrar (m. 76 ve 79)
+        locus: Küllî kaideler, delil, yemin ve ikrar
         text: Kural olarak iddia eden delil getirir, inkâr eden yemin eder. İkrarda bulunan kişi kabul ettiği borçtan sorumlu tutulur.
 
   - id: 17-034

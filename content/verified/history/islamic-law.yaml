@@ -28,6 +28,30 @@
   item: cc82a1ba01404513
   readBy: model-22a
   readOn: 2027-01-08
+17-025:
+  sheet: 4d9a914e1ed7c1e9
+  solvedBy: [model-r21]
+  item: 5acac9acdfff51c8
+  readBy: model-r21
+  readOn: 2027-01-09
+17-026:
+  sheet: a69ec43b7d2ac730
+  solvedBy: [model-r21]
+  item: af76956d5f16f76d
+  readBy: model-r21
+  readOn: 2027-01-09
+17-027:
+  sheet: 8ca578a8d3a63004
+  solvedBy: [model-r21]
+  item: daddd8dae2ee233b
+  readBy: model-r21
+  readOn: 2027-01-09
+17-028:
+  sheet: a57d712126d3e213
+  solvedBy: [model-r21]
+  item: 1e52b2db52da80d3
+  readBy: model-r21
+  readOn: 2027-01-09
 17-q03:
   item: 8092cde6e953d83b
   readBy: model-22b
