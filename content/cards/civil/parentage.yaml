@@ -91,6 +91,7 @@ cards:
       - { law: '4721', article: '290' }
       - { law: '4721', article: '291' }
   - id: 05-q16
+    contentVersion: 2
     kind: quick
     front: Küçüklerin evlat edinilmesi
     conditions:
@@ -98,7 +99,7 @@ cards:
       - Birlikte evlat edinecek eşler ya en az 5 yıldır evli ya da 30 yaşını doldurmuş olmalıdır.
       - Eşinin çocuğunu evlat edinecek kişi ya en az 2 yıldır evli ya da 30 yaşını doldurmuş olmalıdır.
       - Evli olmayan kişi ancak tek başına evlat edinebilir; bunun için 30 yaşını doldurmuş olmalıdır.
-      - Ayırt etme gücü varsa küçüğün, kanundaki istisnalar dışında da ana ve babasının rızası aranır.
+      - Kanundaki istisnalar dışında ana ve babanın rızası aranır; küçüğün ayırt etme gücü varsa onun da rızası gerekir.
     deadlines:
       - Evlat edinen, küçüğe 1 yıl bakmış ve onu eğitmiş olmalıdır.
       - Ana ve baba doğumu izleyen 6 haftada rıza veremez; ilk kez verilen rıza, tutanağa geçmesini izleyen 6 haftada geri alınabilir.

@@ -58,7 +58,9 @@
     4721/409: 2024-03-02
   sheet: 3101b6905c10a35a
   solvedBy: [model-r05]
-  fault: 'misleading: the explanation lets prodigality and a hearing suffice, dropping the need for continuous protection and care that 406 requires on these facts.'
+  item: 3838ed5ae5576f97
+  readBy: model-s05
+  readOn: 2027-01-09
 05-135:
   articles:
     4721/348: 8711ba7f26c17705

@@ -16,9 +16,7 @@
     4721/619: 9e86baddcd1b9113
   sheet: 8fc3a858cb9f7e2c
   solvedBy: [model-05a]
-  item: 9704d975d7b12316
-  readBy: model-05a
-  readOn: 2027-01-08
+  fault: 'citation: 619 is cited only for an aside in the explanation, whose "bir ay içinde" also names no start and reads as running from learning of the debts.'
 05-064:
   articles:
     4721/605: 1223228d3912fc09
@@ -27,9 +25,7 @@
     4721/618: e9e7a0b8e753ce9b
   sheet: cc913537ada4804c
   solvedBy: [model-05a]
-  item: a876849a435ba0fc
-  readBy: model-05b
-  readOn: 2027-01-08
+  fault: 'citation: 618 is cited only for an aside on a gift that the facts do not contain.'
 05-065:
   articles:
     4721/598: c38f9d2796277fa5
@@ -99,7 +95,9 @@
     4721/617: 7167820f290f6933
   sheet: b4efe288196ad606
   solvedBy: [model-r05]
-  fault: 'language: "payından önce" in a why, the explanation and the basis reads as "before his share" where "out of his share, first" is meant; "alacaklılar ödenir" is ungrammatical.'
+  item: 7c89d556c14b9b39
+  readBy: model-s05
+  readOn: 2027-01-09
 05-d32:
   articles:
     4721/606: d5e8e7129e02d316
@@ -124,9 +122,7 @@
 05-d35:
   articles:
     4721/639: 28a88b0b1a4e66e1
-  item: 92657b3f2109b4aa
-  readBy: model-c2
-  readOn: 2027-01-08
+  fault: 'language: the start of the one year reads as learning that both the heirship and the asset are with the defendant; 639 means that the claimant learns that he is himself an heir.'
 05-d36:
   articles:
     4721/596: b6b61f483c83a61b

@@ -14,18 +14,14 @@
     4721/499: 7e6e0a4268635d74
   sheet: eb98a5fcec946561
   solvedBy: [model-audit-a2]
-  item: ba3fd469022747f2
-  readBy: model-audit-a2
-  readOn: 2027-01-09
+  fault: 'language: "hangisi önce ölmüşse" in the text for 496 reads as whichever parent died first, though both died before the deceased and both shares pass down.'
 05-050:
   articles:
     4721/497: c833956e793c9245
     4721/499: 7e6e0a4268635d74
   sheet: 4484129e4c3657f1
   solvedBy: [model-05a]
-  item: 9caf8f475fb8447a
-  readBy: model-05a
-  readOn: 2027-01-08
+  fault: 'language: "bunlardan önce ölenin" in the text for 497 reads as one who died before the grandparents, where a grandparent who died before the deceased is meant.'
 05-051:
   articles:
     4721/500: c951e81268f17008
@@ -42,9 +38,7 @@
     4721/497: c833956e793c9245
   sheet: 7258fe98a6ccafc9
   solvedBy: [model-05a]
-  item: 2efe6cad7d4d5f40
-  readBy: model-05a
-  readOn: 2027-01-08
+  fault: 'citation: 499 and 500, which rule out the unmarried partner and the stepchild who was not adopted, are uncited.'
 05-138:
   articles:
     4721/499: 7e6e0a4268635d74
@@ -53,7 +47,9 @@
     4721/497: c833956e793c9245
   sheet: b25e88b4c5e5caad
   solvedBy: [model-r05]
-  fault: 'misleading: the text for 496 reads as if siblings inherit only when both parents have died, and as if descendants of every degree inherit together; the paragraph of 497 that places the uncle is uncited.'
+  item: 9afd273af049c9a6
+  readBy: model-s05
+  readOn: 2027-01-09
 05-139:
   articles:
     4721/498: 988520c5309dc4e5
@@ -70,15 +66,15 @@
     4721/497: c833956e793c9245
   sheet: 2ee91137780bf95f
   solvedBy: [model-r05]
-  fault: 'misleading: a why gives the spouse a half whenever anyone is left in the parental class, without the condition that there are no descendants.'
+  item: 94aea1c48a69aa93
+  readBy: model-s05
+  readOn: 2027-01-09
 05-141:
   articles:
     4721/497: c833956e793c9245
   sheet: 10fb7a495111a591
   solvedBy: [model-r05]
-  item: 1f94a53923e15fae
-  readBy: model-r05
-  readOn: 2027-01-09
+  fault: 'language: "bunlardan önce ölenin" in the text for 497 reads as one who died before the grandparents, where a grandparent who died before the deceased is meant.'
 05-q19:
   articles:
     4721/495: 2a4fd6db83dd6bac

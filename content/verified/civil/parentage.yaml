@@ -4,11 +4,11 @@
     4721/285: b5ecdd32513b9b43
     4721/290: c8bb157e1e42a219
     4721/286: 0edc790c5bdb0b37
+  amended:
+    4721/286: 2024-11-07
   sheet: f345256f4091e863
   solvedBy: [model-e2]
-  item: 9cff59a81d5cef9c
-  readBy: model-e2
-  readOn: 2027-01-08
+  fault: 'citation: 290 is cited only for an aside; the stem says that the mother did not remarry.'
 05-040:
   articles:
     4721/286: 0edc790c5bdb0b37
@@ -72,9 +72,12 @@
 05-133:
   articles:
     4721/328: c441a4383094600e
+    4721/364: 3acfd0945eee1532
   sheet: 0e1a7b9ead35fd78
   solvedBy: [model-r05]
-  fault: 'misleading: a why says that taking a job is no limit to the duty, though 328/2 owes only what the circumstances warrant; and nothing says that a child without means may still claim support under 364 once her education ends.'
+  item: 64faceb1a7e09b40
+  readBy: model-s05
+  readOn: 2027-01-09
 05-d21:
   articles:
     4721/289: 95335cb1043a4b1d
@@ -121,9 +124,7 @@
     4721/310: 63aa95bf760598f8
     4721/311: ce6e0501945183a5
     4721/315: bdedb1a9f6811578
-  item: 4536a7e0562987f1
-  readBy: model-c1
-  readOn: 2027-01-08
+  fault: 'language: "Ayırt etme gücü varsa" reads as a condition of the consent of the parents too, which 309 demands whether or not the minor has discernment.'
 05-q41:
   articles:
     4721/286: 0edc790c5bdb0b37

@@ -45,12 +45,15 @@
 05-149:
   articles:
     4721/511: 8655137dce4e4238
+    4721/510: c7c8c8d0afb0312b
     4721/506: 48ab7b65febb988d
     4721/495: 2a4fd6db83dd6bac
     4721/560: 9ed9369a491fe0f0
   sheet: 599136c1dbbfbb83
   solvedBy: [model-r05]
-  fault: 'citation: the answer needs the disinheritance to have a valid ground (510), which is uncited and unexplained; also "babaları Nusret" in the explanation reads as if the grandfather were the father.'
+  item: 25ee895dfa51b2d5
+  readBy: model-s05
+  readOn: 2027-01-09
 05-150:
   articles:
     4721/571: 6c77862a2688c04e

@@ -17,9 +17,7 @@
     4721/539: e2d477fd595744b0
   sheet: cb45e5fd314d57e3
   solvedBy: [model-05a]
-  item: 9dfab1e0381df5de
-  readBy: model-05b
-  readOn: 2027-01-08
+  fault: 'citation: 502 and 539 are cited only for asides; 536 and 14 rule out the illiterate neighbour and the minor.'
 05-055:
   articles:
     4721/538: 57361b34af894a02
