@@ -86,16 +86,18 @@ cards:
       - { law: '4721', article: '156' }
 
   - id: 05-q10
+    contentVersion: 2
     kind: quick
     front: Nişanın bozulmasının sonuçları
     conditions:
       - Maddi tazminat için karşı taraf nişanı haklı sebep olmadan bozmuş ya da bozulmaya kusuruyla yol açmış olmalıdır.
       - Manevi tazminat için bozulma kişilik hakkını zedelemeli ve karşı taraf kusurlu olmalıdır.
-      - Hediyenin geri istenebilmesi için alışılmışın dışında olması gerekir; kusur aranmaz.
+      - Nişanlı, ana babası ve onlar gibi davrananlar, diğer nişanlıya verdikleri alışılmışın dışındaki hediyeleri geri isteyebilir; kusur aranmaz.
     deadlines:
       - Tazminat ve hediye davaları, nişanlılığın bitmesinden itibaren 1 yıllık zamanaşımına tabidir.
     notes:
-      - Maddi tazminata hak kazanan nişanlının ana babası ve onlar gibi davrananlar da harcamaları için tazminat isteyebilir.
+      - Maddi tazminat, evlenme amacıyla ve dürüstlük kuralı çerçevesinde yapılan harcama, maddi fedakârlık ve nişan giderlerinin uygun bir karşılığıdır.
+      - Maddi tazminata hak kazanan nişanlının ana babası ve onlar gibi davrananlar da aynı koşullarla harcamaları için tazminat isteyebilir.
       - Nişanlı, dava yoluyla evlenmeye zorlanamaz.
       - Evlenmekten kaçınmaya bağlanan cayma tazminatı ve ceza şartı için dava açılamaz; ödenmiş olan da geri alınamaz.
     basis:

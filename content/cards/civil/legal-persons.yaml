@@ -57,6 +57,7 @@ cards:
         text: Derneğin tüzel kişiliği; bildirim, tüzük ve gerekli belgelerin en büyük mülki amire verilmesiyle doğar.
 
   - id: 05-q07
+    contentVersion: 2
     kind: quick
     front: Derneğin sona ermesi
     conditions: []
@@ -68,21 +69,24 @@ cards:
       - Olağan genel kurulunu üst üste iki kez toplayamayan dernek kendiliğinden sona erer.
       - Kendiliğinden sona ermenin tespiti için her ilgili sulh hâkimine başvurabilir.
       - Derneğin feshi kararını genel kurul dilediği zaman, katılanların üçte ikisinin oyuyla alabilir.
+      - Feshin görüşüleceği ilk toplantıda, genel kurula katılma hakkı olan üyelerin en az üçte ikisi bulunmalıdır.
       - Amacı sonradan kanuna ya da ahlaka aykırı düşen derneği, savcının veya bir ilgilinin istemiyle mahkeme fesheder.
     basis:
       - { law: '4721', article: '87' }
       - { law: '4721', article: '88' }
       - { law: '4721', article: '89' }
       - { law: '4721', article: '81' }
+      - { law: '4721', article: '78', paragraphs: [2] }
 
   - id: 05-q08
+    contentVersion: 2
     kind: quick
     front: Vakfın kurulması
     conditions:
       - Belirli ve sürekli bir amaca yeterli mal ve hak özgülenmelidir.
       - Amaç kanunun yasakladıklarından olmamalıdır; örneğin belli bir ırkın veya cemaatin mensuplarını desteklemek olamaz.
       - Kurma iradesi resmî senet ya da ölüme bağlı tasarruf yoluyla açıklanmalıdır.
-      - Temsilciyle kuruluşta, amacı ve özgülenecek mal ve hakları gösteren, noterce düzenlenmiş yetki belgesi gerekir.
+      - Resmî senetle kuruluş temsilciyle yapılacaksa amacı ve özgülenecek mal ve hakları gösteren, noterce düzenlenmiş yetki belgesi gerekir.
     deadlines: []
     notes:
       - Gerçek kişiler de tüzel kişiler de vakıf kurabilir.

@@ -55,6 +55,7 @@ cards:
         text: İlanla verilen süre içinde kişinin bulunması, ondan haber gelmesi ya da ölüm gününün saptanması istemi düşürür.
 
   - id: 05-q03
+    contentVersion: 2
     kind: quick
     front: Sınırlı ehliyetsizlik
     conditions:
@@ -64,8 +65,8 @@ cards:
     notes:
       - Sınırlı ehliyetsiz, kendi işlemiyle kural olarak ancak yasal temsilcisinin izni veya onamasıyla borçlanır.
       - Karşılıksız kazanmalar ve kişiye sıkı sıkıya bağlı hakların kullanılması kural olarak rıza gerektirmez.
-      - Evlenmek için yasal temsilcinin izni gerekir; haklı sebep olmadan verilmeyen izni hâkim verebilir.
-      - Kefalet, vakıf kurma ve önemli bağışlama yasak işlemlerdir; yasal temsilci bunları onun adına yapamaz.
+      - On yedi yaşını dolduran küçük ile kısıtlı, yasal temsilcisinin izniyle evlenebilir; haklı sebep olmadan verilmeyen izni hâkim verebilir.
+      - Kefalet, vakıf kurma ve önemli bağışlama yasak işlemlerdir; yasal temsilci bunları sınırlı ehliyetsiz adına yapamaz.
       - Sınırlı ehliyetsiz, haksız fiiliyle verdiği zarardan sorumludur.
     basis:
       - { law: '4721', article: '16' }
@@ -73,6 +74,7 @@ cards:
       - { law: '4721', article: '449' }
       - { law: '4721', article: '342' }
       - { law: '4721', article: '343' }
+      - { law: '4721', article: '124' }
       - { law: '4721', article: '126' }
       - { law: '4721', article: '127' }
       - { law: '4721', article: '128' }

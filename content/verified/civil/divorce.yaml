@@ -35,11 +35,11 @@
 05-030:
   articles:
     4721/166: b7dce3e6de040197
+  amended:
+    4721/166: 2024-11-14
   sheet: 2f8a79daf2391690
   solvedBy: [model-e2]
-  item: 1444e62f06d5eaec
-  readBy: model-e2
-  readOn: 2027-01-08
+  fault: 'citation: ruling out the objection of the faultless spouse rests on TMK 166/2, which confines it to suits under 166/1; only paragraph 4 is cited.'
 05-031:
   articles:
     4721/170: 3d6e30bf1563e2c3

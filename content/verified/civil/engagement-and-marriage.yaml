@@ -79,17 +79,22 @@
   articles:
     4721/154: c230e897a78db9a3
     4721/132: 461a8359d2baaa16
-  sheet: f56972e7b85537d3
-  solvedBy: [model-r04]
-  fault: 'label: a rule with a name in front ("Pelin ... öğrenmek ister"); every option is a conditional statement of the rule and no fact changes the answer.'
+  sheet: 91f14a97656273f7
+  solvedBy: [model-s04]
+  item: 6d87f892fb332c66
+  readBy: model-s04
+  readOn: 2027-01-09
 05-115:
   articles:
     4721/142: 260417d679b9a421
     4721/141: 93537305d4c21883
     4721/143: fb71dd8d03862bb7
-  sheet: 18196abfefef557d
-  solvedBy: [model-r04]
-  fault: 'language: "nikâhı kıyılır" in the facts asserts the very conclusion asked. Also the why on the venue suggests that an irregular venue would void the marriage, against TMK 155, which is uncited.'
+    4721/155: b8814291157acb0f
+  sheet: b287fec13e87ba46
+  solvedBy: [model-s04]
+  item: c2982131a878cf5f
+  readBy: model-s04
+  readOn: 2027-01-09
 05-116:
   articles:
     4721/150: dfb32fe5a79bee5d
@@ -154,6 +159,4 @@
     4721/121: 6e619de3a5da7665
     4721/122: 7ad04413cfbb3536
     4721/123: 11b64b2636d8862a
-  item: f1466434ae73ebbc
-  readBy: model-04b
-  readOn: 2027-01-08
+  fault: 'misleading: expenses are said to be recoverable without the limits of TMK 120 (made for the marriage and in good faith; a fitting sum), and gifts without the limit of TMK 122 on who gave them to whom.'

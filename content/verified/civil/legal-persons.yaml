@@ -76,9 +76,11 @@
   articles:
     4721/82: 030e5878833151f6
     4721/69: 00f2b732b53e47d0
-  sheet: 330c72f84f5c5e77
-  solvedBy: [model-r04]
-  fault: 'language: "derneğe üye olan" can be read as qualifying only the spouse, so the membership of the grandchild and the sibling, on which the answer depends, is not clearly stated.'
+  sheet: 8a1a97a6f21c764d
+  solvedBy: [model-s04]
+  item: 7cd0f2fbdbb0929b
+  readBy: model-s04
+  readOn: 2027-01-09
 05-109:
   articles:
     4721/83: 674339fcf9c192fc
@@ -134,15 +136,11 @@
     4721/88: 703f330065ea9c62
     4721/89: fe377cfc6021394e
     4721/81: a6bf9827375a9ded
-  item: 4b1236baca48cb45
-  readBy: model-04b
-  readOn: 2027-01-08
+  fault: 'misleading: dissolution by the general assembly is stated with the voting majority alone, without the two-thirds quorum for the first meeting in TMK 78/2.'
 05-q08:
   articles:
     4721/101: 74644c066d88cd7b
     4721/102: 199c31362b6e9685
     4721/104: 151485b2f9ab7aa4
     4721/105: 3514f5f63f8a56bd
-  item: 2da0a9b6fcd512a4
-  readBy: model-04b
-  readOn: 2027-01-08
+  fault: 'misleading: founding through a representative is stated for any founding; TMK 102/2 covers only founding by official deed, not by disposition on death.'

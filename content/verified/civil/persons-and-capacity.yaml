@@ -19,9 +19,7 @@
     6098/254: eb151058f7450a0c
   sheet: 316333e0434fd176
   solvedBy: [model-04b]
-  item: a02b85f392183e38
-  readBy: model-04b
-  readOn: 2027-01-08
+  fault: 'citation: TBK 254 is cited only for an aside on instalment sales; the stem has a single payment, so neither the key nor an option needs it.'
 05-007:
   articles:
     4721/18: 851bc3e7e103e763
@@ -61,9 +59,7 @@
     4721/2: 07a77dc7a3ba74b6
   sheet: 3fab14e921f50446
   solvedBy: [model-04a]
-  item: 1dc76ad63b8de83a
-  readBy: model-04b
-  readOn: 2027-01-08
+  fault: 'citation: TMK 2/2 is cited only for an aside on abuse of rights; neither the key nor an option needs it.'
 05-098:
   articles:
     4721/21: 45af77450c01cc84
@@ -110,15 +106,17 @@
   readOn: 2027-01-09
 05-103:
   articles:
+    4721/15: b57148879d6830d9
     4721/9: 990476a558293c13
     4721/8: b6dbb66065e2f4b1
     4721/13: 289f1510a6e28ea9
-    4721/15: b57148879d6830d9
     4721/599: eac9b8cea89cc4bd
     4721/342: 8e7ceed48640c62a
   sheet: 087c9434d2ac0a37
   solvedBy: [model-r04]
-  fault: 'citation: the deciding article, TMK 15 (acts of a person without discernment have no effect), is listed fourth; TMK 9, listed first, does not decide the key.'
+  item: 165684fd5e45fc19
+  readBy: model-s04
+  readOn: 2027-01-09
 05-d01:
   articles:
     4721/33: 8e6e57143acf2426
@@ -150,9 +148,7 @@
     4721/126: 7e5aa0e9f5058589
     4721/127: 3ed2b3dc00c4990e
     4721/128: a7210d8b12252d5a
-  item: b74017cb9f23e6ca
-  readBy: model-04b
-  readOn: 2027-01-08
+  fault: 'misleading: the marriage line omits the age limit of TMK 124, so it reads as if any minor with discernment may marry with leave; in the next line "onun" has no antecedent.'
 05-q04:
   articles:
     4721/32: c53ed21b08528e09
