@@ -40,6 +40,30 @@
   item: 41d66f7fbe112127
   readBy: model-audit-a5
   readOn: 2027-01-09
+16-022:
+  sheet: a953fb3f5f4906a8
+  solvedBy: [model-r20]
+  item: 07628100a53119f6
+  readBy: model-r20
+  readOn: 2027-01-09
+16-023:
+  sheet: 7004dad29eb103da
+  solvedBy: [model-r20]
+  item: c010f6dacff07606
+  readBy: model-r20
+  readOn: 2027-01-09
+16-024:
+  sheet: e2feca40a5ae5e6e
+  solvedBy: [model-r20]
+  item: 007ae5d38387caa1
+  readBy: model-r20
+  readOn: 2027-01-09
+16-025:
+  sheet: f38698fa41a255d2
+  solvedBy: [model-r20]
+  item: 443d2f44e8f812fe
+  readBy: model-r20
+  readOn: 2027-01-09
 16-q01:
   item: e9dd1de00e4c6564
   readBy: model-audit-a5

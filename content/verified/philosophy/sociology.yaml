@@ -40,6 +40,28 @@
   item: eef47d24bad6b9fe
   readBy: model-22a
   readOn: 2027-01-08
+16-033:
+  sheet: 5f20e3bc8cc715cd
+  solvedBy: [model-r20]
+  item: ce438234b8d7fe24
+  readBy: model-r20
+  readOn: 2027-01-09
+16-034:
+  sheet: c6179498b9110289
+  solvedBy: [model-r20]
+  item: 53039f9c6682329f
+  readBy: model-r20
+  readOn: 2027-01-09
+16-035:
+  sheet: 96db67a03c1251cd
+  solvedBy: [model-r20]
+  fault: 'label: marked as a case, but naming Maine decides the answer; he has one such formula, so no change of facts yields another key.'
+16-036:
+  sheet: 84177c87e7862c27
+  solvedBy: [model-r20]
+  item: be7b9cdabe2305eb
+  readBy: model-r20
+  readOn: 2027-01-09
 16-q07:
   item: 63a43fa131f01801
   readBy: model-22b

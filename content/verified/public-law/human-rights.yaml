@@ -42,6 +42,41 @@
   item: c88d03a5037a041d
   readBy: model-23a
   readOn: 2027-01-08
+20-033:
+  articles:
+    echr/34: fe935cd31b1b0041
+    echr/1: 8b883fd58383c823
+  sheet: 9892b4c1c04d890b
+  solvedBy: [model-r20]
+  fault: 'misleading: one why denies victim status to anyone not affected by a law, dropping the potential-victim exception, and its ellipsis reads at first as if a municipality were a non-governmental organisation.'
+20-034:
+  articles:
+    echr/23: 45c41d1b8f7dd62f
+    echr/21: 279fa3d202aba4c2
+    echr/22: f069808761018363
+  sheet: 9cc5b9ddc788ab24
+  solvedBy: [model-r20]
+  item: 6bedf666a9b1471d
+  readBy: model-r20
+  readOn: 2027-01-09
+20-035:
+  articles:
+    echr/8: 6da4263b8697b3e7
+  sheet: ad80e72d5e11a165
+  solvedBy: [model-r20]
+  item: 2330f365085f6b3c
+  readBy: model-r20
+  readOn: 2027-01-09
+20-036:
+  articles:
+    udhr/14: a60a339775eb4ac7
+    udhr/13: 27a55c2fe696377e
+    udhr/15: 4c4eaacd5ef98bd0
+    udhr/24: 091c2fd6f5d8d8ea
+    udhr/20: ca8d2c924cf0bf0a
+  sheet: d8f0f59a38d37623
+  solvedBy: [model-r20]
+  fault: 'language: the facts give the answer away, casting one person as a robber for gain who wants to dodge trial; it needs no knowledge of the Declaration.'
 20-d01:
   articles:
     echr/35: 9de3981fc57edf3b

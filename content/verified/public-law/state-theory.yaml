@@ -34,6 +34,30 @@
   item: f31b556ff5e2affe
   readBy: model-23a
   readOn: 2027-01-08
+20-022:
+  sheet: 9ce01331450273ea
+  solvedBy: [model-r20]
+  item: d15ba6e6e9a9ee6b
+  readBy: model-r20
+  readOn: 2027-01-09
+20-023:
+  sheet: ec5907caed4c2daa
+  solvedBy: [model-r20]
+  item: 38555d64bb3eb6a3
+  readBy: model-r20
+  readOn: 2027-01-09
+20-024:
+  sheet: 6b551874aa1df99a
+  solvedBy: [model-r20]
+  item: 311595692dbebf7b
+  readBy: model-r20
+  readOn: 2027-01-09
+20-025:
+  sheet: a41d7113040ffc8f
+  solvedBy: [model-r20]
+  item: 24ba866fc7177aa6
+  readBy: model-r20
+  readOn: 2027-01-09
 20-q01:
   item: 65d0cd4347467568
   readBy: model-23b
