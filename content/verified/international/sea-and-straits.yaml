@@ -32,6 +32,35 @@
   item: c6d8fb158fd39560
   readBy: model-23a
   readOn: 2027-01-08
+18-030:
+  articles:
+    unclos/58: e1845186e3865398
+    unclos/56: d6bc7d1446f9a78a
+    unclos/60: 6931c29794c37a55
+    unclos/246: 795c11446056159f
+  sheet: 8763b476b0d0ef32
+  solvedBy: [model-r19]
+  fault: 'citation: article 79, which governs cables on this seabed, is uncited, and the exceptions of 79/4 that the facts steer around are named nowhere.'
+18-031:
+  articles:
+    unclos/38: f325c15429e9e52e
+    unclos/37: d0615269a466b90d
+    unclos/44: be195c75c73a771f
+  sheet: c0258a7ff7ccd26c
+  solvedBy: [model-r19]
+  item: 3985e55b69586430
+  readBy: model-r19
+  readOn: 2027-01-09
+18-032:
+  articles:
+    2674/1: 9a2c8b3611a1c8e3
+    2674/3: c3f7c965f7cdaecf
+    2674/4: 8877b4a62c454303
+  sheet: 31fea761d3171b67
+  solvedBy: [model-r19]
+  item: f6ae4bc62e2de736
+  readBy: model-r19
+  readOn: 2027-01-09
 18-q05:
   articles:
     unclos/2: 2f9dc98f0b749db6

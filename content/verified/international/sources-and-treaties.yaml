@@ -51,6 +51,43 @@
   item: fb9371ffd4d4b5f5
   readBy: model-23a
   readOn: 2027-01-08
+18-022:
+  articles:
+    vclt/7: f735da35bff35c24
+    vclt/8: 9ae0c6a3d8e350ca
+  sheet: cf4f7fc72908de21
+  solvedBy: [model-r19]
+  item: e1a91712b967b01a
+  readBy: model-r19
+  readOn: 2027-01-09
+18-023:
+  articles:
+    vclt/31: b2f49a03d005ca26
+    vclt/32: 9943f8acb2a73d2b
+  sheet: d4cc442b7a8c98ac
+  solvedBy: [model-r19]
+  item: 56bb4bec28255ddc
+  readBy: model-r19
+  readOn: 2027-01-09
+18-024:
+  articles:
+    vclt/53: 77736b2d6729984c
+    vclt/44: b647c4ee4ee1e9cf
+    vclt/64: 3e5caf2852276339
+  sheet: 7903da9334250954
+  solvedBy: [model-r19]
+  item: 1b7657cedc7255ad
+  readBy: model-r19
+  readOn: 2027-01-09
+18-025:
+  articles:
+    vclt/35: 62c1245ec0d5fbcd
+    vclt/36: ca0d18662d145395
+  sheet: ca729eed5d3a29cf
+  solvedBy: [model-r19]
+  item: 3988a5ad64389935
+  readBy: model-r19
+  readOn: 2027-01-09
 18-q01:
   articles:
     icj-statute/38: 149428cd3f4b72fa

@@ -29,6 +29,42 @@
   item: 371272be2d095b0c
   readBy: model-23b
   readOn: 2027-01-08
+18-026:
+  articles:
+    vcdr/4: 8aa5fbb83da18200
+    vcdr/7: c36b7f75b9e551b3
+    vcdr/5: 6fb746f39ebf9f75
+  sheet: a9e916d7ba31bebf
+  solvedBy: [model-r19]
+  fault: 'misleading: the why on multiple accreditation reads as if the silence of one receiving State were enough, though under 5/1 none may object; article 7, which decides the key, is not cited first.'
+18-027:
+  articles:
+    vcdr/22: b49fd0a9aec57337
+    vcdr/1: 4baf7f424c68a8ca
+    vcdr/45: e18ffbe3e3d3b257
+  sheet: 90e51d61b6aeabd5
+  solvedBy: [model-r19]
+  item: '5120436985142551'
+  readBy: model-r19
+  readOn: 2027-01-09
+18-028:
+  articles:
+    vcdr/27: a0067cbcf30e4b77
+    vcdr/36: b83cf733e5790978
+  sheet: 52097afb8ffa7fd9
+  solvedBy: [model-r19]
+  item: bb58c676e5e6dfa8
+  readBy: model-r19
+  readOn: 2027-01-09
+18-029:
+  articles:
+    vcdr/16: 970020be31e0872e
+    vcdr/14: 420de88626760aa4
+  sheet: 9d8bf7c7089dcd7c
+  solvedBy: [model-r19]
+  item: ff23e8ed630fc4b7
+  readBy: model-r19
+  readOn: 2027-01-09
 18-q03:
   item: 768ba544715eeb27
   readBy: model-23b

@@ -59,6 +59,42 @@
   item: 99cca118e6a47704
   readBy: model-23a
   readOn: 2027-01-08
+18-033:
+  articles:
+    un-charter/23: dd8df963ff8bdc9f
+  sheet: c4020b95b57d5ed0
+  solvedBy: [model-r19]
+  item: 942d4a8711ba79e5
+  readBy: model-r19
+  readOn: 2027-01-09
+18-034:
+  articles:
+    un-charter/94: 15a36027f8f75ff1
+    icj-statute/60: 52a8f88db5440489
+    icj-statute/59: 50f0b218abba0f7f
+  sheet: 93941bde0a651e33
+  solvedBy: [model-r19]
+  item: 240b014c1f96c403
+  readBy: model-r19
+  readOn: 2027-01-09
+18-035:
+  articles:
+    un-charter/97: 163722ed5f22c694
+    un-charter/6: b2f4fa4c66ac3a28
+    un-charter/17: 5a50e4ae8accd73f
+  sheet: 20c12c2163808f2b
+  solvedBy: [model-r19]
+  item: cac3d6d3ce2e1539
+  readBy: model-r19
+  readOn: 2027-01-09
+18-036:
+  articles:
+    icj-statute/10: 25938aa6bbb8e83a
+  sheet: b3bde7b05131e1ed
+  solvedBy: [model-r19]
+  item: c26a6790f1d0ef77
+  readBy: model-r19
+  readOn: 2027-01-09
 18-q07:
   articles:
     un-charter/23: dd8df963ff8bdc9f

@@ -59,6 +59,47 @@
   item: 75246a26c4f2923a
   readBy: model-19a
   readOn: 2027-01-08
+19-025:
+  articles:
+    5718/12: 6b02dff8e05ecd8c
+  sheet: 9a3b57273787dac1
+  solvedBy: [model-r19]
+  item: ce61fa03d6a6cd95
+  readBy: model-r19
+  readOn: 2027-01-09
+19-026:
+  articles:
+    5718/16: adb67d0b5676d080
+  sheet: d8619e53e0c3118c
+  solvedBy: [model-r19]
+  item: 171791dc8cded9b3
+  readBy: model-r19
+  readOn: 2027-01-09
+19-027:
+  articles:
+    5718/11: 172425f7f30a802c
+  sheet: 05f2fee54440cbac
+  solvedBy: [model-r19]
+  item: 01a3ff2c7f7698cf
+  readBy: model-r19
+  readOn: 2027-01-09
+19-028:
+  articles:
+    5718/35: 08fc3a0836813f72
+  sheet: 0862ae78cdce2fe0
+  solvedBy: [model-r19]
+  item: ec3ac97f81696544
+  readBy: model-r19
+  readOn: 2027-01-09
+19-029:
+  articles:
+    5718/39: d7776f61767d65e4
+    5718/25: 68307eaa0af8920d
+  sheet: fc147ac712ba6ef8
+  solvedBy: [model-r19]
+  item: 8de593d309adf809
+  readBy: model-r19
+  readOn: 2027-01-09
 19-q03:
   articles:
     5718/13: c6bd61e558ac790f

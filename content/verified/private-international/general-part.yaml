@@ -38,6 +38,32 @@
   item: f18d76990628c85d
   readBy: model-19a
   readOn: 2027-01-08
+19-022:
+  articles:
+    5718/6: 0cbcb4abac3d3db5
+    5718/5: 3ff1b9419cb2f1a4
+  sheet: 23a3635aafb6a332
+  solvedBy: [model-r19]
+  item: 13991363de056df4
+  readBy: model-r19
+  readOn: 2027-01-09
+19-023:
+  articles:
+    5718/1: b7570ef4aa4f6ebc
+    5718/34: 64a2b32596d6e673
+  sheet: 28f9f9ee97af3ed9
+  solvedBy: [model-r19]
+  item: 8d8a30d2a9e26fb8
+  readBy: model-r19
+  readOn: 2027-01-09
+19-024:
+  articles:
+    5718/4: 5239c9d422ecd55a
+  sheet: 051cf419678af57d
+  solvedBy: [model-r19]
+  item: ff9c2003dba94111
+  readBy: model-r19
+  readOn: 2027-01-09
 19-q01:
   articles:
     5718/2: ef9caa67eb1c0e3e

@@ -38,6 +38,37 @@
   item: 6d84002925e3c645
   readBy: model-e5
   readOn: 2027-01-08
+19-033:
+  articles:
+    5901/16: e298bae7395d78b4
+    5901/10: 70995e115235ed2a
+  sheet: 5b1b2b49bffc2190
+  solvedBy: [model-r19]
+  item: 476b9a029358bade
+  readBy: model-r19
+  readOn: 2027-01-09
+19-034:
+  articles:
+    5901/27: cd8d45f57db5734a
+    5901/28: 109677528f8e70b3
+  sheet: e1bbf240bcbe3879
+  solvedBy: [model-r19]
+  fault: 'misleading: a why gives the request of the departing parent as the condition for the loss of nationality by the child, without the consent of the other parent or a court decision (27/2); the basis omits the statelessness bar of 27/3.'
+19-035:
+  articles:
+    5901/29: 5de4954d0fc5cac0
+  sheet: 67b34a6d350c3cd1
+  solvedBy: [model-r19]
+  item: 09f7a2eda799f487
+  readBy: model-r19
+  readOn: 2027-01-09
+19-036:
+  articles:
+    6458/42: 925701a753149df4
+    6458/28: a25ccbedc104f6f3
+  sheet: 2796f178e0ee3ee3
+  solvedBy: [model-r19]
+  fault: 'citation: the key and all four wrong options turn on the half-counting rule of 28/2, which is not cited first.'
 19-d02:
   articles:
     6458/53: 9198043f2585e618

@@ -57,6 +57,33 @@
   item: d18a69bece15c33f
   readBy: model-19a
   readOn: 2027-01-08
+19-030:
+  articles:
+    5718/51: a71a06901e9ffb17
+    5718/52: 689c9a5aa3df54e6
+    5718/53: 7d01252523a62b72
+    5718/57: 7cf5c040b1d47fba
+  sheet: 8c4ec3ab75ed6914
+  solvedBy: [model-r19]
+  item: 08de598c599feb37
+  readBy: model-r19
+  readOn: 2027-01-09
+19-031:
+  articles:
+    5718/59: ed8d52a39b41889e
+  sheet: 49230f07bea78991
+  solvedBy: [model-r19]
+  item: 4206cb9f90093c7a
+  readBy: model-r19
+  readOn: 2027-01-09
+19-032:
+  articles:
+    5718/62: c72a9df873debe50
+  sheet: ea5c70f1906e7e2d
+  solvedBy: [model-r19]
+  item: b7a66be273e1fda0
+  readBy: model-r19
+  readOn: 2027-01-09
 19-d01:
   articles:
     4686/15: d89c4989c089f0f3
