@@ -33,11 +33,13 @@ cards:
           seçilmek için üye tam sayısının salt çoğunluğu gerekir.
 
   - id: 02-q01
+    contentVersion: 2
     kind: quick
     front: Anayasa Mahkemesi üyelerinin seçimi
     conditions:
-      - Öğretim üyesinin seçilebilmesi için 45 yaşını doldurması ve profesör veya doçent olması gerekir.
-      - Avukatta, üst kademe yöneticisinde ve birinci sınıf hâkim ile savcıda 45 yaşın dolması ve en az 20 yıllık kıdem aranır.
+      - Öğretim üyesi, avukat, üst kademe yöneticisi ve birinci sınıf hâkim veya savcı, seçilebilmek için 45 yaşını doldurmuş olmalıdır.
+      - Öğretim üyesinde profesör veya doçent unvanı; üst kademe yöneticisinde yükseköğrenim ve en az 20 yıl fiilî kamu hizmeti aranır.
+      - Avukatta en az 20 yıl fiilî avukatlık; birinci sınıf hâkim ve savcıda adaylık dâhil en az 20 yıl çalışma aranır.
     deadlines:
       - Üye, bir defaya mahsus olarak 12 yıl için seçilir; yaş haddi 65'tir.
     notes:

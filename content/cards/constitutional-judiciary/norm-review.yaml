@@ -111,11 +111,12 @@ cards:
       - { law: '6216', article: '42', paragraphs: [1] }
 
   - id: 02-q04
+    contentVersion: 2
     kind: quick
     front: Anayasa Mahkemesine itiraz yolu (somut norm denetimi)
     conditions:
       - Başvuruyu taraflar değil, görülmekte olan bir davanın mahkemesi yapar.
-      - İtirazın konusu, o davada uygulanacak bir kanun veya Cumhurbaşkanlığı kararnamesi hükmü olmalıdır.
+      - İtirazın konusu, o davada uygulanacak bir kanun veya olağan dönem Cumhurbaşkanlığı kararnamesi hükmü olmalıdır.
       - Mahkeme, hükmü kendiliğinden Anayasa'ya aykırı görmeli ya da tarafın aykırılık iddiasını ciddi bulmalıdır.
     deadlines:
       - Anayasa Mahkemesi işin noksansız gelişinden itibaren 5 ayda karar vermezse bekletilen dava yürürlükteki hükümlerle bitirilir.
@@ -126,6 +127,7 @@ cards:
       - Anayasa Mahkemesinin kararı 5 aydan sonra gelse de esas hüküm henüz kesinleşmemişse mahkemeyi bağlar.
     basis:
       - { law: '2709', article: '152' }
+      - { law: '2709', article: '148', paragraphs: [1] }
       - { law: '6216', article: '36', paragraphs: [4] }
       - { law: '6216', article: '40', paragraphs: [1, 2, 5] }
       - { law: '6216', article: '41', paragraphs: [1] }

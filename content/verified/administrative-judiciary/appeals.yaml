@@ -91,7 +91,9 @@
     2577/46: 050c54e40dbcb3a4
   amended:
     2577/46: 2026-07-16
-  fault: 'misleading: the title and before present the route as new in 2026, but the repealed 46/1-c (2024) already allowed temyiz after a reversal in cases within a band of value; it was widened.'
+  item: 5b8831cd3b9f890f
+  readBy: model-s02
+  readOn: 2027-01-09
 04-q12:
   articles:
     2577/45: 39c391f2ed1c34b8

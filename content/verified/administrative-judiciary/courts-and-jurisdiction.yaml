@@ -15,9 +15,7 @@
     2576/5: 306eeb8259ad43a3
   sheet: 6eb3d0b4e69dab3a
   solvedBy: [model-e1]
-  item: 7324dc11f57c25c5
-  readBy: model-e1
-  readOn: 2027-01-08
+  fault: 'citation: 2576 art. 5 backs only the closing aside of the explanation; Danıştay K. 24 alone decides the key and rules out every option.'
 04-003:
   articles:
     2576/7: e4d8ef153e1fc4c6
@@ -44,9 +42,7 @@
     2575/52: 608265dba809f19c
   sheet: 18170e022fe38623
   solvedBy: [model-02a]
-  item: ff3fd9282a7708f5
-  readBy: model-02b
-  readOn: 2027-01-08
+  fault: 'citation: Danıştay K. 52 backs only the closing aside on the Başkanlar Kurulu, which is not an option.'
 04-006:
   articles:
     2247/19: 4b61e986d990f656
@@ -59,9 +55,11 @@
 04-022:
   articles:
     2577/43: 4d7408a1f5db5f6e
-  sheet: 635e7edf43efda05
-  solvedBy: [model-r02]
-  fault: 'language: the facts repeat the test of 43/1-b in its own words and so name the deciding court.'
+  sheet: d75c2d2e5941d268
+  solvedBy: [model-s02]
+  item: 3c2955fedf222eed
+  readBy: model-s02
+  readOn: 2027-01-09
 04-023:
   articles:
     2247/24: ae32f8f09ec3e7b2
@@ -77,9 +75,13 @@
   articles:
     2577/37: 070918f338e47a3a
     2576/6: 24d28bc14804329e
+    6183/58: 1830a1105628ba59
+    2576/13: de53e55642ae3d84
   sheet: a1ce807159807f59
   solvedBy: [model-r02]
-  fault: 'citation: the why against the enforcement court relies on the remedy in Law 6183 (58/1, read with 2576 art. 13), which is uncited.'
+  item: 9a269449624ee0e4
+  readBy: model-s02
+  readOn: 2027-01-09
 04-d01:
   articles:
     2247/12: 1272353e4b1ca993

@@ -39,9 +39,11 @@
     2577/5: 30344931e2e6b7c4
     2577/3: 9668d4935f24978d
     2577/15: cf526d1c18e36073
-  sheet: c5c526e65863da34
-  solvedBy: [model-r02]
-  fault: 'key: item II does not say that the patient first applied to the administration (13/1); without that the petition is referred to the authority under 14/3-b and 15/1-e before its form is examined. Item III also reads as if the baker sued to have his own licence annulled.'
+  sheet: bfcead32632cf003
+  solvedBy: [model-s02]
+  item: c209227a142c4433
+  readBy: model-s02
+  readOn: 2027-01-09
 04-030:
   articles:
     2577/6: 9d71ed8f4892157c

@@ -12,19 +12,17 @@
     2577/16: 736666bf6126a898
     2577/27: afb3111c8ae13e9c
     2577/45: 39c391f2ed1c34b8
+  amended:
+    2577/45: 2026-07-16
   sheet: a5143e41fce2bbdb
   solvedBy: [model-02a]
-  item: bf94760a9bc5f28d
-  readBy: model-02b
-  readOn: 2027-01-08
+  fault: 'misleading: the explanation says that the general thirty-day period can be shortened by the court, without the condition that a stay was requested (27/5).'
 04-017:
   articles:
     2577/27: afb3111c8ae13e9c
   sheet: c2272f45362c4c31
   solvedBy: [model-e1]
-  item: 8f53ef3a8dda6a1f
-  readBy: model-e1
-  readOn: 2027-01-08
+  fault: 'language: "Bu davalarda" in the basis text points at appointment and transfer cases, but 27/5 covers the cases in which a stay is requested.'
 04-018:
   articles:
     2577/28: 4ab24628c1978185

@@ -56,9 +56,11 @@
     6216/12: 56249121a2dcd9be
     6216/14: c7f48126354e8dd5
     6216/6: 309496178ff1c677
-  sheet: 01bca2f9fe2dd706
-  solvedBy: [model-r02]
-  fault: 'language: item III, the only lawful one, repeats the quorum wording of 22/1 word for word instead of giving facts.'
+  sheet: 57ea74e7f52077d2
+  solvedBy: [model-s02]
+  item: bb696afa3ebc523e
+  readBy: model-s02
+  readOn: 2027-01-09
 02-024:
   articles:
     6216/16: 733b7be2bdbf5c0e
@@ -73,7 +75,9 @@
     6216/60: 851a1b5e8be51980
   sheet: c14a0b414695f7d4
   solvedBy: [model-r02]
-  fault: 'misleading: a why says that the Plenary decides a challenge to a member; under 60/2 it is the Plenary or the section, and the basis omits this.'
+  item: 38af15e808ac0900
+  readBy: model-s02
+  readOn: 2027-01-09
 02-d01:
   articles:
     2709/147: 2cc9752d130186ff
@@ -91,7 +95,7 @@
   articles:
     2709/146: dfe1b07d8bb126b2
     2709/147: 2cc9752d130186ff
-  fault: 'misleading: "en az 20 yıllık kıdem" for lawyers, senior administrators and first-class judges reads as 20 years in that title and drops the conditions of AY 146/5: actual practice for the lawyer, higher education and 20 years of actual public service for the administrator, 20 years including candidacy for the judge or prosecutor.'
+  fault: 'misleading: the last fault was unmended; "en az 20 yıllık kıdem" drops the conditions of AY 146/5 (actual practice for the lawyer, higher education and actual public service for the administrator, candidacy included for the judge or prosecutor).'
 02-q02:
   articles:
     2709/149: 4e1c1e9833bb7f06

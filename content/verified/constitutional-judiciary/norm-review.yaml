@@ -14,9 +14,7 @@
     6216/36: 45b3297b42266eb7
   sheet: f03201ab8f612742
   solvedBy: [model-02a]
-  item: 823bd767b2523be1
-  readBy: model-02a
-  readOn: 2027-01-08
+  fault: 'language: the why "kanunda on, İçtüzükte altmış gündür" reads alone as if the statute and the Rules of Procedure set different periods, not as the periods for suing against each.'
 02-008:
   articles:
     6216/36: 45b3297b42266eb7
@@ -82,9 +80,11 @@
 02-028:
   articles:
     6216/42: 07b8584aa318f430
-  sheet: 3b0c05afe3312673
-  solvedBy: [model-r02]
-  fault: 'duplicate: it only joins the treaty ban of 02-011 and the list of reform laws of 01-010; the unused 7 November 1982 limit decides nothing.'
+  sheet: 1c9c5029b0b2cd67
+  solvedBy: [model-s02]
+  item: e1a527181d5006c7
+  readBy: model-s02
+  readOn: 2027-01-09
 02-029:
   articles:
     2709/153: c7a2801149b852ab
@@ -97,9 +97,12 @@
   articles:
     2709/150: ac99048f24d358d5
     2709/151: 86b1a24c0e5cf727
+    2709/148: 9034fdb2757ef343
   sheet: 9314d10d6d683735
   solvedBy: [model-r02]
-  fault: 'citation: the ordinary-period condition is put under AY 150, but comes from the uncited 148/1; the explanation does not name the emergency-decree exception that the facts steer around.'
+  item: bdf38a8485da6652
+  readBy: model-s02
+  readOn: 2027-01-09
 02-d03:
   articles:
     6216/37: 6d7e0bdd06a4d40c
@@ -148,6 +151,4 @@
     6216/36: 45b3297b42266eb7
     6216/40: 3867990f4f948eb3
     6216/41: d8c0e38936780e55
-  item: 92f4d6a5f81b545d
-  readBy: model-02b
-  readOn: 2027-01-08
+  fault: 'misleading: presidential decrees are given as a subject of referral, and no line limits this to ordinary-period decrees (AY 148/1).'

@@ -40,7 +40,9 @@
     6216/55: c911992e03e7e8a1
   sheet: 90f947258271bf85
   solvedBy: [model-r02]
-  fault: 'label: the story decides nothing; three abstract rules are recalled, so it is a rule question.'
+  item: e20d40e6ffdfcaf3
+  readBy: model-s02
+  readOn: 2027-01-09
 02-d12:
   articles:
     6216/58: 7c825053f609601d
