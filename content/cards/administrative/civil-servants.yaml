@@ -135,12 +135,13 @@ cards:
       - { law: '657', article: '131', paragraphs: [1] }
 
   - id: 03-q10
+    contentVersion: 2
     kind: quick
     front: Soruşturma izni (4483 sayılı Kanun)
     conditions:
-      - Suçu bir memur veya diğer kamu görevlisi, görevi sebebiyle işlemiş olmalıdır.
+      - Suçu, asli ve sürekli bir kamu görevi yürüten memur veya diğer kamu görevlisi, görevi sebebiyle işlemiş olmalıdır.
       - Ağır cezayı gerektiren suçüstü hâlinde, işkence ve kötü muamele suçlarında izin aranmaz; özel soruşturma usulleri de saklıdır.
-      - Adliyeyle ilgili görevin kötüye kullanılmasını veya ihmalini savcı kural olarak doğrudan soruşturur; vali ve kaymakam için izin gerekir.
+      - Adliyeyle ilgili görevde ihmal veya kötüye kullanmayı savcı doğrudan soruşturur; vali, kaymakam ve en üst dereceli kolluk amiri hariçtir.
     deadlines:
       - İzin verilmesi veya verilmemesi kararına itiraz süresi, tebliğden başlayarak 10 gündür.
     notes:

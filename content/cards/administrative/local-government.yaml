@@ -55,10 +55,13 @@ cards:
           kesinleşmeden başlayan en çok yedi günlük süre vardır.
 
   - id: 03-q05
+    contentVersion: 2
     kind: quick
     front: Belediyenin kuruluşu ve organları
     conditions:
       - İl ve ilçe merkezlerinde belediye zorunludur; diğer yerlerde kurulabilmesi için nüfus en az 5.000 olmalıdır.
+      - İçme ve kullanma suyu havzasında, sit alanında veya başka bir koruma alanında bulunmak belediye kurulmasına engeldir.
+      - Meskûn sahanın mevcut bir belediyenin sınırına 5.000 metreden yakın olması belediye kurulmasına engeldir.
       - İl belediyesinin büyükşehre dönüşmesi için ilin toplam nüfusunun 750.000'i aşması ve kanun çıkarılması gerekir.
     deadlines: []
     notes:
@@ -67,7 +70,7 @@ cards:
       - Yıllık çalışma programındaki işler için kamulaştırmaya ve üç yılı aşmayan taşınmaz kiralamasına encümen karar verir.
       - Başkan belediyeyi temsil eder, meclise ve encümene başkanlık yapar, şartsız bağışları kabul eder.
     basis:
-      - { law: '5393', article: '4', paragraphs: [1] }
+      - { law: '5393', article: '4', paragraphs: [1, 2] }
       - { law: '5393', article: '3' }
       - { law: '5393', article: '17' }
       - { law: '5393', article: '18' }

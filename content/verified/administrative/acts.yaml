@@ -4,9 +4,7 @@
     657/126: 76371cb94f3dd4a8
   sheet: a5819e5ff12cd4a4
   solvedBy: [model-03a, model-03b]
-  item: 08bf5717803d502a
-  readBy: model-03a
-  readOn: 2027-01-08
+  fault: 'misleading: read alone, the explanation says that the law never allows half the salary to be cut; 125/10 does, in place of stopping advancement.'
 03-013:
   sheet: 799a75955a186c14
   solvedBy: [model-03a, model-03b]
@@ -48,7 +46,7 @@
   readOn: 2027-01-09
 03-050:
   sheet: 12f58b520c1536d7
-  solvedBy: [model-r03]
+  solvedBy: [model-r03, model-s03]
   item: a636a2fafd904b9d
   readBy: model-r03
   readOn: 2027-01-09
@@ -56,17 +54,19 @@
   articles:
     2709/125: 5b2417ded0680ed4
   sheet: 296da6973b3ec0a2
-  solvedBy: [model-r03]
+  solvedBy: [model-r03, model-s03]
   item: a3fd7b46c9758ab3
   readBy: model-r03
   readOn: 2027-01-09
 03-052:
-  sheet: b2bd5e8a530b9f0b
-  solvedBy: [model-r03]
-  fault: 'language: the facts use the defining words of the karma işlem (belirli bir sırayla).'
+  sheet: 9477e498ea9ff6ea
+  solvedBy: [model-s03]
+  item: 8f5a894fc198def9
+  readBy: model-s03
+  readOn: 2027-01-09
 03-053:
   sheet: 185d9c2f1ce0d529
-  solvedBy: [model-r03]
+  solvedBy: [model-r03, model-s03]
   item: 6468ea0ae4974082
   readBy: model-r03
   readOn: 2027-01-09

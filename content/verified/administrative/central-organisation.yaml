@@ -37,9 +37,12 @@
   articles:
     5442/31: f23517718ce25d50
     5442/32: b06c05564381693f
+    5442/28: 1bae83c260c095c9
   sheet: 78263f604e768eb4
   solvedBy: [model-r03]
-  fault: 'citation: that the district director is an ilçe idare şube başkanı, the step that separates I from II, rests on article 28, which is uncited.'
+  item: e99aab992bb893a3
+  readBy: model-s03
+  readOn: 2027-01-09
 03-044:
   articles:
     2709/136: fd725a4108b79c29

@@ -75,7 +75,9 @@
     657/95: 2a8e1f82fabc68ff
   sheet: 2b5f7ab00c146062
   solvedBy: [model-r03]
-  fault: 'misleading: the one-year wait for leaving early is taught without the permanent bar of 97/D (emergency, war, disaster), which the facts steer around.'
+  item: c13e3faaa346f856
+  readBy: model-s03
+  readOn: 2027-01-09
 03-056:
   articles:
     657/135: 9502f42b395b4b48
@@ -87,9 +89,11 @@
 03-057:
   articles:
     657/28: 2869784034c4a399
-  sheet: 78bb89c636c7714b
-  solvedBy: [model-r03]
-  fault: 'language: the stem singles out one person in a sentence of his own with "ise yalnızca sermaye koyarak", which gives the answer away.'
+  sheet: f93bd0d1527dcafb
+  solvedBy: [model-s03]
+  item: e790efb2a6743d4d
+  readBy: model-s03
+  readOn: 2027-01-09
 03-058:
   articles:
     657/48: bb8ac46f69edebfb
@@ -101,12 +105,18 @@
 03-059:
   articles:
     4483/4: 308a6976cc57a3d9
+    4483/2: 365f12613399482d
+    4483/3: 9d0d7395dbd58ba4
     4483/5: 5dc0e7bb4d92ce84
     4483/6: 24b3ce9e81e48f90
     4483/7: 740163a2a3351d19
+  amended:
+    4483/3: 2025-05-08
   sheet: ebe67274bfe9ef01
   solvedBy: [model-r03]
-  fault: 'citation: the scope rule (2/1) behind the first sentence of the explanation, and the competence of the kaymakam (3/1-a) that two options need, are uncited.'
+  item: 9f5d410c4bc21640
+  readBy: model-s03
+  readOn: 2027-01-09
 03-060:
   articles:
     657/131: feda9f272ca60c39
@@ -177,9 +187,9 @@
     4483/4: 308a6976cc57a3d9
     4483/9: 874fbb6228532e3f
     5271/161: 92d90fee8b459a62
-  item: d7c267a35b5aacab
-  readBy: model-c1
-  readOn: 2027-01-08
+  amended:
+    4483/3: 2025-05-08
+  fault: 'misleading: the scope line omits the asli ve sürekli görev condition of 2/1, and the CMK 161/5 line omits the exception for the highest police chiefs.'
 03-q19:
   articles:
     657/56: a0b99d720ee8ee63

@@ -17,13 +17,13 @@
   readOn: 2027-01-08
 03-069:
   sheet: 5c0c487da2e2e0c6
-  solvedBy: [model-r03]
+  solvedBy: [model-r03, model-s03]
   item: 6b8bdfb930f4309e
   readBy: model-r03
   readOn: 2027-01-09
 03-070:
   sheet: d5cf1b48de773cbb
-  solvedBy: [model-r03]
+  solvedBy: [model-r03, model-s03]
   item: ecb7c3336ea630f8
   readBy: model-r03
   readOn: 2027-01-09

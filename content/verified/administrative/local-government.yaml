@@ -105,9 +105,9 @@
     5393/34: ba0cf770ea761f53
     5393/38: 8033c88bf98b6486
     5216/4: 289e8bf6f361c081
-  item: 37acb5d1f7598e3c
-  readBy: model-03b
-  readOn: 2027-01-08
+  amended:
+    5393/4: 2025-06-18
+  fault: 'misleading: the population is given as the only condition for founding a municipality, without the bars of 4/2.'
 03-q06:
   articles:
     5393/44: 1b226b549d90a120

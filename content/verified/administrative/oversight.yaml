@@ -14,9 +14,7 @@
     2577/7: 9e0151d649d9c94f
   sheet: 4b96bb40b922fc1f
   solvedBy: [model-03a]
-  item: 8f63085ce690cb3f
-  readBy: model-03a
-  readOn: 2027-01-08
+  fault: 'language: "süre yeniden işlediğinden" names no period and, read alone, says that it starts afresh.'
 03-038:
   articles:
     4982/8: 2da3be3933194e26
@@ -32,9 +30,11 @@
   articles:
     6328/5: 4c51afb6abfc6570
     6328/3: 4125a5155ece751b
-  sheet: 44e8e8e9e05c21e9
-  solvedBy: [model-r03]
-  fault: 'language: item II repeats the statutory test of 3/1-e (kamu hizmeti yürüten).'
+  sheet: cb82201877971a78
+  solvedBy: [model-s03]
+  item: 75d4630c6be56330
+  readBy: model-s03
+  readOn: 2027-01-09
 03-072:
   articles:
     4982/13: de80f63237fb9801

@@ -43,7 +43,7 @@
   readOn: 2027-01-09
 03-040:
   sheet: 27d3397721052d7f
-  solvedBy: [model-r03]
+  solvedBy: [model-r03, model-s03]
   item: c7b8b146db72c474
   readBy: model-r03
   readOn: 2027-01-09
@@ -51,7 +51,7 @@
   articles:
     5442/3: 730e3b4addaa8f00
   sheet: 9838393b995cd29b
-  solvedBy: [model-r03]
+  solvedBy: [model-r03, model-s03]
   item: b71360fce0a26dfe
   readBy: model-r03
   readOn: 2027-01-09

@@ -56,14 +56,16 @@
 03-067:
   articles:
     2709/46: 1ea83a8a9c122033
-  sheet: c47b27e43b75ebc0
-  solvedBy: [model-r03]
-  fault: 'language: the facts call Rıza a küçük çiftçi, the very words of the exception in 46/3 that the candidate should spot.'
+  sheet: 144ca0fb114ffcf8
+  solvedBy: [model-s03]
+  item: 4e71d8ad33f33710
+  readBy: model-s03
+  readOn: 2027-01-09
 03-068:
   articles:
     2709/43: 2bdb7b8f059facde
   sheet: 490f562fa98f7914
-  solvedBy: [model-r03]
+  solvedBy: [model-r03, model-s03]
   item: c93266b4287fda31
   readBy: model-r03
   readOn: 2027-01-09

@@ -26,9 +26,7 @@
     4734/54: f234c5719f53d63e
   sheet: 01d5cbcb2148fec2
   solvedBy: [model-audit-a1]
-  item: cf23d6d21371df25
-  readBy: model-audit-a1
-  readOn: 2027-01-09
+  fault: 'language: "Bu on günlük süre" is unnamed and follows a line on the other ten-day period, so it reads as the start of the şikâyet period.'
 03-029:
   sheet: 34aacb0d0bfdbf2b
   solvedBy: [model-03a, model-03b]
@@ -47,7 +45,7 @@
   articles:
     2559/2: 95dbf905af385f0f
   sheet: afdfa213d6c6dcac
-  solvedBy: [model-r03]
+  solvedBy: [model-r03, model-s03]
   item: c3f959c1a3e8ac2a
   readBy: model-r03
   readOn: 2027-01-09
@@ -55,9 +53,11 @@
   articles:
     4734/22: a71a2e04dea4159a
     4734/18: c9ef0bd10f3efa60
-  sheet: a934c678ae3e7fe7
-  solvedBy: [model-r03]
-  fault: 'misleading: the why answers an option on the "temel" procedures with a list that includes pazarlık, though 5/4 makes only two of them temel. The key is also the only option that denies a duty, against three that say "zorunludur".'
+  sheet: fa102d9cfefadbd2
+  solvedBy: [model-s03]
+  item: 9962637d89763ef0
+  readBy: model-s03
+  readOn: 2027-01-09
 03-064:
   articles:
     2886/36: 07b057288600a953
