@@ -65,6 +65,7 @@ cards:
       - { law: '2839', article: '18' }
 
   - id: 01-q10
+    contentVersion: 2
     kind: quick
     front: Siyasi parti kurma ve parti üyeliği
     conditions:
@@ -76,8 +77,8 @@ cards:
       - Kapatmaya bağlı beş yıllık yasak, gerekçeli kesin kararın Resmî Gazete'de yayımıyla başlar.
     notes:
       - Hâkimler, savcılar, yüksek yargı (Sayıştay dâhil) ve Silahlı Kuvvetler mensupları partiye üye olamaz.
-      - Memurlar ve işçi niteliği taşımayan diğer kamu görevlileri partiye üye olamaz; yükseköğretim elemanları yasağın dışındadır.
-      - Öğrencilere yönelik parti üyeliği yasağı, yalnızca yükseköğretim öncesindeki öğrencileri kapsar.
+      - Memurlar ve işçi sayılmayan diğer kamu görevlileri (yükseköğretim elemanları hariç) ile yükseköğretim öncesi öğrencileri üye olamaz.
+      - Yükseköğretim öğrencileri ve elemanları üye olabilir; Anayasa, elemanların merkez organları dışında parti görevi almasına izin vermez.
     basis:
       - { law: '2709', article: '68' }
       - { law: '2709', article: '69' }

@@ -23,6 +23,7 @@ cards:
           on beş günde ve bir kez yapılabilir.
 
   - id: 01-q15
+    contentVersion: 2
     kind: quick
     front: Hâkimler ve Savcılar Kurulu
     conditions: []
@@ -30,10 +31,10 @@ cards:
       - Seçimle gelen üyelerin görev süresi dört yıldır; süresi biten üye bir kez daha seçilebilir.
     notes:
       - Kurulun on üç üyesi ve iki dairesi vardır; Kurul Başkanı olan Adalet Bakanı, dairelerin çalışmalarına katılamaz.
-      - Anayasa, Adalet Bakanlığı Müsteşarını Kurulun tabiî üyesi sayar.
-      - Müsteşar kadrosu kurulup atama yapılana kadar Müsteşarın Kuruldaki görevlerini, Bakanın belirlediği bakan yardımcısı yürütür.
-      - Cumhurbaşkanı, birinci sınıf hâkim ve savcılardan dört üye seçer; bunların üçü adli, biri idari yargıdandır.
+      - Adalet Bakanlığı Müsteşarı tabiî üyedir; kadrosu kurulup atama yapılana dek bu görevi Bakanın belirlediği bakan yardımcısı yürütür.
+      - Cumhurbaşkanı, birinci sınıf olup bu sınıfa ayrılma niteliklerini koruyan hâkim ve savcılardan dört üye (üç adli, bir idari) seçer.
       - TBMM yedi üye seçer; bunların üçü Yargıtaydan, biri Danıştaydan, üçü hukukçu öğretim üyeleri ile avukatlardandır.
+      - TBMM'nin seçtiği üyeler arasında en az bir öğretim üyesi ve en az bir avukat bulunmalıdır.
       - Kurulun yalnızca meslekten çıkarma cezasına ilişkin kararlarına karşı yargı yolu açıktır.
       - Kurul, Yargıtay üyelerinin tamamını ve Danıştay üyelerinin dörtte üçünü seçer.
     basis:

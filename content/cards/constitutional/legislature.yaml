@@ -96,10 +96,12 @@ cards:
           ayı vardır. Sayıştayın genel uygunluk bildirimi için süre, teklifin verilmesinden başlayan yetmiş beş gündür.
 
   - id: 01-q11
+    contentVersion: 2
     kind: quick
     front: Yasama sorumsuzluğu ve yasama dokunulmazlığı
     conditions:
-      - Sorumsuzluk, Meclis çalışmalarındaki oy, söz ve düşünceleri; Meclis aksine karar almadıkça bunların dışarıda tekrarını da kapsar.
+      - Sorumsuzluk, Meclis çalışmalarındaki oy, söz ve düşünceleri kapsar.
+      - Meclisteki sözlerin dışarıda tekrarı da, o oturumun Başkanlık Divanının teklifiyle Meclis aksine karar almadıkça sorumsuzluğa girer.
       - Dokunulmazlık kural olarak Meclis kararı olmadan tutulmayı, sorguya çekilmeyi, tutuklanmayı ve yargılanmayı engeller.
     deadlines: []
     notes:
@@ -113,6 +115,7 @@ cards:
       - { doctrine: Türk anayasa hukuku, locus: Yasama bağışıklıklarının niteliği }
 
   - id: 01-q12
+    contentVersion: 2
     kind: quick
     front: TBMM'de toplantı ve karar yeter sayıları
     conditions:
@@ -125,6 +128,7 @@ cards:
       - Meclisin genel veya özel af ilan etmesi için üye tamsayısının beşte üçü (360) gerekir.
       - Meclisin seçimleri yenilemesi için üye tamsayısının beşte üçü (360) gerekir.
       - Cumhurbaşkanı, yardımcıları ve bakanlar için soruşturma önergesi 301 imza; soruşturma açılması 360, Yüce Divana sevk 400 oy ister.
+      - Cumhurbaşkanı yardımcıları ve bakanlar hakkında Meclis soruşturması, yalnızca görevleriyle ilgili suçlar için açılabilir.
     basis:
       - { law: '2709', article: '96' }
       - { law: '2709', article: '75' }

@@ -4,9 +4,7 @@
     298/7: fc53ef0e64ebd19e
   sheet: 1cabfeff639f2cb4
   solvedBy: [model-e1]
-  item: 3e3c241b4f0a6211
-  readBy: model-e1
-  readOn: 2027-01-08
+  fault: 'citation: AY 67/5 alone decides the key and every option; 298 s. K. 7 backs only the closing aside, and its basis text, read alone, bars every convict without the exception for negligent offences.'
 01-018:
   articles:
     2839/18: 14b19a776f5a3893
@@ -100,6 +98,4 @@
     2709/69: 9da74912d6be8c10
     2820/8: 7071ca212e1b156c
     2820/11: c01bb373633907f5
-  item: 9185716d4b5f92ab
-  readBy: model-01b
-  readOn: 2027-01-08
+  fault: 'misleading: the card exempts university staff from the party ban without the limit in AY 68/6, which bars them from any party office outside the central organs.'

@@ -101,7 +101,9 @@
     6271/6: 3ed8756ef604d285
   sheet: 6c8c1dc828876fff
   solvedBy: [model-r01]
-  fault: 'misleading: read alone, one why says that the higher-education condition also applies to deputies, for whom AY 76/2 asks only primary school.'
+  item: c6cf48e62b9b7c4b
+  readBy: model-s01
+  readOn: 2027-01-09
 01-069:
   articles:
     6271/7: dab594210878bbcb

@@ -1,6 +1,6 @@
 01-005:
   sheet: fe64a2776241ca6e
-  solvedBy: [model-audit-a1]
+  solvedBy: [model-audit-a1, model-s01]
   item: 286c4eda5a036b72
   readBy: model-audit-a1
   readOn: 2027-01-09
@@ -18,13 +18,13 @@
   readOn: 2027-01-08
 01-043:
   sheet: bd25a384cef593a6
-  solvedBy: [model-r01]
+  solvedBy: [model-r01, model-s01]
   item: 2d489db9d78c01ae
   readBy: model-r01
   readOn: 2027-01-09
 01-044:
   sheet: 5e616613554bf87c
-  solvedBy: [model-r01]
+  solvedBy: [model-r01, model-s01]
   item: 174d7b415c56fcab
   readBy: model-r01
   readOn: 2027-01-09

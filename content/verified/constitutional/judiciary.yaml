@@ -32,9 +32,7 @@
     6085/57: 7b0a8e6bd52fa740
   sheet: 7816ffcf9791f994
   solvedBy: [model-01a]
-  item: fa0e315ebc154e25
-  readBy: model-01b
-  readOn: 2027-01-08
+  fault: 'citation: AY 160 alone decides the key and every option; Sayıştay K. 55 and 57 back only the closing aside on internal remedies.'
 01-070:
   articles:
     2709/138: 42b7221bd53d9188
@@ -45,11 +43,13 @@
   readOn: 2027-01-09
 01-071:
   articles:
-    2709/139: 21ad01559b5b92d1
-    2709/140: 02fb91ed6ec06427
-  sheet: f0345502c3394fc2
-  solvedBy: [model-r01]
-  fault: 'duplicate: 15-056 has the same abolished court, the same continuing salary in its key and the same forced-retirement option.'
+    2709/159: c7058b8f50228ba6
+    2709/75: 10b63d95f1090a71
+  sheet: e4c2a8e72ee769cf
+  solvedBy: [model-s01]
+  item: 5a3b12a9908c3f5c
+  readBy: model-s01
+  readOn: 2027-01-09
 01-072:
   articles:
     2709/142: a0d4649031a1cd03
@@ -71,9 +71,9 @@
     2709/154: c8c9a34c79245a98
     2709/155: ddb4cf32bc5cbb0d
     6087/Geçici 8: 6b01d4817f94784f
-  item: 43867608a2891489
-  readBy: model-c1
-  readOn: 2027-01-08
+  amended:
+    6087/Geçici 8: 2025-05-08
+  fault: 'misleading: the lines on elected members drop two conditions of AY 159/3: at least one academic and one lawyer among the three, and first-class judges and prosecutors who have not lost the qualities for that class.'
 01-q16:
   articles:
     2709/138: 42b7221bd53d9188

@@ -89,9 +89,11 @@
 01-059:
   articles:
     2709/92: 358e3a509559a52b
-  sheet: 5c457dbef5ec75bd
-  solvedBy: [model-r01]
-  fault: 'language: the facts assert the urgency test of AY 92/2 as a conclusion and recite the exceptions of 92/1 in its own words.'
+  sheet: 433b4fd17a856020
+  solvedBy: [model-s01]
+  item: 8ee150b0f695e3f8
+  readBy: model-s01
+  readOn: 2027-01-09
 01-060:
   articles:
     2709/93: b1766f5c8d2ff774
@@ -166,9 +168,7 @@
 01-q11:
   articles:
     2709/83: e1a9eef79b5a3134
-  item: ce8b2278165181aa
-  readBy: model-01b
-  readOn: 2027-01-08
+  fault: 'misleading: the first line lets Parliament withdraw protection from repeated words without the condition in AY 83/1 that the Bureau of that sitting proposes it.'
 01-q12:
   articles:
     2709/96: 3dda7baa4a04a09e
@@ -179,6 +179,4 @@
     2709/105: 7b5e3f5697323a48
     2709/106: a936a597012417db
     2709/116: ca5ea0ea02d87ff3
-  item: 865884fd48497eac
-  readBy: model-01b
-  readOn: 2027-01-08
+  fault: 'misleading: the last note gives one investigation procedure for the President, vice-presidents and ministers without saying that for the last two it covers only offences related to their office (AY 106/5, 10).'

@@ -40,7 +40,9 @@
     2709/Başlangıç: 4fbde0d93a54366c
   sheet: 128d0d716328c82d
   solvedBy: [model-r01]
-  fault: 'label: the petition is only a frame; the item asks from recall where a definition stands and what AY 176 says, so it is a rule.'
+  item: 44121de414a4fbb1
+  readBy: model-s01
+  readOn: 2027-01-09
 01-047:
   articles:
     2709/7: 8e89e59090e6b952

@@ -23,7 +23,7 @@
     5271/91: 5801a7b9bb57d9f5
   sheet: 9c1f284628ad55e4
   solvedBy: [model-audit-a1]
-  fault: 'language: the why of "Çarşamba 09.00" says this calculation overlooks "yol süresinin hesaba katılmayacağını". It means that travel time is outside the period, but names no period; read alone it says travel time is left out of the calculation, which is the very mistake of that option (AY 19/5: it is added on top).'
+  fault: 'language: the first why still says that travel time is left out of the calculation and names no period; under AY 19/5 it is added on top of the four days.'
 01-014:
   articles:
     2709/21: 70f94b992ba9f702
@@ -94,9 +94,11 @@
   articles:
     2709/53: d30a2a3fbfa65ce8
     2709/54: c6b84f45a9a7eec5
-  sheet: f2104dda7df2beb1
-  solvedBy: [model-r01]
-  fault: 'language: the key is the longest option and the only one that covers both disputes, and it can be picked without knowing either board.'
+  sheet: db789d9a41777fde
+  solvedBy: [model-s01]
+  item: 09d94b3380aa06d3
+  readBy: model-s01
+  readOn: 2027-01-09
 01-d01:
   articles:
     2709/19: 9733d8ca7d5f21b2

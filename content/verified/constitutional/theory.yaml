@@ -26,19 +26,19 @@
   readOn: 2027-01-08
 01-040:
   sheet: 5257e320a3a4de0b
-  solvedBy: [model-r01]
+  solvedBy: [model-r01, model-s01]
   item: 2524c0f6b6bee4d9
   readBy: model-r01
   readOn: 2027-01-09
 01-041:
   sheet: c5fb6dc9b8ab77f6
-  solvedBy: [model-r01]
+  solvedBy: [model-r01, model-s01]
   item: 0a79d17cd8d4a1a6
   readBy: model-r01
   readOn: 2027-01-09
 01-042:
   sheet: d4a57cdf1f45ffb6
-  solvedBy: [model-r01]
+  solvedBy: [model-r01, model-s01]
   item: a18d5ffd9f070b81
   readBy: model-r01
   readOn: 2027-01-09
