@@ -17,6 +17,7 @@ cards:
           tescil istemini önler.
 
   - id: 05-q37
+    contentVersion: 2
     kind: quick
     front: İpotek
     conditions:
@@ -26,7 +27,7 @@ cards:
     deadlines: []
     notes:
       - Ana para ipoteği; ana parayı, takip giderlerini ve gecikme faizini güvenceye alır.
-      - Ana para ipoteğine, sözleşme faizinin muaccel olmuş 3 yıllığı ile son vadeden beri işleyen kısmı da girer.
+      - Ana para ipoteğine, iflasın açılmasına veya paraya çevirme istemine dek muaccel olmuş 3 yıllık sözleşme faizi ile son vadeden beri işleyen faiz de girer.
       - Borç ödenmezse taşınmazın alacaklıya kalacağı yolunda önceden yapılan anlaşma geçersizdir (lex commissoria yasağı).
       - Öndeki ipoteğin terkini, sonraki alacaklıyı boşalan dereceye kendiliğinden ilerletmez (sabit derece sistemi).
       - İpotek tescil edildikten sonra güvenceye alınan alacakta zamanaşımı işlemez.

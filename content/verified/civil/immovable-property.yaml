@@ -23,11 +23,13 @@
     4721/734: 573e1251d1c67148
     4721/732: a3527c8d6c1f0b73
     4721/Geçici 1: 22adfe0008b162c7
+  amended:
+    4721/733: 2025-12-24
+    4721/734: 2026-07-16
+    4721/Geçici 1: 2026-07-16
   sheet: 78fdf374ad150699
   solvedBy: [model-06a]
-  item: 131ffa7eee1da078
-  readBy: model-06b
-  readOn: 2027-01-08
+  fault: 'citation: TMK 732 is cited for the existence of the right, which the stem and every option take as given.'
 05-085:
   articles:
     4721/725: 1b3e52b74991bf41
@@ -67,9 +69,11 @@
     4721/716: 14da7413effcdb4a
     4721/600: d6bfd51bf78afb56
     4721/1009: f33b2f6a0668808e
-  sheet: 6542d07f404cab07
-  solvedBy: [model-r06]
-  fault: 'language: item I is garbled; "Bedeli ödediği hâlde malikin devirden kaçındığı" reads as if the owner paid the price.'
+  sheet: 439773627cb7d1c0
+  solvedBy: [model-s06]
+  item: a0cc18f9d76e4098
+  readBy: model-s06
+  readOn: 2027-01-09
 05-d45:
   articles:
     4721/712: 6a0d8ceb3e731523

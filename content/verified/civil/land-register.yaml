@@ -33,9 +33,7 @@
     4721/1023: e7c72d34e6ac6500
   sheet: 8fca966aba5bce26
   solvedBy: [model-06a]
-  item: 1abfefbec603340a
-  readBy: model-06a
-  readOn: 2027-01-08
+  fault: 'citation: TMK 1023 is cited for the loss of the mortgage, which the stem takes as given; TMK 1007 decides every option.'
 05-161:
   articles:
     4721/1010: 022dffa0531649a3

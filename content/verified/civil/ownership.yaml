@@ -45,13 +45,15 @@
   readOn: 2027-01-09
 05-166:
   articles:
-    4721/701: 1484258bc30d5666
     4721/857: 28b4b1dfa89bd069
+    4721/701: 1484258bc30d5666
     4721/702: 013db057c79d025c
     4721/640: dfdb607b06ca3e23
   sheet: 304967836b86c6f8
   solvedBy: [model-r06]
-  fault: 'citation: the deciding article, TMK 857/3, is not first; the rule for heirs on protecting the estate (640/4) is left out of the cited paragraphs.'
+  item: aa10c46b996fd36d
+  readBy: model-s06
+  readOn: 2027-01-09
 05-167:
   articles:
     634/19: 3b1eac1cc4ee615e

@@ -5,9 +5,7 @@
     6098/19: 2e7f38ae2e3cb817
   sheet: c29b8013869abbe8
   solvedBy: [model-06a]
-  item: 0d2747c4a383b437
-  readBy: model-06a
-  readOn: 2027-01-08
+  fault: 'language: a why opens with an unnamed "Yasak", though the item teaches two bans (TMK 873/2 and Not. K. 53).'
 05-091:
   articles:
     4721/875: cc940e125351af4b
@@ -98,9 +96,7 @@
     4721/873: c683a0785988e240
     4721/871: 155ebc8f0dcca74b
     4721/864: 8f04e066e7031e98
-  item: 27adcf51d558790b
-  readBy: model-06b
-  readOn: 2027-01-08
+  fault: 'misleading: the three years of matured interest are stated without their cut-off, the opening of bankruptcy or the request for realisation (TMK 875/1).'
 05-q38:
   articles:
     4721/950: 2abd871faa68dcee

@@ -23,9 +23,7 @@
     4721/770: b210f80bb25d0f85
   sheet: fe986108a3f1f44d
   solvedBy: [model-06a]
-  item: 7e27744327a9bd97
-  readBy: model-06a
-  readOn: 2027-01-08
+  fault: 'language: a why speaks of an unnamed "süre" for found goods; read alone it can be taken for the five years of the recovery action (TMK 989), which start at the loss.'
 05-071:
   articles:
     4721/984: b43f41280c3a3677
@@ -53,9 +51,7 @@
     4721/989: 252d104fa4af5261
   sheet: a48750f15fb60935
   solvedBy: [model-06a]
-  item: c7f869958f802473
-  readBy: model-06b
-  readOn: 2027-01-08
+  fault: 'citation: TMK 989 is cited only for an aside in the explanation; neither the key nor any why needs it.'
 05-156:
   articles:
     4721/994: 7ea4154f98a5f1a2
@@ -79,9 +75,11 @@
     4721/775: '5503680858712e70'
     4721/776: 7cafe4502d37122b
     4721/772: 8a9b08df60ea7403
-  sheet: 75dac7cb8ea2cbf2
-  solvedBy: [model-r06]
-  fault: 'language: item III recites the definition of treasure in TMK 772/1 instead of giving facts to classify.'
+  sheet: d058ca9240dae38d
+  solvedBy: [model-s06]
+  item: 25e61285768d1890
+  readBy: model-s06
+  readOn: 2027-01-09
 05-159:
   articles:
     4721/764: 7a1912402c8f6773
@@ -95,9 +93,11 @@
     4721/983: 143ee60cb7e00a50
     4721/981: bf325cf38202f153
     4721/992: c7ff13ca7a2b8969
-  sheet: 3b3813d141f079cb
-  solvedBy: [model-r06]
-  fault: 'language: the options give the answer away; the false statement is the only negative one, and denies the action that two other options affirm.'
+  sheet: 0713539f6df59f03
+  solvedBy: [model-s06]
+  item: d49de015a935747f
+  readBy: model-s06
+  readOn: 2027-01-09
 05-d38:
   articles:
     4721/984: b43f41280c3a3677

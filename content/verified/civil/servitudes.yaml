@@ -34,9 +34,7 @@
     4721/785: 126803f5d3e332d0
   sheet: 2b6eb5a6d5ea9ed7
   solvedBy: [model-e2]
-  item: b88c542046bab6f5
-  readBy: model-e2
-  readOn: 2027-01-08
+  fault: 'misleading: a why puts the cost of moving any servitude on the burdened owner; for conduits it falls as a rule on the holder (TMK 791/3, 746/2).'
 05-173:
   articles:
     4721/836: f8d8941ae0739c33
