@@ -21,6 +21,7 @@ cards:
         text: Tanınan süre poliçe getirilmeden geçerse mahkeme senedi iptal eder.
 
   - id: 07-q23
+    contentVersion: 2
     kind: quick
     front: Nama, emre ve hamile yazılı kıymetli evrak
     conditions:
@@ -31,7 +32,7 @@ cards:
       - Belli bir kişinin adını taşıyan senet, emre kaydı yoksa ve kanunen de emre yazılı sayılmıyorsa nama yazılıdır.
       - Metni veya şekli, elinde bulunduranın hak sahibi sayılacağını gösteren senet hamile yazılıdır.
       - Emre ve hamile yazılı senette borçlu, geçersizlik def'ilerini, metinden anlaşılanları ve alacaklıya karşı kişisel olanları kullanabilir.
-      - Emre ve hamile yazılı senette önceki hamille ilişkiden doğan def'i, ancak edinirken bilerek borçlu zararına davranan hamile karşı işler.
+      - Emre ve hamile yazılı senette önceki hamille ilişkiden doğan def'i, kural olarak ancak edinirken bilerek borçlu zararına davranan hamile karşı işler.
       - Hamile yazılı senedin borçlusu, senedin rızası dışında tedavüle çıktığı savunmasına dayanamaz.
     basis:
       - { law: '6102', article: '647', paragraphs: [1, 2] }

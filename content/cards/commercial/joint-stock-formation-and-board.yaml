@@ -72,6 +72,7 @@ cards:
           Kanunun veya esas sözleşmenin yüklediği görevleri kusuruyla çiğneyen kurucu ve yönetim kurulu üyesi; şirketin,
           pay sahiplerinin ve şirket alacaklılarının bundan doğan zararından sorumludur.
   - id: 07-q17
+    contentVersion: 2
     kind: quick
     front: Anonim şirketin kuruluşu
     conditions:
@@ -84,7 +85,7 @@ cards:
       - Tüzel kişilik, esas sözleşmenin imzasıyla değil ticaret siciline tescille kazanılır.
       - Kişisel emek, hizmet edimi, ticari itibar ve vadesi gelmemiş alacak sermaye olarak konamaz.
       - Tescilden önce şirket adına işlem yapanlar, kural olarak şahsen ve müteselsilen sorumludur.
-      - Açıkça kurulacak şirket adına yapılan işlemi şirket tescilden sonraki üç ayda kabul ederse tek sorumlu kendisi olur.
+      - Kurulacak şirket adına yapıldığı açıkça bildirilen işlemi şirket tescilden sonraki üç ayda kabul ederse tek sorumlu kendisi olur.
     basis:
       - { law: '6102', article: '335' }
       - { law: '6102', article: '337', paragraphs: [1] }

@@ -115,19 +115,20 @@ cards:
       - { law: '6102', article: '450' }
 
   - id: 07-q20
+    contentVersion: 2
     kind: quick
     front: Anonim şirkette azlık hakları
     conditions:
       - Azlık, sermayenin en az onda birine, halka açık şirkette yirmide birine sahip pay sahipleridir.
     deadlines:
+      - Azlığın gündeme madde ekleme istemi, çağrının Sicil Gazetesi'ndeki ilan ücreti yatırılmadan önce yönetim kuruluna ulaşmalıdır.
       - Azlığın çağrı istemini kabul eden yönetim kurulu, genel kurulu en geç kırk beş gün içinde toplanacak biçimde çağırır.
       - Azlığın ilk erteleme istemi üzerine finansal tabloların görüşülmesi, oylama gerekmeden bir ay sonraya bırakılır.
     notes:
-      - Azlık, genel kurulun çağrılmasını veya gündeme madde eklenmesini yönetim kurulundan noter aracılığıyla isteyebilir.
+      - Azlık, gerekçe göstererek genel kurulun çağrılmasını veya gündeme madde eklenmesini yönetim kurulundan noter aracılığıyla isteyebilir.
       - Genel kurul özel denetim istemini reddederse azlık, üç ay içinde mahkemeden özel denetçi isteyebilir.
       - Azlık isterse nama yazılı paylar için senet bastırılır ve bu payların bütün sahiplerine dağıtılır.
-      - Azlık, haklı sebeple şirketin feshini dava edebilir.
-      - Haklı sebeple fesih yerine mahkeme, davacıların gerçek pay değeri ödenerek çıkarılmasına veya başka uygun çözüme hükmedebilir.
+      - Azlık, haklı sebeple fesih isteyebilir; mahkeme bunun yerine davacıların gerçek pay değeri ödenerek çıkarılmasına veya başka uygun çözüme hükmedebilir.
     basis:
       - { law: '6102', article: '411' }
       - { law: '6102', article: '420' }

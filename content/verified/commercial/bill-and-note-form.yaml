@@ -63,9 +63,7 @@
     6102/717: d492aed7147e13ab
   sheet: 6ed37e703a31deba
   solvedBy: [model-10a]
-  item: fe4c75f8565e0e7e
-  readBy: model-10a
-  readOn: 2027-01-08
+  fault: 'citation: TTK 717/1 is cited only for an aside in the explanation; the text for 714/1 also states the need for a protest as if it had no exception (722).'
 07-130:
   articles:
     6102/671: 73eb7228236ca2ec
@@ -98,16 +96,20 @@
 07-133:
   articles:
     6102/704: 1c84464588b88c08
-  sheet: fa4c77699795ac33
-  solvedBy: [model-r10]
-  fault: 'language: in "9 Şubat 2026''da görüldüğünde ödenecek" the date reads as the day of sight, not as the day of issue that three options count from.'
+  sheet: 8967a51557e7cf6a
+  solvedBy: [model-s10]
+  item: f3f37ab683048ffb
+  readBy: model-s10
+  readOn: 2027-01-09
 07-134:
   articles:
     6102/699: aeb8fd35f8691ca3
     6102/695: 106652fa1c0c2973
   sheet: 58f1a133bdf35a32
   solvedBy: [model-r10]
-  fault: 'misleading: a why says the drawee can withdraw by striking out the acceptance until the bill is returned, without the exception for written notice (TTK 699/2).'
+  item: 4a9e8449a975225c
+  readBy: model-s10
+  readOn: 2027-01-09
 07-135:
   articles:
     6102/692: d13f256c39e844b8

@@ -57,9 +57,7 @@
     6102/732: 510636511ea2b72e
   sheet: 3c4d2cf6755c7cb1
   solvedBy: [model-10a]
-  item: fde0ff13867a1fb3
-  readBy: model-10a
-  readOn: 2027-01-08
+  fault: 'citation: TTK 732 is cited although the stem sets unjust enrichment aside and no option turns on it.'
 07-136:
   articles:
     6102/682: 7b1116a67b59132d

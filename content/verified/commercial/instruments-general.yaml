@@ -24,9 +24,7 @@
     6502/4: eafeb36e6c545c93
   sheet: 43745605d72679d1
   solvedBy: [model-e3]
-  item: 08bf2f6643f0e9f5
-  readBy: model-e3
-  readOn: 2027-01-08
+  fault: 'citation: TKHK 4/5 is cited only for an aside in the explanation; neither the key nor an option needs it.'
 07-060:
   articles:
     6102/763: 4b09b25ac896a096
@@ -57,10 +55,13 @@
 07-129:
   articles:
     6102/830: f81d6ed7441df9e3
+    6102/776: fa8720e454b125d8
     6102/826: 8816e56cccf4a99b
   sheet: 639cbe879b0da915
   solvedBy: [model-r10]
-  fault: 'citation: the answer needs the finding that the paper has every other element of a note, and TTK 776, which lists them, is uncited.'
+  item: c581afda775c6c9c
+  readBy: model-s10
+  readOn: 2027-01-09
 07-d30:
   articles:
     6102/761: 18dc3057cd20c4ad
@@ -75,9 +76,7 @@
     6102/658: 78179e8fcad8e459
     6102/659: 0d4b97396df4f2e5
     6102/825: 140b31b83721cc83
-  item: 5dcb1eb11a4f71c7
-  readBy: model-10b
-  readOn: 2027-01-08
+  fault: 'misleading: "ancak" limits defences from an earlier holder to a holder who knowingly harms the debtor, though they also run after a collection endorsement or a late endorsement (TTK 688/2, 690/1).'
 07-q24:
   articles:
     6102/757: 335d868b05527f0e

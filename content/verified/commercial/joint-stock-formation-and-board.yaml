@@ -68,9 +68,11 @@
 07-111:
   articles:
     6102/371: 501bd162d9c02b7c
-  sheet: 386003e9c7d7681d
-  solvedBy: [model-r10]
-  fault: 'language: the facts carry the test''s own words from TTK 371 ("iyiniyetli", "işletme konusu", "bildiği ispatlanan"), and these labels sort the three items for the candidate.'
+  sheet: b9cd6488ab6dc7d2
+  solvedBy: [model-s10]
+  item: da7ae1c9d90150a3
+  readBy: model-s10
+  readOn: 2027-01-09
 07-112:
   articles:
     6102/393: 75547c7775642778
@@ -133,9 +135,7 @@
     6102/342: 200610a9501f3ad0
     6102/354: 5586b0d35942e09c
     6102/355: 6f874ef905e2a720
-  item: e9379cedea819d63
-  readBy: model-10b
-  readOn: 2027-01-08
+  fault: 'language: in "Açıkça kurulacak şirket adına" the adverb attaches to "kurulacak", so the condition of an express statement (TTK 355/2) is lost.'
 07-q18:
   articles:
     6102/390: a8d98fde3b566498
@@ -158,4 +158,8 @@
 07-q33:
   articles:
     6102/392: e812904abf3294fa
-  fault: 'language: in the 30-day line "toplantı çoğunluğun" reads as the meeting quorum, so the sentence does not parse.'
+  amended:
+    6102/392: 2024-05-23
+  item: 32292a342cb3d7e8
+  readBy: model-s10
+  readOn: 2027-01-09

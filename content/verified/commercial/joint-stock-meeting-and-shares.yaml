@@ -30,9 +30,7 @@
     6102/421: 4c08d9631c1994ae
   sheet: 51d730d0af6d24c3
   solvedBy: [model-audit-a3]
-  item: cd28604755e8c7ce
-  readBy: model-audit-a3
-  readOn: 2027-01-09
+  fault: 'misleading: the explanation says a majority of the votes present suffices to change the name, without the half-capital meeting quorum or the heavier quorum that the articles may set (TTK 421/1), which the facts steer around.'
 07-048:
   articles:
     6102/446: 65f784a69c68a438
@@ -178,6 +176,4 @@
     6102/439: c2d30ad778f89c56
     6102/486: b46f336e6e9ceac3
     6102/531: 1ca06105d6fa686c
-  item: dc8b7aee718410cb
-  readBy: model-10b
-  readOn: 2027-01-08
+  fault: 'misleading: the right to ask for a meeting or an agenda item is stated without the duty to give reasons (TTK 411/1) or the cut-off for an agenda request (411/2).'

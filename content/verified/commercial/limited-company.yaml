@@ -56,7 +56,9 @@
     6102/613: a52540dcff259b3e
   sheet: 45741446acfd7f12
   solvedBy: [model-r10]
-  fault: "misleading: the explanation states the managers' ban on competing as binding by law, without the exception that the facts steer around: the articles may provide otherwise (TTK 626/2)."
+  item: 0b3ed706f56ceb41
+  readBy: model-s10
+  readOn: 2027-01-09
 07-124:
   articles:
     6102/630: e200880e3eddb964
