@@ -100,6 +100,7 @@ cards:
       - { law: '6100', article: '355' }
       - { law: '6100', article: '357' }
   - id: 08-q28
+    contentVersion: 2
     kind: quick
     front: Hukuk yargılamasında temyiz, bozma ve direnme
     conditions:
@@ -111,8 +112,8 @@ cards:
       - Yargıtay, gösterilen sebeplerle bağlı değildir; kanunun açık hükmüne aykırılıkları da inceleyebilir.
       - Bozma, istinafın esastan reddi kararına ilişkinse dosya ilk derece mahkemesine gider.
       - Bölge adliye mahkemesinin düzelterek veya yeniden kurduğu hüküm bozulursa dosya bölge adliye mahkemesine gider.
-      - Temyiz edilen direnmeyi önce bozmayı yapan daire inceler; direnmeyi yerinde bulmazsa dosyayı Hukuk Genel Kuruluna yollar.
-      - Hukuk Genel Kurulunun kararına karşı direnilemez.
+      - Temyiz edilen direnmeyi kural olarak önce bozmayı yapan daire inceler; yerinde bulmazsa Hukuk Genel Kuruluna yollar. Kurulun kararına direnilemez.
+      - Esastan ret veya kabul yönündeki bozmaya uyan karar ters yönde yine bozulursa, sonraki kararın temyizini her hâlde Hukuk Genel Kurulu inceler.
     basis:
       - { law: '6100', article: '361' }
       - { law: '6100', article: '362' }

@@ -50,6 +50,7 @@ cards:
     basis:
       - { law: '6100', article: '303' }
   - id: 08-q24
+    contentVersion: 2
     kind: quick
     front: Davadan feragat, davayı kabul ve sulh
     conditions:
@@ -59,10 +60,10 @@ cards:
     deadlines:
       - Feragat, kabul ve sulh, hüküm kesinleşene kadar yapılabilir.
     notes:
-      - Feragat, kabul ve sulh kesin hüküm gibi sonuç doğurur.
-      - İrade bozukluğunda üçünün de, aşırı yararlanmada ayrıca sulhün iptali istenebilir.
+      - Feragat, kabul ve sulh kesin hüküm gibi sonuç doğurur; irade bozukluğunda üçünün de, aşırı yararlanmada ayrıca sulhün iptali istenebilir.
       - Dosya temyize gittikten sonra yapılırlarsa Yargıtay incelemeye girmez; dosyayı ek karar için hükmü veren mahkemeye yollar.
-      - Giderleri feragat veya kabul eden öder; davaya sebep olmayan ve ilk duruşmada kabul eden davalı ise ödemez.
+      - Yargılama giderlerini kural olarak feragat veya kabul eden öder; beyan kısmi ise sorumluluk o kısma göre belirlenir.
+      - Davanın açılmasına sebep olmayan ve ilk duruşmada davayı kabul eden davalı yargılama gideri ödemez.
     basis:
       - { law: '6100', article: '308' }
       - { law: '6100', article: '309' }

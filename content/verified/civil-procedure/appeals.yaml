@@ -38,9 +38,7 @@
     6100/381: d632b90714be7bf3
   sheet: 1fd2a9e24a86d939
   solvedBy: [model-audit-a4]
-  item: 7c4e1066554b61c6
-  readBy: model-audit-a4
-  readOn: 2027-01-09
+  fault: 'misleading: a why says that the ground is proved in the retrial whenever there is no conviction; 375/2 allows this only where the conviction failed for a reason other than lack of evidence.'
 08-137:
   articles:
     6100/353: 6aebfb5e29f4bfaf
@@ -70,7 +68,9 @@
     6100/362: 2026-07-16
   sheet: b5bd868ada9c10ef
   solvedBy: [model-r12]
-  fault: 'label: no fact in the stem changes the answer; it is the list in 362/1 with a name in front, so a rule.'
+  item: ce12116732bae7eb
+  readBy: model-s12
+  readOn: 2027-01-09
 08-140:
   articles:
     6100/363: f4729c33593364af
@@ -138,16 +138,25 @@
     6100/362: cbe6fe3909130351
     6100/369: 0574c126cac25f01
     6100/373: bd954c8961af6716
-  item: d3c2c8696622aeb7
-  readBy: model-12b
-  readOn: 2027-01-08
+  amended:
+    6100/362: 2026-07-16
+  fault: 'misleading: the line that the chamber first reviews an insistence omits 373/6, under which the General Assembly always reviews after two conflicting reversals.'
 08-q34:
   articles:
     6100/362: cbe6fe3909130351
     6100/341: c585dcecd1dabb19
-  fault: 'misleading: the title and `before` credit the July 2026 law with opening cassation; the Constitutional Court had opened it from 21 May 2026, and the law set its limits.'
+  amended:
+    6100/362: 2026-07-16
+  item: 905f9bf517396b02
+  readBy: model-s12
+  readOn: 2027-01-09
 08-q35:
   articles:
     6100/Ek 1: e538251c3c428942
     2004/Ek 1: 904c283616207191
-  fault: 'misleading: the enforcement-court rule stands under the date 4 June 2025, but came with Law 7571, in force 25 December 2025.'
+  amended:
+    6100/Ek 1: 2025-06-04
+    2004/Ek 1: 2025-12-24
+  item: d466bb1b227ce406
+  readBy: model-s12
+  readOn: 2027-01-09

@@ -3,9 +3,7 @@
     6100/310: 74b95bd5bb2d0867
   sheet: d1a4b5b56c3935fd
   solvedBy: [model-12a]
-  item: bf34e3ad3ddde804
-  readBy: model-12a
-  readOn: 2027-01-08
+  fault: 'language: a why speaks of a bare "feragat" at the cassation stage; read alone it also covers waiving the appeal, which Yargıtay itself decides (349/2, 366).'
 08-061:
   articles:
     6100/305/A: 7cb440608aa91327
@@ -46,9 +44,12 @@
 08-130:
   articles:
     6100/315: 4479acecf4b48dd5
+    6100/313: e5ab9b677435a2bd
   sheet: 652247236fa0a261
   solvedBy: [model-r12]
-  fault: 'citation: the first step, that an agreement before the court is a sulh and not a waiver, rests on 313/1, which is uncited.'
+  item: 54ed6634e4b6a6c0
+  readBy: model-s12
+  readOn: 2027-01-09
 08-131:
   articles:
     6100/299: 0a4c9fa1f1761ca5
@@ -97,6 +98,4 @@
     6100/313: e5ab9b677435a2bd
     6100/314: 2674f435145c37dc
     6100/315: 4479acecf4b48dd5
-  item: 9436c856cd6a4edf
-  readBy: model-12b
-  readOn: 2027-01-08
+  fault: 'misleading: the costs line puts all costs on the party who waives or accepts, without the limit for a partial waiver or acceptance in 312/1.'

@@ -1,11 +1,11 @@
 08-073:
   articles:
     6325/18/B: 6ab5f05d2e152b78
+  amended:
+    6325/18/B: 2024-11-07
   sheet: d792ca2a1639f841
   solvedBy: [model-12b]
-  item: 5894df481e32155f
-  readBy: model-12b
-  readOn: 2027-01-08
+  fault: 'citation: ruling out the smoke and smell option needs TMK 737, which makes it a matter of neighbour law; it is uncited.'
 08-074:
   articles:
     6325/18/B: 6ab5f05d2e152b78
@@ -27,18 +27,23 @@
   articles:
     6325/18/A: bbd957a53d91034d
     6325/18/B: 6ab5f05d2e152b78
+    6502/73/A: b7d32a5e2e1cd46b
   amended:
     6325/18/A: 2024-11-07
     6325/18/B: 2024-11-07
   sheet: '4567e58206314221'
   solvedBy: [model-r12]
-  fault: 'misleading: a why states the sanction for every absent party, though it is not applied against a consumer (TKHK 73/A/2); the both-absent rule of 18/A/11, which the facts steer around, is never named.'
+  item: 38bfe90d95b8e995
+  readBy: model-s12
+  readOn: 2027-01-09
 08-143:
   articles:
     6325/5: 04c6e85287a9c80a
-  sheet: 41bc54bb7a8c1d2a
-  solvedBy: [model-r12]
-  fault: 'language: in item I the misplaced "görüşmelerde" says that the materials were used in the talks, blurring where the admission was made.'
+  sheet: ed4261dee2f9d520
+  solvedBy: [model-s12]
+  item: 3bb55c59521dbca3
+  readBy: model-s12
+  readOn: 2027-01-09
 08-144:
   articles:
     6100/422: 8e98f8d23499a7b0

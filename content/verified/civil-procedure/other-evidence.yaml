@@ -33,9 +33,7 @@
     4721/17: 49a859457c1687a6
   sheet: 38e60064f6b5aadd
   solvedBy: [model-12b]
-  item: 14e87682cd21743a
-  readBy: model-12b
-  readOn: 2027-01-08
+  fault: 'citation: HMK 250 is cited only for an aside in the explanation, while TMK 18, which gives the degree of the in-law in an option, is uncited.'
 08-057:
   articles:
     6100/272: e210e87739488942

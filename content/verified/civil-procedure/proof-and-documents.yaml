@@ -73,9 +73,11 @@
   articles:
     6100/220: 997dbb4c2baf147f
     6100/221: 5029a6b535e37279
-  sheet: 931322f35b502b34
-  solvedBy: [model-r12]
-  fault: 'language: "Belgenin içeriğinde ... beyanını" reads as a statement inside the document; 220/3 concerns a statement about its content.'
+  sheet: 94d3c3708d4cba36
+  solvedBy: [model-s12]
+  item: 182f5623c03ecdfb
+  readBy: model-s12
+  readOn: 2027-01-09
 08-119:
   articles:
     6100/211: a871b6c168dd22eb
@@ -99,9 +101,11 @@
     6100/199: 3e7658ecf62b3d4a
     6100/210: 94a18c11c70fe0dd
     6100/219: a1d43beeb3ce52e8
-  sheet: 64aa5b0aa9978049
-  solvedBy: [model-r12]
-  fault: 'language: "davalının ... taşıdığını söylediği" reads, like the clause beside it, as the defendant admitting the signature; it is meant as the claim of the plaintiff.'
+  sheet: 765a2164292770f8
+  solvedBy: [model-s12]
+  item: 9b8656a269c5dbcc
+  readBy: model-s12
+  readOn: 2027-01-09
 08-122:
   articles:
     6100/191: b0c5f3d8f51b8ddf

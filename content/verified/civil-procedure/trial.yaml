@@ -166,4 +166,9 @@
   articles:
     6100/168: 076252d842ff4c7a
     6100/166: 20280607ce78d007
-  fault: 'misleading: `before` dates the end of the immediate binding effect to July 2026, but it was annulled with effect from 25 September 2025; its "ancak" reads as either "but" or "only".'
+  amended:
+    6100/168: 2026-07-16
+    6100/166: 2026-07-16
+  item: dbb3f4e1e6394003
+  readBy: model-s12
+  readOn: 2027-01-09
