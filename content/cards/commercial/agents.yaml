@@ -74,6 +74,7 @@ cards:
       - { law: '6102', article: '116', paragraphs: [1] }
 
   - id: 07-q12
+    contentVersion: 2
     kind: quick
     front: Ticari temsilci ve ticari vekil
     conditions:
@@ -84,8 +85,8 @@ cards:
       - Ticari temsilcinin tescili zorunludur; fakat işletme sahibi onun fiillerinden tescil olmasa da sorumludur.
       - Ticari temsilci, iyiniyetli üçüncü kişilere karşı kambiyo taahhüdünde bulunmaya yetkili sayılır.
       - Ticari temsilcinin taşınmazı devretmesi veya bir hakla sınırlandırması açık yetki gerektirir.
-      - Ticari temsilcide iyiniyetli üçüncü kişileri yalnız şube ve birlikte imza sınırı bağlar; ikisinde de tescil şarttır.
-      - Ticari vekilin ödünç alması, kambiyo taahhüdünde bulunması, dava açması ve takip etmesi açık yetki gerektirir.
+      - İşletme sahibinin ticari temsilciye koyduğu sınırlardan yalnız şube ve birlikte imza sınırı, tescil edilmişse iyiniyetli üçüncü kişileri bağlar.
+      - Ticari vekilin ödünç alması, kambiyo taahhüdünde bulunması, dava açması ve açılmış davayı takip etmesi açık yetki gerektirir.
       - İşletme sahibi ölse veya fiil ehliyetini yitirse de ticari temsilcinin ve ticari vekilin yetkisi sürer.
     basis:
       - { law: '6098', article: '547' }

@@ -54,6 +54,7 @@ cards:
       - { law: '6102', article: '581', paragraphs: [1] }
 
   - id: 07-q14
+    contentVersion: 2
     kind: quick
     front: Ticaret şirketlerinin birleşmesi
     conditions:
@@ -66,13 +67,14 @@ cards:
       - Birleşme, devralma veya yeni kuruluş şeklinde olur.
       - Birleşme tescille geçerli olur; devrolunanın bütün aktif ve pasifi o anda kendiliğinden devralana geçer.
       - Devrolunan şirket tescille sona erer; ortakları kural olarak devralanın ortağı olur.
-      - Birleşme sözleşmesi ortaklara pay ile ayrılma akçesi arasında seçim tanıyabilir veya yalnız ayrılma akçesi öngörebilir.
+      - Birleşme sözleşmesi ayrılma akçesini paya seçenek olarak veya tek başına öngörebilir; akçe, devrolunanda yüzde doksan nisapla onaylanmalıdır.
     basis:
       - { law: '6102', article: '136', paragraphs: [1, 4] }
       - { law: '6102', article: '137', paragraphs: [2] }
       - { law: '6102', article: '138', paragraphs: [1] }
       - { law: '6102', article: '141' }
       - { law: '6102', article: '145' }
+      - { law: '6102', article: '151', paragraphs: [5] }
       - { law: '6102', article: '152', paragraphs: [3] }
       - { law: '6102', article: '153', paragraphs: [1, 2] }
       - { law: '6102', article: '157', paragraphs: [1] }

@@ -24,18 +24,14 @@
     6102/122: 1160c2c93518bce4
   sheet: 10b41302540e9db2
   solvedBy: [model-09a]
-  item: 9b5da2c4d76419f8
-  readBy: model-09b
-  readOn: 2027-01-08
+  fault: 'language: the last sentence of the explanation runs the two bars of 122/3 together and reads as "Rıza ya da Rıza''nın kusuru yüzünden".'
 07-027:
   articles:
     6098/548: 22cd1b728c78a14a
     6098/549: b1585604290c877d
   sheet: 27b446176c310a47
   solvedBy: [model-audit-a3]
-  item: 89c5e26750515f09
-  readBy: model-audit-a3
-  readOn: 2027-01-09
+  fault: 'misleading: the basis text says that only branch and joint-signature limits bind good-faith third parties; that holds for limits set by the owner, not for the statutory limit on immovables (TBK 548/2).'
 07-028:
   articles:
     6102/114: c9c0f6e0289352d2
@@ -84,9 +80,13 @@
 07-100:
   articles:
     6098/535: 9c693a4298504257
+    6098/532: 88fcacea9351ead3
+    6098/508: 165a88aec6dc7748
   sheet: 04cfe8b645801d78
   solvedBy: [model-r09]
-  fault: 'citation: TBK 535 gives only the two differences; the duty to hand over the collected prices (508/1 through 532/2) is uncited.'
+  item: f3bccaecda5b72e2
+  readBy: model-s09
+  readOn: 2027-01-09
 07-d14:
   articles:
     6102/121: 91379a2884e88062
@@ -123,6 +123,4 @@
     6098/549: b1585604290c877d
     6098/551: ccce8765b7f38e51
     6098/554: 9bd99b6139493d8f
-  item: 09d707c158385dbc
-  readBy: model-c2
-  readOn: 2027-01-08
+  fault: 'misleading: "yalnız şube ve birlikte imza sınırı" holds only for limits set by the owner (TBK 548/2 also binds); a bare "takip etmesi" reads as enforcement, not as pursuing a pending action.'

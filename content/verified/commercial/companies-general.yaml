@@ -17,9 +17,7 @@
     6102/249: 7471fd948f2a70c8
   sheet: 6a769513a4c37ea9
   solvedBy: [model-09a]
-  item: cece6f8328e32b95
-  readBy: model-09b
-  readOn: 2027-01-08
+  fault: 'citation: TTK 249 supports only an aside in the explanation, which omits the six-month notice and the year-end effect.'
 07-031:
   articles:
     6102/137: f95d3ff4da7a5ec6
@@ -69,9 +67,11 @@
   articles:
     6102/202: 865a901c7e01ba07
     6102/555: 24f970b576341658
-  sheet: fcd11dcaffb08408
-  solvedBy: [model-r09]
-  fault: 'language: the first sentence leaves open whose depot is sold; the basis text also omits the reference in 202/1 (e) that makes 555 apply.'
+  sheet: 0f6e7c4fae554aa8
+  solvedBy: [model-s09]
+  item: f60e88933b4e3166
+  readBy: model-s09
+  readOn: 2027-01-09
 07-d17:
   articles:
     6102/192: 6f457a277d99953f
@@ -106,6 +106,4 @@
     6102/152: c60363a301f7ea77
     6102/153: bbf16ca13ce60b83
     6102/157: 57252476e238927c
-  item: 60922670d8df9d10
-  readBy: model-09b
-  readOn: 2027-01-08
+  fault: 'misleading: the cash-out (ayrılma akçesi) is stated without the ninety per cent approval that TTK 151/5 demands.'

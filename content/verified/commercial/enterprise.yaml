@@ -13,9 +13,7 @@
     6102/19: d33db9ecf9010ad9
   sheet: 716c88dda6075782
   solvedBy: [model-09a]
-  item: 1bb895ffbf87255c
-  readBy: model-09a
-  readOn: 2027-01-08
+  fault: 'citation: TTK 19/2 supports only an aside in the explanation; 4/1 decides every option.'
 07-003:
   articles:
     6102/5/A: e690f1581ccf1479

@@ -68,9 +68,11 @@
     6102/17: da1e41a91b0b6423
     6102/1064: c5f9010ddaf06aeb
     6102/124: a942152da0f67e94
-  sheet: bb4340cfd401b530
-  solvedBy: [model-r09]
-  fault: 'language: the facts recite the definition in TTK 1064/1 (aralarında yaptıkları sözleşme, adına ve hesabına).'
+  sheet: 9c367ae5d76756a0
+  solvedBy: [model-s09]
+  item: ea6a047eadc69c89
+  readBy: model-s09
+  readOn: 2027-01-09
 07-085:
   articles:
     6102/12: 7419c7e28512b5a6

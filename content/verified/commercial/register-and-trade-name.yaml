@@ -56,7 +56,9 @@
     6102/36: 6a05b1601fb0629f
   sheet: f84d55f06fa8345c
   solvedBy: [model-r09]
-  fault: 'language: the basis text is garbled; "sicil kaydı, ilanı, ilan bölünmüşse" reads as a list and hides the main rule.'
+  item: 97f8b122be4969a3
+  readBy: model-s09
+  readOn: 2027-01-09
 07-087:
   articles:
     6102/32: 6e9c20f4c9f3fb11
@@ -70,9 +72,12 @@
     6102/43: 8721fdae2d2e9e49
     6102/42: 19255f29fcc39128
     6102/41: 142945985fd3d339
+    6102/46: fc41a1399fd2a88f
   sheet: 1633aa355e7abf77
   solvedBy: [model-r09]
-  fault: 'citation: the lawful names carry an addition that TTK 46/1 allows, and a why states that rule, but it is uncited.'
+  item: a123489aa679b2d7
+  readBy: model-s09
+  readOn: 2027-01-09
 07-089:
   articles:
     6102/47: d2016edf9e196970
@@ -86,9 +91,11 @@
     6102/52: e4ed0334b022af1e
     6102/45: a4e9a38e3ae5218c
     6102/50: a80a7de41193809d
-  sheet: 077037566686437f
-  solvedBy: [model-r09]
-  fault: 'language: the false statement is the only option that denies anything, so it can be picked without the law.'
+  sheet: 20e8319a7bc320cb
+  solvedBy: [model-s09]
+  item: 5f058ef62fedf20e
+  readBy: model-s09
+  readOn: 2027-01-09
 07-d06:
   articles:
     6102/30: eccb386a421293c5

@@ -50,7 +50,9 @@
     6102/58: 65bf24db85acf3de
   sheet: c5ecfc358b1e6d4f
   solvedBy: [model-r09]
-  fault: 'misleading: a why puts the owner last in line without limiting this to the non-damages actions; damages follow the TBK (58/3), which the item never says.'
+  item: 897278e837ac93bd
+  readBy: model-s09
+  readOn: 2027-01-09
 07-093:
   articles:
     6102/62: f976ffd585943bd8
