@@ -183,6 +183,7 @@ cards:
       - { law: '6098', article: '346' }
 
   - id: 06-q26
+    contentVersion: 2
     kind: quick
     front: Konut ve çatılı işyeri kirasının dava yoluyla sona erdirilmesi
     conditions:
@@ -190,7 +191,7 @@ cards:
       - 'Yeniden inşa veya imar: esaslı onarım, genişletme ya da değişiklik gerekli, bu sırada kullanım imkânsız olmalıdır.'
       - 'Tahliye taahhüdü: teslimden sonra, yazılı olarak ve belli bir tarih için verilmiş olmalıdır.'
       - 'İki haklı ihtar: ödenmeyen kira için yazıyla ve kural olarak aynı kira yılında (bir yıldan kısa kirada kira süresinde) yapılmalıdır.'
-      - 'Kiracının veya birlikte yaşadığı eşinin aynı ilçe ya da beldede elverişli konutu: kiraya veren bunu sözleşme kurulurken bilmemelidir.'
+      - 'Kiracının veya birlikte yaşadığı eşinin aynı ilçe veya belde belediye sınırları içinde elverişli konutu: kiraya veren bunu sözleşme kurulurken bilmemelidir.'
     deadlines:
       - Tahliye taahhüdünde, söz verilen boşaltma tarihinden itibaren 1 ay içinde icraya başvurulur veya dava açılır.
     notes:

@@ -144,6 +144,7 @@ cards:
           bağışlamayı geri alabilir.
 
   - id: 06-q23
+    contentVersion: 2
     kind: quick
     front: Satıcının ayıptan sorumluluğu (Türk Borçlar Kanunu)
     conditions:
@@ -155,7 +156,7 @@ cards:
       - Yapıda zamanaşımı mülkiyetin geçmesinden itibaren 5 yıl, satıcı ağır kusurluysa 20 yıldır.
     notes:
       - 'Seçimlik haklar: dönme, bedel indirimi, aşırı masraflı değilse ücretsiz onarım, mümkünse ayıpsız benzeriyle değişim.'
-      - Ağır kusurlu satıcı ve mesleği gereği ayıbı bilmesi gereken satıcı, bildirimin geciktiği savunmasıyla kurtulamaz.
+      - Ağır kusurlu satıcı, ayıp bildiriminin geciktiği savunmasıyla kurtulamaz; satıcılığı meslek edinenin bilmesi gereken ayıplarda da kural aynıdır.
       - Ayıplı devirde ağır kusuru olan satıcının yaptığı sorumsuzluk anlaşması kesin hükümsüzdür.
     basis:
       - { law: '6098', article: '219' }

@@ -65,18 +65,19 @@ cards:
           hükümsüzdür.
 
   - id: 06-q27
+    contentVersion: 2
     kind: quick
     front: Eser sözleşmesinde ayıp ve götürü bedel
     conditions:
       - İşsahibi eseri imkân bulur bulmaz inceleyip ayıbı uygun sürede, sonradan çıkan ayıbı ise gecikmeden bildirmelidir.
-      - Ayıpta dönme için eser, kullanılamayacak veya hakkaniyet gereği kabulü beklenemeyecek ölçüde ayıplı ya da sözleşmeye aykırı olmalıdır.
+      - Dönme için eserdeki ayıp ya da sözleşmeye aykırılık, işsahibinin eseri kullanamayacağı veya hakkaniyet gereği kabule zorlanamayacağı ölçüde olmalıdır.
     deadlines:
       - Ayıpta zamanaşımı teslimden itibaren taşınmaz yapıda 5, diğer eserlerde 2; yüklenici ağır kusurluysa her eserde 20 yıldır.
     notes:
       - Yüklenici ayıptan sorumluysa işsahibi bedel indirimini ya da aşırı masraflı değilse ücretsiz onarımı seçebilir.
       - İşsahibinin taşınmazında yapılan eserin sökülmesi aşırı zarar doğuracaksa ayıp sebebiyle sözleşmeden dönülemez.
       - Götürü bedel, iş öngörülenden çok ya da az emek ve masraf gerektirse de kural olarak değişmez.
-      - Öngörülemeyen bir durum işi götürü bedelle yapmayı engeller veya son derece güçleştirirse yüklenici uyarlama isteyebilir.
+      - Öngörülemeyen ya da taraflarca hesaba katılmayan bir durum, işi götürü bedelle yapmayı engeller veya son derece güçleştirirse yüklenici uyarlama isteyebilir.
     basis:
       - { law: '6098', article: '474' }
       - { law: '6098', article: '475' }

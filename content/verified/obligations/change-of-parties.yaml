@@ -15,9 +15,7 @@
     6098/139: 625d025d4ac54a74
   sheet: f2dd2a03fb5519d1
   solvedBy: [model-08a]
-  item: f98b596ebf438d64
-  readBy: model-08a
-  readOn: 2027-01-08
+  fault: 'misleading: the text of TBK 139 says that set-off requires both debts to be due, with no room for the exception in bankruptcy (TBK 142).'
 06-049:
   articles:
     6098/198: d95211d1963b6cfa
@@ -70,7 +68,9 @@
     6098/596: bf4131e014cc8ca8
   sheet: e30e276b84899262
   solvedBy: [model-r08]
-  fault: 'misleading: the text of TBK 127 ("üçüncü kişi ... borçlu ödemeden önce alacaklıya bildirmişse") reads as if the third person gives notice before the debtor pays; the notice must come from the debtor.'
+  item: cfe36f40693cf25d
+  readBy: model-s08
+  readOn: 2027-01-09
 06-d13:
   articles:
     6098/202: b699488428da65ae

@@ -72,23 +72,31 @@
     6098/158: f86455eeb043a81c
   sheet: a0713a5cb88cb1a1
   solvedBy: [model-r08]
-  fault: 'label: every option is a length of extra period, so the facts decide nothing and this is a rule question; also one why says "yanlışlıkla reddedilen", which reads as dismissed by mistake.'
+  item: 6fafb16f7831d6bc
+  readBy: model-s08
+  readOn: 2027-01-09
 06-111:
   articles:
     6098/160: de2a7320517905fa
     6098/148: 15e50d05d16e2d1b
     6098/146: 487422584b8ed934
+    6098/149: cbeb5e94a13166b3
   sheet: 4c91c757394f71b1
   solvedBy: [model-r08]
-  fault: 'citation: the answer needs limitation to run from maturity and not from the first demand, but TBK 149/1 is uncited.'
+  item: 2328195eebfe9e8b
+  readBy: model-s08
+  readOn: 2027-01-09
 06-112:
   articles:
     6098/159: c5b9d29112231897
     6098/146: 487422584b8ed934
+    6098/149: cbeb5e94a13166b3
     4721/864: 8f04e066e7031e98
   sheet: 6d0fad09cb2c0eb4
   solvedBy: [model-r08]
-  fault: 'citation: the answer needs limitation to run from maturity and not from the first demand, but TBK 149/1 is uncited.'
+  item: f425be3e3993c51f
+  readBy: model-s08
+  readOn: 2027-01-09
 06-113:
   articles:
     6098/142: 5ba737c9634fa999

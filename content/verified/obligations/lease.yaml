@@ -17,9 +17,7 @@
     6098/329: 9e7ae146d9bbdc8f
   sheet: 1cb74adadef20afa
   solvedBy: [model-e2]
-  item: 3e3980c7d285dcd8
-  readBy: model-e2
-  readOn: 2027-01-08
+  fault: 'misleading: the text of TBK 329 gives three months without its limit to leases of indefinite term, and a why ties that period to ordinary termination alone, although TBK 331 demands it too.'
 06-061:
   articles:
     6098/355: 838c27c8e6afd6e3
@@ -44,36 +42,38 @@
     6098/310: 16ef484880718b9e
     6098/347: e5fc7df397d54783
     6325/18/B: 6ab5f05d2e152b78
+  amended:
+    6325/18/B: 2024-11-07
   sheet: 78e832621bc8df14
   solvedBy: [model-audit-a2]
-  fault: 'citation: HUAK 18/B is cited, but the stem takes mediation as given, so neither the key, any option nor the explanation uses it. The key and teaching lines are sound.'
+  fault: 'citation: HUAK 18/B is still cited, although the stem takes mediation as met and neither the key nor an option needs it.'
 06-064:
   articles:
     6098/352: 7b379b2549b3c686
     6098/315: 9d8c4a6b90fde5bd
     6325/18/B: 6ab5f05d2e152b78
+  amended:
+    6325/18/B: 2024-11-07
   sheet: b0f4ad9d500dbed1
   solvedBy: [model-08a]
-  item: 4332155528fe31c9
-  readBy: model-08a
-  readOn: 2027-01-08
+  fault: 'citation: HUAK 18/B supports only an aside in the explanation; no option concerns mediation.'
 06-065:
   articles:
     6098/344: 23cd5649ea7ce356
     6098/345: eae87ca621592043
   sheet: 4bde8e66505b81b1
   solvedBy: [model-08a]
-  item: fe9f2cf8ee52b695
-  readBy: model-08a
-  readOn: 2027-01-08
+  fault: 'misleading: a why and the text of TBK 344 read as if the index cap fell away in every period after the fifth year; 344/3 lifts it only for the year that follows each five years.'
 06-130:
   articles:
     6098/353: 545c8b1b18a86388
     6098/350: bf365e4694ce25f9
     6098/351: 8a1577cf793765f8
-  sheet: eb5cae880320fc91
-  solvedBy: [model-r08]
-  fault: 'language: the stem says the lawyer will go to a mediator before the action, which gives away that an action lies and rules out three options; the text of TBK 350 also turns "bakmakla yükümlü olduğu" into "baktığı".'
+  sheet: 7376caf83c03ed2b
+  solvedBy: [model-s08]
+  item: 3020e04a9fec64ed
+  readBy: model-s08
+  readOn: 2027-01-09
 06-131:
   articles:
     6098/328: adc1c381f53847e2
@@ -191,6 +191,6 @@
     6098/352: 7b379b2549b3c686
     6098/354: 457d295898e1ec9a
     6325/18/B: 6ab5f05d2e152b78
-  item: 3bff97a4ecde2148
-  readBy: model-c1
-  readOn: 2027-01-08
+  amended:
+    6325/18/B: 2024-11-07
+  fault: 'misleading: "aynı ilçe ya da beldede" drops the municipal boundary that TBK 352/3 demands.'

@@ -14,9 +14,7 @@
     6098/136: 9fe0d3f6aaab7926
   sheet: 238e93ecb26a6ece
   solvedBy: [model-08a]
-  item: 57cd8429d7af5714
-  readBy: model-08a
-  readOn: 2027-01-08
+  fault: 'citation: TBK 136/2 supports only an aside in the explanation; TBK 208 decides the key and every option.'
 06-053:
   articles:
     6098/219: 71fca352bda8d9e8
@@ -199,9 +197,7 @@
     6098/227: e4d6d44eb4bd9a6f
     6098/231: d3e910fc63f92844
     6098/244: 3c9fe7a2cf99a4f4
-  item: fbcb5ddc516c6ca7
-  readBy: model-08b
-  readOn: 2027-01-08
+  fault: 'misleading: "mesleği gereği ayıbı bilmesi gereken satıcı" takes in any profession; TBK 225/2 covers only those whose profession is selling.'
 06-q24:
   articles:
     6098/288: c395a4da933033a3

@@ -54,9 +54,11 @@
 06-141:
   articles:
     6098/589: a56115bc01158a82
-  sheet: 97960ec8ae91940d
-  solvedBy: [model-r08]
-  fault: 'language: "Erhan''a ödeme yapabileceği kadar önceden haber vererek" is unclear about who pays, restates the test of 589/2, and does not say that the default was notified, which TTK 7 requires for default interest against the surety of a commercial debt.'
+  sheet: 5448f446803f1ddd
+  solvedBy: [model-s08]
+  item: 0992d86b4d26051b
+  readBy: model-s08
+  readOn: 2027-01-09
 06-142:
   articles:
     6098/576: 3219515f9455111a

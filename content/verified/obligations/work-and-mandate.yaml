@@ -63,12 +63,15 @@
 06-139:
   articles:
     6098/514: e54b251ea3922111
+    6098/510: d29361c54c50507e
     6098/513: e97c985b8442806a
     6098/512: 292bdde53f895a77
     6098/508: 165a88aec6dc7748
   sheet: fa5b040316de4126
   solvedBy: [model-r08]
-  fault: 'citation: the key turns on liability for an expense, but TBK 510/1, which puts expenses on the principal, is uncited and the explanation skips that step.'
+  item: db75f909182ce188
+  readBy: model-s08
+  readOn: 2027-01-09
 06-d31:
   articles:
     6098/478: 3fc4460fdae85412
@@ -102,9 +105,7 @@
     6098/477: 2c6893f20c9d3c19
     6098/478: 3fc4460fdae85412
     6098/480: 723b22db562de68e
-  item: 68c32c1c6360fb2b
-  readBy: model-08b
-  readOn: 2027-01-08
+  fault: 'misleading: the rescission line can be read as if any departure from the contract sufficed (TBK 475 demands the same degree), and the adaptation line omits the foreseeable but disregarded events of TBK 480/2.'
 06-q28:
   articles:
     6098/502: b0fd9727eee1296c
