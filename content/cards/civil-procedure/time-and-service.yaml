@@ -66,6 +66,7 @@ cards:
           süreyi en çok 15 güne çıkarabilir.
 
   - id: 08-q11
+    contentVersion: 2
     kind: quick
     front: Hukuk yargılamasında eski hâle getirme
     conditions:
@@ -77,7 +78,7 @@ cards:
       - Nihai karar tarafın yokluğunda verilmişse, tahkikatta kaçırılan süre için karardan sonra da talep mümkündür.
     notes:
       - Merci, kaçırılan işlemi inceleyecek mahkemedir; istinaf hakkı düşmüşse bölge adliye mahkemesi, temyiz hakkı düşmüşse Yargıtaydır.
-      - Talep, yargılamayı ve hükmün icrasını kendiliğinden durdurmaz; talebi haklı gören mahkeme buna karar verebilir.
+      - Talep, yargılamayı ve hükmün icrasını kendiliğinden durdurmaz; talebi haklı gören mahkeme, kural olarak teminat karşılığında durdurabilir.
       - Talebin yol açtığı giderleri kural olarak talep eden taşır.
     basis:
       - { law: '6100', article: '95' }

@@ -11,11 +11,11 @@
 08-028:
   articles:
     6100/109: 4fa1dc7661b84b57
+  amended:
+    6100/109: 2026-07-16
   sheet: f2236c0270da86f6
   solvedBy: [model-11a]
-  item: 76a8a57a5365c454
-  readBy: model-11a
-  readOn: 2027-01-08
+  fault: 'misleading: a basis sentence gives the one-off increase to any plaintiff; HMK 109/4 gives it only where part of a claim was sued for.'
 08-029:
   articles:
     6100/116: da060949cdbf71d0

@@ -13,9 +13,7 @@
     1512/72: 9b76a82f508fc9d3
   sheet: b02d4ef27e28a884
   solvedBy: [model-11a]
-  item: fedd30aa874edbbc
-  readBy: model-11a
-  readOn: 2027-01-08
+  fault: 'citation: Not. K. 72/3 is cited for an aside; neither the key nor an option needs it.'
 08-020:
   articles:
     6100/87: 34092cfc705d2438
@@ -25,9 +23,7 @@
     6100/324: f72c5289cc9f6749
   sheet: 95336557cfaeef26
   solvedBy: [model-11a]
-  item: c3ce912edbc689eb
-  readBy: model-11b
-  readOn: 2027-01-08
+  fault: 'misleading: the text for HMK 324/2 states deemed waiver without the reservation in 324/3 for matters outside the disposal of the parties.'
 08-021:
   articles:
     6100/331: e3df0e30969fd9ce

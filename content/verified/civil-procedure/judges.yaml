@@ -57,7 +57,9 @@
     6100/43: 2024-03-02
   sheet: b5051107bcd0be2a
   solvedBy: [model-r11]
-  fault: 'language: in one why, "yalnız kâtibin reddi üzerine verilen karar kesindir" reads as "only that decision is final", which HMK 43/1 contradicts.'
+  item: 91a682c3ec2c9372
+  readBy: model-s11
+  readOn: 2027-01-09
 08-d02:
   articles:
     6100/43: cc312f35f5703d97

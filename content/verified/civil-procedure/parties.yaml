@@ -56,13 +56,16 @@
   readOn: 2027-01-08
 08-088:
   articles:
-    6100/57: ca23ec7338b8c9fb
     6100/59: 78d4085518ed0cf4
+    6100/57: ca23ec7338b8c9fb
     4721/640: dfdb607b06ca3e23
     6098/61: 70b3e5b63b3627d0
+    6098/587: fac4dcea5a4a555a
   sheet: b8f9d42d58daf3c9
   solvedBy: [model-r11]
-  fault: 'misleading: the why on joint sureties calls suing them together a mere option and omits TBK 587/2 (a surety pursued alone may refuse more than his share); the deciding HMK 59 is not first.'
+  item: ed1b2849de445e90
+  readBy: model-s11
+  readOn: 2027-01-09
 08-089:
   articles:
     6100/55: 98fae17e2c44aeed
@@ -92,9 +95,12 @@
   articles:
     6100/70: 493810028e1397db
     6100/308: 29ac75689219f875
+    4721/146: 481290e50c19b7c2
   sheet: a42030e43c1a4d93
   solvedBy: [model-r11]
-  fault: 'citation: HMK 70/1 needs an express provision for the prosecutor to sue and the explanation relies on one, but TMK 146 is uncited.'
+  item: 6c8fd54607bd87ae
+  readBy: model-s11
+  readOn: 2027-01-09
 08-q07:
   articles:
     6100/57: ca23ec7338b8c9fb

@@ -31,18 +31,16 @@
     6100/133: add239bdef974b40
   sheet: 17af8f7d562e3857
   solvedBy: [model-11a]
-  item: 4a529fb32fe35b66
-  readBy: model-11a
-  readOn: 2027-01-08
+  fault: 'citation: the counterclaim is late only because the answer period is two weeks, and HMK 127 is uncited.'
 08-037:
   articles:
     6100/141: 87d2c97bea84103e
     6100/109: 4fa1dc7661b84b57
+  amended:
+    6100/109: 2026-07-16
   sheet: 08eef5b15bda8039
   solvedBy: [model-11b]
-  item: 1f76f09577b41b50
-  readBy: model-11b
-  readOn: 2027-01-08
+  fault: 'misleading: a why denies the defence any one-off freedom lasting to the end of the tahkikat, though ıslah is one; it omits "without ıslah".'
 08-038:
   articles:
     6100/140: e8a3ba146981de7e
@@ -51,9 +49,7 @@
     6100/137: 2b83daa44609eeac
   sheet: 4976a01bd8bc5490
   solvedBy: [model-11a]
-  item: 06e045c26bf6a016
-  readBy: model-11a
-  readOn: 2027-01-08
+  fault: 'misleading: a why bars any absent party from objecting, without the valid excuse of HMK 150/2; the text for 140/5 omits that an explanation suffices for documents held elsewhere.'
 08-105:
   articles:
     6100/120: 65ad36ef61b2b40f
@@ -63,7 +59,9 @@
     6100/119: a1a4640a54fbb13f
   sheet: 5213e2df77565adf
   solvedBy: [model-r11]
-  fault: 'misleading: a why says deemed waiver of evidence is peculiar to the evidence advance; HMK 140/5 attaches it to unfiled documents too.'
+  item: 8738e3a73c8642f0
+  readBy: model-s11
+  readOn: 2027-01-09
 08-106:
   articles:
     6100/128: f73a945e0b4f5ebd
@@ -86,23 +84,25 @@
   readOn: 2027-01-09
 08-108:
   articles:
-    6100/131: f9ca4343c887f342
-    6100/116: da060949cdbf71d0
-    6100/114: c50f1cb1e12e1c11
-    6100/115: cea619b1a500b4dd
-  sheet: fec25de960c1b254
-  solvedBy: [model-r11]
-  fault: 'duplicate: same facts and point as 08-029 (an answer pleading only payment, then a later petition mixing a first objection with a condition of action); its rule alone gives this key.'
+    6100/118: 240b34027195f372
+    6100/400: bc93bd0425d63d66
+    6100/127: 1c89df321d8dcdc1
+  sheet: 02391d0144e21673
+  solvedBy: [model-s11]
+  item: baaf588059d57d10
+  readBy: model-s11
+  readOn: 2027-01-09
 08-109:
   articles:
     6100/132: fc8d910a76e8617d
     6100/13: 97e2e75a8201d953
     6100/134: 0b98ee49d833e607
-    6100/135: 23ed5391c5074ab2
-    6100/120: 65ad36ef61b2b40f
+    492/6: 565d0a839e1d9844
   sheet: 9e4b2bf79f068685
   solvedBy: [model-r11]
-  fault: 'citation: the fee on a counterclaim is derived from HMK 135 and 120, though Harçlar K. 6/1 decides it expressly and is uncited.'
+  item: 2f9b2f88cfa54418
+  readBy: model-s11
+  readOn: 2027-01-09
 08-110:
   articles:
     6100/136: 5d33f7ebcf4296e7
@@ -138,9 +138,7 @@
     6100/136: 5d33f7ebcf4296e7
     6100/141: 87d2c97bea84103e
     6100/317: 007232eb19442d9e
-  item: ed2c735eee900aca
-  readBy: model-11b
-  readOn: 2027-01-08
+  fault: 'misleading: the note lets the defence be widened freely in the second answer, without the bar on first objections (HMK 117/1).'
 08-d14:
   articles:
     6100/139: 3bdd45f7cfa64784
@@ -164,6 +162,4 @@
     6100/139: 3bdd45f7cfa64784
     6100/140: e8a3ba146981de7e
     6100/142: 78d7f5295f0921ea
-  item: 17dc43cf327a0be1
-  readBy: model-11b
-  readOn: 2027-01-08
+  fault: 'misleading: the line demands every named document within two weeks; for those held elsewhere HMK 139/1 (ç) asks only for an explanation.'

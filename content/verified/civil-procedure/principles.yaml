@@ -12,9 +12,7 @@
     6100/25: e0835a4c2c7abe55
   sheet: 9148c3d0c7f33cb7
   solvedBy: [model-11a]
-  item: 445313e1c5ef83a5
-  readBy: model-11a
-  readOn: 2027-01-08
+  fault: 'citation: the four wrong principles are ruled out by HMK 24, 26, 29 and 33, none of which is cited.'
 08-009:
   articles:
     6100/26: 2e91460e2ee15bb0
