@@ -25,11 +25,12 @@ cards:
       - { law: '6098', article: '11' }
 
   - id: 06-q02
+    contentVersion: 2
     kind: quick
     front: Genel işlem koşulları
     conditions:
       - Düzenleyen, hükümleri çok sayıda benzer sözleşme için önceden ve tek başına hazırlayıp karşı tarafa sunmuş olmalıdır.
-      - Karşı taraf aleyhine koşul için açık bilgilendirme, içeriği öğrenme imkânı ve kabul gerekir; yoksa koşul yazılmamış sayılır.
+      - Karşı taraf aleyhine koşul için sözleşme yapılırken açık bilgilendirme, içeriği öğrenme imkânı ve kabul gerekir; yoksa koşul yazılmamış sayılır.
     deadlines: []
     notes:
       - Koşulların tartışılarak kabul edildiğinin yazılması, genel işlem koşulu niteliğini tek başına kaldırmaz.

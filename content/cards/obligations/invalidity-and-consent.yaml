@@ -67,6 +67,7 @@ cards:
       - { law: '6098', article: '28' }
 
   - id: 06-q04
+    contentVersion: 2
     kind: quick
     front: İrade bozuklukları (yanılma, aldatma, korkutma)
     conditions:
@@ -77,7 +78,7 @@ cards:
       - İptal süresi 1 yıldır; yanılma ve aldatmada öğrenmeyle, korkutmada etkinin kalkmasıyla başlar.
     notes:
       - Üçüncü kişinin aldatması, karşı taraf bunu sözleşme anında biliyor veya bilebilecek durumdaysa iptal sebebidir.
-      - Üçüncü kişinin korkutması, karşı taraf iyiniyetli olsa da iptal sebebidir; hakkaniyet gerektirirse iptal eden ona tazminat öder.
+      - Üçüncü kişinin korkutması, karşı taraf iyiniyetli olsa da iptal sebebidir; iptal eden, hakkaniyet gerektirirse iyiniyetli karşı tarafa tazminat öder.
       - Kusuruyla yanılan, hükümsüzlükten doğan zararı öder; karşı taraf yanılmayı biliyorsa veya bilmesi gerekiyorsa ödemez.
     basis:
       - { law: '6098', article: '30' }

@@ -68,9 +68,12 @@
   articles:
     6098/120: a7085f3b752d1758
     6098/88: 22c76f54b4c25bab
+    6102/8: 444593d9d19e2105
   sheet: a04fcd5b6e2f7ccd
   solvedBy: [model-r07]
-  fault: 'citation: the limit to non-commercial dealings is given as the word of TBK 88 and 120, which do not say it; TTK 8/1, on which that step rests, is uncited.'
+  item: 6315623aa24ef211
+  readBy: model-s07
+  readOn: 2027-01-09
 06-107:
   articles:
     6098/121: 89d4557f91607895

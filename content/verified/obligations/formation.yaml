@@ -26,9 +26,7 @@
     1512/90: e0110110dd885cb3
   sheet: fea6f6a134fa9d65
   solvedBy: [model-06a]
-  item: 702c3cb01419112a
-  readBy: model-06a
-  readOn: 2027-01-08
+  fault: 'misleading: one why says that an option contract needs official form without the limit of 237 to immovables.'
 06-004:
   articles:
     6098/22: 076e96a0a63c5e38
@@ -53,9 +51,11 @@
   articles:
     6098/10: d9365d7788ce5aad
     6098/3: 9e50891955ff96e0
-  sheet: 93df447230db3156
-  solvedBy: [model-r07]
-  fault: 'language: "gönderdiği kabul süresi içinde" reads as the compound "kabul süresi", so the stem never clearly says that Onur accepted.'
+  sheet: efe8a1a8b237324c
+  solvedBy: [model-s07]
+  item: 747c047538e7473f
+  readBy: model-s07
+  readOn: 2027-01-09
 06-076:
   articles:
     6098/8: e929c1565cbf3c2b
@@ -114,6 +114,4 @@
     6098/23: 0382b62e747c4c96
     6098/24: 5b543beb2626e907
     6098/25: 6e0c8a6734fec76e
-  item: faecd80c2085f6ba
-  readBy: model-c1
-  readOn: 2027-01-08
+  fault: 'misleading: the line on 21/1 leaves out that the notice and the chance to learn the terms must be given when the contract is made.'

@@ -142,6 +142,4 @@
     6098/37: 1d13eb7072a8e201
     6098/38: ff9d000160bb58a1
     6098/39: cf4fb301d7bda777
-  item: fb44f889b9a30959
-  readBy: model-07b
-  readOn: 2027-01-08
+  fault: "misleading: the line on a third party's duress reads as if any counterparty may be compensated; 37/2 covers only one in good faith."

@@ -14,9 +14,7 @@
     1512/79: be14397a9c957a01
   sheet: d72b00f36194a18a
   solvedBy: [model-e2]
-  item: 8449635c4abfd3dc
-  readBy: model-e2
-  readOn: 2027-01-08
+  fault: "citation: Not. K. 79 is cited, but the stem takes the notary's duty to refuse as given; neither the key nor any option needs it."
 06-014:
   articles:
     6098/47: fd29824c6bf92eda
@@ -31,15 +29,19 @@
     6098/40: 701bb9eff9380430
   sheet: ba5ec4ba3e4604b4
   solvedBy: [model-r07]
-  fault: 'language: in one why "farksızsa da" reads as "although it is indifferent", turning the condition of 40/2 into a concession, and the undisclosed capacity is left out.'
+  item: 763b69ff36e52ced
+  readBy: model-s07
+  readOn: 2027-01-09
 06-087:
   articles:
     6098/45: 5d7135052489f7dd
     6098/43: 295a787a9ee22ba6
     6098/46: b2ef087861ff73b9
-  sheet: c26884940f0bf1fe
-  solvedBy: [model-r07]
-  fault: 'language: "yetkinin bittiğini bilen" puts the words of the 45/2 test in the facts and gives away the first step, that death ended the authority.'
+  sheet: 3f3cbeb9bdea2933
+  solvedBy: [model-s07]
+  item: 5ae069f3c8d33316
+  readBy: model-s07
+  readOn: 2027-01-09
 06-q05:
   articles:
     6098/40: 701bb9eff9380430

@@ -82,9 +82,12 @@
 06-092:
   articles:
     6098/53: b102f79a68938d7a
-  sheet: 6a6d938bb1cfd5a2
-  solvedBy: [model-r07]
-  fault: 'citation: the heir takes the treatment costs by succession (TMK 599/2), which is neither cited nor explained; item III also reads as costs that Harun paid for his sibling.'
+    4721/599: eac9b8cea89cc4bd
+  sheet: c495f4f6c1807d51
+  solvedBy: [model-s07]
+  item: c0b3bdac092c5e76
+  readBy: model-s07
+  readOn: 2027-01-09
 06-d04:
   articles:
     6098/72: 02cab1c5efd7c0af
@@ -125,4 +128,8 @@
 06-q31:
   articles:
     6098/55: 5fde8f053ab2233f
-  fault: 'misleading: gives the day of entry into force but not that earlier events stay under the old rule (Law 7589, provisional article 1/9).'
+  amended:
+    6098/55: 2026-07-16
+  item: 900c62b5d60d2ad0
+  readBy: model-s07
+  readOn: 2027-01-09
