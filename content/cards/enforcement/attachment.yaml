@@ -115,12 +115,13 @@ cards:
       - { law: '2004', article: '97/a' }
       - { law: '2004', article: '99' }
   - id: 09-q08
+    contentVersion: 2
     kind: quick
     front: Hacze iştirak
     conditions:
       - Adi iştirak isteyen alacaklı, borçluya karşı kendi takibini yapmış ve haciz isteme yetkisini kazanmış olmalıdır.
       - Adi iştirak aciz belgesine, ilama, resmî ya da tarih ve imzası onaylı senede veya yetkili makam belgesine dayanır.
-      - Adi iştirakte aciz belgesinin takibi, ilamın davası, diğer belgelerin tarihi ilk haczin takibinden (ilamlıysa davasından) önce olmalıdır.
+      - Adi iştirakte aciz belgesini doğuran takip, ilamın davası veya diğer belgelerin tarihi, ilk haczin takibinden (ilamlıysa davasından) önce olmalıdır.
       - Eş, çocuk ve vesayet altındaki kişi evlilik, velayet ya da vesayetten doğan alacağı için takipsiz (imtiyazlı) katılabilir.
     deadlines:
       - Hacze aynı derecede iştirak, ilk hacizle satılan malın bedeli vezneye girinceye kadar mümkündür.

@@ -117,6 +117,7 @@ cards:
       - { law: '2004', article: '177' }
 
   - id: 09-q16
+    contentVersion: 2
     kind: quick
     front: İflasın açılmasının sonuçları
     conditions: []
@@ -124,14 +125,14 @@ cards:
       - Müflisin taraf olduğu hukuk davaları kural olarak durur; ikinci alacaklılar toplantısından 10 gün sonra sürdürülebilir.
     notes:
       - Müflisin haczedilebilen tüm malları, iflas kapanana kadar edindikleri dâhil, masaya girer.
-      - Müflisin iflas açıldıktan sonra masa malları üzerinde yaptığı tasarruflar alacaklılara karşı hükümsüzdür.
+      - Müflisin iflas açıldıktan sonra masa malları üzerinde yaptığı tasarruflar kural olarak alacaklılara karşı hükümsüzdür.
       - Müflise karşı haciz yoluyla takipler iflasın açılmasıyla durur, iflas kararının kesinleşmesiyle düşer.
       - Rehnin paraya çevrilmesi yoluyla takip, masaya karşı sürdürülebilir.
       - Müflisin borçları, kendi taşınmazının rehniyle güvenceye alınmış olanlar dışında muaccel olur.
       - İflas alacaklarına faiz işlemeye devam eder; bu faiz, ana paralar ödendikten sonra artan paradan karşılanır.
     basis:
       - { law: '2004', article: '184', paragraphs: [1] }
-      - { law: '2004', article: '191', paragraphs: [1] }
+      - { law: '2004', article: '191' }
       - { law: '2004', article: '193' }
       - { law: '2004', article: '194', paragraphs: [1] }
       - { law: '2004', article: '195', paragraphs: [1] }

@@ -66,13 +66,14 @@ cards:
           Bildirimde bulunmayan ve bilançoda da görünmeyen alacaklı proje görüşmelerine alınmaz.
 
   - id: 09-q17
+    contentVersion: 2
     kind: quick
     front: Konkordato mühletinin sonuçları
     conditions: []
     deadlines:
       - Mühlet boyunca, bir takip işlemiyle kesilebilen zamanaşımı süreleri ve hak düşürücü süreler işlemez.
     notes:
-      - Kesin mühlete bağlanan sonuçlar geçici mühlette de doğar.
+      - Geçici mühlet kural olarak kesin mühletin sonuçlarını doğurur; kanun, rehinsiz alacakta faizin durmasını ise kesin mühlet tarihine bağlar.
       - Amme alacağı takipleri dâhil, borçluya karşı kural olarak yeni takip yapılamaz ve başlamış takipler durur.
       - İİK m. 206'nın birinci sırasındaki imtiyazlı alacaklar mühlet içinde de haciz yoluyla takip edilebilir.
       - Rehinli alacaklı rehin takibi yapabilir; ancak kural olarak muhafaza tedbiri alınamaz ve rehinli mal satılamaz.
@@ -81,7 +82,7 @@ cards:
       - Borçlunun mahkemeden izinsiz rehin vermesi, kefil olması, ivazsız tasarrufu veya taşınmaz devri hükümsüzdür.
     basis:
       - { law: '2004', article: '288', paragraphs: [1] }
-      - { law: '2004', article: '294', paragraphs: [1, 2] }
+      - { law: '2004', article: '294', paragraphs: [1, 2, 3] }
       - { law: '2004', article: '295' }
       - { law: '2004', article: '296', paragraphs: [1] }
       - { law: '2004', article: '297', paragraphs: [1, 2] }

@@ -81,6 +81,7 @@ cards:
       - { law: '2004', article: '265', paragraphs: [1] }
 
   - id: 09-q14
+    contentVersion: 2
     kind: quick
     front: İcra ve İflas Kanunu'nda tasarrufun iptali davası
     conditions:
@@ -88,19 +89,19 @@ cards:
       - Dava borçluya, onunla işlem yapana veya ondan ödeme alana ve mirasçılarına açılır; kötü niyetli üçüncü kişiye de yöneltilebilir.
     deadlines:
       - Aciz belgesinden, o nitelikteki haciz tutanağından veya iflastan önceki 1 yılın bağışları, alışılmış hediyeler dışında iptale tabidir.
-      - Haciz, aciz veya iflastan önceki 1 yılda vadesi gelmemiş borcun ödenmesi iptale tabidir; alan, durumu bilmediğini ispatla kurtulur.
+      - Haciz, aciz veya iflastan önceki 1 yılda vadesi gelmemiş borcun ödenmesi iptale tabidir; ödemeyi alan, borçlunun mali durumunu bilmediğini ispatla kurtulur.
       - Zarar verme kastı nedeniyle iptal için, işlemden itibaren 5 yıl içinde borçluya karşı haciz veya iflas takibi yapılmış olmalıdır.
       - Dava hakkı, tasarruftan itibaren 5 yıl geçince düşer.
     notes:
       - Davayı kazanan alacaklı, tapu kaydı borçluya dönmeden taşınmazın haczini ve satışını isteyebilir.
-      - Malı elden çıkarmış davalı üçüncü kişi, davacının alacağını aşmamak üzere malın yerine geçen değeri nakden öder.
+      - Malı elden çıkaran üçüncü kişi, yerine geçen değeri davacının alacağını aşmamak üzere öder; iyiniyetli bağışlanan ise yalnız dava zamanında elinde kalanı verir.
     basis:
       - { law: '2004', article: '277' }
       - { law: '2004', article: '278', paragraphs: [1] }
       - { law: '2004', article: '279' }
       - { law: '2004', article: '280', paragraphs: [1] }
       - { law: '2004', article: '282' }
-      - { law: '2004', article: '283', paragraphs: [1, 2] }
+      - { law: '2004', article: '283', paragraphs: [1, 2, 6] }
       - { law: '2004', article: '284' }
 
   - id: 09-q23

@@ -21,7 +21,7 @@
     4857/35: d27e4d9aa9ad8a45
   sheet: d8f7921b3840a909
   solvedBy: [model-audit-a3]
-  fault: 'citation: İş K. 35 is cited, but İİK 83 alone decides the key and rules out every option; it backs only the closing aside on workers in the explanation. Minor: no sentence is false.'
+  fault: 'citation: last fault unmended; İş K. 35 backs only the closing aside, and İİK 83 alone decides the key and every option.'
 09-018:
   articles:
     2004/89: 6c913442ce020629
@@ -38,9 +38,7 @@
     2004/97/a: f924e030adfe25ab
   sheet: 40210331071813a7
   solvedBy: [model-audit-a3]
-  item: d23b5daf3ca21ccb
-  readBy: model-audit-a3
-  readOn: 2027-01-09
+  fault: 'citation: İİK 97/a backs only the closing aside on joint possession.'
 09-020:
   articles:
     2004/100: 4591b7354627378a
@@ -82,7 +80,9 @@
     2004/83: afcd59d1b04df635
   sheet: f5061451d07a375e
   solvedBy: [model-r13]
-  fault: 'misleading: a quarter is taught as the floor for any salary; the exception that "memur" steers around (for a worker it is the ceiling, İş K. 35, TBK 410) is not named.'
+  item: 8eae29b8d8833f02
+  readBy: model-s13
+  readOn: 2027-01-09
 09-055:
   articles:
     2004/88: fe734f0d31b9ae12
@@ -143,6 +143,4 @@
   articles:
     2004/100: 4591b7354627378a
     2004/101: d67d07d11567e53b
-  item: a61169e928f4b970
-  readBy: model-c1
-  readOn: 2027-01-08
+  fault: 'language: "aciz belgesinin takibi" reads as proceedings brought on the certificate; 100/1 dates the earlier proceedings that produced it.'

@@ -54,9 +54,11 @@
 09-066:
   articles:
     2004/177: f4221ce06daf019d
-  sheet: f5920c65e01d5207
-  solvedBy: [model-r13]
-  fault: 'language: the facts for (M) and (N) repeat the test in 177/1 almost word for word.'
+  sheet: aa02d826999a2a4e
+  solvedBy: [model-s13]
+  item: 7574db5190275054
+  readBy: model-s13
+  readOn: 2027-01-09
 09-067:
   articles:
     2004/192: 3724c9714ee69598
@@ -81,7 +83,9 @@
     2004/235: f61edc49b55ec25d
   sheet: b41c26b69199809e
   solvedBy: [model-r13]
-  fault: 'misleading: a why and the basis send every objection to rank to a complaint, dropping the words of 235/2 that make an objection to the rank of another creditor an action against that creditor.'
+  item: 444d9e0c7fa29507
+  readBy: model-s13
+  readOn: 2027-01-09
 09-d37:
   articles:
     2004/155: 2cc285613ad85c3c
@@ -135,6 +139,4 @@
     2004/194: 6169078dd62762d7
     2004/195: 6f8d4edac24ee568
     2004/196: a8f4506663f5cbf4
-  item: 81e81ed4d3adcd52
-  readBy: model-13b
-  readOn: 2027-01-08
+  fault: 'misleading: every disposition by the bankrupt is called void, without the exception for a bill paid at maturity before the announcement (191/2).'

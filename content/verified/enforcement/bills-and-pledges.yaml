@@ -39,9 +39,7 @@
     2004/32: 0508ab60afc510d1
   sheet: b5a2d709abfdb34f
   solvedBy: [model-13a]
-  item: 6c1a1845144cb742
-  readBy: model-13b
-  readOn: 2027-01-08
+  fault: 'citation: TMK 887 is cited for a precondition that the stem takes as met.'
 09-059:
   articles:
     2004/170: 52381b7ef3df2492

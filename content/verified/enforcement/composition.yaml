@@ -15,9 +15,7 @@
     2004/206: 69eaab8199767620
   sheet: d9e028066908e6ed
   solvedBy: [model-13a]
-  item: 13a94b90d7364e1b
-  readBy: model-13a
-  readOn: 2027-01-08
+  fault: 'misleading: the explanation gives two exceptions to the stay as the only ones; debts incurred with the leave of the commissioner, which the facts steer around, may also be enforced (308/c/4).'
 09-038:
   articles:
     2004/302: 9af484e26cad4fe3
@@ -89,9 +87,9 @@
     2004/295: 0c63b70cdde4f3eb
     2004/296: d963cedeb077f347
     2004/297: 85590b4a3d7f93fb
-  item: d199abc6fa53fe1b
-  readBy: model-13b
-  readOn: 2027-01-08
+  amended:
+    2004/297: 2024-04-04
+  fault: 'misleading: every effect of the final stay is given to the provisional stay, but 294/3 stops interest only from the date of the final stay.'
 09-q18:
   articles:
     2004/302: 9af484e26cad4fe3

@@ -12,9 +12,7 @@
     2004/68: 354ffee3422e171d
   sheet: bf24706c9f79b856
   solvedBy: [model-13a]
-  item: b2008eb0cdf991ca
-  readBy: model-13a
-  readOn: 2027-01-08
+  fault: 'citation: İİK 68 backs only an aside in the explanation; 38 alone decides the key and every option.'
 09-013:
   articles:
     2004/40: 3ecbfa300742caa7
@@ -48,7 +46,9 @@
     2004/24: ac84f86da8c825c9
   sheet: c69a8a63267b2e72
   solvedBy: [model-r13]
-  fault: 'misleading: a why says that a value written in the judgment would be taken, without the exception in 24/4 for a disputed value.'
+  item: 30a6e022b008faf0
+  readBy: model-s13
+  readOn: 2027-01-09
 09-050:
   articles:
     2004/275: b666b66e783619e2
@@ -58,7 +58,9 @@
     6325/18/B: 2024-11-07
   sheet: 00da35d6858b80bb
   solvedBy: [model-r13]
-  fault: 'misleading: the text for 272 lets any lessor evict on expiry, and the explanation does not name the exception that the empty plot steers around (homes and roofed workplaces, TBK 347/1).'
+  item: 5751aa57b03cb839
+  readBy: model-s13
+  readOn: 2027-01-09
 09-d14:
   articles:
     2004/33: 462e27a04c65264f

@@ -82,9 +82,11 @@
     2004/42: e68cec04d95a19c9
     2004/58: 30ece8fc45f664ed
     2577/2: ffcaf708b64d7c4b
-  sheet: d37a808d9ce8b47e
-  solvedBy: [model-r13]
-  fault: 'language: "komşusundan ödünç verdiği" and "arkadaşından senetsiz verdiği" read as the wrong case and blur who lent to whom.'
+  sheet: e85745421aa3852d
+  solvedBy: [model-s13]
+  item: 46f06a8b19ddd41a
+  readBy: model-s13
+  readOn: 2027-01-09
 09-047:
   articles:
     2004/43: 413e5d07a1743a53
@@ -105,9 +107,7 @@
   articles:
     2004/62: 997bd00b28505014
     2004/66: 2428c1f5b99e6823
-  item: 94353df2b6609e56
-  readBy: model-13b
-  readOn: 2027-01-08
+  fault: 'misleading: the effect of a partial objection is stated without its condition; one that does not specify the disputed part counts as no objection (62/4).'
 09-d07:
   articles:
     2004/65: 3cdd8db85dc89ca3

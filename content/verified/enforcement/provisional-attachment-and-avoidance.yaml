@@ -24,9 +24,7 @@
     2004/283: 6b8a6fe473df9a1e
   sheet: f4e854082fc302db
   solvedBy: [model-e4]
-  item: 7cab7dd5d7d62087
-  readBy: model-e4
-  readOn: 2027-01-08
+  fault: 'misleading: the basis text makes any third party who parted with the asset pay its value, without the exception for a good-faith donee (283/6).'
 09-063:
   articles:
     2004/257: a2145637172c7ab2
@@ -91,7 +89,9 @@
     2004/282: 42a2ef8859c695aa
     2004/283: 6b8a6fe473df9a1e
     2004/284: 5accbf751d9d0fe4
-  fault: 'misleading: the last note makes any defendant who parted with the asset pay its value, without the exception in İİK 283/6 (a good-faith donee returns only what is left at the time of the action), though the card covers gifts. Also, "durumu bilmediğini" reads as not knowing that the debt was not yet due; the defence in 279/2 is not knowing the financial condition of the debtor, which the card never mentions.'
+  amended:
+    2004/278: 2025-12-24
+  fault: 'misleading: last fault unmended; the duty to pay the value lacks the exception for a good-faith donee (283/6), and "durumu bilmediğini" does not say that it is the financial condition of the debtor (279/2).'
 09-q23:
   articles:
     2004/278: 36dbcb9ddff3ae4c

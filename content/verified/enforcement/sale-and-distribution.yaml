@@ -13,9 +13,7 @@
     2004/129: ffeb69d3f61eefc2
   sheet: dac58a67fa502aa1
   solvedBy: [model-13a]
-  item: 08df61e9e9566fc4
-  readBy: model-13a
-  readOn: 2027-01-08
+  fault: 'language: the basis text reads as the highest of the prior claims, where 115/1 takes their total; it also fails to confine the rule to attached goods, though a first auction among heirs now differs (114/7).'
 09-023:
   articles:
     2004/134: 1bc4d47e2b309c4f
@@ -93,11 +91,19 @@
 09-q20:
   articles:
     2004/114: 3f05d59c9a493b48
-  fault: 'misleading: `before` says an auction among heirs always needed the consent of all; TMK 651/3 lets the judge order one when they disagree.'
+  amended:
+    2004/114: 2026-07-16
+  item: a260f38b53268e3b
+  readBy: model-s13
+  readOn: 2027-01-09
 09-q21:
   articles:
     2004/114: 3f05d59c9a493b48
-  fault: 'misleading: loss of the deposit is listed as a new sanction, but İİK 115/3 has had it since 2021; "satış memuru teklifinin" reads as the bid of the officer.'
+  amended:
+    2004/114: 2026-07-16
+  item: 582123ba85644f04
+  readBy: model-s13
+  readOn: 2027-01-09
 09-q22:
   articles:
     2004/134: 1bc4d47e2b309c4f
