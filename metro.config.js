@@ -7,7 +7,6 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-// A browser compiles a function in parentheses while the script downloads, off the main thread.
-config.transformer.minifierConfig.output.wrap_func_args = true;
+config.transformer.minifierPath = require.resolve('./scripts/minify');
 
 module.exports = config;
