@@ -1,6 +1,7 @@
 topic: history.ottoman-classical
 cards:
   - id: 17-q05
+    contentVersion: 2
     kind: quick
     front: Klasik dönemde Osmanlı yargı örgütü ve Divan-ı Hümayun
     conditions: []
@@ -8,7 +9,8 @@ cards:
     notes:
       - Osmanlı kadısı hem şer'î hem örfi hukuku uygular; yargının yanında noterlik ve yerel yönetim işleri de görür.
       - Klasik dönemde kadı mahkemesi kural olarak tek hâkimli ve tek derecelidir; kararı Divan-ı Hümayun'a şikâyet edilebilir.
-      - Divan-ı Hümayun üyesi olan kazaskerler dava dinler, kadı ve müderris atamalarıyla ilgilenir.
+      - Divan-ı Hümayun üyesi olan kazaskerler dava dinler, kaza kadılarının ve alt derecedeki müderrislerin atamalarıyla ilgilenir.
+      - Büyük kadılıklara (mevleviyet) aday gösterme yetkisi, 16. yüzyılın ikinci yarısında şeyhülislama geçmiştir.
       - Nişancı örfi hukukun uzmanıdır; ferman ve beratlara tuğra çeker, kanunnamelerin hazırlanmasında başlıca rolü üstlenir.
       - Şeyhülislam en yüksek fetva makamıdır; klasik dönemde Divan-ı Hümayun'un asli üyesi değildir.
       - Fetva, olayın doğruluğu araştırılmadan verilen hukuki görüştür; kadı hükmü gibi bağlayıcı değildir.

@@ -18,25 +18,25 @@
   readOn: 2027-01-08
 17-004:
   sheet: 41ba250d62ec6422
-  solvedBy: [model-audit-a5]
+  solvedBy: [model-audit-a5, model-s20]
   item: 4eaacd0b999ad8a7
   readBy: model-audit-a5
   readOn: 2027-01-09
 17-022:
   sheet: 78dd977bb5115f0e
-  solvedBy: [model-r21]
+  solvedBy: [model-r21, model-s20]
   item: fbe5c23d330e9db6
   readBy: model-r21
   readOn: 2027-01-09
 17-023:
   sheet: da7168fe4ff27c51
-  solvedBy: [model-r21]
+  solvedBy: [model-r21, model-s20]
   item: f8bb1d4904ea96c5
   readBy: model-r21
   readOn: 2027-01-09
 17-024:
   sheet: fbc1fdcce82dfffd
-  solvedBy: [model-r21]
+  solvedBy: [model-r21, model-s20]
   item: 709d5b15d5d42f12
   readBy: model-r21
   readOn: 2027-01-09

@@ -7,9 +7,7 @@
 17-006:
   sheet: b01168ece36eabbf
   solvedBy: [model-22a, model-22b]
-  item: 4cc9cf9d385b618f
-  readBy: model-22a
-  readOn: 2027-01-08
+  fault: 'misleading: one why says that pardon ends kısas without saying whose; only the pardon of the victim or the heirs does, not that of the ruler.'
 17-007:
   sheet: c247e856dbee1ba9
   solvedBy: [model-22a, model-22b]
@@ -30,25 +28,25 @@
   readOn: 2027-01-08
 17-025:
   sheet: 4d9a914e1ed7c1e9
-  solvedBy: [model-r21]
+  solvedBy: [model-r21, model-s20]
   item: 5acac9acdfff51c8
   readBy: model-r21
   readOn: 2027-01-09
 17-026:
   sheet: a69ec43b7d2ac730
-  solvedBy: [model-r21]
+  solvedBy: [model-r21, model-s20]
   item: af76956d5f16f76d
   readBy: model-r21
   readOn: 2027-01-09
 17-027:
   sheet: 8ca578a8d3a63004
-  solvedBy: [model-r21]
+  solvedBy: [model-r21, model-s20]
   item: daddd8dae2ee233b
   readBy: model-r21
   readOn: 2027-01-09
 17-028:
   sheet: a57d712126d3e213
-  solvedBy: [model-r21]
+  solvedBy: [model-r21, model-s20]
   item: 1e52b2db52da80d3
   readBy: model-r21
   readOn: 2027-01-09

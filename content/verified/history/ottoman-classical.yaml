@@ -24,36 +24,36 @@
   readOn: 2027-01-08
 17-014:
   sheet: 1ff2acd6ce702c24
-  solvedBy: [model-audit-a5]
+  solvedBy: [model-audit-a5, model-s20]
   item: 4ee410b504abf1c7
   readBy: model-audit-a5
   readOn: 2027-01-09
 17-029:
   sheet: 9e7719d70cfd5323
-  solvedBy: [model-r21]
+  solvedBy: [model-r21, model-s20]
   item: 5fca6bb48ef003af
   readBy: model-r21
   readOn: 2027-01-09
 17-030:
   sheet: 2a8ced5224657046
-  solvedBy: [model-r21]
-  fault: "misleading: the explanation equates the crop share on tımar land with the şer'î öşür; legal histories hold that on mirî land it bears that name but is harac-ı mukaseme in law."
+  solvedBy: [model-r21, model-s20]
+  item: 87bf49fa0bbf228d
+  readBy: model-s20
+  readOn: 2027-01-09
 17-031:
   sheet: 25f1a4795de5e9ee
-  solvedBy: [model-r21]
+  solvedBy: [model-r21, model-s20]
   item: 91969ed91b2d3e36
   readBy: model-r21
   readOn: 2027-01-09
 17-032:
   sheet: dc040dc19adda3b8
-  solvedBy: [model-r21]
+  solvedBy: [model-r21, model-s20]
   item: 61e4d7d85e50e8de
   readBy: model-r21
   readOn: 2027-01-09
 17-q05:
-  item: f4ce0d790d1a7579
-  readBy: model-22b
-  readOn: 2027-01-08
+  fault: 'misleading: the kazasker line gives kadı and müderris appointments without the limit that the senior posts passed to the şeyhülislam in the later sixteenth century, which 17-032 asks.'
 17-q06:
   item: daa122bcb27c9d12
   readBy: model-22b

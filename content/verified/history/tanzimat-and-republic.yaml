@@ -42,23 +42,25 @@
   readOn: 2027-01-08
 17-033:
   sheet: 5034fb5c044f26c0
-  solvedBy: [model-r21]
-  fault: 'citation: Mecelle 76 and 79 could not be confirmed in any text (8 was); the rules themselves are right.'
+  solvedBy: [model-r21, model-s20]
+  item: 60cdcf6775633da8
+  readBy: model-s20
+  readOn: 2027-01-09
 17-034:
   sheet: 111413837ea49bcb
-  solvedBy: [model-r21]
+  solvedBy: [model-r21, model-s20]
   item: 7fdb02f042a89089
   readBy: model-r21
   readOn: 2027-01-09
 17-035:
   sheet: 673116439104c5ee
-  solvedBy: [model-r21]
+  solvedBy: [model-r21, model-s20]
   item: aae1dc7f4de6f624
   readBy: model-r21
   readOn: 2027-01-09
 17-036:
   sheet: 4d8613e1266d252b
-  solvedBy: [model-r21]
+  solvedBy: [model-r21, model-s20]
   item: cdc0bedda972ee30
   readBy: model-r21
   readOn: 2027-01-09

@@ -36,31 +36,29 @@
   readOn: 2027-01-08
 16-007:
   sheet: 6edc522d346c7bb2
-  solvedBy: [model-audit-a5]
-  item: 41d66f7fbe112127
-  readBy: model-audit-a5
-  readOn: 2027-01-09
+  solvedBy: [model-audit-a5, model-s20]
+  fault: 'misleading: one why says Rawls permits inequality that helps the least advantaged, without the prior conditions of equal liberties and fair equality of opportunity.'
 16-022:
   sheet: a953fb3f5f4906a8
-  solvedBy: [model-r20]
+  solvedBy: [model-r20, model-s20]
   item: 07628100a53119f6
   readBy: model-r20
   readOn: 2027-01-09
 16-023:
   sheet: 7004dad29eb103da
-  solvedBy: [model-r20]
+  solvedBy: [model-r20, model-s20]
   item: c010f6dacff07606
   readBy: model-r20
   readOn: 2027-01-09
 16-024:
   sheet: e2feca40a5ae5e6e
-  solvedBy: [model-r20]
+  solvedBy: [model-r20, model-s20]
   item: 007ae5d38387caa1
   readBy: model-r20
   readOn: 2027-01-09
 16-025:
   sheet: f38698fa41a255d2
-  solvedBy: [model-r20]
+  solvedBy: [model-r20, model-s20]
   item: 443d2f44e8f812fe
   readBy: model-r20
   readOn: 2027-01-09

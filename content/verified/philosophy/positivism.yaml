@@ -24,25 +24,25 @@
   readOn: 2027-01-08
 16-026:
   sheet: a08b2218f48a5940
-  solvedBy: [model-r20]
+  solvedBy: [model-r20, model-s20]
   item: 428e25f586720aaf
   readBy: model-r20
   readOn: 2027-01-09
 16-027:
   sheet: a917c57624e15124
-  solvedBy: [model-r20]
+  solvedBy: [model-r20, model-s20]
   item: fbfd4f32b7bee1bb
   readBy: model-r20
   readOn: 2027-01-09
 16-028:
   sheet: 2309b5a85e7667d3
-  solvedBy: [model-r20]
+  solvedBy: [model-r20, model-s20]
   item: dd5fee8605d93d59
   readBy: model-r20
   readOn: 2027-01-09
 16-029:
   sheet: 78ecd6ccf02052f3
-  solvedBy: [model-r20]
+  solvedBy: [model-r20, model-s20]
   item: d3f48c5a10c74170
   readBy: model-r20
   readOn: 2027-01-09

@@ -18,7 +18,7 @@
   readOn: 2027-01-08
 16-018:
   sheet: 8b7dd2b8d0b946bf
-  solvedBy: [model-audit-a5]
+  solvedBy: [model-audit-a5, model-s20]
   item: 6962a4829bf5e430
   readBy: model-audit-a5
   readOn: 2027-01-09
@@ -42,23 +42,25 @@
   readOn: 2027-01-08
 16-033:
   sheet: 5f20e3bc8cc715cd
-  solvedBy: [model-r20]
+  solvedBy: [model-r20, model-s20]
   item: ce438234b8d7fe24
   readBy: model-r20
   readOn: 2027-01-09
 16-034:
   sheet: c6179498b9110289
-  solvedBy: [model-r20]
+  solvedBy: [model-r20, model-s20]
   item: 53039f9c6682329f
   readBy: model-r20
   readOn: 2027-01-09
 16-035:
   sheet: 96db67a03c1251cd
-  solvedBy: [model-r20]
-  fault: 'label: marked as a case, but naming Maine decides the answer; he has one such formula, so no change of facts yields another key.'
+  solvedBy: [model-r20, model-s20]
+  item: a32d2f8f013c74fa
+  readBy: model-s20
+  readOn: 2027-01-09
 16-036:
   sheet: 84177c87e7862c27
-  solvedBy: [model-r20]
+  solvedBy: [model-r20, model-s20]
   item: be7b9cdabe2305eb
   readBy: model-r20
   readOn: 2027-01-09

@@ -18,19 +18,19 @@
   readOn: 2027-01-08
 20-026:
   sheet: 7d81cd30ceab7754
-  solvedBy: [model-r20]
+  solvedBy: [model-r20, model-s20]
   item: 28877d51a101b113
   readBy: model-r20
   readOn: 2027-01-09
 20-027:
   sheet: f8bfcbf7cd0ff14c
-  solvedBy: [model-r20]
+  solvedBy: [model-r20, model-s20]
   item: bafdffa82c39305c
   readBy: model-r20
   readOn: 2027-01-09
 20-028:
   sheet: 465dfc9544da9210
-  solvedBy: [model-r20]
+  solvedBy: [model-r20, model-s20]
   item: 4957bb668829b12d
   readBy: model-r20
   readOn: 2027-01-09

@@ -6,7 +6,7 @@
   readOn: 2027-01-08
 20-018:
   sheet: f16722663831db72
-  solvedBy: [model-audit-a5]
+  solvedBy: [model-audit-a5, model-s20]
   item: 62a4c740ff300e9f
   readBy: model-audit-a5
   readOn: 2027-01-09
@@ -18,9 +18,7 @@
     echr/5: 9dab6f97175d1356
   sheet: 7b333d75261a1f5c
   solvedBy: [model-23a]
-  item: 6114fa6c3053c4db
-  readBy: model-23b
-  readOn: 2027-01-08
+  fault: 'misleading: the explanation extends the emergency-service exception of AİHS 4/3 (c) to slavery, though it covers forced labour only; one why allows derogation from article 5 without the war or emergency condition of 15/1.'
 20-020:
   articles:
     echr/35: 9de3981fc57edf3b
@@ -47,8 +45,10 @@
     echr/34: fe935cd31b1b0041
     echr/1: 8b883fd58383c823
   sheet: 9892b4c1c04d890b
-  solvedBy: [model-r20]
-  fault: 'misleading: one why denies victim status to anyone not affected by a law, dropping the potential-victim exception, and its ellipsis reads at first as if a municipality were a non-governmental organisation.'
+  solvedBy: [model-r20, model-s20]
+  item: f63dfa74f582076b
+  readBy: model-s20
+  readOn: 2027-01-09
 20-034:
   articles:
     echr/23: 45c41d1b8f7dd62f
@@ -63,7 +63,7 @@
   articles:
     echr/8: 6da4263b8697b3e7
   sheet: ad80e72d5e11a165
-  solvedBy: [model-r20]
+  solvedBy: [model-r20, model-s20]
   item: 2330f365085f6b3c
   readBy: model-r20
   readOn: 2027-01-09
@@ -74,9 +74,11 @@
     udhr/15: 4c4eaacd5ef98bd0
     udhr/24: 091c2fd6f5d8d8ea
     udhr/20: ca8d2c924cf0bf0a
-  sheet: d8f0f59a38d37623
-  solvedBy: [model-r20]
-  fault: 'language: the facts give the answer away, casting one person as a robber for gain who wants to dodge trial; it needs no knowledge of the Declaration.'
+  sheet: 3ed3f8ed39f09b42
+  solvedBy: [model-s20]
+  item: bdeee3a4f9a5f452
+  readBy: model-s20
+  readOn: 2027-01-09
 20-d01:
   articles:
     echr/35: 9de3981fc57edf3b

@@ -42,25 +42,25 @@
   readOn: 2027-01-08
 20-029:
   sheet: f0c29bef85379850
-  solvedBy: [model-r20]
+  solvedBy: [model-r20, model-s20]
   item: 3b92de34e30015e8
   readBy: model-r20
   readOn: 2027-01-09
 20-030:
   sheet: 89080ea68ba21d35
-  solvedBy: [model-r20]
+  solvedBy: [model-r20, model-s20]
   item: c4202015c99416d8
   readBy: model-r20
   readOn: 2027-01-09
 20-031:
   sheet: ac4710feaf0a0bfb
-  solvedBy: [model-r20]
+  solvedBy: [model-r20, model-s20]
   item: 18ebbab559ebdb89
   readBy: model-r20
   readOn: 2027-01-09
 20-032:
   sheet: 515a98a44867ed24
-  solvedBy: [model-r20]
+  solvedBy: [model-r20, model-s20]
   item: ce2eb7931eb341a4
   readBy: model-r20
   readOn: 2027-01-09
