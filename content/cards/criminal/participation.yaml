@@ -1,6 +1,7 @@
 topic: criminal.participation
 cards:
   - id: 10-q09
+    contentVersion: 2
     kind: quick
     front: Azmettirme
     conditions:
@@ -12,11 +13,12 @@ cards:
       - Üstsoy ve altsoy ilişkisinin verdiği nüfuzu kullanarak azmettirenin cezası üçte birden yarısına kadar artar.
       - Azmettirilen çocuksa üçte birden yarısına kadar artırım için üstsoy ve altsoy ilişkisi gerekmez.
       - Kim olduğu bilinmeyen azmettireni ortaya çıkaran failin veya öteki suç ortağının cezası indirilebilir.
-      - Özgü suçta aranan sıfatı taşımayan ortak fail olamaz; azmettiren ya da yardım eden olarak sorumlu tutulur.
+      - Özgü suçta aranan sıfatı taşımayan ortak fail değil, azmettiren ya da yardım eden sayılır; işkenceye katılan ise kamu görevlisi gibi ceza alır.
     basis:
       - { law: '5237', article: '38' }
       - { law: '5237', article: '39' }
       - { law: '5237', article: '40' }
+      - { law: '5237', article: '94', paragraphs: [4] }
 
   - id: 10-q10
     kind: quick

@@ -75,18 +75,20 @@ cards:
       - { law: '5237', article: '51' }
 
   - id: 10-q14
+    contentVersion: 2
     kind: quick
     front: Eşya ve kazanç müsaderesi
     conditions:
       - Kasıtlı suçta kullanılan, suça tahsis edilen veya suçtan doğan eşya, iyiniyetli üçüncü kişinin değilse müsadereye tabidir.
       - Suç için yalnızca hazırlanmış eşya; kamu güvenliği, kamu sağlığı veya genel ahlak yönünden tehlikeliyse müsadere edilir.
-      - Suçtan elde edilen, suçun konusu olan veya suç için sağlanan maddi menfaat, mağdura geri verilemiyorsa müsadere edilir.
+      - Suçtan elde edilen, suçun konusu olan veya suç için sağlanan maddi menfaat, mağdura geri verilemiyorsa kural olarak müsadere edilir.
     deadlines: []
     notes:
       - Üretilmesi, bulundurulması, kullanılması, taşınması veya alınıp satılması suç olan eşya müsadereye tabidir.
       - Eşyanın müsaderesi, elden çıkarma veya tüketme gibi bir yolla imkânsız kılınmışsa değeri kadar para müsadere edilir.
       - Suçta kullanılan eşyanın müsaderesi suça göre ağır kalıp hakkaniyete aykırı olacaksa hâkim müsadereye hükmetmeyebilir.
       - Paydaşları bulunan eşyada müsadere, yalnızca suça katılan paydaşın payını kapsar.
+      - Kazanç müsaderesine konu eşya, onu sonradan edinen kişinin iyiniyeti TMK'ya göre korunuyorsa müsadere edilemez.
     basis:
       - { law: '5237', article: '54' }
       - { law: '5237', article: '55' }

@@ -50,7 +50,9 @@
     5237/35: 2025-06-04
   sheet: d7308aadc537171a
   solvedBy: [model-r14]
-  fault: 'language: "mahkemenin takdiri indirimin oranına ilişkindir" reads as the takdiri indirim of TCK 62, a different institution from the reduction for attempt.'
+  item: e885e76eafb65430
+  readBy: model-s14
+  readOn: 2027-01-09
 10-074:
   articles:
     5237/316: a63d983725c48894

@@ -72,10 +72,13 @@
 10-082:
   articles:
     5237/66: 8dbb78950f1b5611
+    5237/109: 205990b4730b730b
     5237/43: 9f953dbdec2dd8b2
   sheet: ef5ad48c23b099f5
   solvedBy: [model-r14]
-  fault: 'citation: half of the answer classifies the offence of TCK 109, which is uncited; the exception for child victims in 66/6, which the facts steer around, is named nowhere.'
+  item: 797509837d6943f0
+  readBy: model-s14
+  readOn: 2027-01-09
 10-083:
   articles:
     5237/106: 19973dcaf19a0cf3

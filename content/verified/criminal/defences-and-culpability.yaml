@@ -14,9 +14,7 @@
     5271/223: ef97f5f46b68c069
   sheet: f7b402fe7c8b3c61
   solvedBy: [model-14a]
-  item: 41f0f1285d814b64
-  readBy: model-14a
-  readOn: 2027-01-08
+  fault: 'citation: TCK 28, which rules out the option on irresistible force, is uncited.'
 10-012:
   articles:
     5237/29: 010805ba290264fb
@@ -41,11 +39,11 @@
   articles:
     5237/33: 2c56e9f16179e354
     5237/31: 30b388bd1e16d6a0
+  amended:
+    5237/31: 2026-08-08
   sheet: a6ca093dba139d61
   solvedBy: [model-14a]
-  item: eff11e0ae3012224
-  readBy: model-14a
-  readOn: 2027-01-08
+  fault: 'misleading: a why gives nine years as the ceiling for ages 12 to 15 without limiting it to fixed-term offences or allowing for TCK 31/4.'
 10-015:
   articles:
     5237/32: 356dd6faa24b2dff
@@ -106,7 +104,9 @@
     5237/25: 84b8d87952008068
   sheet: 540929902eb885ea
   solvedBy: [model-r14]
-  fault: 'misleading: a why and the basis require an attack that already exists, while TCK 25/1 also covers one that is certain to occur or recur; 30/2, which rules out an option, is uncited.'
+  item: 23782f8f4917cc7b
+  readBy: model-s14
+  readOn: 2027-01-09
 10-071:
   articles:
     5237/31: 30b388bd1e16d6a0
@@ -148,4 +148,6 @@
   amended:
     5237/32: 2025-12-24
     5237/57: 2025-12-24
-  fault: 'language: the note on TCK 32/2 reads as if the offender, not the illness, reduces the capacity.'
+  item: a50fc5fe7c477c42
+  readBy: model-s14
+  readOn: 2027-01-09

@@ -23,11 +23,11 @@
     5237/89: adb3401daa090c71
     5237/151: 6bb43a2f3e653db8
     5237/109: 205990b4730b730b
+  amended:
+    5237/89: 2025-12-24
   sheet: 8abf65c0065e5880
   solvedBy: [model-audit-a5]
-  item: 40fe237a35182ef5
-  readBy: model-audit-a5
-  readOn: 2027-01-09
+  fault: 'misleading: the basis ties the complaint for a TCK 89/1 injury to simple negligence, though 89/5 requires it for conscious negligence too; 89/5 is also only a precondition that the stem takes as met.'
 10-008:
   articles:
     5237/23: b4617e6ed80e9a6c
@@ -54,7 +54,9 @@
     5237/22: 60a3ba639e3efe5a
   sheet: 4be1ebffd1c14f8a
   solvedBy: [model-r14]
-  fault: 'misleading: the explanation states the relief of TCK 22/6 without its "münhasıran" condition, which the facts steer around (nobody else is harmed).'
+  item: ea217eb0411b803e
+  readBy: model-s14
+  readOn: 2027-01-09
 10-062:
   articles:
     5237/22: 60a3ba639e3efe5a

@@ -21,11 +21,13 @@
     5237/73: 80b01efd5d83168a
     5271/253: d48f3d241f00f1e3
     5237/125: 6f459c3d915341d2
+  amended:
+    5237/75: 2025-12-24
+    5237/73: 2024-11-07
+    5271/253: 2026-08-08
   sheet: 52442082eee60d0f
   solvedBy: [model-15a]
-  item: f37f58c53888a3f1
-  readBy: model-15a
-  readOn: 2027-01-08
+  fault: 'language: "kamu görevlisine görevinden dolayı işlenen" lacks "karşı", in a why and in the basis.'
 10-089:
   articles:
     5237/64: ac992ecbe3bc190c
@@ -68,9 +70,7 @@
   articles:
     5237/66: 8dbb78950f1b5611
     5237/67: c7548ba33361fa61
-  item: 4a0cad43656c71a0
-  readBy: model-15b
-  readOn: 2027-01-08
+  fault: 'misleading: the note lists the special starts of TCK 66/6 but omits the one for child victims, which overrides them.'
 10-d07:
   articles:
     5237/66: 8dbb78950f1b5611
@@ -123,7 +123,9 @@
     5237/75: 2025-12-24
     5271/253: 2026-08-08
     5271/Geçici 8: 2025-12-24
-  fault: 'misleading: two changes under one date; insult by message left uzlaştırma and entered önödeme on 2024-11-07 (Law 7531), and the 2025 law only widened that.'
+  item: e8cfee2a3077dd06
+  readBy: model-s14
+  readOn: 2027-01-09
 10-q29:
   articles:
     5237/73: 80b01efd5d83168a

@@ -5,9 +5,7 @@
     5237/39: 18ab96c4f7800fca
   sheet: c214f8d897042f0e
   solvedBy: [model-14a]
-  item: 3704d9ddee3d6431
-  readBy: model-14b
-  readOn: 2027-01-08
+  fault: 'citation: TCK 40/2 leaves two roles open, and TCK 38, needed to tell them apart, is uncited.'
 10-022:
   articles:
     5237/38: faffe566fdb52ddd
@@ -33,9 +31,7 @@
     5237/36: 95a68e9abecbd67b
   sheet: 15e7f03bbf81f124
   solvedBy: [model-e4]
-  item: 4a4e64304527730d
-  readBy: model-e4
-  readOn: 2027-01-08
+  fault: 'citation: TCK 168, which rules out the option on effective remorse, is uncited.'
 10-025:
   articles:
     5237/40: f1d4529a1b679713
@@ -52,7 +48,9 @@
     5237/39: 18ab96c4f7800fca
   sheet: b745b31141d09144
   solvedBy: [model-r14]
-  fault: 'misleading: a why presents the one-third reduction of TCK 38/3 as the due result of exposing the instigator, though it is discretionary and does not apply to life sentences.'
+  item: e5e9cf2823f8f2ef
+  readBy: model-s14
+  readOn: 2027-01-09
 10-076:
   articles:
     5237/40: f1d4529a1b679713
@@ -87,9 +85,7 @@
     5237/38: faffe566fdb52ddd
     5237/39: 18ab96c4f7800fca
     5237/40: f1d4529a1b679713
-  item: e23c170bb9286546
-  readBy: model-c2
-  readOn: 2027-01-08
+  fault: 'misleading: the rule on special offences is stated without its exception for torture in TCK 94/4.'
 10-q10:
   articles:
     5237/39: 18ab96c4f7800fca

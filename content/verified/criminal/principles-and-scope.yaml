@@ -5,7 +5,7 @@
     2709/104: 71c1e7a649e336e0
   sheet: cd8fa9ce1fea9f03
   solvedBy: [model-audit-a5]
-  fault: 'citation: the deciding article is not first. The key turns on AY 104/17 with 38/3, as the explanation itself reasons, but TCK 2, which mainly rules out the other options, leads the basis. The law taught is right.'
+  fault: 'citation: the last fault was unmended; the key turns on AY 104/17 with 38/3, but TCK 2 leads the basis.'
 10-002:
   articles:
     5237/7: f0e3de804e3ce19a
@@ -28,9 +28,7 @@
     5237/8: 7b4981f29813798e
   sheet: 1f8d048398b7bc0d
   solvedBy: [model-14a]
-  item: b5e2f2a841a487db
-  readBy: model-14a
-  readOn: 2027-01-08
+  fault: 'misleading: the basis says "Türk savaş araçları", while TCK 8/2 (c) covers only naval and air war craft.'
 10-057:
   articles:
     5237/11: 33596ededd031c98

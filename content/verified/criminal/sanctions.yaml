@@ -27,9 +27,7 @@
     5237/58: 7695951458dc453a
   sheet: 326aee462be5a43a
   solvedBy: [model-14a]
-  item: 335bc5bf07050830
-  readBy: model-14a
-  readOn: 2027-01-08
+  fault: 'misleading: the basis says that any new offence after a final judgment is recidivism; the exceptions of TCK 58/4 and 58/5, which the facts steer around, are named nowhere.'
 10-035:
   articles:
     5237/61: 1e00c1a587b95c29
@@ -73,9 +71,11 @@
     5237/63: 816833bfd68cf7f7
   amended:
     5237/63: 2024-03-02
-  sheet: 627e47cb38576637
-  solvedBy: [model-r14]
-  fault: 'language: the facts use the words of the test in TCK 62/2 ("mahkemeyi etkilemek için"), which gives one option away.'
+  sheet: 42d4fdd89da323f1
+  solvedBy: [model-s14]
+  item: 0d200240744bf0b2
+  readBy: model-s14
+  readOn: 2027-01-09
 10-088:
   articles:
     5326/27: b32221e653a111a9
@@ -114,6 +114,4 @@
   articles:
     5237/54: b4eabc2e540efe5a
     5237/55: d9591b6894f06fcf
-  item: 1843d6b214a7401f
-  readBy: model-14b
-  readOn: 2027-01-08
+  fault: 'misleading: confiscation of gains is stated without the protection of a later good-faith acquirer in TCK 55/3.'
