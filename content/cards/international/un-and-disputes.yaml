@@ -1,11 +1,12 @@
 topic: international.un-and-disputes
 cards:
   - id: 18-q07
+    contentVersion: 2
     kind: quick
     front: BM Güvenlik Konseyi
     conditions:
-      - Usul konularında karar için herhangi dokuz üyenin olumlu oyu yeter; veto işlemez.
-      - Usul dışı konularda dokuz olumlu oy ve hiçbir daimî üyenin ret oyu vermemesi gerekir; çekimserlik uygulamada veto sayılmaz.
+      - Konseyde usul konularında dokuz olumlu oy, Uluslararası Adalet Divanına yargıç seçiminde salt çoğunluk aranır; ikisinde de veto işlemez.
+      - Usul dışı konularda kural olarak dokuz olumlu oy ve hiçbir daimî üyenin ret oyu vermemesi gerekir; çekimserlik uygulamada veto sayılmaz.
       - Zorlama önlemi için Konsey, barışın tehdit edildiğini, bozulduğunu veya bir saldırı eylemi bulunduğunu saptamalıdır.
     deadlines:
       - On geçici üyeyi Genel Kurul iki yıl için seçer; süresi biten üye ara vermeden yeniden seçilemez.
@@ -13,7 +14,7 @@ cards:
       - On beş üyeli Konseyin daimî üyeleri ABD, Birleşik Krallık, Çin, Fransa ve Rusya'dır.
       - Ekonomik ve diplomatik ilişkilerin, ulaşımın ve haberleşmenin kesilmesi, silahlı kuvvet içermeyen zorlama önlemlerindendir.
       - Konsey, silahsız önlemlerin yetmeyeceği veya yetmediği kanısındaysa abluka dâhil askerî önlemlere başvurabilir.
-      - Silahlı saldırıya karşı meşru müdafaa Konseyin iznine bağlı değildir; alınan önlemler derhâl Konseye bildirilir.
+      - Silahlı saldırıya uğrayan devlet, Konsey gerekli önlemleri alana dek izin almadan meşru müdafaada bulunabilir; önlemlerini derhâl Konseye bildirir.
     basis:
       - { law: un-charter, article: '23' }
       - { law: un-charter, article: '27' }
@@ -21,6 +22,7 @@ cards:
       - { law: un-charter, article: '41' }
       - { law: un-charter, article: '42' }
       - { law: un-charter, article: '51' }
+      - { law: icj-statute, article: '10', paragraphs: [1, 2] }
       - { doctrine: BM Güvenlik Konseyinin yerleşik uygulaması, locus: "Daimî üyenin çekimserliği ve SSCB'nin üyeliğini Rusya'nın sürdürmesi" }
   - id: 18-q08
     kind: quick

@@ -20,6 +20,7 @@ cards:
       - { law: '5718', article: '15' }
 
   - id: 19-q04
+    contentVersion: 2
     kind: quick
     front: Sözleşmeye uygulanacak hukuk
     conditions:
@@ -27,7 +28,7 @@ cards:
     deadlines:
       - Hukuk seçimi kural olarak her zaman yapılabilir; sonraki seçim, üçüncü kişilerin hakları saklı kalarak geriye etkilidir.
     notes:
-      - Seçim yoksa en sıkı ilişkili hukuk uygulanır; bu, kural olarak karakteristik edim borçlusunun mutad meskeni hukukudur.
+      - Seçim yoksa en sıkı ilişkili hukuk uygulanır; bu, kural olarak karakteristik edim borçlusunun sözleşme kurulduğu sıradaki mutad meskeni hukukudur.
       - Hukuk seçilmemiş ticari ya da mesleki sözleşmede kural, karakteristik edim borçlusunun işyeri, yoksa yerleşim yeri hukukudur.
       - Taşınmaza ya da kullanımına ilişkin sözleşmeyi, taşınmazın bulunduğu ülkenin hukuku yönetir.
       - Tüketici sözleşmesinde hukuk seçimi, kural olarak tüketicinin mutad meskeni hukukundaki emredici asgari korumayı kaldıramaz.

@@ -17,17 +17,18 @@ cards:
           gerek olmadan durur.
 
   - id: 19-q05
+    contentVersion: 2
     kind: quick
     front: Yabancı mahkeme kararlarının tenfizi ve tanınması
     conditions:
-      - İlam kesinleşmiş olmalı; bir hukuk davasına ya da ceza ilamındaki kişisel haklara ilişkin bulunmalıdır.
+      - İlam, verildiği devletin kanunlarına göre kesinleşmiş olmalı; bir hukuk davasına ya da ceza ilamındaki kişisel haklara ilişkin bulunmalıdır.
       - Tenfizde anlaşmaya, kanuna ya da fiilî uygulamaya dayanan karşılıklılık aranır; tanımada aranmaz.
       - Konu Türk mahkemelerinin münhasır yetkisine girmemeli, hüküm kamu düzenine açıkça aykırı olmamalıdır.
       - Yabancı mahkemenin dava konusu ya da taraflarla gerçek ilişkisi olmadan kendini yetkili sayması, davalı itiraz ederse engeldir.
       - Davalının o yer kanununa göre usulünce çağrılmaması ya da temsil edilmemesi, kendisi itiraz ederse engeldir.
     deadlines: []
     notes:
-      - Tenfiz davalının Türkiye'deki yerleşim yerinde, yoksa sakin olduğu yerde, o da yoksa Ankara, İstanbul veya İzmir'de istenir.
+      - Tenfiz, davalının Türkiye'deki yerleşim yerinde, yoksa sakin olduğu yerde, o da yoksa Ankara, İstanbul veya İzmir'de istenir.
       - Tenfiz edilen yabancı ilam, Türk mahkemesi ilamı gibi icra olunur.
       - Tanınan ilam, kesin hüküm ya da kesin delil etkisini yabancı kararın kesinleştiği andan başlayarak doğurur.
     basis:

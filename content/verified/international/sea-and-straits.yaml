@@ -35,12 +35,15 @@
 18-030:
   articles:
     unclos/58: e1845186e3865398
+    unclos/79: f51a36e5dcdcfb4a
     unclos/56: d6bc7d1446f9a78a
     unclos/60: 6931c29794c37a55
     unclos/246: 795c11446056159f
   sheet: 8763b476b0d0ef32
   solvedBy: [model-r19]
-  fault: 'citation: article 79, which governs cables on this seabed, is uncited, and the exceptions of 79/4 that the facts steer around are named nowhere.'
+  item: 66f60b0389ccff1f
+  readBy: model-s19
+  readOn: 2027-01-09
 18-031:
   articles:
     unclos/38: f325c15429e9e52e

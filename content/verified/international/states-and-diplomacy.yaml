@@ -17,7 +17,7 @@
     vcdr/32: 3e5aed44106e652c
   sheet: 93b150f00dfafac7
   solvedBy: [model-audit-a6]
-  fault: 'language: the last sentence of the explanation ("Kaza tatil yolunda olduğundan Pavel ... cezai yönden yargılanamaz") gives the holiday trip as the reason for criminal immunity; under VDİS 37/2 it explains only why the civil action can be heard.'
+  fault: 'language: the explanation still gives the holiday trip as the reason for criminal immunity; under VDİS 37/2 it explains only why the civil action can be heard.'
 18-010:
   articles:
     vcdr/39: 0fe34600a2ee0677
@@ -31,12 +31,14 @@
   readOn: 2027-01-08
 18-026:
   articles:
-    vcdr/4: 8aa5fbb83da18200
     vcdr/7: c36b7f75b9e551b3
+    vcdr/4: 8aa5fbb83da18200
     vcdr/5: 6fb746f39ebf9f75
   sheet: a9e916d7ba31bebf
   solvedBy: [model-r19]
-  fault: 'misleading: the why on multiple accreditation reads as if the silence of one receiving State were enough, though under 5/1 none may object; article 7, which decides the key, is not cited first.'
+  item: dfffeaede7f24899
+  readBy: model-s19
+  readOn: 2027-01-09
 18-027:
   articles:
     vcdr/22: b49fd0a9aec57337

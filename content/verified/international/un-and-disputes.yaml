@@ -3,27 +3,21 @@
     un-charter/27: 76c6b95ae9a2ddf9
   sheet: bf201f9773892b47
   solvedBy: [model-23a, model-23b]
-  item: e505a54890d59222
-  readBy: model-23a
-  readOn: 2027-01-08
+  fault: 'misleading: a why says that an absolute majority of eight does not carry a Council decision, and the explanation demands nine votes without a limit; eight suffice, with no veto, when judges are elected (Statute 10).'
 18-016:
   articles:
     un-charter/18: 290d8471c1698782
     un-charter/4: 63de2ce489697bb9
   sheet: fef5dccb19b9e6ed
-  solvedBy: [model-audit-a6]
-  item: 68a03db63a991f38
-  readBy: model-audit-a6
-  readOn: 2027-01-09
+  solvedBy: [model-audit-a6, model-s19]
+  fault: 'citation: Charter 4 is cited for the recommendation of the Council, a precondition that the stem takes as met.'
 18-017:
   articles:
     un-charter/51: 89e555fee43e2a1d
     un-charter/2: 3f500d353262ffb7
   sheet: 9b99b584351a5968
   solvedBy: [model-23a]
-  item: 2ed65ce5bf756478
-  readBy: model-23a
-  readOn: 2027-01-08
+  fault: 'citation: Charter 2/4 is cited for an aside in the explanation; article 51 decides the key and every option.'
 18-018:
   articles:
     un-charter/42: e832698856b26d1e
@@ -37,7 +31,7 @@
   articles:
     un-charter/33: 27cae4c33fbd2296
   sheet: 5e5b36d3664e4469
-  solvedBy: [model-audit-a6]
+  solvedBy: [model-audit-a6, model-s19]
   item: 2b27860594d35422
   readBy: model-audit-a6
   readOn: 2027-01-09
@@ -103,9 +97,7 @@
     un-charter/41: d2a4318a0545d18e
     un-charter/42: e832698856b26d1e
     un-charter/51: 89e555fee43e2a1d
-  item: 2a0c67d4733f6380
-  readBy: model-23b
-  readOn: 2027-01-08
+  fault: 'misleading: nine votes and the veto are stated for every non-procedural matter, without the election of judges (Statute 10); self-defence is stated without its limit, until the Council takes the necessary measures (51).'
 18-q08:
   articles:
     icj-statute/34: ab59e5d4caf1cd3f

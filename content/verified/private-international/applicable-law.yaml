@@ -31,17 +31,15 @@
     5718/24: fe81dec6962bf098
   sheet: da507db47d46a835
   solvedBy: [model-19a]
-  item: d420533043b66730
-  readBy: model-19a
-  readOn: 2027-01-08
+  fault: 'misleading: the basis gives the habitual residence without "when the contract was made" (24/4).'
 19-009:
   articles:
     5718/27: ef1b65e05533b28a
+  amended:
+    5718/27: 2025-06-04
   sheet: c7e65d087a13440a
   solvedBy: [model-19b]
-  item: 6a4a0364ec4f67e5
-  readBy: model-19b
-  readOn: 2027-01-08
+  fault: 'misleading: the explanation lets the more closely connected law apply without the exception in 27/4 for the mandatory rules of the place of work.'
 19-010:
   articles:
     5718/34: 64a2b32596d6e673
@@ -114,7 +112,9 @@
     5718/25: 68307eaa0af8920d
     5718/26: 1171cf30e16e840e
     5718/27: ef1b65e05533b28a
-  fault: 'misleading: the first note omits that MÖHUK 24/4 takes the habitual residence at the time the contract was made; read alone, it leaves the date of the action to apply, the default of MÖHUK 3 that the general-part card teaches.'
+  amended:
+    5718/27: 2025-06-04
+  fault: 'misleading: the first note still omits that MÖHUK 24/4 takes the habitual residence at the time the contract was made.'
 19-q09:
   articles:
     5718/27: ef1b65e05533b28a

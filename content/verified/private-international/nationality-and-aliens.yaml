@@ -26,18 +26,16 @@
     6458/91: 415d312c0f735987
   sheet: 7deb6b2cc27dcf74
   solvedBy: [model-19a]
-  item: c9ff2570e47dcc3e
-  readBy: model-19a
-  readOn: 2027-01-08
+  fault: 'citation: the definition of a stateless person in YUKK 3, which rules out one option, is uncited.'
 19-021:
   articles:
     6458/53: 9198043f2585e618
     6458/57: 90d84ac7448229e8
+  amended:
+    6458/53: 2024-11-21
   sheet: faaebf9c71dae174
   solvedBy: [model-e5]
-  item: 6d84002925e3c645
-  readBy: model-e5
-  readOn: 2027-01-08
+  fault: 'citation: YUKK 57 is cited for an aside on administrative detention that no option needs. A why also calls the instructing organ "merkez", which reads as the removal centre.'
 19-033:
   articles:
     5901/16: e298bae7395d78b4
@@ -53,7 +51,9 @@
     5901/28: 109677528f8e70b3
   sheet: e1bbf240bcbe3879
   solvedBy: [model-r19]
-  fault: 'misleading: a why gives the request of the departing parent as the condition for the loss of nationality by the child, without the consent of the other parent or a court decision (27/2); the basis omits the statelessness bar of 27/3.'
+  item: 5a0a262f01935a3e
+  readBy: model-s19
+  readOn: 2027-01-09
 19-035:
   articles:
     5901/29: 5de4954d0fc5cac0
@@ -64,11 +64,13 @@
   readOn: 2027-01-09
 19-036:
   articles:
-    6458/42: 925701a753149df4
     6458/28: a25ccbedc104f6f3
+    6458/42: 925701a753149df4
   sheet: 2796f178e0ee3ee3
   solvedBy: [model-r19]
-  fault: 'citation: the key and all four wrong options turn on the half-counting rule of 28/2, which is not cited first.'
+  item: a4c724ca0adbafc8
+  readBy: model-s19
+  readOn: 2027-01-09
 19-d02:
   articles:
     6458/53: 9198043f2585e618

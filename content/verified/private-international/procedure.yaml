@@ -98,9 +98,7 @@
     5718/57: 7cf5c040b1d47fba
     5718/58: 42189e87fff425cf
     5718/59: ed8d52a39b41889e
-  item: d01dee6cda7a49fd
-  readBy: model-19b
-  readOn: 2027-01-08
+  fault: 'misleading: finality is demanded without saying that the law of the State of origin decides it (50/1).'
 19-q06:
   articles:
     5718/47: 731e0cee8d99be80
