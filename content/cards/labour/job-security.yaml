@@ -83,6 +83,7 @@ cards:
       - { law: '4857', article: '19' }
 
   - id: 12-q12
+    contentVersion: 2
     kind: quick
     front: İşe iade davası
     conditions:
@@ -93,8 +94,8 @@ cards:
       - Davayı kazanan işçi, kesinleşen kararın tebliğinden itibaren 10 iş günü içinde işverene başvurmalıdır.
     notes:
       - Geçerli sebebi işveren ispatlar; feshin başka bir sebebe dayandığını ileri süren işçi bunu ispatla yükümlüdür.
-      - Başvurusundan sonra 1 ay içinde işe başlatılmayan işçiye kural olarak 4-8 aylık ücreti kadar tazminat ödenir.
-      - Kararın kesinleşmesine kadar boşta geçen süre için en çok 4 aylık ücret ve diğer haklar ödenir.
+      - İşverene süresinde başvurduğu hâlde 1 ay içinde işe başlatılmayan işçiye kural olarak 4-8 aylık ücreti kadar tazminat ödenir.
+      - İşverene süresinde başvuran işçiye, kararın kesinleşmesine kadar boşta geçen süre için en çok 4 aylık ücreti ve diğer hakları ödenir.
       - İşe iade davasında bölge adliye mahkemesinin kararı kesindir; temyiz yolu kapalıdır.
     basis:
       - { law: '4857', article: '20' }

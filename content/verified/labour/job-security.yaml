@@ -29,7 +29,7 @@
     4857/22: 66294b02f4d1e037
   sheet: 1533fc45ad2c601d
   solvedBy: [model-audit-a4]
-  fault: 'misleading: the explanation says flatly that moving the workplace to another province is a substantial change. The stem steers around the exception (a transfer power reserved in the contract, whose good-faith use falls outside İş K. 22 in Yargıtay practice), but no teaching line names it.'
+  fault: 'misleading: the last fault was unmended; the explanation says flatly that a move to another province is a substantial change, without naming the reserved transfer power that the stem steers around.'
 12-059:
   articles:
     4857/19: 55d1d1c38cb7728c
@@ -95,6 +95,6 @@
     4857/21: d117a51ae7adae3c
     7036/3: a9367f047181768c
     7036/8: 4f60c9b4874458c6
-  item: c24a655979b4fdd7
-  readBy: model-17b
-  readOn: 2027-01-08
+  amended:
+    7036/3: 2025-06-03
+  fault: 'misleading: pay for the idle period is stated without its condition, a timely application to the employer (21/6); the line before leaves unnamed which of the two applications on the card starts the month.'

@@ -44,9 +44,11 @@
 12-039:
   articles:
     4857/3: 37e236b3c3c85c91
-  sheet: 55e5586004550bf4
-  solvedBy: [model-r17]
-  fault: 'language: without a comma "şirket avukatına" reads as one compound, so the clause loses its subject and the lawyer becomes the objector.'
+  sheet: 35b415813896cfa8
+  solvedBy: [model-s17]
+  item: cc75169033f1a19a
+  readBy: model-s17
+  readOn: 2027-01-09
 12-040:
   articles:
     4857/5: 8fdd364bc5f6234c

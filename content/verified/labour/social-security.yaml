@@ -4,9 +4,7 @@
     5510/6: 889cb66c62756753
   sheet: 6477e64053fb3263
   solvedBy: [model-17a]
-  item: 3d7c2d45993e5e7b
-  readBy: model-17b
-  readOn: 2027-01-08
+  fault: 'citation: article 6 is cited only for an aside in the explanation; neither the key nor any option needs it.'
 12-033:
   articles:
     5510/13: 2fc3a969eab2bcd1
@@ -67,9 +65,11 @@
 12-068:
   articles:
     5510/5: 6131ca8e104a1d57
-  sheet: cf7b354794a246e2
-  solvedBy: [model-r17]
-  fault: 'language: "hangi sigorta kolları da uygulanır" is ungrammatical; the additive particle cannot follow the question phrase.'
+  sheet: 24a01d0d8acd098b
+  solvedBy: [model-s17]
+  item: 7f9829c231c81ed1
+  readBy: model-s17
+  readOn: 2027-01-09
 12-069:
   articles:
     5510/32: 26bc6fe98936f172
@@ -93,7 +93,9 @@
     5510/60: 2025-01-09
   sheet: 5440a36632507f10
   solvedBy: [model-r17]
-  fault: 'misleading: the explanation excludes foreigners with a residence permit in their first year without the exceptions that the facts steer around: insured workers (60/1-a) and students (60/7).'
+  item: c89c20a7cc225510
+  readBy: model-s17
+  readOn: 2027-01-09
 12-072:
   articles:
     4447/52: 0cd7c57ff8bb788e
@@ -118,9 +120,7 @@
 12-d26:
   articles:
     5510/86: c58b06f5b04a9372
-  item: d69cc562e7482e00
-  readBy: model-17b
-  readOn: 2027-01-08
+  fault: 'misleading: the note joins with "ve" the two cases that 86/9 joins with "veya"; that is Yargıtay practice, given as if it were the article.'
 12-d27:
   articles:
     5510/93: 9249cb2a44f928ac

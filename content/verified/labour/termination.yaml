@@ -72,9 +72,11 @@
 12-054:
   articles:
     4857/27: dcf467b9afb21f2e
-  sheet: af4d6011f14e9458
-  solvedBy: [model-r17]
-  fault: 'key: "izin vermez" is the trigger of 27/2 (plain pay for the leave), which the item never mentions; it makes a second sum defensible beside that of 27/3.'
+  sheet: cbc5a6859c4ae5d3
+  solvedBy: [model-s17]
+  item: b8ecd46b7ecd70c4
+  readBy: model-s17
+  readOn: 2027-01-09
 12-055:
   articles:
     4857/28: 1a9d5582e900361d
@@ -105,10 +107,13 @@
     4857/59: 0c996b5ea74c7938
     1475/14: b803c16005c020b0
     4857/25: 6398a7ebeba715c0
+    4857/26: 2f40d917bde8db5a
     4857/Geçici 1: 2f8189dc340e7374
   sheet: 821d3cf515c754d1
   solvedBy: [model-r17]
-  fault: 'misleading: the explanation has the theft itself forfeit severance pay; it takes a dismissal on that ground within the six working days of article 26, which is unnamed and uncited.'
+  item: db438eb3ad8ee126
+  readBy: model-s17
+  readOn: 2027-01-09
 12-d12:
   articles:
     4857/17: f5954595ae565d65
@@ -124,9 +129,7 @@
 12-d14:
   articles:
     4857/29: 0c5ec45f409eaa59
-  item: b2b08128416f2796
-  readBy: model-17b
-  readOn: 2027-01-08
+  fault: 'misleading: the card uses "idare" for the regional directorate, so the note reads as if a full closure needs no notice to Türkiye İş Kurumu; 29/6 requires both.'
 12-d15:
   articles:
     1475/14: b803c16005c020b0

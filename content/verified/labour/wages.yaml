@@ -26,11 +26,14 @@
   articles:
     4857/40: c5c5defda5a014f9
     4857/46: ace3efcf600af8e4
+    4857/24: a488f87d5baacc64
   amended:
     4857/46: 2025-07-10
   sheet: dd899d2276eafd4d
   solvedBy: [model-r17]
-  fault: 'citation: article 40 applies only to the force majeure of 24/III or 25/III; the explanation applies the test of 24/III, which is uncited.'
+  item: 52f9c566809aeafb
+  readBy: model-s17
+  readOn: 2027-01-09
 12-046:
   articles:
     4857/Ek 3: ea08a7c446ebeae4
