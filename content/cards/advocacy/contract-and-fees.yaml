@@ -17,6 +17,7 @@ cards:
           muvafakat yerine geçer. Ret hâlinde vekâlet kendiliğinden biter, avukat da tam ücrete hak kazanır.
 
   - id: 15-q05
+    contentVersion: 2
     kind: quick
     front: Avukatlık ücretinin belirlenmesi
     conditions:
@@ -26,8 +27,9 @@ cards:
     deadlines: []
     notes:
       - Ücret tavanını aşan sözleşme, tavan tutarı kadar geçerlidir.
-      - Yazılı sözleşme yoksa parayla ölçülebilen işte ücret, tarifeden az olmamak üzere kazanılan değerin %10'u ile %20'si arasındadır.
-      - Ücret kararlaştırılmamışsa, değeri parayla ölçülemeyen işte asgari ücret tarifesi uygulanır.
+      - Yazılı sözleşme yoksa parayla ölçülebilen işte ücret, kazanılan bölümün ilamın kesinleştiği tarihteki değerinin %10-20'sidir; tarifeden az olamaz.
+      - Yazılı sözleşme yoksa parayla ölçülemeyen işte asgari ücret tarifesi uygulanır.
+      - Ücret kararlaştırılmamışsa ya da ücret hükmü belirsiz, tartışmalı veya geçersizse ücret, yazılı sözleşme yokmuş gibi belirlenir.
       - Tarifeye göre karşı tarafa yüklenen vekâlet ücreti avukatındır; iş sahibinin borcu için takasa, mahsuba ve hacze konu olamaz.
     basis:
       - { law: '1136', article: '164' }

@@ -66,12 +66,13 @@ cards:
       - { law: '1136', article: '37' }
 
   - id: 15-q04
+    contentVersion: 2
     kind: quick
     front: Avukatın görev suçlarında soruşturma ve arama
     conditions:
       - Özel usul, avukatlık ya da baro veya Birlik organı görevinden doğan yahut görev sırasında işlenen suçlarda uygulanır.
       - Görev suçunu kural olarak Adalet Bakanlığının izniyle, suç yerindeki Cumhuriyet savcısı soruşturur.
-      - Büro ve konut araması mahkeme kararı, savcı denetimi ve baro temsilcisi gerektirir; karardaki olayla sınırlıdır.
+      - Büro ve konut araması mahkeme kararı, savcı denetimi ve avukatın kayıtlı olduğu barodan bir temsilci gerektirir; karardaki olayla sınırlıdır.
     deadlines: []
     notes:
       - Avukatın üzeri, ancak ağır ceza mahkemesinin görevine giren bir suçta suçüstü hâlinde aranabilir.

@@ -20,11 +20,12 @@ cards:
       - { law: '5237', article: '105' }
 
   - id: 10-q20
+    contentVersion: 2
     kind: quick
     front: Hakaret
     conditions:
       - Kişinin onur, şeref ve saygınlığına, somut bir fiil veya olgu yükleyerek ya da söverek saldırılmalıdır.
-      - Gıyapta hakaret, ancak en az üç kişiyle ihtilat edilmişse cezalandırılır.
+      - Gıyapta hakarette en az üç kişiyle ihtilat gerekir; mağduru muhatap alan sesli, yazılı veya görüntülü iletide ihtilat aranmaz.
     deadlines:
       - Şikâyet, fiil ve fail öğrenildikten sonra altı ay, her hâlde fiilden sonra iki yıl içinde yapılmalıdır.
     notes:

@@ -21,10 +21,11 @@ cards:
       - { law: '5237', article: '251' }
 
   - id: 10-q24
+    contentVersion: 2
     kind: quick
     front: Rüşvet
     conditions:
-      - Menfaat, kamu görevlisinin görevine ilişkin bir işi yapması veya yapmaması karşılığında olmalıdır.
+      - Menfaat, kamu görevlisinin ya da kooperatif gibi kanunda sayılan bir kuruluş adına davrananın, görevine ilişkin bir işi yapması veya yapmaması için olmalıdır.
       - Taraflar anlaşmışsa, menfaat henüz sağlanmasa da tamamlanmış suçun cezası verilir.
     deadlines:
       - Cezayı kaldıran etkin pişmanlık, resmî makamlar durumu öğrenmeden önce gösterilmelidir.

@@ -50,7 +50,9 @@
     1136/159: 2025-12-24
   sheet: b78d7f3d601811b6
   solvedBy: [model-r15]
-  fault: 'misleading: the explanation and basis say that the longer criminal period applies to an act that is also a crime, without the one-year limit in 159/3 where the board awaits the prosecution.'
+  item: ee34b94b52554c3e
+  readBy: model-s15
+  readOn: 2027-01-09
 15-094:
   articles:
     1136/139: c666e97dc11b3392
@@ -62,11 +64,13 @@
   readOn: 2027-01-09
 15-095:
   articles:
-    1136/81: 145b3677e35ce437
     1136/95: 9ef48db46807990c
+    1136/81: 145b3677e35ce437
   sheet: eb75b94fd29a9a66
   solvedBy: [model-r15]
-  fault: 'citation: the deciding article, 95/2, is not first; the list in 81 is open-ended and does not settle the key.'
+  item: d7fa355619793126
+  readBy: model-s15
+  readOn: 2027-01-09
 15-096:
   articles:
     1136/140: a05ae12b90761c9d
@@ -91,9 +95,9 @@
 15-d10:
   articles:
     1136/159: d9b11906da7015cc
-  item: 44d084bbdeb90723
-  readBy: model-19b
-  readOn: 2027-01-08
+  amended:
+    1136/159: 2025-12-24
+  fault: 'misleading: the note says that the longer criminal period replaces both periods, without the one-year limit in 159/3.'
 15-q07:
   articles:
     1136/135: 1fa8c024907f9d41
@@ -127,9 +131,7 @@
   amended:
     1136/135: 2025-12-24
     1136/160: 2025-12-24
-  item: 600f4a8e20fe6ec6
-  readBy: model-ch2
-  readOn: 2027-01-09
+  fault: 'misleading: the lists of acts read as closed; for the three lightest penalties 135 also covers similar acts.'
 15-q26:
   articles:
     1136/136: 1a28e1d9dc42fa5d

@@ -59,9 +59,7 @@
   articles:
     1136/164: 2f14f2ba3da7b32b
     1136/163: a6b5765188aec5b0
-  item: 24e09479e345e14a
-  readBy: model-19b
-  readOn: 2027-01-08
+  fault: 'misleading: the 10-20% line omits that the value is taken when the judgment becomes final, and two lines split the shared triggers of 164/4 between them.'
 15-q06:
   articles:
     1136/166: 16187fdec2a9bab8

@@ -23,9 +23,7 @@
     6100/82: e9602789b4b9efd1
   sheet: a109898d9b1512ea
   solvedBy: [model-19a]
-  item: c63fa5c57d889dee
-  readBy: model-19b
-  readOn: 2027-01-08
+  fault: 'citation: HMK 82 is cited, but neither the key nor any option needs it.'
 15-010:
   articles:
     1136/58: fa0e4f94e913d65e
@@ -127,6 +125,6 @@
     1136/58: fa0e4f94e913d65e
     1136/59: 22ac5638a621ccc6
     1136/61: 17a0606a7ca61d0b
-  item: c76bd9a9a6cc7355
-  readBy: model-19b
-  readOn: 2027-01-08
+  amended:
+    1136/59: 2025-12-24
+  fault: 'misleading: any bar representative seems to suffice; 58/1 demands one from the bar where the lawyer is registered.'

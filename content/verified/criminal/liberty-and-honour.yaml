@@ -27,9 +27,7 @@
     5237/148: 386a75b481707693
   sheet: f60e84c4f43a472c
   solvedBy: [model-15a]
-  item: bff9cde4c070fc14
-  readBy: model-15a
-  readOn: 2027-01-08
+  fault: 'citation: ruling out fraud and irtikap needs TCK 157 and 250, which are uncited.'
 10-046:
   articles:
     5237/109: 205990b4730b730b
@@ -76,7 +74,9 @@
     5237/103: 9d3279c70718243e
   sheet: dff915578379c071
   solvedBy: [model-r15]
-  fault: 'misleading: a why divides articles 103 and 104 by age alone; 103/1 (a) also covers those over fifteen who cannot grasp the meaning of the act.'
+  item: c9f8d4d34065088c
+  readBy: model-s15
+  readOn: 2027-01-09
 10-q19:
   articles:
     5237/102: 78d8a29ded88fb21
@@ -93,6 +93,8 @@
     5237/73: 80b01efd5d83168a
     5237/75: d9f1208192333854
     5271/253: d48f3d241f00f1e3
-  item: 6ef2ca8bf090f2a3
-  readBy: model-15b
-  readOn: 2027-01-08
+  amended:
+    5237/73: 2024-11-07
+    5237/75: 2025-12-24
+    5271/253: 2026-08-08
+  fault: 'misleading: the three-person condition is stated without 125/2, under which a message addressed to the absent victim needs no third person.'

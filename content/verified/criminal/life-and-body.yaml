@@ -31,18 +31,16 @@
     5237/84: bb11e501948ec818
   sheet: c3c2f66d29a926d8
   solvedBy: [model-15a]
-  item: 95e3985576ec2eac
-  readBy: model-15a
-  readOn: 2027-01-08
+  fault: 'citation: ruling out conscious negligence needs TCK 22/3, which is uncited.'
 10-092:
   articles:
     5237/85: 180dede096a7b922
-    5237/87: 7fba589356269e78
-  amended:
-    5237/87: 2025-06-04
-  sheet: 7ba8976ecf13b70c
-  solvedBy: [model-r15]
-  fault: 'language: the option ending "ölüme neden olmadan" reads as "without causing death", and nobody would pick intentional wounding for a forgotten wire.'
+    5237/22: 60a3ba639e3efe5a
+  sheet: ed214e6267da1bfe
+  solvedBy: [model-s15]
+  item: 622f62523fe63a5d
+  readBy: model-s15
+  readOn: 2027-01-09
 10-093:
   articles:
     5237/97: db1df57e33de04cd
@@ -58,7 +56,9 @@
     5237/100: 46c1a0eaa510ae9f
   sheet: 99dc0911e199eba1
   solvedBy: [model-r15]
-  fault: 'misleading: the explanation states the twenty-week limit of 99/6 without its conditions, a specialist physician and a hospital.'
+  item: fc02dc33b205e31c
+  readBy: model-s15
+  readOn: 2027-01-09
 10-095:
   articles:
     5237/93: 70d53b85d060dea3

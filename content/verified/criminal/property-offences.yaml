@@ -15,9 +15,7 @@
     5237/142: 7c269e860d75ff7c
   sheet: 36e1b546d9ede2df
   solvedBy: [model-15a]
-  item: 069ea682e5680b80
-  readBy: model-15a
-  readOn: 2027-01-08
+  fault: 'citation: ruling out fraud and breach of trust needs TCK 157 and 155/1, which are uncited.'
 10-049:
   articles:
     5237/167: 7f4e53a53d79085d
@@ -88,7 +86,9 @@
     5237/155: 2025-12-24
   sheet: 348304dbf8551783
   solvedBy: [model-r15]
-  fault: 'language: the deciding basis text reads as if the thing came by mistake into the hands of its owner, and drops the term "hata sonucu".'
+  item: 2438e0ef36db7db9
+  readBy: model-s15
+  readOn: 2027-01-09
 10-104:
   articles:
     5237/163: dc022a85fde937b0

@@ -25,9 +25,7 @@
     5237/254: ca15cd38672497c0
   sheet: 02017166d0409f98
   solvedBy: [model-15a]
-  item: 7dab9ea05c0f983b
-  readBy: model-15a
-  readOn: 2027-01-08
+  fault: 'misleading: the basis says that any party escapes punishment by reporting; under 254/1 one who has taken the bribe must hand it over in kind.'
 10-055:
   articles:
     5237/271: 58cc39538f9e4232
@@ -35,9 +33,7 @@
     5237/270: 0c15fed4cbca7315
   sheet: 727d239f82233347
   solvedBy: [model-15a]
-  item: 0e6eadb39ecbd9e9
-  readBy: model-15a
-  readOn: 2027-01-08
+  fault: 'citation: ruling out false testimony and shielding an offender needs TCK 272 and 283, which are uncited.'
 10-056:
   articles:
     5237/251: ca881dd026537d34
@@ -101,6 +97,4 @@
   articles:
     5237/252: 69eb1fc69b1f4937
     5237/254: ca15cd38672497c0
-  item: 571ac12fd72dbcb5
-  readBy: model-15b
-  readOn: 2027-01-08
+  fault: 'misleading: the first condition confines bribery to public officials, without the others whom 252/8 covers.'
