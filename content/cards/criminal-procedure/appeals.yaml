@@ -129,7 +129,7 @@ cards:
       - İstinaf ve temyiz süresi 2 haftadır; hüküm yüze karşı açıklansa da gerekçeli hükmün tebliğiyle başlar.
       - Hâkim veya mahkeme kararına itiraz süresi, özel hüküm yoksa kararın öğrenilmesinden itibaren 2 haftadır.
       - Kovuşturmaya yer olmadığı kararına itiraz süresi tebliğden itibaren 2 haftadır.
-      - Eski hâle getirme, engel kalktıktan sonra 2 hafta içinde istenir.
+      - Eski hâle getirme, engel kalktıktan sonra 2 hafta içinde istenir; sanığın yokluğunda yapılan duruşma için süre tebliğden itibaren 1 haftadır.
     notes:
       - İki haftalık süreler 1 Haziran 2024'ten itibaren verilen kararlara, eski hâle getirmede o günden itibaren kalkan engellere uygulanır.
     basis:
@@ -138,6 +138,7 @@ cards:
       - { law: '5271', article: '268', paragraphs: [1] }
       - { law: '5271', article: '173', paragraphs: [1] }
       - { law: '5271', article: '41', paragraphs: [1] }
+      - { law: '5271', article: '198', paragraphs: [1] }
       - { law: '5271', article: 'Geçici 6', paragraphs: [1] }
 
   - id: 11-q20

@@ -140,11 +140,12 @@ cards:
           bendindeki tazminat nedenidir.
 
   - id: 11-q07
+    contentVersion: 2
     kind: quick
     front: Tutuklama
     conditions:
-      - Kuvvetli suç şüphesini gösteren somut deliller bulunmalıdır.
-      - Kaçma, delil karartma veya tanığa baskı şüphesi gibi bir tutuklama nedeni gerekir; katalog suçlarda neden var sayılabilir.
+      - Kuvvetli suç şüphesini gösteren somut deliller ve bir tutuklama nedeni bulunmalıdır.
+      - Kaçma şüphesi somut olgulara dayanıyorsa, delil karartma veya tanığa baskı şüphesi kuvvetliyse ya da suç katalogdaysa tutuklama nedeni var sayılabilir.
       - Tedbir ölçülü olmalı, adli kontrol yetersiz kalmalıdır.
     deadlines:
       - Azami tutukluluk süreleri, fiil sırasında 15 yaşını doldurmamış çocuğa yarı, diğer çocuklara dörtte üç oranında uygulanır.
@@ -188,7 +189,8 @@ cards:
     conditions: []
     deadlines: []
     notes:
-      - Konutu terk etmeme veya bağımlılık tedavisi şeklindeki adli kontrolden sonra takipsizlik ya da beraat kararı alan kişi tazminat isteyebilir.
+      - Konutu terk etmeme veya bağımlılık tedavisi şeklindeki adli kontrolden sonra takipsizlik ya da beraat kararı alan kişi kural olarak tazminat isteyebilir.
+      - Takipsizlik af, şikâyetten vazgeçme veya uzlaşma gibi bir nedene dayanıyorsa kanuna uygun yakalama, adli kontrol veya tutuklama için tazminat istenemez.
       - Kanuna uygun yakalama, tutuklama, konutu terk etmeme veya bağımlılık tedavisi sonrası takipsizlik ya da beraatte tazminat mercii Tazminat Komisyonudur.
       - Gözaltı ve tutuklulukta geçen sürenin hükümlülük süresini aşmasına dayanan istem Tazminat Komisyonuna yapılır.
       - Kanuna aykırı yakalama veya tutuklamaya dayanan tazminat istemine ağır ceza mahkemesi bakmayı sürdürür.
@@ -196,4 +198,5 @@ cards:
     basis:
       - { law: '5271', article: '141', paragraphs: [1] }
       - { law: '5271', article: '142', paragraphs: [2] }
+      - { law: '5271', article: '144' }
       - { law: '5271', article: 'Geçici 6', paragraphs: [4] }

@@ -71,10 +71,13 @@
 11-072:
   articles:
     5271/314: a6e9f2c04a4cadc3
+    5271/316: 38bfba885e1b5b5e
     5271/311: cefac967bdc4d0b2
   sheet: 947f49319badc3a1
   solvedBy: [model-r16]
-  fault: 'citation: a retrial request that alleges an offence needs a final conviction as a rule (CMK 316); the key relies on this, but it is neither cited nor explained.'
+  item: d52913844bd74776
+  readBy: model-s16
+  readOn: 2027-01-09
 11-d29:
   articles:
     5271/268: 0e8cdddb434791e4
@@ -135,9 +138,7 @@
     5271/173: 2024-03-02
     5271/41: 2024-03-02
     5271/Geçici 6: 2024-03-02
-  item: d0ae4c7c25f1bf57
-  readBy: model-ch2
-  readOn: 2027-01-09
+  fault: 'misleading: under a title that says the periods were unified, reinstatement is said to take two weeks, although the one-week period of CMK 198/1 remains.'
 11-q20:
   articles:
     5271/308: ad1eb6f195f30980

@@ -31,11 +31,11 @@
     5271/100: 70e571070c83cc96
     5271/109: b61b374fc83f3a7a
     5271/112: b8b42ca890007500
+  amended:
+    5271/100: 2024-10-10
   sheet: 00cf39fa54befc91
   solvedBy: [model-e4]
-  item: f6e83807fc51de54
-  readBy: model-e4
-  readOn: 2027-01-08
+  fault: 'citation: CMK 112 backs only the closing aside on a later breach of judicial control; 100/4 and 109 decide all three statements.'
 11-019:
   articles:
     5271/142: c6857318cfd8867f
@@ -137,9 +137,9 @@
     5271/102: fc944fbea4b155b9
     5271/112: b8b42ca890007500
     5395/21: bbd911d08d425079
-  item: def5571022ac97b0
-  readBy: model-c2
-  readOn: 2027-01-08
+  amended:
+    5271/100: 2024-10-10
+  fault: 'misleading: bare suspicion of flight, tampering or pressure is given as a ground; CMK 100/2 demands concrete facts for flight and strong suspicion for the other two.'
 11-q08:
   articles:
     5271/109: b61b374fc83f3a7a
@@ -158,6 +158,4 @@
     5271/141: 2024-03-02
     5271/142: 2024-03-02
     5271/Geçici 6: 2024-03-02
-  item: 433c5820d28d7578
-  readBy: model-ch2
-  readOn: 2027-01-09
+  fault: 'misleading: any decision not to prosecute is said to give compensation, without the bar in CMK 144/1-c for amnesty, withdrawal of the complaint or conciliation.'

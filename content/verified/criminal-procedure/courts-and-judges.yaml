@@ -5,11 +5,12 @@
     5235/11: a3d7f1c1fcfaf8e2
     5235/Geçici 7: 7f51f99b757d6266
     5237/204: d939bdc9777c7aa2
+  amended:
+    5235/12: 2025-12-24
+    5235/Geçici 7: 2025-12-24
   sheet: 1b609aaee4e09b36
   solvedBy: [model-15a]
-  item: 514631fd3e19ea96
-  readBy: model-15a
-  readOn: 2027-01-08
+  fault: 'citation: 5235 Geçici 7 backs only the closing aside on pending cases; the offences date from October 2026.'
 11-002:
   articles:
     5271/18: 1923166000f8b9e6
@@ -36,11 +37,11 @@
     5271/42: c79211f9a1bc7ef4
     5271/41: 44c22164cacc96ac
     5271/40: 299f71660786997e
+  amended:
+    5271/41: 2024-03-02
   sheet: c41ba5dde78efbdc
   solvedBy: [model-15a]
-  item: 73ce280e1bd6c6f9
-  readBy: model-15a
-  readOn: 2027-01-08
+  fault: 'misleading: a why gives two weeks as the one reinstatement period of criminal procedure; CMK 198/1 sets one week from service for a hearing held without the accused.'
 11-040:
   articles:
     5271/12: 9fcb718314087bfb
@@ -54,10 +55,13 @@
   articles:
     5271/6: 472a8e2c3cf7734d
     5271/5: ca742a05d8875553
+    5271/4: 249a59cbc986b4ad
     5271/10: 4e9dde610cb5d5dd
   sheet: 8a6dd2d5905fb95f
   solvedBy: [model-r16]
-  fault: 'citation: the step that interrogation does not bar a ruling of no competence (the trap in item II) rests on CMK 4/1, which is uncited.'
+  item: 633d25afb8fb4c06
+  readBy: model-s16
+  readOn: 2027-01-09
 11-042:
   articles:
     5271/29: 5e7d899acfef5a2f
@@ -79,9 +83,9 @@
   articles:
     5271/41: 44c22164cacc96ac
     5271/42: c79211f9a1bc7ef4
-  item: 5509451224fc1441
-  readBy: model-15b
-  readOn: 2027-01-08
+  amended:
+    5271/41: 2024-03-02
+  fault: 'misleading: two weeks is given as the reinstatement period without the one-week period of CMK 198/1 for a hearing held without the accused.'
 11-d03:
   articles:
     5271/331: 8e5c5b2592dba061

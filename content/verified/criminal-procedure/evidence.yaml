@@ -41,9 +41,12 @@
   articles:
     5271/50: c1827954b8316394
     5271/51: e90dcdfa5908fa59
+    5271/45: e23e95c1c15acdd3
   sheet: e8cc7d21c01962e9
   solvedBy: [model-r16]
-  fault: 'citation: ruling out the fiancee needs CMK 45/1-a, to which 51 only refers; no basis text says that she may refuse to testify.'
+  item: 7821b21433846d3e
+  readBy: model-s16
+  readOn: 2027-01-09
 11-049:
   articles:
     5271/80: f061fc182a29f622

@@ -22,11 +22,12 @@
     5271/253: d48f3d241f00f1e3
     5271/250: bf4531bd7ddf69c0
     5237/203: d5862045f0fb4e95
+  amended:
+    5271/253: 2026-08-08
+    5271/250: 2025-12-24
   sheet: b2d21d021459ba98
   solvedBy: [model-16a]
-  item: 5411e0056aa899c3
-  readBy: model-16a
-  readOn: 2027-01-08
+  fault: 'citation: the key needs that breaking a seal is outside prepayment (TCK 75), which is uncited; a why also states the bar of 171/6 without confining it to the discretionary postponement (compare 253/19).'
 11-027:
   articles:
     5271/174: 7c80f868a963548a
@@ -57,7 +58,9 @@
     5271/163: 025b8b2c950e263b
   sheet: c64cb5f20d19c849
   solvedBy: [model-r16]
-  fault: 'language: a why states the condition of 163/1 as "acele hâl", a different term of the Code (161/3), instead of "gecikmesinde sakınca bulunan hâl".'
+  item: a758e6a9101681b1
+  readBy: model-s16
+  readOn: 2027-01-09
 11-061:
   articles:
     5271/159: 741f36b463857bb8
@@ -115,4 +118,6 @@
     5271/174: 2026-08-08
     5395/35: 2026-08-08
     5395/3: 2026-08-08
-  fault: 'misleading: before says the social inquiry was discretionary at every age; true of the statute only, as the implementing regulation already required it at ages 12 to 15.'
+  item: d38a322cf1656ea1
+  readBy: model-s16
+  readOn: 2027-01-09

@@ -49,9 +49,12 @@
 11-056:
   articles:
     5271/140: daa0722350fee7ea
+    5271/139: bb23e722cb003b65
   sheet: 51686e8b0c5bfbc4
   solvedBy: [model-r16]
-  fault: 'citation: the doubling for an undercover investigator also gives exactly eight weeks; only the uncited catalogue in CMK 139/7 excludes it for usury, and the explanation passes over it.'
+  item: 2b5c6bfc951dba03
+  readBy: model-s16
+  readOn: 2027-01-09
 11-057:
   articles:
     5271/128/A: dbb06b1245745403
@@ -59,7 +62,9 @@
     5271/128/A: 2025-12-24
   sheet: e14c34967de6fd20
   solvedBy: [model-r16]
-  fault: 'misleading: the why on the prosecutor order drops that it must be written and given within the suspension, and it and the basis say "acele hâl" (the term for oral orders in 161/3) for "gecikmesinde sakınca bulunan hâl".'
+  item: 6d6ce2a99cf402f1
+  readBy: model-s16
+  readOn: 2027-01-09
 11-d15:
   articles:
     5271/127: 6afbbf8e7ec7a121

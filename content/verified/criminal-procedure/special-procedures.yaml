@@ -11,11 +11,12 @@
   articles:
     5271/250: bf4531bd7ddf69c0
     5271/251: e37ae481e3acd1ce
+  amended:
+    5271/250: 2025-12-24
+    5271/251: 2024-11-05
   sheet: 626964b9284d78e8
   solvedBy: [model-16a]
-  item: 54900ed97f1c26fd
-  readBy: model-16a
-  readOn: 2027-01-08
+  fault: 'citation: CMK 251/3 backs only the closing aside; 250 alone decides the key and every option.'
 11-035:
   articles:
     5271/252: c7ed7a752c89b11c

@@ -77,7 +77,9 @@
     5271/247: 2026-07-16
   sheet: 0601ab1639ada651
   solvedBy: [model-r16]
-  fault: 'misleading: the basis text confines 248/5 and the safe conduct of 248/7 to a fugitive abroad; the cited paragraphs have no such limit.'
+  item: 83a57bdea1684fa3
+  readBy: model-s16
+  readOn: 2027-01-09
 11-066:
   articles:
     5271/218: 9207fa7b729ccc6d
