@@ -10,11 +10,12 @@ steps:
       - { law: '2547', article: 'Geçici 80' }
 
   - id: prosecutor-02
+    contentVersion: 2
     title: Yardımcılık şartları
     text: >-
       Başlıca: Türk vatandaşlığı; mesleğe engel mahkûmiyet, soruşturma veya kovuşturma olmaması; yardımcılık sınavı
-      yılının ilk günü 35 yaşını doldurmamış olmak. Fiilen en az üç yıl çalışmış avukatların ayrı sınavında sınır
-      45'tir.
+      yılının ilk günü 35 yaşını doldurmamış olmak. Fiilen en az üç yıl çalışmış avukatların ayrı sınavında yaş
+      sınırı 45'tir.
     basis:
       - { law: '2802', article: '8' }
 

@@ -7,9 +7,7 @@
     5235/9: 3e04660cb22b8df3
   sheet: 5d56851fb5c6b356
   solvedBy: [model-21a]
-  item: 544e7fad03ab9977
-  readBy: model-21a
-  readOn: 2027-01-08
+  fault: 'citation: 5235/5 and 9 are cited only for asides; no item asks who founds a first-instance court.'
 15-075:
   articles:
     5235/35/A: d1c5065ab1f6d9fe

@@ -48,11 +48,12 @@
     5237/86: 2b09ca0c03ca89dd
     2802/94: 58d0b5dad9bb7ab2
     2802/93: 110b8c6b962fd576
+  amended:
+    5235/12: 2025-12-24
+    5237/86: 2025-06-04
   sheet: d46b888e5d325fea
   solvedBy: [model-21a]
-  item: 501460015a4fb5dd
-  readBy: model-21a
-  readOn: 2027-01-08
+  fault: 'misleading: the explanation and the text for 2802/93 send every judge to the assize court for personal offences, without the exception in 5235/47/3.'
 15-066:
   articles:
     2802/90: 7088b8e225698904
@@ -70,15 +71,11 @@
     5235/47: cb5c4c19169461da
   sheet: 0481a57bd599e1d1
   solvedBy: [model-21a]
-  item: 16e12d4522991526
-  readBy: model-21b
-  readOn: 2027-01-08
+  fault: 'citation: 5235/47 is cited only for an aside, and the text for 2802/93 leans on it for its limit to first-instance judges.'
 15-d15:
   articles:
     2802/72: 7cc39d4a44518fb7
-  item: e07291a12a2881ac
-  readBy: model-c3
-  readOn: 2027-01-08
+  fault: 'misleading: the card ties both periods to acts short of transfer; 72/2 makes that exception only for the three-year limit.'
 15-d16:
   articles:
     2802/81: 1b1d7ae7905b16a8

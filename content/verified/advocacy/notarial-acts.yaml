@@ -61,7 +61,7 @@
     1512/76: a690747500da9eff
   sheet: 388bd70d71abed1a
   solvedBy: [model-audit-a6]
-  fault: 'citation: Not. K. 76 speaks only of degrees, and the step that a sibling is a second-degree collateral relative (TMK 17) is uncited, though 15-036 and 15-060 cite it for the same step.'
+  fault: 'citation: still unmended; the step that a sibling is a second-degree collateral relative (TMK 17) is uncited.'
 15-038:
   articles:
     1512/71/B: 48fa5b5b324e24f5

@@ -61,15 +61,13 @@
     1512/176: 9c8eed35fca41927
   sheet: 7d0134a5070f00cf
   solvedBy: [model-20a]
-  item: 87fa3b2a5eb9b62f
-  readBy: model-20a
-  readOn: 2027-01-08
+  fault: 'citation: Not. K. 176 is cited only for an aside; 167/2 already lists the Congress.'
 15-d13:
   articles:
     1512/127: 2ff7aef08d336fe5
-  item: c24f5dd94a2cad1f
-  readBy: model-20b
-  readOn: 2027-01-08
+  amended:
+    1512/127: 2025-06-04
+  fault: 'misleading: the card ties both periods to acts short of dismissal; 127/3 makes that exception only for the three-year limit.'
 15-q13:
   articles:
     1512/162: c1eeb518e47451ff
@@ -97,4 +95,6 @@
     1512/127: 2ff7aef08d336fe5
   amended:
     1512/127: 2025-06-04
-  fault: 'misleading: the exception for acts that call for dismissal is attached to the five-year limit too; 127/3 states it only for the three-year limit.'
+  item: 1f4116210451ae0d
+  readBy: model-s22
+  readOn: 2027-01-09

@@ -9,9 +9,7 @@
     1512/37: 61cf685da17e2bb7
   sheet: 470ada113309a271
   solvedBy: [model-20a]
-  item: d01dec9eea402705
-  readBy: model-20a
-  readOn: 2027-01-08
+  fault: 'citation: Not. K. 32 is cited only for an aside in the explanation.'
 15-023:
   articles:
     1512/6: c7b64578996bb4aa

@@ -8,9 +8,7 @@ judge-01:
 judge-02:
   articles:
     2802/8: 46b3b303775ee284
-  item: 96997dc572f64552
-  readBy: model-c3
-  readOn: 2027-01-08
+  fault: 'language: the unnamed limit of 45 in the lawyers exam reads as a pass mark, not an age.'
 judge-03:
   articles:
     2802/9/A: 98a0af994b2a4153

@@ -8,9 +8,7 @@ prosecutor-01:
 prosecutor-02:
   articles:
     2802/8: 46b3b303775ee284
-  item: 8f6750fc203d9084
-  readBy: model-c3
-  readOn: 2027-01-08
+  fault: 'language: the unnamed limit of 45 in the lawyers exam reads as a pass mark, not an age.'
 prosecutor-03:
   articles:
     2802/9/A: 98a0af994b2a4153
