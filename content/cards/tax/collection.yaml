@@ -93,13 +93,15 @@ cards:
         text: Borçlunun ödeme yapması, haciz uygulanması ve ödeme emri tebliğ edilmesi zamanaşımını kesen hâller arasındadır.
 
   - id: 13-q09
+    contentVersion: 2
     kind: quick
     front: Amme borcundan kanuni temsilcinin ve limited şirket ortağının sorumluluğu
     conditions:
       - Temsilciye veya ortağa, alacak asıl borçludan kısmen ya da tamamen alınamamışsa veya alınamayacağı anlaşılmışsa başvurulur.
+      - Vergi Usul Kanunu'na göre temsilciye başvurmak için, verginin onun ödevini aksatması yüzünden alınamamış olması gerekir.
     deadlines: []
     notes:
-      - Kanuni temsilci; tüzel kişiden, küçükten veya kısıtlıdan alınamayan amme alacağından şahsi mal varlığıyla sorumludur.
+      - Kanuni temsilci; tüzel kişiden, küçükten veya kısıtlıdan alınamayan amme alacağından kural olarak şahsi mal varlığıyla sorumludur.
       - Kanuni temsilci, ödediği tutarı asıl amme borçlusundan geri isteyebilir.
       - Tüzel kişinin tasfiyesi, kanuni temsilciyi tasfiyeye girişten önceki dönemin sorumluluğundan kurtarmaz.
       - Limited şirket ortağı, şirketten alınamayan amme alacağından sermaye payı oranında doğrudan sorumludur.
@@ -108,6 +110,7 @@ cards:
     basis:
       - { law: '6183', article: '35' }
       - { law: '6183', article: Mükerrer 35 }
+      - { law: '213', article: '10', paragraphs: [2] }
 
   - id: 13-q10
     kind: quick

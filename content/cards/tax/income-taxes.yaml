@@ -84,9 +84,11 @@ cards:
     conditions: []
     deadlines: []
     notes:
-      - Ticari kazançta ve serbest meslek kazancında geçici vergi, yılın son üç ayı dâhil üçer aylık dört dönem için ödenir.
+      - Ticari kazançta ve serbest meslek kazancında geçici vergi kural olarak, yılın son üç ayı dâhil üçer aylık dört dönem için ödenir.
+      - Noterlik kazancı ile birden çok takvim yılına yayılan inşaat ve onarım işlerinin kazancı geçici vergi matrahına girmez.
       - Kurumlar vergisi mükellefleri de geçici vergiyi üçer aylık dört dönem için öder.
       - Dördüncü geçici vergi dönemi, 1 Ocak 2025'ten itibaren başlayan vergilendirme dönemlerinin kazançlarına uygulanır.
     basis:
       - { law: '193', article: 'Mükerrer 120', paragraphs: [1] }
       - { law: '5520', article: '32', paragraphs: [2] }
+      - { law: '193', article: '42', paragraphs: [1] }

@@ -59,16 +59,16 @@
     213/106: 0f88190d0c4c365c
   sheet: 3f4a036211724e51
   solvedBy: [model-18a]
-  item: 87f267855beeea15
-  readBy: model-18b
-  readOn: 2027-01-08
+  fault: 'citation: VUK 94 is cited for an aside in the explanation; the stem says that nobody was at home.'
 14-025:
   articles:
     213/103: c7a2d2d4c2136ebf
     213/101: 2ad76320995d0772
   sheet: fb3bb02a1200b533
   solvedBy: [model-r18]
-  fault: 'misleading: a why says service at the registered residence is tried before public notice, as if notice followed a failed try; under VUK 102/5 a second try and a note on the door follow.'
+  item: 22143ed7312279ce
+  readBy: model-s18
+  readOn: 2027-01-09
 14-026:
   articles:
     213/112: efa8cb494711f499

@@ -52,9 +52,11 @@
     213/131: 87c424ae12a6f0e2
   amended:
     213/131: 2025-07-20
-  sheet: bd52f6e8a4de8d6a
-  solvedBy: [model-r18]
-  fault: 'language: the facts repeat the wording of the test in VUK 131/2 almost word for word.'
+  sheet: f35f948a5a023fcc
+  solvedBy: [model-s18]
+  item: c61785d6bac16b78
+  readBy: model-s18
+  readOn: 2027-01-09
 14-030:
   articles:
     213/168: ac1204d14c655c5d

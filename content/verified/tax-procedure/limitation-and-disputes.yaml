@@ -54,9 +54,12 @@
   articles:
     213/378: 59fdb61a0ec5787b
     213/377: 14559fa3cf50caa2
+    2577/27: afb3111c8ae13e9c
   sheet: b7f3562d713cb2a1
   solvedBy: [model-r18]
-  fault: 'citation: the stem and explanation rely on the ihtirazi kayıt exception, which is in neither cited article; İYUK 27/4 is uncited.'
+  item: 3410a21a437f353a
+  readBy: model-s18
+  readOn: 2027-01-09
 14-d13:
   articles:
     213/114: 86a41463ed4caada

@@ -49,11 +49,15 @@
 14-032:
   articles:
     213/376: c9101c8599053e68
+    213/Ek 1: b2ada1cd2f39603b
   amended:
     213/376: 2024-07-28
+    213/Ek 1: 2024-07-28
   sheet: 98ff45e78ea942e6
   solvedBy: [model-r18]
-  fault: 'misleading: the halving is taught without the higher reduction for small irregularity fines in VUK Ek 1/1, which the facts steer around and nothing names or cites.'
+  item: 1eb2074b298043b0
+  readBy: model-s18
+  readOn: 2027-01-09
 14-033:
   articles:
     213/374: a9a45d7b97a03a14
@@ -64,9 +68,7 @@
     213/353: 2024-07-28
   sheet: e3dbe20db0be009d
   solvedBy: [model-r18]
-  item: 436ef8608bb5311b
-  readBy: model-r18
-  readOn: 2027-01-09
+  fault: 'misleading: a why and the basis give the tax-loss period to any usulsüzlük in the same act; VUK 374/2 covers only a merger under 336, that is genel usulsüzlük.'
 14-d10:
   articles:
     213/371: 626b372ca8dbdc71
@@ -83,7 +85,7 @@
 14-d12:
   articles:
     213/374: a9a45d7b97a03a14
-  fault: 'misleading: the note (right after its sentence on özel usulsüzlük) and basis.text give the tax-loss period to any usulsüzlük committed by the same act. VUK 374/2 does so only for a merger under 336, which 353 excludes for its özel usulsüzlük penalties. Both lines should say genel usulsüzlük.'
+  fault: 'misleading: the last fault is unmended. The note and basis.text give the tax-loss period to any usulsüzlük committed by the same act; VUK 374/2 does so only for a merger under 336, that is for genel usulsüzlük.'
 14-q07:
   articles:
     213/341: ddee6552de6bd00b

@@ -54,9 +54,12 @@
   articles:
     6183/Mükerrer 35: ca5da56588fdfe00
     6183/35: 7918e1d15e53366e
+    6102/329: f5e897c89ef78fe6
   sheet: 337d60a75f487458
   solvedBy: [model-r18]
-  fault: 'citation: that the shareholder is not liable, and why the paid-up capital matters, rests on TTK 329/2, which is uncited.'
+  item: 3a956f76a2d67278
+  readBy: model-s18
+  readOn: 2027-01-09
 13-d04:
   articles:
     6183/58: 1830a1105628ba59
@@ -92,9 +95,7 @@
   articles:
     6183/35: 7918e1d15e53366e
     6183/Mükerrer 35: ca5da56588fdfe00
-  item: 57f8128130b64fe0
-  readBy: model-18b
-  readOn: 2027-01-08
+  fault: 'misleading: the legal representative is made liable for any uncollected public debt; for taxes VUK 10/2 also requires that the loss came from a neglected duty.'
 13-q10:
   articles:
     6183/13: 1c7a60d5303ddcd2

@@ -45,9 +45,7 @@
     193/37: a77b2949da5acd8c
   sheet: 8150a20aab31d144
   solvedBy: [model-audit-a2]
-  item: 5adf71fe4c0e4411
-  readBy: model-audit-a2
-  readOn: 2027-01-09
+  fault: 'citation: GVK 37 is cited for an aside in the explanation; neither the key nor any option needs it.'
 13-010:
   articles:
     5520/12: 2de2844045af588a
@@ -89,11 +87,13 @@
   readOn: 2027-01-09
 13-027:
   articles:
-    193/75: 0014cdcbb982b5a9
     193/37: a77b2949da5acd8c
+    193/75: 0014cdcbb982b5a9
   sheet: 4d3d3b377291340e
   solvedBy: [model-r18]
-  fault: 'citation: GVK 37/3 decides the key but is cited after GVK 75.'
+  item: 661d04ed35ad0058
+  readBy: model-s18
+  readOn: 2027-01-09
 13-028:
   articles:
     5520/3: 948c0552011a575c
@@ -107,7 +107,9 @@
     5520/13: 28dd9852312ee93a
   sheet: d833e277d6057dff
   solvedBy: [model-r18]
-  fault: 'misleading: the basis states the rule without the Treasury-loss condition of KVK 13/7, which the stem steers around and nothing explains.'
+  item: 375493e87483fe2d
+  readBy: model-s18
+  readOn: 2027-01-09
 13-d01:
   articles:
     193/92: ff24a7d63a4cd1d6
@@ -147,6 +149,4 @@
   amended:
     193/Mükerrer 120: 2025-12-04
     5520/32: 2026-12-03
-  item: 2a7491280509943a
-  readBy: model-ch2
-  readOn: 2027-01-09
+  fault: 'misleading: provisional tax is stated for all commercial and professional income, without the exceptions in the cited paragraph (notaries, multi-year construction).'

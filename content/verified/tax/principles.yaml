@@ -4,9 +4,7 @@
     213/413: 81ca8ef42a7c5ca8
   sheet: 5c556b302d20a533
   solvedBy: [model-18a]
-  item: fc9995efabb3549d
-  readBy: model-18a
-  readOn: 2027-01-08
+  fault: 'citation: ruling out the Vergi Dava Daireleri Kurulu option rests on İYUK 50/5, which is uncited.'
 13-002:
   articles:
     2709/73: b5de1f3dabfef3ae
@@ -30,21 +28,21 @@
     2709/73: b5de1f3dabfef3ae
   sheet: 0278d0e599b8e171
   solvedBy: [model-18a]
-  item: dbea4231cc27b251
-  readBy: model-18a
-  readOn: 2027-01-08
+  fault: 'citation: VİVK 1 is cited for an aside in the explanation; neither the key nor any option needs it.'
 13-022:
   articles:
     213/2: d207069c18626d14
     213/1: 7ba111ad1a45ce96
   sheet: 04c5c06044f3f800
   solvedBy: [model-r18]
-  fault: 'label: marked as a case, but the company and its purchases decide nothing; it asks which listed levy lies outside VUK.'
+  item: e20516f4df0562f2
+  readBy: model-s18
+  readOn: 2027-01-09
 13-023:
   articles:
     213/3: 64ae5492271c3a1a
   sheet: 630417c1e63d50df
-  solvedBy: [model-r18]
+  solvedBy: [model-r18, model-s18]
   item: 133231a88e19f778
   readBy: model-r18
   readOn: 2027-01-09
@@ -56,7 +54,9 @@
     7338/1: b1ec620b7b0671c5
   sheet: 6412065229b62907
   solvedBy: [model-r18]
-  fault: 'misleading: the basis text puts the corporate-tax condition of VİVK 3 (a) on the association itself; it qualifies the bodies that the association owns or founds.'
+  item: a9ef551d58db89a3
+  readBy: model-s18
+  readOn: 2027-01-09
 13-q01:
   articles:
     2709/73: b5de1f3dabfef3ae
