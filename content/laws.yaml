@@ -75,7 +75,7 @@
   asOf: 2027-01-01
   notices:
     '616': 'Anayasa Mahkemesi birinci fıkranın (h) bendini iki ortaklı limited şirketler yönünden iptal etmiştir; bu, metinde görünmez.'
-    '621': 'Anayasa Mahkemesi birinci fıkranın (h) bendini iki ortaklı limited şirketler yönünden iptal etmiştir; bu, metinde görünmez.'
+    '621': 'Anayasa Mahkemesi birinci fıkranın (h) bendinin yalnız haklı sebeple çıkarma için mahkemeye başvurmaya ilişkin bölümünü iki ortaklı limited şirketler yönünden iptal etmiştir; bu, metinde görünmez.'
 - id: '5941'
   name: Çek Kanunu
   short: Çek K.
@@ -87,9 +87,12 @@
   url: https://www.mevzuat.gov.tr/mevzuat?MevzuatNo=6100&MevzuatTur=1&MevzuatTertip=5
   asOf: 2026-12-28
   notices:
-    '326': 'Anayasa Mahkemesi ikinci fıkrayı kamulaştırmasız el atma ve manevi tazminat davaları yönünden iptal etmiştir; bu, metinde görünmez.'
+    '200': 'Metindeki parasal sınır her yıl yeniden değerleme oranında artar.'
+    '201': 'Metindeki parasal sınır her yıl yeniden değerleme oranında artar.'
+    '326': 'Anayasa Mahkemesi ikinci fıkrayı kamulaştırmasız el atmaya dayalı tazminat davaları ile manevi tazminat davaları yönünden iptal etmiştir; bu, metinde görünmez.'
     '341': 'Anayasa Mahkemesi ikinci fıkranın ilk cümlesini kamulaştırma bedelinin tespiti davaları yönünden iptal etmiştir. Metindeki parasal sınır her yıl yeniden değerleme oranında artar.'
-    '362': 'Anayasa Mahkemesi birinci fıkranın (a) bendini kamulaştırma bedelinin tespiti davaları ile istinaf başvurusunun kısmen ya da tamamen kabul edildiği hâller yönünden iptal etmiştir; bu hâlleri artık üçüncü fıkra düzenler. Metindeki parasal sınır her yıl yeniden değerleme oranında artar.'
+    '362': 'Anayasa Mahkemesi birinci fıkranın (a) bendini kamulaştırma bedelinin tespiti davaları ile istinaf başvurusunun kısmen ya da tamamen kabulü yönünden iptal etmiştir. İstinafın kabulüyle yeniden esas hakkında verilen kararın temyizini artık üçüncü fıkra düzenler. Metindeki parasal sınır her yıl yeniden değerleme oranında artar.'
+    '369': 'Metindeki parasal sınır her yıl yeniden değerleme oranında artar.'
     '377': 'Anayasa Mahkemesi on yıllık üst süreyi birinci fıkranın (e) bendi (AİHM kararı) yönünden iptal etmiştir; bu, metinde görünmez.'
 - id: '6325'
   name: Hukuk Uyuşmazlıklarında Arabuluculuk Kanunu
@@ -112,7 +115,7 @@
   url: https://www.mevzuat.gov.tr/mevzuat?MevzuatNo=5237&MevzuatTur=1&MevzuatTertip=5
   asOf: 2027-01-02
   notices:
-    '53': 'Anayasa Mahkemesi birinci, ikinci ve dördüncü fıkraları seçme ve seçilme ehliyeti yönünden kısmen iptal etmiştir; bu, metinde görünmez.'
+    '53': 'Anayasa Mahkemesi birinci fıkrayı kısmen, ikinci fıkrayı da seçme ve seçilme ehliyeti yönünden; dördüncü fıkranın ertelenen kısa süreli hapse ilişkin bölümünü ise yalnız seçilme ehliyeti yönünden iptal etmiştir; bu, metinde görünmez.'
 - id: '5326'
   name: Kabahatler Kanunu
   short: Kab. K.
@@ -223,7 +226,9 @@
   url: https://www.mevzuat.gov.tr/mevzuat?MevzuatNo=2577&MevzuatTur=1&MevzuatTertip=5
   asOf: 2026-12-27
   notices:
-    '45': 'Anayasa Mahkemesi ikinci fıkranın ilk cümlesini süresinde yapılmayan istinaf başvurusu yönünden, altıncı fıkranın ilk cümlesini de başvurunun kısmen ya da tamamen kabul edildiği hâller yönünden iptal etmiştir. Metindeki parasal sınır her yıl yeniden değerleme oranında artar.'
+    '17': 'Metindeki parasal sınır her yıl yeniden değerleme oranında artar.'
+    '45': 'Anayasa Mahkemesi ikinci fıkranın ilk cümlesini süresinde yapılmayan istinaf başvurusu yönünden, altıncı fıkranın ilk cümlesini de istinafın kısmen ya da tamamen kabulü yönünden iptal etmiştir. Kaldırma üzerine yeniden verilen kararın temyizini ve istisnalarını artık 46. maddenin ikinci fıkrası düzenler. Metindeki parasal sınır her yıl yeniden değerleme oranında artar.'
+    '46': 'Metindeki parasal sınır her yıl yeniden değerleme oranında artar.'
     '48': 'Anayasa Mahkemesi yedinci fıkradaki “ve 6 ncı” ibaresini süresinde yapılmayan istinaf başvurusu yönünden iptal etmiştir; bu, metinde görünmez.'
 - id: '2575'
   name: Danıştay Kanunu
