@@ -14,11 +14,11 @@ import {
 import { seededIds, seededRandom } from './seededRandom';
 
 const TESTS_BETWEEN_MOCKS = 14;
-const ACCURACY = { first: 0.5, last: 0.8 };
+const ACCURACY = { first: 0.55, last: 0.75 };
 const DAYS_TO_EXAM = 107;
 
 /** A made-up candidate's records, in the shape that a restore takes: by default, five weeks of getting better. */
-export const sampleCandidate = (bank, { now, zone, days = 35, answerCount = 1200, seed = 84 }) => {
+export const sampleCandidate = (bank, { now, zone, days = 35, answerCount = 1080, seed = 84 }) => {
   const random = seededRandom(seed);
   const newId = seededIds(random);
   const oneOf = (entries) => entries[Math.floor(random() * entries.length)];

@@ -7,17 +7,19 @@ const VARIANCE_OF_SUBJECTS = 0.36;
 const VARIANCE_OF_LEANING = 0.16;
 const HARDNESS = [-0.8, -0.4, 0, 0.4, 0.8];
 const EFFORT_OF_NO_ANSWERS = 0.25;
-const HALF_LIFE_DAYS = 45;
+const HALF_LIFE_DAYS = 21;
+const MOST_UPSCALING = 2;
 const FITTING_ROUNDS = 6;
 
 const logistic = (logOdds) => 1 / (1 + Math.exp(-logOdds));
 
 /** A subject's questions by difficulty, with the answers to them that memory of the key cannot have helped. */
 const levelsOf = (subject, progress, today) => {
-  const levels = HARDNESS.map((hardness) => ({ hardness, share: 0, answers: 0, right: 0 }));
+  const levels = HARDNESS.map((hardness) => ({ hardness, share: 0, answers: 0, right: 0, squares: 0 }));
   const count = (level, day, isRight) => {
     const weight = 0.5 ** (Math.max(0, today - day) / HALF_LIFE_DAYS);
     level.answers += weight;
+    level.squares += weight ** 2;
     level.right += isRight ? weight : 0;
   };
   subject.questions.forEach(({ id, difficulty }) => {
@@ -28,6 +30,18 @@ const levelsOf = (subject, progress, today) => {
     if (known?.retestDay) count(level, known.retestDay, known.retestRight);
   });
   return levels;
+};
+
+/**
+ * Scales the fading weights to the number of equal answers that they are worth (Kish's effective size).
+ * The limit lets the range widen after a long time away.
+ */
+const atEffectiveSize = (subjectLevels) => {
+  const total = (figure) => sumOf(subjectLevels.flat(), (level) => level[figure]);
+  const scale = Math.min(MOST_UPSCALING, total('answers') / total('squares') || 1);
+  return subjectLevels.map((levels) =>
+    levels.map((level) => ({ ...level, answers: level.answers * scale, right: level.right * scale })),
+  );
 };
 
 /** What a subject's answers say `alone`, by one Newton step, and how far to `trust` them over the rest. */
@@ -70,8 +84,9 @@ const pooled = (readings) => {
  * three parts: `ownError` is the subject's alone, and the other two move all subjects together.
  */
 export const subjectChances = (subjects, progress, today) => {
-  let fits = subjects.map((subject) => {
-    const levels = levelsOf(subject, progress, today);
+  const subjectLevels = atEffectiveSize(subjects.map((subject) => levelsOf(subject, progress, today)));
+  let fits = subjects.map((subject, index) => {
+    const levels = subjectLevels[index];
     const effort = Math.log(
       sumOf(levels, ({ answers }) => answers) / subject.examWeight + EFFORT_OF_NO_ANSWERS,
     );

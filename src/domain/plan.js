@@ -1,21 +1,28 @@
 import { topicGains } from './gains';
 import { byFreshness } from './picking';
-import { byCoverage, freshQueue, isFresh, practiceDealer } from './reserve';
+import { byCoverage, freshQueue, practiceDealer } from './reserve';
 import { dueAmong } from './reviews';
 import { PASSING_ACCURACY } from './scoring';
 
-// Reviews never take more of a day than this, so a backlog is spread over the days that follow.
+// Reviews get this much of a day, so a backlog is spread over the days that follow.
 const SHARE_FOR_REVIEWS = 1 / 2;
 const SHARE_OF_THE_REST_FOR_WEAK_TOPICS = 1 / 2;
 const QUESTIONS_A_WEAK_TOPIC = 3;
+const RESTING_DAYS = 7;
 const CARDS_A_QUESTION = 1 / 2;
 
-function* inWeakTopics({ bank, progress, today }) {
+/** A few questions from each weak topic in turn, the costliest first: fresh ones, or ones not met lately. */
+const fromWeakTopics = (size, deal, { bank, progress, today }) => {
+  const isRested = ({ id }) => today - (progress.questions[id]?.reviewedDay ?? 0) >= RESTING_DAYS;
+  const hand = [];
   for (const { topic, chance, missed } of topicGains(bank.subjects, progress, today)) {
+    if (hand.length === size) break;
     if (missed === 0 || chance >= PASSING_ACCURACY) continue;
-    yield* topic.questions.filter((question) => isFresh(question, progress)).slice(0, QUESTIONS_A_WEAK_TOPIC);
+    const count = Math.min(QUESTIONS_A_WEAK_TOPIC, size - hand.length);
+    hand.push(...deal(byFreshness(topic.questions.filter(isRested), progress), count));
   }
-}
+  return hand;
+};
 
 const newGround = ({ bank, progress }) =>
   bank.subjects
@@ -27,20 +34,16 @@ const newGround = ({ bank, progress }) =>
 export const planQuestions = (size, context) => {
   const { bank, progress } = context;
   const deal = practiceDealer(context);
-  let room = size;
-  const fill = (questions, share = 1) => {
-    const hand = deal(questions, Math.floor(room * share));
-    room -= hand.length;
-    return hand;
-  };
-
   const allDue = dueAmong(bank.examQuestions, progress.questions, context);
-  const due = fill(allDue, room > 1 ? SHARE_FOR_REVIEWS : 1);
-  const weak = fill(inWeakTopics(context), SHARE_OF_THE_REST_FOR_WEAK_TOPICS);
-  const fresh = fill(newGround(context));
+  const roomAfter = (...hands) => size - hands.flat().length;
+
+  const due = deal(allDue, Math.ceil(size * SHARE_FOR_REVIEWS));
+  const weak = fromWeakTopics(Math.floor(roomAfter(due) * SHARE_OF_THE_REST_FOR_WEAK_TOPICS), deal, context);
+  const fresh = deal(newGround(context), roomAfter(due, weak));
   // Once the bank has nothing fresh to spare, the day goes to reviews.
-  due.push(...fill(allDue));
-  const refresher = room > 0 ? fill(byFreshness(bank.examQuestions, progress)) : [];
+  due.push(...deal(allDue, roomAfter(due, weak, fresh)));
+  const room = roomAfter(due, weak, fresh);
+  const refresher = room > 0 ? deal(byFreshness(bank.examQuestions, progress), room) : [];
   return { parts: { due, weak, fresh, refresher }, waiting: allDue.length - due.length };
 };
 

@@ -11,7 +11,7 @@ export default {
       refresher: (count) => `${count} to refresh`,
     },
     thenCards: (count) => `then ${counted(count, 'card')}`,
-    waiting: (count) => `${counted(count, 'more review')} will follow over the next days.`,
+    waiting: 'More reviews will follow over the next days.',
     cardsLeft: (count) => `Your questions are done. ${counted(count, 'card')} to go.`,
     planDone: 'Today’s plan is done',
     oneMore: (count) => `Carry on with ${count} more questions`,
@@ -26,7 +26,7 @@ export default {
       above: () => `Above ${PASS_MARK}`,
     },
     range: ({ low, high }) => `Your average is 80% likely to lie between ${low} and ${high}.`,
-    method: `It goes by first attempts, and by questions not seen for ${RETEST_DAYS} days; recent answers count more, and subjects weigh as in the exam. A single mock can fall outside the range. It has not been tested against the official exam.`,
+    method: `It goes by first attempts, and by questions not seen for ${RETEST_DAYS} days; recent answers count more, and subjects weigh as in the exam. It trails you while you improve fast, and a single mock can fall outside the range. It has not been tested against the official exam.`,
 
     gains: 'Points to gain',
     gainsIntro: (topics, points) =>
@@ -43,7 +43,7 @@ export default {
       refresher: (count) => `${count} hatırlatma sorusu`,
     },
     thenCards: (count) => `ardından ${count} kart`,
-    waiting: (count) => `Kalan ${count} tekrar sonraki günlere yayıldı.`,
+    waiting: 'Diğer tekrarlar sonraki günlere yayıldı.',
     cardsLeft: (count) => `Sorular bitti. Sırada ${count} kart var.`,
     planDone: 'Bugünün planı tamam',
     oneMore: (count) => `${count} soruyla devam edin`,
@@ -58,7 +58,7 @@ export default {
     },
     range: ({ low, high }) =>
       `Bu uygulamanın denemelerinde ortalamanız %80 olasılıkla ${low} ile ${high} arasında.`,
-    method: `Bu tahmin, ilk kez çözdüğünüz ya da ${RETEST_DAYS} gündür görmediğiniz sorulara dayanır; yakın tarihli cevaplar daha çok, dersler de sınavdaki ağırlığı kadar sayılır. Tek bir deneme bu aralığın dışında kalabilir. Resmî sınav sonuçlarıyla sınanmamıştır.`,
+    method: `Bu tahmin, ilk kez çözdüğünüz ya da ${RETEST_DAYS} gündür görmediğiniz sorulara dayanır; yakın tarihli cevaplar daha çok, dersler de sınavdaki ağırlığı kadar sayılır. Hızlı ilerliyorsanız tahmin geriden gelir; tek bir deneme de bu aralığın dışında kalabilir. Resmî sınav sonuçlarıyla sınanmamıştır.`,
 
     gains: 'Kazanılacak Doğrular',
     gainsIntro: (topics, points) =>

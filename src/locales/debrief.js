@@ -41,7 +41,7 @@ export default {
       `Soru başına en çok oyalandığınız dersler. Sınavda her soruya ${allowed} saniye düşer.`,
     changes: 'Değiştirilen cevaplar',
     noChanges: 'Hiçbir cevabınızı değiştirmediniz.',
-    changeKinds: { gained: 'Düzelen', lost: 'Bozulan', neither: 'Fark etmeyen' },
+    changeKinds: { gained: 'Düzelen', lost: 'Bozulan', neither: 'Etkisiz' },
     changesVerdict: (net) => {
       if (net === 0) return 'Cevap değiştirmek sonucunuzu etkilemedi.';
       return `Cevap değiştirmek size ${Math.abs(net)} doğru ${net > 0 ? 'kazandırdı' : 'kaybettirdi'}.`;

@@ -44,7 +44,7 @@ export default {
     solveTopic: 'Bu konuyu çöz',
     reserved: (reserved, spare) =>
       `Görmediğiniz ${reserved} soru denemeler için saklanıyor${spare > 0 ? '' : '; bu yüzden testlerde artık gördüğünüz sorular çıkıyor'}.`,
-    release: 'Bu derste saklananları testlere aç',
+    release: 'Bu derste testlere aç',
     released: 'Görmediğiniz bütün sorular testlere açık; denemelerde sorular daha erken tekrarlanır.',
     reserveAgain: 'Denemeler için sakla',
 

@@ -47,7 +47,7 @@ export default {
         : `${PASS_MARK} barajı için ${missing} doğru eksik.`,
     timeUsed: (minutes) => `${minutes} dakikada bitirdiniz`,
     timeRanOut: 'Süre doldu',
-    newQuestions: (count) => `${EXAM_QUESTIONS} sorunun ${count} tanesini ilk kez gördünüz`,
+    newQuestions: (count) => `İlk kez gördüğünüz soru: ${count}`,
     tooFewToTell: 'Bu kadar az soru, sınav için ölçü olmaz.',
     bySubject: 'Derslere göre',
     review: 'İncele',

@@ -98,6 +98,7 @@ const TYPE = {
   label: [FONTS.sansBold, 14, 20],
   caption: [FONTS.sans, 12, 16],
   barTitle: [FONTS.serifBold, 20, 28, 1],
+  longBarTitle: [FONTS.serifBold, 16, 20, 1],
   clock: [FONTS.sansBold, 20, 28, 1.15],
   barLabel: [FONTS.sansBold, 14, 20, 1.15],
   barCaption: [FONTS.sans, 12, 16, 1.15],

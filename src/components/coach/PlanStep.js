@@ -31,7 +31,7 @@ const useStep = (study) => {
     return {
       title,
       detail: contents.filter(Boolean).map(unbroken).join(', '),
-      note: waiting > 0 && t.waiting(waiting),
+      note: waiting > 0 && t.waiting,
       onPress: () => start('plan', { size }),
     };
   }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../../contexts/AppearanceContext';
 import commonStrings from '../../locales/common';
@@ -17,6 +17,23 @@ export const BackButton = () => {
   return <IconButton icon="back" label={t.back} color="onHeader" onPress={navigation.goBack} testID="back" />;
 };
 
+const LETTER_WIDTH = 11;
+
+const Title = ({ text }) => {
+  const isLong = text.length * LETTER_WIDTH > useWindowDimensions().width - 2 * (SIZE.header + SPACE.sm);
+  return (
+    <AppText
+      variant={isLong ? 'longBarTitle' : 'barTitle'}
+      color="onHeader"
+      role="heading"
+      numberOfLines={isLong ? 2 : 1}
+      style={[layout.shrink, layout.centreText]}
+    >
+      {text}
+    </AppText>
+  );
+};
+
 /** `title` is text, or an element to show in its place. */
 const TitleBar = ({ title, start, end }) => {
   const styles = useStyles();
@@ -24,13 +41,7 @@ const TitleBar = ({ title, start, end }) => {
     <HeaderGradient style={[styles.bar, { paddingTop: useSafeAreaInsets().top }]}>
       <View style={[layout.column, styles.row]}>
         <View style={styles.side}>{start}</View>
-        {typeof title === 'string' ? (
-          <AppText variant="barTitle" color="onHeader" role="heading" numberOfLines={1} style={layout.shrink}>
-            {title}
-          </AppText>
-        ) : (
-          title
-        )}
+        {typeof title === 'string' ? <Title text={title} /> : title}
         <View style={[styles.side, styles.end]}>{end}</View>
       </View>
     </HeaderGradient>

@@ -67,14 +67,10 @@ describe('today’s plan', () => {
     const days = [0, 1, 2, 3].map((offset) => {
       const { parts, waiting } = planAfter(history, { today: TODAY + offset });
       history.push(answersTo(Object.values(parts).flat(), true, { daysAgo: -offset }));
-      return [parts.due.length, waiting];
+      return { due: parts.due.length, fresh: parts.fresh.length, waiting };
     });
-    expect(days).toEqual([
-      [15, 35],
-      [15, 20],
-      [15, 5],
-      [5, 0],
-    ]);
+    expect(days.filter(({ due, fresh }) => due === 0 || due > 15 || fresh < 8)).toEqual([]);
+    expect([days[0].waiting, days.at(-1).waiting]).toEqual([35, 0]);
   });
 
   test('always fills what is left of the goal, with no question twice', () => {
