@@ -113,7 +113,7 @@ cards:
       - Bozma, istinafın esastan reddi kararına ilişkinse dosya ilk derece mahkemesine gider.
       - Bölge adliye mahkemesinin düzelterek veya yeniden kurduğu hüküm bozulursa dosya bölge adliye mahkemesine gider.
       - Temyiz edilen direnmeyi kural olarak önce bozmayı yapan daire inceler; yerinde bulmazsa Hukuk Genel Kuruluna yollar. Kurulun kararına direnilemez.
-      - Esastan ret veya kabul yönündeki bozmaya uyan karar ters yönde yine bozulursa, sonraki kararın temyizini her hâlde Hukuk Genel Kurulu inceler.
+      - Davanın esastan reddi veya kabulü yönündeki bozmaya uyan karar ters yönde yine bozulursa, sonraki kararın temyizini her hâlde Hukuk Genel Kurulu inceler.
     basis:
       - { law: '6100', article: '361' }
       - { law: '6100', article: '362' }

@@ -15,7 +15,9 @@
     6100/109: 2026-07-16
   sheet: f2236c0270da86f6
   solvedBy: [model-11a]
-  fault: 'misleading: a basis sentence gives the one-off increase to any plaintiff; HMK 109/4 gives it only where part of a claim was sued for.'
+  item: 8cc8bd8953210cbc
+  readBy: model-m4
+  readOn: 2027-01-09
 08-029:
   articles:
     6100/116: da060949cdbf71d0

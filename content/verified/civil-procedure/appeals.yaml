@@ -38,7 +38,9 @@
     6100/381: d632b90714be7bf3
   sheet: 1fd2a9e24a86d939
   solvedBy: [model-audit-a4]
-  fault: 'misleading: a why says that the ground is proved in the retrial whenever there is no conviction; 375/2 allows this only where the conviction failed for a reason other than lack of evidence.'
+  item: 3b3e0195a0baff7d
+  readBy: model-m4
+  readOn: 2027-01-09
 08-137:
   articles:
     6100/353: 6aebfb5e29f4bfaf
@@ -140,7 +142,7 @@
     6100/373: bd954c8961af6716
   amended:
     6100/362: 2026-07-16
-  fault: 'misleading: the line that the chamber first reviews an insistence omits 373/6, under which the General Assembly always reviews after two conflicting reversals.'
+  fault: 'language: the bare "esastan ret" of the last note reads as the dismissal of the istinaf named above it; 373/6 means the dismissal of the action.'
 08-q34:
   articles:
     6100/362: cbe6fe3909130351

@@ -10,10 +10,11 @@
 08-019:
   articles:
     6100/74: 159eda7f84b8b5a0
-    1512/72: 9b76a82f508fc9d3
   sheet: b02d4ef27e28a884
   solvedBy: [model-11a]
-  fault: 'citation: Not. K. 72/3 is cited for an aside; neither the key nor an option needs it.'
+  item: f0d30c44495492ac
+  readBy: model-m4
+  readOn: 2027-01-09
 08-020:
   articles:
     6100/87: 34092cfc705d2438
@@ -23,7 +24,9 @@
     6100/324: f72c5289cc9f6749
   sheet: 95336557cfaeef26
   solvedBy: [model-11a]
-  fault: 'misleading: the text for HMK 324/2 states deemed waiver without the reservation in 324/3 for matters outside the disposal of the parties.'
+  item: f2c5665977309915
+  readBy: model-m4
+  readOn: 2027-01-09
 08-021:
   articles:
     6100/331: e3df0e30969fd9ce

@@ -3,7 +3,9 @@
     6100/310: 74b95bd5bb2d0867
   sheet: d1a4b5b56c3935fd
   solvedBy: [model-12a]
-  fault: 'language: a why speaks of a bare "feragat" at the cassation stage; read alone it also covers waiving the appeal, which Yargıtay itself decides (349/2, 366).'
+  item: e234db44c61b52ae
+  readBy: model-m4
+  readOn: 2027-01-09
 08-061:
   articles:
     6100/305/A: 7cb440608aa91327
@@ -98,4 +100,6 @@
     6100/313: e5ab9b677435a2bd
     6100/314: 2674f435145c37dc
     6100/315: 4479acecf4b48dd5
-  fault: 'misleading: the costs line puts all costs on the party who waives or accepts, without the limit for a partial waiver or acceptance in 312/1.'
+  item: 793bb5c5a2fd54da
+  readBy: model-m4
+  readOn: 2027-01-09

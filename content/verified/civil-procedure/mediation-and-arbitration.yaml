@@ -1,11 +1,14 @@
 08-073:
   articles:
     6325/18/B: 6ab5f05d2e152b78
+    4721/737: fe9d790264856ed7
   amended:
     6325/18/B: 2024-11-07
   sheet: d792ca2a1639f841
   solvedBy: [model-12b]
-  fault: 'citation: ruling out the smoke and smell option needs TMK 737, which makes it a matter of neighbour law; it is uncited.'
+  item: 887fee6740327c46
+  readBy: model-m4
+  readOn: 2027-01-09
 08-074:
   articles:
     6325/18/B: 6ab5f05d2e152b78

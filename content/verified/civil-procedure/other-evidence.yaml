@@ -29,11 +29,13 @@
   articles:
     6100/251: a8b495e54411993b
     6100/248: ba99c6483e154d24
-    6100/250: 1b9edbefb20112fb
     4721/17: 49a859457c1687a6
+    4721/18: 851bc3e7e103e763
   sheet: 38e60064f6b5aadd
   solvedBy: [model-12b]
-  fault: 'citation: HMK 250 is cited only for an aside in the explanation, while TMK 18, which gives the degree of the in-law in an option, is uncited.'
+  item: 5e4a3b4c483fdbb4
+  readBy: model-m4
+  readOn: 2027-01-09
 08-057:
   articles:
     6100/272: e210e87739488942

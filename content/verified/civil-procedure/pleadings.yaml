@@ -29,9 +29,12 @@
 08-036:
   articles:
     6100/133: add239bdef974b40
+    6100/127: 1c89df321d8dcdc1
   sheet: 17af8f7d562e3857
   solvedBy: [model-11a]
-  fault: 'citation: the counterclaim is late only because the answer period is two weeks, and HMK 127 is uncited.'
+  item: 41fc6b69c39baae4
+  readBy: model-m4
+  readOn: 2027-01-09
 08-037:
   articles:
     6100/141: 87d2c97bea84103e
@@ -40,7 +43,7 @@
     6100/109: 2026-07-16
   sheet: 08eef5b15bda8039
   solvedBy: [model-11b]
-  fault: 'misleading: a why denies the defence any one-off freedom lasting to the end of the tahkikat, though ıslah is one; it omits "without ıslah".'
+  fault: 'misleading: the text for HMK 141 lets a claim be widened after the pleadings only ("ancak") by ıslah or consent, though 109/4 is a third way.'
 08-038:
   articles:
     6100/140: e8a3ba146981de7e
@@ -49,7 +52,9 @@
     6100/137: 2b83daa44609eeac
   sheet: 4976a01bd8bc5490
   solvedBy: [model-11a]
-  fault: 'misleading: a why bars any absent party from objecting, without the valid excuse of HMK 150/2; the text for 140/5 omits that an explanation suffices for documents held elsewhere.'
+  item: 1957c42a0568dd05
+  readBy: model-m4
+  readOn: 2027-01-09
 08-105:
   articles:
     6100/120: 65ad36ef61b2b40f
@@ -137,8 +142,11 @@
   articles:
     6100/136: 5d33f7ebcf4296e7
     6100/141: 87d2c97bea84103e
+    6100/117: 04617e3fb95a33f3
     6100/317: 007232eb19442d9e
-  fault: 'misleading: the note lets the defence be widened freely in the second answer, without the bar on first objections (HMK 117/1).'
+  item: ce2549d765e9ace2
+  readBy: model-m4
+  readOn: 2027-01-09
 08-d14:
   articles:
     6100/139: 3bdd45f7cfa64784
@@ -162,4 +170,6 @@
     6100/139: 3bdd45f7cfa64784
     6100/140: e8a3ba146981de7e
     6100/142: 78d7f5295f0921ea
-  fault: 'misleading: the line demands every named document within two weeks; for those held elsewhere HMK 139/1 (ç) asks only for an explanation.'
+  item: f182e93fe70e5f96
+  readBy: model-m4
+  readOn: 2027-01-09

@@ -10,9 +10,15 @@
 08-008:
   articles:
     6100/25: e0835a4c2c7abe55
+    6100/24: 8c31925df1b25662
+    6100/26: 2e91460e2ee15bb0
+    6100/33: 16cf0c6ebf322179
+    6100/29: 053b2f45868f9696
   sheet: 9148c3d0c7f33cb7
   solvedBy: [model-11a]
-  fault: 'citation: the four wrong principles are ruled out by HMK 24, 26, 29 and 33, none of which is cited.'
+  item: b64488a6a35f8d4c
+  readBy: model-m4
+  readOn: 2027-01-09
 08-009:
   articles:
     6100/26: 2e91460e2ee15bb0

@@ -31,7 +31,9 @@
     6100/95: da0167ec8603be47
   sheet: 5ab975be76348713
   solvedBy: [model-11a]
-  fault: 'language: the last why speaks of an unnamed "süre" and "talep", and so reads as being about the appeal period.'
+  item: aa8a1c09e36fe0fe
+  readBy: model-m4
+  readOn: 2027-01-09
 08-026:
   articles:
     7201/32: dbfa6f272698e845
@@ -108,7 +110,9 @@
     6100/98: c7b7832e577f760c
     6100/99: 008dc0b37b3dcbb2
     6100/101: 2d750b323d52a014
-  fault: 'misleading: the stay under HMK 99 is stated without the security that it requires as a rule.'
+  item: 545a139c6f85434a
+  readBy: model-m4
+  readOn: 2027-01-09
 08-q12:
   articles:
     6100/102: 00501cb6d231029d

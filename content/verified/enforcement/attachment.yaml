@@ -18,10 +18,11 @@
 09-017:
   articles:
     2004/83: afcd59d1b04df635
-    4857/35: d27e4d9aa9ad8a45
   sheet: d8f7921b3840a909
   solvedBy: [model-audit-a3]
-  fault: 'citation: last fault unmended; İş K. 35 backs only the closing aside, and İİK 83 alone decides the key and every option.'
+  item: a2a6108a4a154aa4
+  readBy: model-m4
+  readOn: 2027-01-09
 09-018:
   articles:
     2004/89: 6c913442ce020629
@@ -35,10 +36,11 @@
   articles:
     2004/99: bc252d35a0aea998
     2004/97: a43222cd66ee11d2
-    2004/97/a: f924e030adfe25ab
   sheet: 40210331071813a7
   solvedBy: [model-audit-a3]
-  fault: 'citation: İİK 97/a backs only the closing aside on joint possession.'
+  item: 201eac4fd63a3817
+  readBy: model-m4
+  readOn: 2027-01-09
 09-020:
   articles:
     2004/100: 4591b7354627378a
@@ -143,4 +145,6 @@
   articles:
     2004/100: 4591b7354627378a
     2004/101: d67d07d11567e53b
-  fault: 'language: "aciz belgesinin takibi" reads as proceedings brought on the certificate; 100/1 dates the earlier proceedings that produced it.'
+  item: 2e69f0adcf5f449c
+  readBy: model-m4
+  readOn: 2027-01-09

@@ -139,4 +139,6 @@
     2004/194: 6169078dd62762d7
     2004/195: 6f8d4edac24ee568
     2004/196: a8f4506663f5cbf4
-  fault: 'misleading: every disposition by the bankrupt is called void, without the exception for a bill paid at maturity before the announcement (191/2).'
+  item: 396f56c1dd54d92e
+  readBy: model-m4
+  readOn: 2027-01-09

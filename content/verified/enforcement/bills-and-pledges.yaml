@@ -34,12 +34,13 @@
 09-027:
   articles:
     2004/149: 88a2e4569ab4afaf
-    4721/887: 6c92f4182fed0b48
     2004/149/b: b6410382c87fe5b7
     2004/32: 0508ab60afc510d1
   sheet: b5a2d709abfdb34f
   solvedBy: [model-13a]
-  fault: 'citation: TMK 887 is cited for a precondition that the stem takes as met.'
+  item: 53a8496ed5e88000
+  readBy: model-m4
+  readOn: 2027-01-09
 09-059:
   articles:
     2004/170: 52381b7ef3df2492

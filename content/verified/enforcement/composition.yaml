@@ -10,12 +10,15 @@
 09-037:
   articles:
     2004/294: 2f8302df53e3ccc8
+    6183/1: 614a7fe60bb16d60
     2004/295: 0c63b70cdde4f3eb
     2004/290: 92ade44d1f752cd7
     2004/206: 69eaab8199767620
   sheet: d9e028066908e6ed
   solvedBy: [model-13a]
-  fault: 'misleading: the explanation gives two exceptions to the stay as the only ones; debts incurred with the leave of the commissioner, which the facts steer around, may also be enforced (308/c/4).'
+  item: 66cf00acf45ab3ca
+  readBy: model-m4
+  readOn: 2027-01-09
 09-038:
   articles:
     2004/302: 9af484e26cad4fe3
@@ -89,7 +92,9 @@
     2004/297: 85590b4a3d7f93fb
   amended:
     2004/297: 2024-04-04
-  fault: 'misleading: every effect of the final stay is given to the provisional stay, but 294/3 stops interest only from the date of the final stay.'
+  item: 61eecc9276da7c42
+  readBy: model-m4
+  readOn: 2027-01-09
 09-q18:
   articles:
     2004/302: 9af484e26cad4fe3

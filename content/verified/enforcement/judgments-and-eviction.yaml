@@ -9,10 +9,11 @@
 09-012:
   articles:
     2004/38: c303f97cc271d633
-    2004/68: 354ffee3422e171d
   sheet: bf24706c9f79b856
   solvedBy: [model-13a]
-  fault: 'citation: İİK 68 backs only an aside in the explanation; 38 alone decides the key and every option.'
+  item: a5a79db0d91b962e
+  readBy: model-m4
+  readOn: 2027-01-09
 09-013:
   articles:
     2004/40: 3ecbfa300742caa7

@@ -107,7 +107,9 @@
   articles:
     2004/62: 997bd00b28505014
     2004/66: 2428c1f5b99e6823
-  fault: 'misleading: the effect of a partial objection is stated without its condition; one that does not specify the disputed part counts as no objection (62/4).'
+  item: b612cebcd003c52e
+  readBy: model-m4
+  readOn: 2027-01-09
 09-d07:
   articles:
     2004/65: 3cdd8db85dc89ca3

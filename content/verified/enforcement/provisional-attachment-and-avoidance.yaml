@@ -24,7 +24,9 @@
     2004/283: 6b8a6fe473df9a1e
   sheet: f4e854082fc302db
   solvedBy: [model-e4]
-  fault: 'misleading: the basis text makes any third party who parted with the asset pay its value, without the exception for a good-faith donee (283/6).'
+  item: 9e0c3caeed887dd6
+  readBy: model-m4
+  readOn: 2027-01-09
 09-063:
   articles:
     2004/257: a2145637172c7ab2
@@ -91,7 +93,9 @@
     2004/284: 5accbf751d9d0fe4
   amended:
     2004/278: 2025-12-24
-  fault: 'misleading: last fault unmended; the duty to pay the value lacks the exception for a good-faith donee (283/6), and "durumu bilmediğini" does not say that it is the financial condition of the debtor (279/2).'
+  item: f069febbb536ef9e
+  readBy: model-m4
+  readOn: 2027-01-09
 09-q23:
   articles:
     2004/278: 36dbcb9ddff3ae4c

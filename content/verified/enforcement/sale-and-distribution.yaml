@@ -13,7 +13,9 @@
     2004/129: ffeb69d3f61eefc2
   sheet: dac58a67fa502aa1
   solvedBy: [model-13a]
-  fault: 'language: the basis text reads as the highest of the prior claims, where 115/1 takes their total; it also fails to confine the rule to attached goods, though a first auction among heirs now differs (114/7).'
+  item: d6ead1b07e36f19a
+  readBy: model-m4
+  readOn: 2027-01-09
 09-023:
   articles:
     2004/134: 1bc4d47e2b309c4f
