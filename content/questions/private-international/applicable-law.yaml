@@ -171,7 +171,9 @@ questions:
       - text: Türk hukuku
         why: Davanın Türkiye'de görülmesi, Türk iş hukukunu asgari korumanın ölçüsü hâline getirmez.
       - text: W hukuku
-        why: İşverenin esas işyeri hukuku, hukuk seçilmemişse ve iş sürekli olarak birden çok ülkede yapılıyorsa devreye girer.
+        why: >-
+          İşverenin esas işyeri hukuku, seçim yoksa ve işçi mutad işyeri olmaksızın sürekli birden çok ülkede
+          çalışıyorsa devreye girer.
       - text: Y hukuku
         why: İşçinin geçici olarak gönderildiği ülke, onun mutad işyeri sayılmaz.
       - text: Z hukuku
@@ -179,16 +181,17 @@ questions:
     explanation: >-
       İş sözleşmesinde hukuk seçilebilir, ancak mutad işyeri hukukunun emredici hükümlerinden doğan asgari koruma saklı
       kalır. Serkan'ın mutad işyeri sekiz yıldır çalıştığı Z'dedir; iki aylık görevlendirme bunu değiştirmez. Hâkim,
-      iş görülen yerin o sırada uygulanması zorunlu kuralları saklı kalmak üzere, sözleşmeyle daha sıkı ilişkili bir
-      hukuku seçilen hukukun yerine uygulayabilir; ancak olayda Z'den daha sıkı ilişkili bir ülke yoktur.
+      iş görülen yerin çalışma sırasında uygulanması zorunlu kuralları saklı kalmak üzere, sözleşmeyle daha sıkı
+      ilişkili bir hukuku seçilen hukukun yerine uygulayabilir; ancak olayda Z'den daha sıkı ilişkili bir ülke yoktur.
     basis:
       - law: '5718'
         article: '27'
         text: >-
           İş sözleşmesinde belirlenen hukuk, mutad işyeri hukukunun emredici kurallarıyla işçiye tanınan asgari korumayı
-          ortadan kaldıramaz. Geçici olarak çalışılan ülke mutad işyeri olmaz. Seçim yoksa mutad işyeri hukuku, sürekli
-          birden çok ülkede çalışan işçi için işverenin esas işyeri hukuku uygulanır. Daha sıkı ilişkili bir hukuk varsa,
-          iş görülen yerin o sırada uygulanması zorunlu kuralları ayrık tutularak bu hukuka başvurulabilir.
+          ortadan kaldıramaz. Geçici olarak çalışılan ülke mutad işyeri olmaz. Seçim yoksa mutad işyeri hukuku; mutad
+          işyeri olmayıp sürekli birden çok ülkede çalışan işçi için işverenin esas işyeri hukuku uygulanır. Daha sıkı
+          ilişkili bir hukuk varsa, iş görülen yerin çalışma sırasında uygulanması zorunlu kuralları ayrık tutularak bu
+          hukuka başvurulabilir.
 
   - id: 19-010
     form: case

@@ -97,7 +97,9 @@
     1136/15: 44e7116455ea1d91
     1136/21: 23f4fbc955b1d0ed
     1136/25: c4d89b6075b9fea5
-  fault: 'misleading: the note drops the condition in 15/1 that the supervising lawyer belongs to the bar of the traineeship.'
+  item: 397bdd8e70fe171f
+  readBy: model-m6
+  readOn: 2027-01-09
 15-d02:
   articles:
     1136/8: 0be95075a10acc5c

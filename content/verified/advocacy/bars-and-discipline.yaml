@@ -97,7 +97,9 @@
     1136/159: d9b11906da7015cc
   amended:
     1136/159: 2025-12-24
-  fault: 'misleading: the note says that the longer criminal period replaces both periods, without the one-year limit in 159/3.'
+  item: b0c1d9f21e689d8d
+  readBy: model-m6
+  readOn: 2027-01-09
 15-q07:
   articles:
     1136/135: 1fa8c024907f9d41
@@ -131,7 +133,9 @@
   amended:
     1136/135: 2025-12-24
     1136/160: 2025-12-24
-  fault: 'misleading: the lists of acts read as closed; for the three lightest penalties 135 also covers similar acts.'
+  item: 698aaeddd3100659
+  readBy: model-m6
+  readOn: 2027-01-09
 15-q26:
   articles:
     1136/136: 1a28e1d9dc42fa5d

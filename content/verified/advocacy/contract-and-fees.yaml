@@ -59,7 +59,9 @@
   articles:
     1136/164: 2f14f2ba3da7b32b
     1136/163: a6b5765188aec5b0
-  fault: 'misleading: the 10-20% line omits that the value is taken when the judgment becomes final, and two lines split the shared triggers of 164/4 between them.'
+  item: 084c76f57f36ce75
+  readBy: model-m6
+  readOn: 2027-01-09
 15-q06:
   articles:
     1136/166: 16187fdec2a9bab8

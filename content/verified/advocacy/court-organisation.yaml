@@ -3,11 +3,11 @@
     5235/25: 6cc72c52067f9893
     5235/7: db5e431b36e1f29d
     5235/15: fbfe883fec297e3c
-    5235/5: d05aefda5f729432
-    5235/9: 3e04660cb22b8df3
   sheet: 5d56851fb5c6b356
   solvedBy: [model-21a]
-  fault: 'citation: 5235/5 and 9 are cited only for asides; no item asks who founds a first-instance court.'
+  item: 06ecb68b4e9dc36a
+  readBy: model-m6
+  readOn: 2027-01-09
 15-075:
   articles:
     5235/35/A: d1c5065ab1f6d9fe

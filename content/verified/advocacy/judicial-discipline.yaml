@@ -53,7 +53,9 @@
     5237/86: 2025-06-04
   sheet: d46b888e5d325fea
   solvedBy: [model-21a]
-  fault: 'misleading: the explanation and the text for 2802/93 send every judge to the assize court for personal offences, without the exception in 5235/47/3.'
+  item: a926a463d23fcce4
+  readBy: model-m6
+  readOn: 2027-01-09
 15-066:
   articles:
     2802/90: 7088b8e225698904
@@ -68,14 +70,17 @@
   articles:
     2802/93: 110b8c6b962fd576
     2802/90: 7088b8e225698904
-    5235/47: cb5c4c19169461da
   sheet: 0481a57bd599e1d1
   solvedBy: [model-21a]
-  fault: 'citation: 5235/47 is cited only for an aside, and the text for 2802/93 leans on it for its limit to first-instance judges.'
+  item: aa231b534f01bc10
+  readBy: model-m6
+  readOn: 2027-01-09
 15-d15:
   articles:
     2802/72: 7cc39d4a44518fb7
-  fault: 'misleading: the card ties both periods to acts short of transfer; 72/2 makes that exception only for the three-year limit.'
+  item: 2668506456a235df
+  readBy: model-m6
+  readOn: 2027-01-09
 15-d16:
   articles:
     2802/81: 1b1d7ae7905b16a8

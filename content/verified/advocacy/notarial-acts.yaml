@@ -59,9 +59,12 @@
   articles:
     1512/77: 1e7832fef8cec631
     1512/76: a690747500da9eff
+    4721/17: 49a859457c1687a6
   sheet: 388bd70d71abed1a
   solvedBy: [model-audit-a6]
-  fault: 'citation: still unmended; the step that a sibling is a second-degree collateral relative (TMK 17) is uncited.'
+  item: 2ecbdafd8a5d34d9
+  readBy: model-m6
+  readOn: 2027-01-09
 15-038:
   articles:
     1512/71/B: 48fa5b5b324e24f5

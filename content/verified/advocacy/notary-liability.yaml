@@ -58,16 +58,19 @@
   articles:
     1512/182: 85907f04176952be
     1512/167: 3800f7d35626db8f
-    1512/176: 9c8eed35fca41927
   sheet: 7d0134a5070f00cf
   solvedBy: [model-20a]
-  fault: 'citation: Not. K. 176 is cited only for an aside; 167/2 already lists the Congress.'
+  item: bca8cd8712857081
+  readBy: model-m6
+  readOn: 2027-01-09
 15-d13:
   articles:
     1512/127: 2ff7aef08d336fe5
   amended:
     1512/127: 2025-06-04
-  fault: 'misleading: the card ties both periods to acts short of dismissal; 127/3 makes that exception only for the three-year limit.'
+  item: f84ebc39f28095bf
+  readBy: model-m6
+  readOn: 2027-01-09
 15-q13:
   articles:
     1512/162: c1eeb518e47451ff

@@ -2,14 +2,15 @@
   articles:
     1512/4: 2907a685ffd7f093
     1512/4/a: 1798840b486acde1
-    1512/32: 655ede1274dfcde7
     1512/1: 9e163d5a8bf65d04
     1512/40: a4089dbe0668ff52
     1512/56: da4fabbfd4d28bdf
     1512/37: 61cf685da17e2bb7
   sheet: 470ada113309a271
   solvedBy: [model-20a]
-  fault: 'citation: Not. K. 32 is cited only for an aside in the explanation.'
+  item: e153228f6a816d60
+  readBy: model-m6
+  readOn: 2027-01-09
 15-023:
   articles:
     1512/6: c7b64578996bb4aa

@@ -20,10 +20,11 @@
   articles:
     1136/39: f771059a8bd6d855
     1136/41: 7bb72c7467b056da
-    6100/82: e9602789b4b9efd1
   sheet: a109898d9b1512ea
   solvedBy: [model-19a]
-  fault: 'citation: HMK 82 is cited, but neither the key nor any option needs it.'
+  item: 1c737297a2d1b2bb
+  readBy: model-m6
+  readOn: 2027-01-09
 15-010:
   articles:
     1136/58: fa0e4f94e913d65e
@@ -127,4 +128,6 @@
     1136/61: 17a0606a7ca61d0b
   amended:
     1136/59: 2025-12-24
-  fault: 'misleading: any bar representative seems to suffice; 58/1 demands one from the bar where the lawyer is registered.'
+  item: 362f4cc7fd66d2b7
+  readBy: model-m6
+  readOn: 2027-01-09

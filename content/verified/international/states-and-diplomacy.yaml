@@ -17,7 +17,9 @@
     vcdr/32: 3e5aed44106e652c
   sheet: 93b150f00dfafac7
   solvedBy: [model-audit-a6]
-  fault: 'language: the explanation still gives the holiday trip as the reason for criminal immunity; under VDİS 37/2 it explains only why the civil action can be heard.'
+  item: 3c1cbe0f99e1786b
+  readBy: model-m6
+  readOn: 2027-01-09
 18-010:
   articles:
     vcdr/39: 0fe34600a2ee0677

@@ -3,21 +3,25 @@
     un-charter/27: 76c6b95ae9a2ddf9
   sheet: bf201f9773892b47
   solvedBy: [model-23a, model-23b]
-  fault: 'misleading: a why says that an absolute majority of eight does not carry a Council decision, and the explanation demands nine votes without a limit; eight suffice, with no veto, when judges are elected (Statute 10).'
+  item: b63dd383f91ed72a
+  readBy: model-m6
+  readOn: 2027-01-09
 18-016:
   articles:
     un-charter/18: 290d8471c1698782
-    un-charter/4: 63de2ce489697bb9
   sheet: fef5dccb19b9e6ed
   solvedBy: [model-audit-a6, model-s19]
-  fault: 'citation: Charter 4 is cited for the recommendation of the Council, a precondition that the stem takes as met.'
+  item: ce2c8da9ec32f925
+  readBy: model-m6
+  readOn: 2027-01-09
 18-017:
   articles:
     un-charter/51: 89e555fee43e2a1d
-    un-charter/2: 3f500d353262ffb7
   sheet: 9b99b584351a5968
   solvedBy: [model-23a]
-  fault: 'citation: Charter 2/4 is cited for an aside in the explanation; article 51 decides the key and every option.'
+  item: 6bb7d0ecbd66467f
+  readBy: model-m6
+  readOn: 2027-01-09
 18-018:
   articles:
     un-charter/42: e832698856b26d1e
@@ -97,7 +101,10 @@
     un-charter/41: d2a4318a0545d18e
     un-charter/42: e832698856b26d1e
     un-charter/51: 89e555fee43e2a1d
-  fault: 'misleading: nine votes and the veto are stated for every non-procedural matter, without the election of judges (Statute 10); self-defence is stated without its limit, until the Council takes the necessary measures (51).'
+    icj-statute/10: 25938aa6bbb8e83a
+  item: 51df08c3017cd43c
+  readBy: model-m6
+  readOn: 2027-01-09
 18-q08:
   articles:
     icj-statute/34: ab59e5d4caf1cd3f

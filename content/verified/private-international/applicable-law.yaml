@@ -31,7 +31,9 @@
     5718/24: fe81dec6962bf098
   sheet: da507db47d46a835
   solvedBy: [model-19a]
-  fault: 'misleading: the basis gives the habitual residence without "when the contract was made" (24/4).'
+  item: 9921d9348fd4a7ef
+  readBy: model-m6
+  readOn: 2027-01-09
 19-009:
   articles:
     5718/27: ef1b65e05533b28a
@@ -39,7 +41,7 @@
     5718/27: 2025-06-04
   sheet: c7e65d087a13440a
   solvedBy: [model-19b]
-  fault: 'misleading: the explanation lets the more closely connected law apply without the exception in 27/4 for the mandatory rules of the place of work.'
+  fault: 'misleading: a why and the basis drop the condition in 27/3 that the worker has no habitual country of work; "o sırada" does not say that 27/4 means the time of the work.'
 19-010:
   articles:
     5718/34: 64a2b32596d6e673
@@ -114,7 +116,9 @@
     5718/27: ef1b65e05533b28a
   amended:
     5718/27: 2025-06-04
-  fault: 'misleading: the first note still omits that MÖHUK 24/4 takes the habitual residence at the time the contract was made.'
+  item: 8e84d08a799fb7e0
+  readBy: model-m6
+  readOn: 2027-01-09
 19-q09:
   articles:
     5718/27: ef1b65e05533b28a

@@ -24,18 +24,22 @@
     6458/61: f5330f2ebe00d840
     6458/63: 70f985f55f8c8d11
     6458/91: 415d312c0f735987
+    6458/3: b999b95fa1e31dcf
   sheet: 7deb6b2cc27dcf74
   solvedBy: [model-19a]
-  fault: 'citation: the definition of a stateless person in YUKK 3, which rules out one option, is uncited.'
+  item: 1e056f467f309f61
+  readBy: model-m6
+  readOn: 2027-01-09
 19-021:
   articles:
     6458/53: 9198043f2585e618
-    6458/57: 90d84ac7448229e8
   amended:
     6458/53: 2024-11-21
   sheet: faaebf9c71dae174
   solvedBy: [model-e5]
-  fault: 'citation: YUKK 57 is cited for an aside on administrative detention that no option needs. A why also calls the instructing organ "merkez", which reads as the removal centre.'
+  item: 06e1586ef9f32c24
+  readBy: model-m6
+  readOn: 2027-01-09
 19-033:
   articles:
     5901/16: e298bae7395d78b4

@@ -98,7 +98,9 @@
     5718/57: 7cf5c040b1d47fba
     5718/58: 42189e87fff425cf
     5718/59: ed8d52a39b41889e
-  fault: 'misleading: finality is demanded without saying that the law of the State of origin decides it (50/1).'
+  item: 4bc3ed96d4cd14b4
+  readBy: model-m6
+  readOn: 2027-01-09
 19-q06:
   articles:
     5718/47: 731e0cee8d99be80

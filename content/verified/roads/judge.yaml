@@ -8,7 +8,9 @@ judge-01:
 judge-02:
   articles:
     2802/8: 46b3b303775ee284
-  fault: 'language: the unnamed limit of 45 in the lawyers exam reads as a pass mark, not an age.'
+  item: 3195904ac1668b2e
+  readBy: model-m6
+  readOn: 2027-01-09
 judge-03:
   articles:
     2802/9/A: 98a0af994b2a4153
