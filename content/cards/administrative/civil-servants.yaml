@@ -140,7 +140,7 @@ cards:
     front: Soruşturma izni (4483 sayılı Kanun)
     conditions:
       - Suçu, asli ve sürekli bir kamu görevi yürüten memur veya diğer kamu görevlisi, görevi sebebiyle işlemiş olmalıdır.
-      - Ağır cezayı gerektiren suçüstü hâlinde, işkence ve kötü muamele suçlarında izin aranmaz; özel soruşturma usulleri de saklıdır.
+      - Hem ağır cezayı gerektiren suçüstü hâlinde hem de işkence ve kötü muamele suçlarında izin aranmaz; özel soruşturma usulleri saklıdır.
       - Adliyeyle ilgili görevde ihmal veya kötüye kullanmayı savcı doğrudan soruşturur; vali, kaymakam ve en üst dereceli kolluk amiri hariçtir.
     deadlines:
       - İzin verilmesi veya verilmemesi kararına itiraz süresi, tebliğden başlayarak 10 gündür.

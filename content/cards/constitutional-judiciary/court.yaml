@@ -45,7 +45,7 @@ cards:
     notes:
       - Mahkemenin 15 üyesinden 3'ünü TBMM, 12'sini Cumhurbaşkanı seçer.
       - TBMM, 2 üyeyi Sayıştay Genel Kurulunun, 1 üyeyi baro başkanlarının gösterdiği adaylardan seçer.
-      - Cumhurbaşkanı, 3 üyeyi Yargıtayın, 2 üyeyi Danıştayın, 3 üyeyi YÖK'ün gösterdiği adaylardan seçer.
+      - Cumhurbaşkanı, 3 üyeyi Yargıtayın, 2 üyeyi Danıştayın, en az ikisi hukukçu olmak üzere 3 üyeyi YÖK'ün gösterdiği adaylardan seçer.
       - Cumhurbaşkanı 4 üyeyi üst kademe yöneticisi, serbest avukat, 1. sınıf hâkim-savcı ve en az 5 yıllık AYM raportörlerinden doğrudan seçer.
     basis:
       - { law: '2709', article: '146', paragraphs: [1, 2, 3, 5] }

@@ -12,10 +12,11 @@
 04-002:
   articles:
     2575/24: e60300a7c59dd912
-    2576/5: 306eeb8259ad43a3
   sheet: 6eb3d0b4e69dab3a
   solvedBy: [model-e1]
-  fault: 'citation: 2576 art. 5 backs only the closing aside of the explanation; Danıştay K. 24 alone decides the key and rules out every option.'
+  item: 7cc5546553a74839
+  readBy: model-m1
+  readOn: 2027-01-09
 04-003:
   articles:
     2576/7: e4d8ef153e1fc4c6
@@ -39,10 +40,11 @@
     2577/38: 061dc2275f245b9e
     2577/39: 36d2cdb1fc1ed9ff
     2575/27: 948fca300614db89
-    2575/52: 608265dba809f19c
   sheet: 18170e022fe38623
   solvedBy: [model-02a]
-  fault: 'citation: Danıştay K. 52 backs only the closing aside on the Başkanlar Kurulu, which is not an option.'
+  item: c53f33fa24ca3496
+  readBy: model-m1
+  readOn: 2027-01-09
 04-006:
   articles:
     2247/19: 4b61e986d990f656

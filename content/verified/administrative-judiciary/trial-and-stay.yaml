@@ -16,13 +16,17 @@
     2577/45: 2026-07-16
   sheet: a5143e41fce2bbdb
   solvedBy: [model-02a]
-  fault: 'misleading: the explanation says that the general thirty-day period can be shortened by the court, without the condition that a stay was requested (27/5).'
+  item: 1c75243b69ed2341
+  readBy: model-m1
+  readOn: 2027-01-09
 04-017:
   articles:
     2577/27: afb3111c8ae13e9c
   sheet: c2272f45362c4c31
   solvedBy: [model-e1]
-  fault: 'language: "Bu davalarda" in the basis text points at appointment and transfer cases, but 27/5 covers the cases in which a stay is requested.'
+  item: cd9359a10a6b2507
+  readBy: model-m1
+  readOn: 2027-01-09
 04-018:
   articles:
     2577/28: 4ab24628c1978185

@@ -4,7 +4,9 @@
     657/126: 76371cb94f3dd4a8
   sheet: a5819e5ff12cd4a4
   solvedBy: [model-03a, model-03b]
-  fault: 'misleading: read alone, the explanation says that the law never allows half the salary to be cut; 125/10 does, in place of stopping advancement.'
+  item: 851f3458ba00015a
+  readBy: model-m1
+  readOn: 2027-01-09
 03-013:
   sheet: 799a75955a186c14
   solvedBy: [model-03a, model-03b]
@@ -60,7 +62,7 @@
   readOn: 2027-01-09
 03-052:
   sheet: 9477e498ea9ff6ea
-  solvedBy: [model-s03]
+  solvedBy: [model-s03, model-m1]
   item: 8f5a894fc198def9
   readBy: model-s03
   readOn: 2027-01-09

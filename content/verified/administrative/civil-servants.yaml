@@ -189,7 +189,7 @@
     5271/161: 92d90fee8b459a62
   amended:
     4483/3: 2025-05-08
-  fault: 'misleading: the scope line omits the asli ve sürekli görev condition of 2/1, and the CMK 161/5 line omits the exception for the highest police chiefs.'
+  fault: 'language: with no conjunction, the line on flagrante delicto and torture reads as one cumulative exception; 2/3 and 2/5 are separate ones.'
 03-q19:
   articles:
     657/56: a0b99d720ee8ee63

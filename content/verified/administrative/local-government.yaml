@@ -107,7 +107,9 @@
     5216/4: 289e8bf6f361c081
   amended:
     5393/4: 2025-06-18
-  fault: 'misleading: the population is given as the only condition for founding a municipality, without the bars of 4/2.'
+  item: b07cb3cb96b91fd9
+  readBy: model-m1
+  readOn: 2027-01-09
 03-q06:
   articles:
     5393/44: 1b226b549d90a120

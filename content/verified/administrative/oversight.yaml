@@ -14,7 +14,9 @@
     2577/7: 9e0151d649d9c94f
   sheet: 4b96bb40b922fc1f
   solvedBy: [model-03a]
-  fault: 'language: "süre yeniden işlediğinden" names no period and, read alone, says that it starts afresh.'
+  item: 661bd12b9d96ae7c
+  readBy: model-m1
+  readOn: 2027-01-09
 03-038:
   articles:
     4982/8: 2da3be3933194e26

@@ -26,7 +26,9 @@
     4734/54: f234c5719f53d63e
   sheet: 01d5cbcb2148fec2
   solvedBy: [model-audit-a1]
-  fault: 'language: "Bu on günlük süre" is unnamed and follows a line on the other ten-day period, so it reads as the start of the şikâyet period.'
+  item: cad024f679a8b1aa
+  readBy: model-m1
+  readOn: 2027-01-09
 03-029:
   sheet: 34aacb0d0bfdbf2b
   solvedBy: [model-03a, model-03b]

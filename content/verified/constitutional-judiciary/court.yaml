@@ -95,7 +95,7 @@
   articles:
     2709/146: dfe1b07d8bb126b2
     2709/147: 2cc9752d130186ff
-  fault: 'misleading: the last fault was unmended; "en az 20 yıllık kıdem" drops the conditions of AY 146/5 (actual practice for the lawyer, higher education and actual public service for the administrator, candidacy included for the judge or prosecutor).'
+  fault: 'misleading: the three members nominated by YÖK are given without the condition of AY 146/3 that at least two are jurists.'
 02-q02:
   articles:
     2709/149: 4e1c1e9833bb7f06

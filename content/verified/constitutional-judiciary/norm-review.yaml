@@ -14,7 +14,9 @@
     6216/36: 45b3297b42266eb7
   sheet: f03201ab8f612742
   solvedBy: [model-02a]
-  fault: 'language: the why "kanunda on, İçtüzükte altmış gündür" reads alone as if the statute and the Rules of Procedure set different periods, not as the periods for suing against each.'
+  item: 49b63161aec6f76b
+  readBy: model-m1
+  readOn: 2027-01-09
 02-008:
   articles:
     6216/36: 45b3297b42266eb7
@@ -148,7 +150,10 @@
 02-q04:
   articles:
     2709/152: 5075ca28e0068c5a
+    2709/148: 9034fdb2757ef343
     6216/36: 45b3297b42266eb7
     6216/40: 3867990f4f948eb3
     6216/41: d8c0e38936780e55
-  fault: 'misleading: presidential decrees are given as a subject of referral, and no line limits this to ordinary-period decrees (AY 148/1).'
+  item: 8b3fe3c2f4463355
+  readBy: model-m1
+  readOn: 2027-01-09

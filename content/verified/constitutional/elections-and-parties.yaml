@@ -1,10 +1,11 @@
 01-017:
   articles:
     2709/67: 97a9fc0f16f4c8a9
-    298/7: fc53ef0e64ebd19e
   sheet: 1cabfeff639f2cb4
   solvedBy: [model-e1]
-  fault: 'citation: AY 67/5 alone decides the key and every option; 298 s. K. 7 backs only the closing aside, and its basis text, read alone, bars every convict without the exception for negligent offences.'
+  item: ed84df9d4215608e
+  readBy: model-m1
+  readOn: 2027-01-09
 01-018:
   articles:
     2839/18: 14b19a776f5a3893
@@ -98,4 +99,6 @@
     2709/69: 9da74912d6be8c10
     2820/8: 7071ca212e1b156c
     2820/11: c01bb373633907f5
-  fault: 'misleading: the card exempts university staff from the party ban without the limit in AY 68/6, which bars them from any party office outside the central organs.'
+  item: c38aeb18463707db
+  readBy: model-m1
+  readOn: 2027-01-09

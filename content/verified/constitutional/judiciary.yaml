@@ -28,11 +28,11 @@
 01-039:
   articles:
     2709/160: 6c2526b2e8bed713
-    6085/55: 1c1d87050c48155f
-    6085/57: 7b0a8e6bd52fa740
   sheet: 7816ffcf9791f994
   solvedBy: [model-01a]
-  fault: 'citation: AY 160 alone decides the key and every option; Sayıştay K. 55 and 57 back only the closing aside on internal remedies.'
+  item: 7cb613143f39047e
+  readBy: model-m1
+  readOn: 2027-01-09
 01-070:
   articles:
     2709/138: 42b7221bd53d9188
@@ -73,7 +73,9 @@
     6087/Geçici 8: 6b01d4817f94784f
   amended:
     6087/Geçici 8: 2025-05-08
-  fault: 'misleading: the lines on elected members drop two conditions of AY 159/3: at least one academic and one lawyer among the three, and first-class judges and prosecutors who have not lost the qualities for that class.'
+  item: f2c4f7618e87de3b
+  readBy: model-m1
+  readOn: 2027-01-09
 01-q16:
   articles:
     2709/138: 42b7221bd53d9188

@@ -168,7 +168,9 @@
 01-q11:
   articles:
     2709/83: e1a9eef79b5a3134
-  fault: 'misleading: the first line lets Parliament withdraw protection from repeated words without the condition in AY 83/1 that the Bureau of that sitting proposes it.'
+  item: ff4823fdd3c9361e
+  readBy: model-m1
+  readOn: 2027-01-09
 01-q12:
   articles:
     2709/96: 3dda7baa4a04a09e
@@ -179,4 +181,6 @@
     2709/105: 7b5e3f5697323a48
     2709/106: a936a597012417db
     2709/116: ca5ea0ea02d87ff3
-  fault: 'misleading: the last note gives one investigation procedure for the President, vice-presidents and ministers without saying that for the last two it covers only offences related to their office (AY 106/5, 10).'
+  item: 2e93a56f4b340591
+  readBy: model-m1
+  readOn: 2027-01-09

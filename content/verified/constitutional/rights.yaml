@@ -23,7 +23,9 @@
     5271/91: 5801a7b9bb57d9f5
   sheet: 9c1f284628ad55e4
   solvedBy: [model-audit-a1]
-  fault: 'language: the first why still says that travel time is left out of the calculation and names no period; under AY 19/5 it is added on top of the four days.'
+  item: d298609c30d621c2
+  readBy: model-m1
+  readOn: 2027-01-09
 01-014:
   articles:
     2709/21: 70f94b992ba9f702

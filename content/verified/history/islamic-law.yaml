@@ -7,7 +7,9 @@
 17-006:
   sheet: b01168ece36eabbf
   solvedBy: [model-22a, model-22b]
-  fault: 'misleading: one why says that pardon ends kısas without saying whose; only the pardon of the victim or the heirs does, not that of the ruler.'
+  item: 96905c53c53ac599
+  readBy: model-m1
+  readOn: 2027-01-09
 17-007:
   sheet: c247e856dbee1ba9
   solvedBy: [model-22a, model-22b]

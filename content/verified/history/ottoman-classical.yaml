@@ -53,7 +53,9 @@
   readBy: model-r21
   readOn: 2027-01-09
 17-q05:
-  fault: 'misleading: the kazasker line gives kadı and müderris appointments without the limit that the senior posts passed to the şeyhülislam in the later sixteenth century, which 17-032 asks.'
+  item: d67610c03d2d296a
+  readBy: model-m1
+  readOn: 2027-01-09
 17-q06:
   item: daa122bcb27c9d12
   readBy: model-22b

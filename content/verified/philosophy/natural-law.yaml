@@ -37,7 +37,9 @@
 16-007:
   sheet: 6edc522d346c7bb2
   solvedBy: [model-audit-a5, model-s20]
-  fault: 'misleading: one why says Rawls permits inequality that helps the least advantaged, without the prior conditions of equal liberties and fair equality of opportunity.'
+  item: 169dc5ea364ca2d8
+  readBy: model-m1
+  readOn: 2027-01-09
 16-022:
   sheet: a953fb3f5f4906a8
   solvedBy: [model-r20, model-s20]

@@ -18,7 +18,9 @@
     echr/5: 9dab6f97175d1356
   sheet: 7b333d75261a1f5c
   solvedBy: [model-23a]
-  fault: 'misleading: the explanation extends the emergency-service exception of AİHS 4/3 (c) to slavery, though it covers forced labour only; one why allows derogation from article 5 without the war or emergency condition of 15/1.'
+  item: 232711bff8d10b9a
+  readBy: model-m1
+  readOn: 2027-01-09
 20-020:
   articles:
     echr/35: 9de3981fc57edf3b

@@ -54,12 +54,13 @@
   articles:
     213/102: 7408a27a40851080
     213/101: 2ad76320995d0772
-    213/94: d6cced6ffadfe6b6
     213/18: 3aa4ef59f5b82971
     213/106: 0f88190d0c4c365c
   sheet: 3f4a036211724e51
   solvedBy: [model-18a]
-  fault: 'citation: VUK 94 is cited for an aside in the explanation; the stem says that nobody was at home.'
+  item: 9608772f454a10a1
+  readBy: model-m1
+  readOn: 2027-01-09
 14-025:
   articles:
     213/103: c7a2d2d4c2136ebf

@@ -68,7 +68,9 @@
     213/353: 2024-07-28
   sheet: e3dbe20db0be009d
   solvedBy: [model-r18]
-  fault: 'misleading: a why and the basis give the tax-loss period to any usulsüzlük in the same act; VUK 374/2 covers only a merger under 336, that is genel usulsüzlük.'
+  item: c8a8d1942e4f52a5
+  readBy: model-m1
+  readOn: 2027-01-09
 14-d10:
   articles:
     213/371: 626b372ca8dbdc71
@@ -85,7 +87,9 @@
 14-d12:
   articles:
     213/374: a9a45d7b97a03a14
-  fault: 'misleading: the last fault is unmended. The note and basis.text give the tax-loss period to any usulsüzlük committed by the same act; VUK 374/2 does so only for a merger under 336, that is for genel usulsüzlük.'
+  item: be66e8fa2bdd80e5
+  readBy: model-m1
+  readOn: 2027-01-09
 14-q07:
   articles:
     213/341: ddee6552de6bd00b

@@ -95,7 +95,10 @@
   articles:
     6183/35: 7918e1d15e53366e
     6183/Mükerrer 35: ca5da56588fdfe00
-  fault: 'misleading: the legal representative is made liable for any uncollected public debt; for taxes VUK 10/2 also requires that the loss came from a neglected duty.'
+    213/10: b5e0e2780512e7e8
+  item: e35976c226016e4e
+  readBy: model-m1
+  readOn: 2027-01-09
 13-q10:
   articles:
     6183/13: 1c7a60d5303ddcd2

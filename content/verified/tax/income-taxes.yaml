@@ -42,10 +42,11 @@
   articles:
     5520/1: e170535bdfed0ff2
     5520/2: c8d84427c479f122
-    193/37: a77b2949da5acd8c
   sheet: 8150a20aab31d144
   solvedBy: [model-audit-a2]
-  fault: 'citation: GVK 37 is cited for an aside in the explanation; neither the key nor any option needs it.'
+  item: 6efd5cf4c1eac971
+  readBy: model-m1
+  readOn: 2027-01-09
 13-010:
   articles:
     5520/12: 2de2844045af588a
@@ -146,7 +147,10 @@
   articles:
     193/Mükerrer 120: ee149c20b15cd418
     5520/32: 631d42a610ba0161
+    193/42: e1791f7d263fddaf
   amended:
     193/Mükerrer 120: 2025-12-04
     5520/32: 2026-12-03
-  fault: 'misleading: provisional tax is stated for all commercial and professional income, without the exceptions in the cited paragraph (notaries, multi-year construction).'
+  item: fc7f87c6dd24f425
+  readBy: model-m1
+  readOn: 2027-01-09

@@ -2,9 +2,12 @@
   articles:
     2575/40: d5d7c491a4d934bc
     213/413: 81ca8ef42a7c5ca8
+    2577/50: eb91c49856e1101f
   sheet: 5c556b302d20a533
   solvedBy: [model-18a]
-  fault: 'citation: ruling out the Vergi Dava Daireleri Kurulu option rests on İYUK 50/5, which is uncited.'
+  item: 8d4b2a7cfa55231a
+  readBy: model-m1
+  readOn: 2027-01-09
 13-002:
   articles:
     2709/73: b5de1f3dabfef3ae
@@ -24,11 +27,12 @@
 13-004:
   articles:
     213/3: 64ae5492271c3a1a
-    7338/1: b1ec620b7b0671c5
     2709/73: b5de1f3dabfef3ae
   sheet: 0278d0e599b8e171
   solvedBy: [model-18a]
-  fault: 'citation: VİVK 1 is cited for an aside in the explanation; neither the key nor any option needs it.'
+  item: 2fc3fd999a5d30fa
+  readBy: model-m1
+  readOn: 2027-01-09
 13-022:
   articles:
     213/2: d207069c18626d14
