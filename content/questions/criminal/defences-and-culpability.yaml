@@ -184,7 +184,7 @@ questions:
       - text: 13 yıl 4 ay
         why: Üçte bir indirim, Deniz sağır ve dilsiz olmasaydı uygulanırdı.
       - text: 15 yıl
-        why: On beş yıl, on beş ile on sekiz yaş grubunun süreli cezalardaki üst sınırıdır; Deniz'e bir alt grubun hükümleri uygulanır.
+        why: On beş yıl, kural olarak on beş ile on sekiz yaş grubunun süreli cezalardaki üst sınırıdır; Deniz'e bir alt grubun hükümleri uygulanır.
     explanation: >-
       On yedi yaşındaki sağır ve dilsiz Deniz, on iki yaşını doldurup on beşini doldurmamış çocukların
       hükümlerine tabidir. Kusur yeteneği bulunduğundan yirmi yıl yarıya iner; bulunan on yıl da üst sınır

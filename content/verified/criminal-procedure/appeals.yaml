@@ -130,6 +130,7 @@
     5271/268: 0e8cdddb434791e4
     5271/173: 4594cfa43b95d6bd
     5271/41: 44c22164cacc96ac
+    5271/198: fe8c20d56689eb64
     5271/Geçici 6: 23608043259674d7
   amended:
     5271/273: 2024-03-02
@@ -138,7 +139,9 @@
     5271/173: 2024-03-02
     5271/41: 2024-03-02
     5271/Geçici 6: 2024-03-02
-  fault: 'misleading: under a title that says the periods were unified, reinstatement is said to take two weeks, although the one-week period of CMK 198/1 remains.'
+  item: 5ee65d6f7066ca1d
+  readBy: model-m5
+  readOn: 2027-01-09
 11-q20:
   articles:
     5271/308: ad1eb6f195f30980

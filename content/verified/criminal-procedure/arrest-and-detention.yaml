@@ -30,12 +30,13 @@
   articles:
     5271/100: 70e571070c83cc96
     5271/109: b61b374fc83f3a7a
-    5271/112: b8b42ca890007500
   amended:
     5271/100: 2024-10-10
   sheet: 00cf39fa54befc91
   solvedBy: [model-e4]
-  fault: 'citation: CMK 112 backs only the closing aside on a later breach of judicial control; 100/4 and 109 decide all three statements.'
+  item: f0d9ffeaad64303e
+  readBy: model-m5
+  readOn: 2027-01-09
 11-019:
   articles:
     5271/142: c6857318cfd8867f
@@ -139,7 +140,9 @@
     5395/21: bbd911d08d425079
   amended:
     5271/100: 2024-10-10
-  fault: 'misleading: bare suspicion of flight, tampering or pressure is given as a ground; CMK 100/2 demands concrete facts for flight and strong suspicion for the other two.'
+  item: 4f3d5f5ab9a2f8ea
+  readBy: model-m5
+  readOn: 2027-01-09
 11-q08:
   articles:
     5271/109: b61b374fc83f3a7a
@@ -153,9 +156,13 @@
   articles:
     5271/141: 93fea056efc52f07
     5271/142: c6857318cfd8867f
+    5271/144: cacc98e698aae52d
     5271/Geçici 6: 23608043259674d7
   amended:
     5271/141: 2024-03-02
     5271/142: 2024-03-02
+    5271/144: 2024-03-02
     5271/Geçici 6: 2024-03-02
-  fault: 'misleading: any decision not to prosecute is said to give compensation, without the bar in CMK 144/1-c for amnesty, withdrawal of the complaint or conciliation.'
+  item: 04c06eb26d065fb1
+  readBy: model-m5
+  readOn: 2027-01-09

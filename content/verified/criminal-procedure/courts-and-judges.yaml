@@ -3,14 +3,14 @@
     5235/12: 93587254c6d84fc6
     5235/14: c15e4b79053e6700
     5235/11: a3d7f1c1fcfaf8e2
-    5235/Geçici 7: 7f51f99b757d6266
     5237/204: d939bdc9777c7aa2
   amended:
     5235/12: 2025-12-24
-    5235/Geçici 7: 2025-12-24
   sheet: 1b609aaee4e09b36
   solvedBy: [model-15a]
-  fault: 'citation: 5235 Geçici 7 backs only the closing aside on pending cases; the offences date from October 2026.'
+  item: 9133b2a2085ea3f3
+  readBy: model-m5
+  readOn: 2027-01-09
 11-002:
   articles:
     5271/18: 1923166000f8b9e6
@@ -41,7 +41,9 @@
     5271/41: 2024-03-02
   sheet: c41ba5dde78efbdc
   solvedBy: [model-15a]
-  fault: 'misleading: a why gives two weeks as the one reinstatement period of criminal procedure; CMK 198/1 sets one week from service for a hearing held without the accused.'
+  item: 6be15eced8199dd1
+  readBy: model-m5
+  readOn: 2027-01-09
 11-040:
   articles:
     5271/12: 9fcb718314087bfb
@@ -83,9 +85,12 @@
   articles:
     5271/41: 44c22164cacc96ac
     5271/42: c79211f9a1bc7ef4
+    5271/198: fe8c20d56689eb64
   amended:
     5271/41: 2024-03-02
-  fault: 'misleading: two weeks is given as the reinstatement period without the one-week period of CMK 198/1 for a hearing held without the accused.'
+  item: f063487316cd015b
+  readBy: model-m5
+  readOn: 2027-01-09
 11-d03:
   articles:
     5271/331: 8e5c5b2592dba061

@@ -22,12 +22,16 @@
     5271/253: d48f3d241f00f1e3
     5271/250: bf4531bd7ddf69c0
     5237/203: d5862045f0fb4e95
+    5237/75: d9f1208192333854
   amended:
     5271/253: 2026-08-08
     5271/250: 2025-12-24
+    5237/75: 2025-12-24
   sheet: b2d21d021459ba98
   solvedBy: [model-16a]
-  fault: 'citation: the key needs that breaking a seal is outside prepayment (TCK 75), which is uncited; a why also states the bar of 171/6 without confining it to the discretionary postponement (compare 253/19).'
+  item: 1352e2eb5dce4e16
+  readBy: model-m5
+  readOn: 2027-01-09
 11-027:
   articles:
     5271/174: 7c80f868a963548a

@@ -10,13 +10,13 @@
 11-034:
   articles:
     5271/250: bf4531bd7ddf69c0
-    5271/251: e37ae481e3acd1ce
   amended:
     5271/250: 2025-12-24
-    5271/251: 2024-11-05
   sheet: 626964b9284d78e8
   solvedBy: [model-16a]
-  fault: 'citation: CMK 251/3 backs only the closing aside; 250 alone decides the key and every option.'
+  item: 8f7119c733be3b24
+  readBy: model-m5
+  readOn: 2027-01-09
 11-035:
   articles:
     5271/252: c7ed7a752c89b11c

@@ -12,9 +12,12 @@
   articles:
     5237/25: 84b8d87952008068
     5271/223: ef97f5f46b68c069
+    5237/28: 99d9ebd03e06d67e
   sheet: f7b402fe7c8b3c61
   solvedBy: [model-14a]
-  fault: 'citation: TCK 28, which rules out the option on irresistible force, is uncited.'
+  item: f93dabfcee101457
+  readBy: model-m5
+  readOn: 2027-01-09
 10-012:
   articles:
     5237/29: 010805ba290264fb
@@ -43,7 +46,7 @@
     5237/31: 2026-08-08
   sheet: a6ca093dba139d61
   solvedBy: [model-14a]
-  fault: 'misleading: a why gives nine years as the ceiling for ages 12 to 15 without limiting it to fixed-term offences or allowing for TCK 31/4.'
+  fault: 'misleading: a why gives fifteen years as the ceiling for ages 15 to 18 without allowing for TCK 31/4, which lets the court set it aside for injuries under 87/2 and 87/4.'
 10-015:
   articles:
     5237/32: 356dd6faa24b2dff

@@ -27,7 +27,9 @@
     5237/89: 2025-12-24
   sheet: 8abf65c0065e5880
   solvedBy: [model-audit-a5]
-  fault: 'misleading: the basis ties the complaint for a TCK 89/1 injury to simple negligence, though 89/5 requires it for conscious negligence too; 89/5 is also only a precondition that the stem takes as met.'
+  item: 38f6f1284b950656
+  readBy: model-m5
+  readOn: 2027-01-09
 10-008:
   articles:
     5237/23: b4617e6ed80e9a6c

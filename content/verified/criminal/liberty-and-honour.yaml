@@ -25,9 +25,13 @@
   articles:
     5237/107: ea4425628a5a0782
     5237/148: 386a75b481707693
+    5237/157: 1f7c5e8af20f63ea
+    5237/250: 0ebba592f7025f38
   sheet: f60e84c4f43a472c
   solvedBy: [model-15a]
-  fault: 'citation: ruling out fraud and irtikap needs TCK 157 and 250, which are uncited.'
+  item: fe83439060c61674
+  readBy: model-m5
+  readOn: 2027-01-09
 10-046:
   articles:
     5237/109: 205990b4730b730b
@@ -97,4 +101,6 @@
     5237/73: 2024-11-07
     5237/75: 2025-12-24
     5271/253: 2026-08-08
-  fault: 'misleading: the three-person condition is stated without 125/2, under which a message addressed to the absent victim needs no third person.'
+  item: a81a0a188b89e815
+  readBy: model-m5
+  readOn: 2027-01-09

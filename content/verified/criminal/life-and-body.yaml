@@ -29,9 +29,12 @@
 10-042:
   articles:
     5237/84: bb11e501948ec818
+    5237/22: 60a3ba639e3efe5a
   sheet: c3c2f66d29a926d8
   solvedBy: [model-15a]
-  fault: 'citation: ruling out conscious negligence needs TCK 22/3, which is uncited.'
+  item: 208373e82b9760a8
+  readBy: model-m5
+  readOn: 2027-01-09
 10-092:
   articles:
     5237/85: 180dede096a7b922

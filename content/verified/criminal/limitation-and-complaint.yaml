@@ -27,7 +27,9 @@
     5271/253: 2026-08-08
   sheet: 52442082eee60d0f
   solvedBy: [model-15a]
-  fault: 'language: "kamu görevlisine görevinden dolayı işlenen" lacks "karşı", in a why and in the basis.'
+  item: d6f8a73f9a0170a9
+  readBy: model-m5
+  readOn: 2027-01-09
 10-089:
   articles:
     5237/64: ac992ecbe3bc190c
@@ -70,7 +72,9 @@
   articles:
     5237/66: 8dbb78950f1b5611
     5237/67: c7548ba33361fa61
-  fault: 'misleading: the note lists the special starts of TCK 66/6 but omits the one for child victims, which overrides them.'
+  item: 873211b861bf4eb2
+  readBy: model-m5
+  readOn: 2027-01-09
 10-d07:
   articles:
     5237/66: 8dbb78950f1b5611

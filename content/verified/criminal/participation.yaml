@@ -3,9 +3,12 @@
     5237/40: f1d4529a1b679713
     5237/247: e04fb39fd29b5a6b
     5237/39: 18ab96c4f7800fca
+    5237/38: faffe566fdb52ddd
   sheet: c214f8d897042f0e
   solvedBy: [model-14a]
-  fault: 'citation: TCK 40/2 leaves two roles open, and TCK 38, needed to tell them apart, is uncited.'
+  item: 20861327237b7f45
+  readBy: model-m5
+  readOn: 2027-01-09
 10-022:
   articles:
     5237/38: faffe566fdb52ddd
@@ -29,9 +32,12 @@
   articles:
     5237/41: 3add239afb9527ef
     5237/36: 95a68e9abecbd67b
+    5237/168: 6ff6f7956468cb75
   sheet: 15e7f03bbf81f124
   solvedBy: [model-e4]
-  fault: 'citation: TCK 168, which rules out the option on effective remorse, is uncited.'
+  item: 111d1fa4d8ab4f61
+  readBy: model-m5
+  readOn: 2027-01-09
 10-025:
   articles:
     5237/40: f1d4529a1b679713
@@ -85,7 +91,10 @@
     5237/38: faffe566fdb52ddd
     5237/39: 18ab96c4f7800fca
     5237/40: f1d4529a1b679713
-  fault: 'misleading: the rule on special offences is stated without its exception for torture in TCK 94/4.'
+    5237/94: 20af0d0960adc0f1
+  item: f457866abb403230
+  readBy: model-m5
+  readOn: 2027-01-09
 10-q10:
   articles:
     5237/39: 18ab96c4f7800fca

@@ -1,11 +1,13 @@
 10-001:
   articles:
-    5237/2: 241115832ad41a0e
-    2709/38: 338e32107cfe724f
     2709/104: 71c1e7a649e336e0
+    2709/38: 338e32107cfe724f
+    5237/2: 241115832ad41a0e
   sheet: cd8fa9ce1fea9f03
   solvedBy: [model-audit-a5]
-  fault: 'citation: the last fault was unmended; the key turns on AY 104/17 with 38/3, but TCK 2 leads the basis.'
+  item: 28c8d1c5501b1a4d
+  readBy: model-m5
+  readOn: 2027-01-09
 10-002:
   articles:
     5237/7: f0e3de804e3ce19a
@@ -28,7 +30,9 @@
     5237/8: 7b4981f29813798e
   sheet: 1f8d048398b7bc0d
   solvedBy: [model-14a]
-  fault: 'misleading: the basis says "Türk savaş araçları", while TCK 8/2 (c) covers only naval and air war craft.'
+  item: 4947a116e7c62a3d
+  readBy: model-m5
+  readOn: 2027-01-09
 10-057:
   articles:
     5237/11: 33596ededd031c98

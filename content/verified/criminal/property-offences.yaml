@@ -13,9 +13,15 @@
   articles:
     5237/148: 386a75b481707693
     5237/142: 7c269e860d75ff7c
+    5237/157: 1f7c5e8af20f63ea
+    5237/155: 28bfe7073bcf8257
+  amended:
+    5237/155: 2025-12-24
   sheet: 36e1b546d9ede2df
   solvedBy: [model-15a]
-  fault: 'citation: ruling out fraud and breach of trust needs TCK 157 and 155/1, which are uncited.'
+  item: 79c1a4c7db3766af
+  readBy: model-m5
+  readOn: 2027-01-09
 10-049:
   articles:
     5237/167: 7f4e53a53d79085d

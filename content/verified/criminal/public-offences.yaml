@@ -25,15 +25,21 @@
     5237/254: ca15cd38672497c0
   sheet: 02017166d0409f98
   solvedBy: [model-15a]
-  fault: 'misleading: the basis says that any party escapes punishment by reporting; under 254/1 one who has taken the bribe must hand it over in kind.'
+  item: 40fb10d7f01b0972
+  readBy: model-m5
+  readOn: 2027-01-09
 10-055:
   articles:
     5237/271: 58cc39538f9e4232
     5237/267: d02b6ae365bfca34
     5237/270: 0c15fed4cbca7315
+    5237/272: 71527ff92ae1c777
+    5237/283: 55ff8510686c3a04
   sheet: 727d239f82233347
   solvedBy: [model-15a]
-  fault: 'citation: ruling out false testimony and shielding an offender needs TCK 272 and 283, which are uncited.'
+  item: ae89006a20761f6f
+  readBy: model-m5
+  readOn: 2027-01-09
 10-056:
   articles:
     5237/251: ca881dd026537d34
@@ -97,4 +103,6 @@
   articles:
     5237/252: 69eb1fc69b1f4937
     5237/254: ca15cd38672497c0
-  fault: 'misleading: the first condition confines bribery to public officials, without the others whom 252/8 covers.'
+  item: 60529cae681cefaf
+  readBy: model-m5
+  readOn: 2027-01-09

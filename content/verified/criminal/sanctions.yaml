@@ -27,7 +27,9 @@
     5237/58: 7695951458dc453a
   sheet: 326aee462be5a43a
   solvedBy: [model-14a]
-  fault: 'misleading: the basis says that any new offence after a final judgment is recidivism; the exceptions of TCK 58/4 and 58/5, which the facts steer around, are named nowhere.'
+  item: 556c1e0cd3db9e73
+  readBy: model-m5
+  readOn: 2027-01-09
 10-035:
   articles:
     5237/61: 1e00c1a587b95c29
@@ -114,4 +116,6 @@
   articles:
     5237/54: b4eabc2e540efe5a
     5237/55: d9591b6894f06fcf
-  fault: 'misleading: confiscation of gains is stated without the protection of a later good-faith acquirer in TCK 55/3.'
+  item: 68c2e94c2bf0a905
+  readBy: model-m5
+  readOn: 2027-01-09
