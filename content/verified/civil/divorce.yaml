@@ -39,7 +39,9 @@
     4721/166: 2024-11-14
   sheet: 2f8a79daf2391690
   solvedBy: [model-e2]
-  fault: 'citation: ruling out the objection of the faultless spouse rests on TMK 166/2, which confines it to suits under 166/1; only paragraph 4 is cited.'
+  item: e5067c08df2f600f
+  readBy: model-m2
+  readOn: 2027-01-09
 05-031:
   articles:
     4721/170: 3d6e30bf1563e2c3

@@ -159,4 +159,6 @@
     4721/121: 6e619de3a5da7665
     4721/122: 7ad04413cfbb3536
     4721/123: 11b64b2636d8862a
-  fault: 'misleading: expenses are said to be recoverable without the limits of TMK 120 (made for the marriage and in good faith; a fitting sum), and gifts without the limit of TMK 122 on who gave them to whom.'
+  item: 79e63376ced54ed7
+  readBy: model-m2
+  readOn: 2027-01-09

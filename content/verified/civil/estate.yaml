@@ -13,19 +13,21 @@
     4721/606: d5e8e7129e02d316
     4721/610: b98bc9569aa16259
     4721/611: 76beb52df0bf3b2a
-    4721/619: 9e86baddcd1b9113
   sheet: 8fc3a858cb9f7e2c
   solvedBy: [model-05a]
-  fault: 'citation: 619 is cited only for an aside in the explanation, whose "bir ay içinde" also names no start and reads as running from learning of the debts.'
+  item: 78c7745a5530be5f
+  readBy: model-m2
+  readOn: 2027-01-09
 05-064:
   articles:
     4721/605: 1223228d3912fc09
     4721/610: b98bc9569aa16259
     4721/627: bbdcbf036ee11e1b
-    4721/618: e9e7a0b8e753ce9b
   sheet: cc913537ada4804c
   solvedBy: [model-05a]
-  fault: 'citation: 618 is cited only for an aside on a gift that the facts do not contain.'
+  item: a2938ff9809c71a8
+  readBy: model-m2
+  readOn: 2027-01-09
 05-065:
   articles:
     4721/598: c38f9d2796277fa5
@@ -122,7 +124,9 @@
 05-d35:
   articles:
     4721/639: 28a88b0b1a4e66e1
-  fault: 'language: the start of the one year reads as learning that both the heirship and the asset are with the defendant; 639 means that the claimant learns that he is himself an heir.'
+  item: 329aba372a1efd25
+  readBy: model-m2
+  readOn: 2027-01-09
 05-d36:
   articles:
     4721/596: b6b61f483c83a61b

@@ -21,7 +21,6 @@
   articles:
     4721/733: a38e9dcd216b2a4a
     4721/734: 573e1251d1c67148
-    4721/732: a3527c8d6c1f0b73
     4721/Geçici 1: 22adfe0008b162c7
   amended:
     4721/733: 2025-12-24
@@ -29,7 +28,9 @@
     4721/Geçici 1: 2026-07-16
   sheet: 78fdf374ad150699
   solvedBy: [model-06a]
-  fault: 'citation: TMK 732 is cited for the existence of the right, which the stem and every option take as given.'
+  item: dd9c57555cab1ab3
+  readBy: model-m2
+  readOn: 2027-01-09
 05-085:
   articles:
     4721/725: 1b3e52b74991bf41

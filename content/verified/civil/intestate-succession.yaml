@@ -14,14 +14,18 @@
     4721/499: 7e6e0a4268635d74
   sheet: eb98a5fcec946561
   solvedBy: [model-audit-a2]
-  fault: 'language: "hangisi önce ölmüşse" in the text for 496 reads as whichever parent died first, though both died before the deceased and both shares pass down.'
+  item: f9cc2b40c51f8a85
+  readBy: model-m2
+  readOn: 2027-01-09
 05-050:
   articles:
     4721/497: c833956e793c9245
     4721/499: 7e6e0a4268635d74
   sheet: 4484129e4c3657f1
   solvedBy: [model-05a]
-  fault: 'language: "bunlardan önce ölenin" in the text for 497 reads as one who died before the grandparents, where a grandparent who died before the deceased is meant.'
+  item: bb9b503c847909d4
+  readBy: model-m2
+  readOn: 2027-01-09
 05-051:
   articles:
     4721/500: c951e81268f17008
@@ -36,9 +40,13 @@
   articles:
     4721/501: 72be35534aa6175c
     4721/497: c833956e793c9245
+    4721/499: 7e6e0a4268635d74
+    4721/500: c951e81268f17008
   sheet: 7258fe98a6ccafc9
   solvedBy: [model-05a]
-  fault: 'citation: 499 and 500, which rule out the unmarried partner and the stepchild who was not adopted, are uncited.'
+  item: 0cc8d9b9ad41bbe3
+  readBy: model-m2
+  readOn: 2027-01-09
 05-138:
   articles:
     4721/499: 7e6e0a4268635d74
@@ -74,7 +82,9 @@
     4721/497: c833956e793c9245
   sheet: 10fb7a495111a591
   solvedBy: [model-r05]
-  fault: 'language: "bunlardan önce ölenin" in the text for 497 reads as one who died before the grandparents, where a grandparent who died before the deceased is meant.'
+  item: f74853b4b2d158df
+  readBy: model-m2
+  readOn: 2027-01-09
 05-q19:
   articles:
     4721/495: 2a4fd6db83dd6bac

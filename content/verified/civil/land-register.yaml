@@ -30,10 +30,11 @@
 05-077:
   articles:
     4721/1007: d5bbc7e9c6b4b9d5
-    4721/1023: e7c72d34e6ac6500
   sheet: 8fca966aba5bce26
   solvedBy: [model-06a]
-  fault: 'citation: TMK 1023 is cited for the loss of the mortgage, which the stem takes as given; TMK 1007 decides every option.'
+  item: 6e726416e8d445a6
+  readBy: model-m2
+  readOn: 2027-01-09
 05-161:
   articles:
     4721/1010: 022dffa0531649a3

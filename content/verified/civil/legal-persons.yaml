@@ -136,11 +136,16 @@
     4721/88: 703f330065ea9c62
     4721/89: fe377cfc6021394e
     4721/81: a6bf9827375a9ded
-  fault: 'misleading: dissolution by the general assembly is stated with the voting majority alone, without the two-thirds quorum for the first meeting in TMK 78/2.'
+    4721/78: 49c316b9a270c9e3
+  item: c17181fe98e66928
+  readBy: model-m2
+  readOn: 2027-01-09
 05-q08:
   articles:
     4721/101: 74644c066d88cd7b
     4721/102: 199c31362b6e9685
     4721/104: 151485b2f9ab7aa4
     4721/105: 3514f5f63f8a56bd
-  fault: 'misleading: founding through a representative is stated for any founding; TMK 102/2 covers only founding by official deed, not by disposition on death.'
+  item: 48dc5176126a7c2a
+  readBy: model-m2
+  readOn: 2027-01-09

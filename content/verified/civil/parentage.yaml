@@ -2,13 +2,14 @@
   articles:
     4721/295: 802a2e0d346921e0
     4721/285: b5ecdd32513b9b43
-    4721/290: c8bb157e1e42a219
     4721/286: 0edc790c5bdb0b37
   amended:
     4721/286: 2024-11-07
   sheet: f345256f4091e863
   solvedBy: [model-e2]
-  fault: 'citation: 290 is cited only for an aside; the stem says that the mother did not remarry.'
+  item: 63506e01af9df569
+  readBy: model-m2
+  readOn: 2027-01-09
 05-040:
   articles:
     4721/286: 0edc790c5bdb0b37
@@ -124,7 +125,9 @@
     4721/310: 63aa95bf760598f8
     4721/311: ce6e0501945183a5
     4721/315: bdedb1a9f6811578
-  fault: 'language: "Ayırt etme gücü varsa" reads as a condition of the consent of the parents too, which 309 demands whether or not the minor has discernment.'
+  item: 16fbe8ff1387baa1
+  readBy: model-m2
+  readOn: 2027-01-09
 05-q41:
   articles:
     4721/286: 0edc790c5bdb0b37

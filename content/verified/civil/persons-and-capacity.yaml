@@ -16,10 +16,11 @@
     4721/451: 0f0a87abde5b4412
     4721/342: 8e7ceed48640c62a
     4721/343: 6e47f48d2f712dc9
-    6098/254: eb151058f7450a0c
   sheet: 316333e0434fd176
   solvedBy: [model-04b]
-  fault: 'citation: TBK 254 is cited only for an aside on instalment sales; the stem has a single payment, so neither the key nor an option needs it.'
+  item: 6dbf11ee62de1793
+  readBy: model-m2
+  readOn: 2027-01-09
 05-007:
   articles:
     4721/18: 851bc3e7e103e763
@@ -56,10 +57,11 @@
     4721/15: b57148879d6830d9
     4721/13: 289f1510a6e28ea9
     4721/451: 0f0a87abde5b4412
-    4721/2: 07a77dc7a3ba74b6
   sheet: 3fab14e921f50446
   solvedBy: [model-04a]
-  fault: 'citation: TMK 2/2 is cited only for an aside on abuse of rights; neither the key nor an option needs it.'
+  item: 1838c68443d67c46
+  readBy: model-m2
+  readOn: 2027-01-09
 05-098:
   articles:
     4721/21: 45af77450c01cc84
@@ -145,10 +147,13 @@
     4721/449: 5a31d3fa7ec373bf
     4721/342: 8e7ceed48640c62a
     4721/343: 6e47f48d2f712dc9
+    4721/124: fcb53cbe3f7cb49c
     4721/126: 7e5aa0e9f5058589
     4721/127: 3ed2b3dc00c4990e
     4721/128: a7210d8b12252d5a
-  fault: 'misleading: the marriage line omits the age limit of TMK 124, so it reads as if any minor with discernment may marry with leave; in the next line "onun" has no antecedent.'
+  item: 3cd4e5d945d16f8e
+  readBy: model-m2
+  readOn: 2027-01-09
 05-q04:
   articles:
     4721/32: c53ed21b08528e09

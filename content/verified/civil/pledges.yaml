@@ -5,7 +5,9 @@
     6098/19: 2e7f38ae2e3cb817
   sheet: c29b8013869abbe8
   solvedBy: [model-06a]
-  fault: 'language: a why opens with an unnamed "Yasak", though the item teaches two bans (TMK 873/2 and Not. K. 53).'
+  item: e7ea60fa4af73c84
+  readBy: model-m2
+  readOn: 2027-01-09
 05-091:
   articles:
     4721/875: cc940e125351af4b
@@ -96,7 +98,9 @@
     4721/873: c683a0785988e240
     4721/871: 155ebc8f0dcca74b
     4721/864: 8f04e066e7031e98
-  fault: 'misleading: the three years of matured interest are stated without their cut-off, the opening of bankruptcy or the request for realisation (TMK 875/1).'
+  item: 36d9e67d00e1727e
+  readBy: model-m2
+  readOn: 2027-01-09
 05-q38:
   articles:
     4721/950: 2abd871faa68dcee

@@ -23,7 +23,9 @@
     4721/770: b210f80bb25d0f85
   sheet: fe986108a3f1f44d
   solvedBy: [model-06a]
-  fault: 'language: a why speaks of an unnamed "süre" for found goods; read alone it can be taken for the five years of the recovery action (TMK 989), which start at the loss.'
+  item: 203eb5d4080347e1
+  readBy: model-m2
+  readOn: 2027-01-09
 05-071:
   articles:
     4721/984: b43f41280c3a3677
@@ -48,10 +50,11 @@
   articles:
     4721/777: 20d2bd36fd498195
     4721/996: 6a98280842acd088
-    4721/989: 252d104fa4af5261
   sheet: a48750f15fb60935
   solvedBy: [model-06a]
-  fault: 'citation: TMK 989 is cited only for an aside in the explanation; neither the key nor any why needs it.'
+  item: 53c1a5284c77fd1c
+  readBy: model-m2
+  readOn: 2027-01-09
 05-156:
   articles:
     4721/994: 7ea4154f98a5f1a2

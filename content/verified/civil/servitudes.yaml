@@ -34,7 +34,9 @@
     4721/785: 126803f5d3e332d0
   sheet: 2b6eb5a6d5ea9ed7
   solvedBy: [model-e2]
-  fault: 'misleading: a why puts the cost of moving any servitude on the burdened owner; for conduits it falls as a rule on the holder (TMK 791/3, 746/2).'
+  item: 1cb1c7c6960f3087
+  readBy: model-m2
+  readOn: 2027-01-09
 05-173:
   articles:
     4721/836: f8d8941ae0739c33

@@ -13,11 +13,11 @@
     4721/536: e927b7c9296d0b76
     1512/76: a690747500da9eff
     4721/14: 018d16685653a25d
-    4721/502: 5538fea7f27e9c9d
-    4721/539: e2d477fd595744b0
   sheet: cb45e5fd314d57e3
   solvedBy: [model-05a]
-  fault: 'citation: 502 and 539 are cited only for asides; 536 and 14 rule out the illiterate neighbour and the minor.'
+  item: 568fca1498ba5463
+  readBy: model-m2
+  readOn: 2027-01-09
 05-055:
   articles:
     4721/538: 57361b34af894a02

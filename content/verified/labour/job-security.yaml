@@ -29,7 +29,9 @@
     4857/22: 66294b02f4d1e037
   sheet: 1533fc45ad2c601d
   solvedBy: [model-audit-a4]
-  fault: 'misleading: the last fault was unmended; the explanation says flatly that a move to another province is a substantial change, without naming the reserved transfer power that the stem steers around.'
+  item: 7bb93e67f91a2327
+  readBy: model-m2
+  readOn: 2027-01-09
 12-059:
   articles:
     4857/19: 55d1d1c38cb7728c
@@ -97,4 +99,6 @@
     7036/8: 4f60c9b4874458c6
   amended:
     7036/3: 2025-06-03
-  fault: 'misleading: pay for the idle period is stated without its condition, a timely application to the employer (21/6); the line before leaves unnamed which of the two applications on the card starts the month.'
+  item: b42e77104e62f093
+  readBy: model-m2
+  readOn: 2027-01-09

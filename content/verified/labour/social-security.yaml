@@ -1,10 +1,11 @@
 12-032:
   articles:
     5510/4: 9327346d08c090f6
-    5510/6: 889cb66c62756753
   sheet: 6477e64053fb3263
   solvedBy: [model-17a]
-  fault: 'citation: article 6 is cited only for an aside in the explanation; neither the key nor any option needs it.'
+  item: 2df77fd755d32ba4
+  readBy: model-m2
+  readOn: 2027-01-09
 12-033:
   articles:
     5510/13: 2fc3a969eab2bcd1
@@ -120,7 +121,9 @@
 12-d26:
   articles:
     5510/86: c58b06f5b04a9372
-  fault: 'misleading: the note joins with "ve" the two cases that 86/9 joins with "veya"; that is Yargıtay practice, given as if it were the article.'
+  item: 5d38ea127fb1cbd1
+  readBy: model-m2
+  readOn: 2027-01-09
 12-d27:
   articles:
     5510/93: 9249cb2a44f928ac

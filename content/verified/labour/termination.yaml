@@ -129,7 +129,9 @@
 12-d14:
   articles:
     4857/29: 0c5ec45f409eaa59
-  fault: 'misleading: the card uses "idare" for the regional directorate, so the note reads as if a full closure needs no notice to Türkiye İş Kurumu; 29/6 requires both.'
+  item: 379e0b35aefb32bc
+  readBy: model-m2
+  readOn: 2027-01-09
 12-d15:
   articles:
     1475/14: b803c16005c020b0
