@@ -190,7 +190,7 @@ cards:
       - 'Gereksinim: kiraya veren, eşi, altsoyu, üstsoyu veya kanunen bakmakla yükümlü olduğu kişi için zorunlu konut ya da işyeri ihtiyacı.'
       - 'Yeniden inşa veya imar: esaslı onarım, genişletme ya da değişiklik gerekli, bu sırada kullanım imkânsız olmalıdır.'
       - 'Tahliye taahhüdü: teslimden sonra, yazılı olarak ve belli bir tarih için verilmiş olmalıdır.'
-      - 'İki haklı ihtar: ödenmeyen kira için yazıyla ve kural olarak aynı kira yılında (bir yıldan kısa kirada kira süresinde) yapılmalıdır.'
+      - 'Ödenmeyen kiraya iki haklı yazılı ihtar: bir yıldan kısa kirada kira süresinde, diğerlerinde bir kira yılı veya onu aşan sürede (uygulamada aynı kira yılında).'
       - 'Kiracının veya birlikte yaşadığı eşinin aynı ilçe veya belde belediye sınırları içinde elverişli konutu: kiraya veren bunu sözleşme kurulurken bilmemelidir.'
     deadlines:
       - Tahliye taahhüdünde, söz verilen boşaltma tarihinden itibaren 1 ay içinde icraya başvurulur veya dava açılır.

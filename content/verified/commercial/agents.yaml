@@ -24,14 +24,18 @@
     6102/122: 1160c2c93518bce4
   sheet: 10b41302540e9db2
   solvedBy: [model-09a]
-  fault: 'language: the last sentence of the explanation runs the two bars of 122/3 together and reads as "Rıza ya da Rıza''nın kusuru yüzünden".'
+  item: 1b2df974a37f0316
+  readBy: model-m3
+  readOn: 2027-01-09
 07-027:
   articles:
     6098/548: 22cd1b728c78a14a
     6098/549: b1585604290c877d
   sheet: 27b446176c310a47
   solvedBy: [model-audit-a3]
-  fault: 'misleading: the basis text says that only branch and joint-signature limits bind good-faith third parties; that holds for limits set by the owner, not for the statutory limit on immovables (TBK 548/2).'
+  item: 6ba76b1bb3057a8d
+  readBy: model-m3
+  readOn: 2027-01-09
 07-028:
   articles:
     6102/114: c9c0f6e0289352d2
@@ -123,4 +127,6 @@
     6098/549: b1585604290c877d
     6098/551: ccce8765b7f38e51
     6098/554: 9bd99b6139493d8f
-  fault: 'misleading: "yalnız şube ve birlikte imza sınırı" holds only for limits set by the owner (TBK 548/2 also binds); a bare "takip etmesi" reads as enforcement, not as pursuing a pending action.'
+  item: 28e15c4d1b1f44d4
+  readBy: model-m3
+  readOn: 2027-01-09

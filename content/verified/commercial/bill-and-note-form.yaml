@@ -60,10 +60,11 @@
     6102/696: e2d6a04f6ff9e689
     6102/713: 073d12debc24c3f4
     6102/714: 8bee9b06a7436886
-    6102/717: d492aed7147e13ab
   sheet: 6ed37e703a31deba
   solvedBy: [model-10a]
-  fault: 'citation: TTK 717/1 is cited only for an aside in the explanation; the text for 714/1 also states the need for a protest as if it had no exception (722).'
+  item: 0ce5e3395b6caa9a
+  readBy: model-m3
+  readOn: 2027-01-09
 07-130:
   articles:
     6102/671: 73eb7228236ca2ec

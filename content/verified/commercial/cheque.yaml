@@ -24,12 +24,13 @@
   articles:
     5941/3: 4b51449e396ae266
     5941/Geçici 3: a0fbfbed3c383b36
-    6102/795: 090e85e8b67d8cee
   amended:
     5941/Geçici 3: 2025-12-04
   sheet: d43f2db7256c830a
   solvedBy: [model-e3]
-  fault: 'citation: TTK 795/2 is cited only for an aside, and its text read alone says that a post-dated cheque is paid on early presentment, which Çek K. Geçici 3/5 suspends.'
+  item: da3e16354510c23a
+  readBy: model-m3
+  readOn: 2027-01-09
 07-077:
   articles:
     6102/799: 6c1479807f6f82a5

@@ -14,10 +14,11 @@
   articles:
     6102/133: 6bfa3a0eeb8e7423
     6102/124: a942152da0f67e94
-    6102/249: 7471fd948f2a70c8
   sheet: 6a769513a4c37ea9
   solvedBy: [model-09a]
-  fault: 'citation: TTK 249 supports only an aside in the explanation, which omits the six-month notice and the year-end effect.'
+  item: f0734e4d9796bd8c
+  readBy: model-m3
+  readOn: 2027-01-09
 07-031:
   articles:
     6102/137: f95d3ff4da7a5ec6
@@ -103,7 +104,10 @@
     6102/138: b1362ad2f2d1bd07
     6102/141: ee7415837a3eace5
     6102/145: c6afc613b4331ed7
+    6102/151: cff1b56ffcd003c9
     6102/152: c60363a301f7ea77
     6102/153: bbf16ca13ce60b83
     6102/157: 57252476e238927c
-  fault: 'misleading: the cash-out (ayrılma akçesi) is stated without the ninety per cent approval that TTK 151/5 demands.'
+  item: a714cb23c594a45e
+  readBy: model-m3
+  readOn: 2027-01-09

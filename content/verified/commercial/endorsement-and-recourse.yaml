@@ -54,10 +54,11 @@
     6102/702: 8af1f522cb182451
     6102/714: 8bee9b06a7436886
     6102/749: 9379e88df1f016b1
-    6102/732: 510636511ea2b72e
   sheet: 3c4d2cf6755c7cb1
   solvedBy: [model-10a]
-  fault: 'citation: TTK 732 is cited although the stem sets unjust enrichment aside and no option turns on it.'
+  item: e51f263af0e34af5
+  readBy: model-m3
+  readOn: 2027-01-09
 07-136:
   articles:
     6102/682: 7b1116a67b59132d

@@ -10,10 +10,11 @@
 07-002:
   articles:
     6102/4: 496ed305f6f9d6a7
-    6102/19: d33db9ecf9010ad9
   sheet: 716c88dda6075782
   solvedBy: [model-09a]
-  fault: 'citation: TTK 19/2 supports only an aside in the explanation; 4/1 decides every option.'
+  item: 268ca285a8619a1d
+  readBy: model-m3
+  readOn: 2027-01-09
 07-003:
   articles:
     6102/5/A: e690f1581ccf1479

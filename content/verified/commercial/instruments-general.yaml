@@ -21,10 +21,11 @@
     6102/687: d706f3c4361272fa
     6102/778: 4bd9123294173f5c
     6102/779: 7181edc121492062
-    6502/4: eafeb36e6c545c93
   sheet: 43745605d72679d1
   solvedBy: [model-e3]
-  fault: 'citation: TKHK 4/5 is cited only for an aside in the explanation; neither the key nor an option needs it.'
+  item: a9644f3a34826a80
+  readBy: model-m3
+  readOn: 2027-01-09
 07-060:
   articles:
     6102/763: 4b09b25ac896a096
@@ -76,7 +77,9 @@
     6102/658: 78179e8fcad8e459
     6102/659: 0d4b97396df4f2e5
     6102/825: 140b31b83721cc83
-  fault: 'misleading: "ancak" limits defences from an earlier holder to a holder who knowingly harms the debtor, though they also run after a collection endorsement or a late endorsement (TTK 688/2, 690/1).'
+  item: 25f99d2e4c2918f0
+  readBy: model-m3
+  readOn: 2027-01-09
 07-q24:
   articles:
     6102/757: 335d868b05527f0e

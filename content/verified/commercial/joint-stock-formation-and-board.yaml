@@ -135,7 +135,9 @@
     6102/342: 200610a9501f3ad0
     6102/354: 5586b0d35942e09c
     6102/355: 6f874ef905e2a720
-  fault: 'language: in "Açıkça kurulacak şirket adına" the adverb attaches to "kurulacak", so the condition of an express statement (TTK 355/2) is lost.'
+  item: b20cfb3a090eadcd
+  readBy: model-m3
+  readOn: 2027-01-09
 07-q18:
   articles:
     6102/390: a8d98fde3b566498

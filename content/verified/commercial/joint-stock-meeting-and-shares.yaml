@@ -30,7 +30,9 @@
     6102/421: 4c08d9631c1994ae
   sheet: 51d730d0af6d24c3
   solvedBy: [model-audit-a3]
-  fault: 'misleading: the explanation says a majority of the votes present suffices to change the name, without the half-capital meeting quorum or the heavier quorum that the articles may set (TTK 421/1), which the facts steer around.'
+  item: e86964b6925c3cdf
+  readBy: model-m3
+  readOn: 2027-01-09
 07-048:
   articles:
     6102/446: 65f784a69c68a438
@@ -176,4 +178,6 @@
     6102/439: c2d30ad778f89c56
     6102/486: b46f336e6e9ceac3
     6102/531: 1ca06105d6fa686c
-  fault: 'misleading: the right to ask for a meeting or an agenda item is stated without the duty to give reasons (TTK 411/1) or the cut-off for an agenda request (411/2).'
+  item: 9874cac4613338fc
+  readBy: model-m3
+  readOn: 2027-01-09

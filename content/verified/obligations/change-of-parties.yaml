@@ -15,7 +15,9 @@
     6098/139: 625d025d4ac54a74
   sheet: f2dd2a03fb5519d1
   solvedBy: [model-08a]
-  fault: 'misleading: the text of TBK 139 says that set-off requires both debts to be due, with no room for the exception in bankruptcy (TBK 142).'
+  item: 8fc4739f5742e9fe
+  readBy: model-m3
+  readOn: 2027-01-09
 06-049:
   articles:
     6098/198: d95211d1963b6cfa

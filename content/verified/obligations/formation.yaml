@@ -26,7 +26,9 @@
     1512/90: e0110110dd885cb3
   sheet: fea6f6a134fa9d65
   solvedBy: [model-06a]
-  fault: 'misleading: one why says that an option contract needs official form without the limit of 237 to immovables.'
+  item: 10b5b5ba22944e5a
+  readBy: model-m3
+  readOn: 2027-01-09
 06-004:
   articles:
     6098/22: 076e96a0a63c5e38
@@ -114,4 +116,6 @@
     6098/23: 0382b62e747c4c96
     6098/24: 5b543beb2626e907
     6098/25: 6e0c8a6734fec76e
-  fault: 'misleading: the line on 21/1 leaves out that the notice and the chance to learn the terms must be given when the contract is made.'
+  item: 97eef49056610bb0
+  readBy: model-m3
+  readOn: 2027-01-09

@@ -142,4 +142,6 @@
     6098/37: 1d13eb7072a8e201
     6098/38: ff9d000160bb58a1
     6098/39: cf4fb301d7bda777
-  fault: "misleading: the line on a third party's duress reads as if any counterparty may be compensated; 37/2 covers only one in good faith."
+  item: 124520ce3efa8c80
+  readBy: model-m3
+  readOn: 2027-01-09

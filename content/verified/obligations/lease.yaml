@@ -17,7 +17,9 @@
     6098/329: 9e7ae146d9bbdc8f
   sheet: 1cb74adadef20afa
   solvedBy: [model-e2]
-  fault: 'misleading: the text of TBK 329 gives three months without its limit to leases of indefinite term, and a why ties that period to ordinary termination alone, although TBK 331 demands it too.'
+  item: 112c8c3ce1cc9096
+  readBy: model-m3
+  readOn: 2027-01-09
 06-061:
   articles:
     6098/355: 838c27c8e6afd6e3
@@ -41,29 +43,29 @@
     6098/351: 8a1577cf793765f8
     6098/310: 16ef484880718b9e
     6098/347: e5fc7df397d54783
-    6325/18/B: 6ab5f05d2e152b78
-  amended:
-    6325/18/B: 2024-11-07
   sheet: 78e832621bc8df14
   solvedBy: [model-audit-a2]
-  fault: 'citation: HUAK 18/B is still cited, although the stem takes mediation as met and neither the key nor an option needs it.'
+  item: f2a61461817cbf2c
+  readBy: model-m3
+  readOn: 2027-01-09
 06-064:
   articles:
     6098/352: 7b379b2549b3c686
     6098/315: 9d8c4a6b90fde5bd
-    6325/18/B: 6ab5f05d2e152b78
-  amended:
-    6325/18/B: 2024-11-07
   sheet: b0f4ad9d500dbed1
   solvedBy: [model-08a]
-  fault: 'citation: HUAK 18/B supports only an aside in the explanation; no option concerns mediation.'
+  item: ae22b3f39f74ef3c
+  readBy: model-m3
+  readOn: 2027-01-09
 06-065:
   articles:
     6098/344: 23cd5649ea7ce356
     6098/345: eae87ca621592043
   sheet: 4bde8e66505b81b1
   solvedBy: [model-08a]
-  fault: 'misleading: a why and the text of TBK 344 read as if the index cap fell away in every period after the fifth year; 344/3 lifts it only for the year that follows each five years.'
+  item: 49d680d03b8d24da
+  readBy: model-m3
+  readOn: 2027-01-09
 06-130:
   articles:
     6098/353: 545c8b1b18a86388
@@ -193,4 +195,4 @@
     6325/18/B: 6ab5f05d2e152b78
   amended:
     6325/18/B: 2024-11-07
-  fault: 'misleading: "aynı ilçe ya da beldede" drops the municipal boundary that TBK 352/3 demands.'
+  fault: 'misleading: "aynı kira yılında" gives court practice as the rule; TBK 352/2 says one lease year or a longer period, and 06-d29 keeps the two apart.'

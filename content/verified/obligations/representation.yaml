@@ -11,10 +11,11 @@
   articles:
     6098/43: 295a787a9ee22ba6
     4721/14: 018d16685653a25d
-    1512/79: be14397a9c957a01
   sheet: d72b00f36194a18a
   solvedBy: [model-e2]
-  fault: "citation: Not. K. 79 is cited, but the stem takes the notary's duty to refuse as given; neither the key nor any option needs it."
+  item: a4eca33b7487bb2c
+  readBy: model-m3
+  readOn: 2027-01-09
 06-014:
   articles:
     6098/47: fd29824c6bf92eda

@@ -11,10 +11,11 @@
 06-052:
   articles:
     6098/208: cad56bbfae460baf
-    6098/136: 9fe0d3f6aaab7926
   sheet: 238e93ecb26a6ece
   solvedBy: [model-08a]
-  fault: 'citation: TBK 136/2 supports only an aside in the explanation; TBK 208 decides the key and every option.'
+  item: 715f337e449df5a9
+  readBy: model-m3
+  readOn: 2027-01-09
 06-053:
   articles:
     6098/219: 71fca352bda8d9e8
@@ -197,7 +198,9 @@
     6098/227: e4d6d44eb4bd9a6f
     6098/231: d3e910fc63f92844
     6098/244: 3c9fe7a2cf99a4f4
-  fault: 'misleading: "mesleği gereği ayıbı bilmesi gereken satıcı" takes in any profession; TBK 225/2 covers only those whose profession is selling.'
+  item: 2e851eac8a7525e4
+  readBy: model-m3
+  readOn: 2027-01-09
 06-q24:
   articles:
     6098/288: c395a4da933033a3

@@ -105,7 +105,9 @@
     6098/477: 2c6893f20c9d3c19
     6098/478: 3fc4460fdae85412
     6098/480: 723b22db562de68e
-  fault: 'misleading: the rescission line can be read as if any departure from the contract sufficed (TBK 475 demands the same degree), and the adaptation line omits the foreseeable but disregarded events of TBK 480/2.'
+  item: 322f0b8db6edb93b
+  readBy: model-m3
+  readOn: 2027-01-09
 06-q28:
   articles:
     6098/502: b0fd9727eee1296c
