@@ -189,7 +189,9 @@
     5271/161: 92d90fee8b459a62
   amended:
     4483/3: 2025-05-08
-  fault: 'language: with no conjunction, the line on flagrante delicto and torture reads as one cumulative exception; 2/3 and 2/5 are separate ones.'
+  item: 705dd2feb8758622
+  readBy: model-m7
+  readOn: 2027-01-09
 03-q19:
   articles:
     657/56: a0b99d720ee8ee63

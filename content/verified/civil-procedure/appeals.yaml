@@ -57,10 +57,7 @@
     6100/349: 09cc17818ac2abb5
     6100/345: 4776dc15e58d5a3b
   sheet: 2e1be75fd32f616a
-  solvedBy: [model-r12]
-  item: e549ef48bf4c82ee
-  readBy: model-r12
-  readOn: 2027-01-09
+  solvedBy: [model-audit-b4]
 08-139:
   articles:
     6100/362: cbe6fe3909130351
@@ -142,7 +139,9 @@
     6100/373: bd954c8961af6716
   amended:
     6100/362: 2026-07-16
-  fault: 'language: the bare "esastan ret" of the last note reads as the dismissal of the istinaf named above it; 373/6 means the dismissal of the action.'
+  item: f812e95790a6b77f
+  readBy: model-m7
+  readOn: 2027-01-09
 08-q34:
   articles:
     6100/362: cbe6fe3909130351

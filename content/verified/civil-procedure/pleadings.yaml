@@ -43,7 +43,9 @@
     6100/109: 2026-07-16
   sheet: 08eef5b15bda8039
   solvedBy: [model-11b]
-  fault: 'misleading: the text for HMK 141 lets a claim be widened after the pleadings only ("ancak") by ıslah or consent, though 109/4 is a third way.'
+  item: 79d04325ddb1ab81
+  readBy: model-m7
+  readOn: 2027-01-09
 08-038:
   articles:
     6100/140: e8a3ba146981de7e

@@ -46,10 +46,7 @@
   articles:
     6216/7: c76d638bd77a78da
   sheet: e1d404cf4fb0c91f
-  solvedBy: [model-r02]
-  item: 811febab241070f1
-  readBy: model-r02
-  readOn: 2027-01-09
+  solvedBy: [model-audit-b1]
 02-023:
   articles:
     6216/22: dc2be892d629b447
@@ -95,7 +92,9 @@
   articles:
     2709/146: dfe1b07d8bb126b2
     2709/147: 2cc9752d130186ff
-  fault: 'misleading: the three members nominated by YÖK are given without the condition of AY 146/3 that at least two are jurists.'
+  item: cbbd90dea006d7e7
+  readBy: model-m7
+  readOn: 2027-01-09
 02-q02:
   articles:
     2709/149: 4e1c1e9833bb7f06

@@ -46,7 +46,9 @@
     5237/31: 2026-08-08
   sheet: a6ca093dba139d61
   solvedBy: [model-14a]
-  fault: 'misleading: a why gives fifteen years as the ceiling for ages 15 to 18 without allowing for TCK 31/4, which lets the court set it aside for injuries under 87/2 and 87/4.'
+  item: 5b34e8d0d3317670
+  readBy: model-m7
+  readOn: 2027-01-09
 10-015:
   articles:
     5237/32: 356dd6faa24b2dff
@@ -89,10 +91,7 @@
   articles:
     5237/28: 99d9ebd03e06d67e
   sheet: 859ad05908941d4c
-  solvedBy: [model-r14]
-  item: c4e524e16c59e8d2
-  readBy: model-r14
-  readOn: 2027-01-09
+  solvedBy: [model-audit-b4]
 10-069:
   articles:
     5237/26: 6ee835bd807b2693

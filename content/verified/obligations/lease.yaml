@@ -195,4 +195,6 @@
     6325/18/B: 6ab5f05d2e152b78
   amended:
     6325/18/B: 2024-11-07
-  fault: 'misleading: "aynı kira yılında" gives court practice as the rule; TBK 352/2 says one lease year or a longer period, and 06-d29 keeps the two apart.'
+  item: 252ce36efca596fd
+  readBy: model-m7
+  readOn: 2027-01-09

@@ -41,7 +41,9 @@
     5718/27: 2025-06-04
   sheet: c7e65d087a13440a
   solvedBy: [model-19b]
-  fault: 'misleading: a why and the basis drop the condition in 27/3 that the worker has no habitual country of work; "o sırada" does not say that 27/4 means the time of the work.'
+  item: 3858cfb56ac8836f
+  readBy: model-m7
+  readOn: 2027-01-09
 19-010:
   articles:
     5718/34: 64a2b32596d6e673
@@ -79,10 +81,7 @@
   articles:
     5718/11: 172425f7f30a802c
   sheet: 05f2fee54440cbac
-  solvedBy: [model-r19]
-  item: 01a3ff2c7f7698cf
-  readBy: model-r19
-  readOn: 2027-01-09
+  solvedBy: [model-audit-b4]
 19-028:
   articles:
     5718/35: 08fc3a0836813f72
