@@ -113,9 +113,9 @@
   articles:
     4721/181: 41b75ccb4699ca72
   sheet: 36f5345ce94e6115
-  solvedBy: [model-r04]
+  solvedBy: [model-audit-b2]
   item: 073cafd911a7d9d2
-  readBy: model-r04
+  readBy: model-audit-b2
   readOn: 2027-01-09
 05-123:
   articles:

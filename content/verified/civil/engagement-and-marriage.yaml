@@ -71,9 +71,9 @@
     4721/128: a7210d8b12252d5a
     4721/127: 3ed2b3dc00c4990e
   sheet: c08e7e7c4127998b
-  solvedBy: [model-r04]
+  solvedBy: [model-audit-b2]
   item: 3e1045fbf4415633
-  readBy: model-r04
+  readBy: model-audit-b2
   readOn: 2027-01-09
 05-114:
   articles:

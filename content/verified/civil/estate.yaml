@@ -88,9 +88,9 @@
   articles:
     4721/676: 616a6a2d30e33dbe
   sheet: 917eeb9f9d5dc6ce
-  solvedBy: [model-r05]
+  solvedBy: [model-audit-b2]
   item: a14cad432158fdc1
-  readBy: model-r05
+  readBy: model-audit-b2
   readOn: 2027-01-09
 05-155:
   articles:

@@ -43,9 +43,9 @@
   articles:
     4721/747: 60d05284681498f1
   sheet: e70fe38e38266895
-  solvedBy: [model-r06]
+  solvedBy: [model-audit-b2]
   item: 9a648096e0169bdb
-  readBy: model-r06
+  readBy: model-audit-b2
   readOn: 2027-01-09
 05-170:
   articles:

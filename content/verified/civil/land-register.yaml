@@ -40,9 +40,9 @@
     4721/1010: 022dffa0531649a3
     4721/1020: 188c801360b1f77e
   sheet: 1a8358cf29462499
-  solvedBy: [model-r06]
+  solvedBy: [model-audit-b2]
   item: ec433600417907e4
-  readBy: model-r06
+  readBy: model-audit-b2
   readOn: 2027-01-09
 05-162:
   articles:

@@ -56,9 +56,9 @@
     4721/189: d8679128c1e7c8fb
     4721/188: 2da8cdcd24732396
   sheet: 9257feb994ad9992
-  solvedBy: [model-r05]
+  solvedBy: [model-audit-b2]
   item: 3624057dd5806525
-  readBy: model-r05
+  readBy: model-audit-b2
   readOn: 2027-01-09
 05-126:
   articles:
@@ -67,9 +67,9 @@
     4721/231: 36cda31f9c01663b
     4721/236: 9f79ee4c1911cadd
   sheet: fe537291eb457267
-  solvedBy: [model-r05]
+  solvedBy: [model-audit-b2]
   item: 4a9f6ec09ac30bfc
-  readBy: model-r05
+  readBy: model-audit-b2
   readOn: 2027-01-09
 05-127:
   articles:

@@ -66,9 +66,9 @@
     4721/310: 63aa95bf760598f8
     4721/309: 442aac864dc1c9d9
   sheet: c2fc35cb860dc85a
-  solvedBy: [model-r05]
+  solvedBy: [model-audit-b2]
   item: fbf8dad293bde325
-  readBy: model-r05
+  readBy: model-audit-b2
   readOn: 2027-01-09
 05-133:
   articles:

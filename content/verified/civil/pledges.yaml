@@ -50,9 +50,9 @@
     4721/888: b1924301be617486
     4721/890: 5cadc824b7323340
   sheet: 02dcf92b69771607
-  solvedBy: [model-r06]
+  solvedBy: [model-audit-b2]
   item: 8502478a1f30ec4d
-  readBy: model-r06
+  readBy: model-audit-b2
   readOn: 2027-01-09
 05-178:
   articles:
@@ -68,9 +68,9 @@
     4721/961: cf929208033abe67
     4721/955: 8881e8fc217edb10
   sheet: f280c510379ae2ee
-  solvedBy: [model-r06]
+  solvedBy: [model-audit-b2]
   item: da513c72d78e76ce
-  readBy: model-r06
+  readBy: model-audit-b2
   readOn: 2027-01-09
 05-180:
   articles:

@@ -78,9 +78,9 @@
     4721/515: e6a238f668affa31
     4721/557: 9f2d3f2f02f02995
   sheet: c93971e4530b8540
-  solvedBy: [model-r05]
+  solvedBy: [model-audit-b2]
   item: c6cb37096ddcf1ee
-  readBy: model-r05
+  readBy: model-audit-b2
   readOn: 2027-01-09
 05-145:
   articles:
@@ -88,9 +88,9 @@
     4721/522: 2616fb2aabeba9b0
     4721/521: 52685f24f73a20e0
   sheet: 57888a957c932b86
-  solvedBy: [model-r05]
+  solvedBy: [model-audit-b2]
   item: 8acd658b91ecbe44
-  readBy: model-r05
+  readBy: model-audit-b2
   readOn: 2027-01-09
 05-146:
   articles:

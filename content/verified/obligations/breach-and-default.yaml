@@ -78,9 +78,9 @@
   articles:
     6098/121: 89d4557f91607895
   sheet: 7e5ba74ae1dde720
-  solvedBy: [model-r07]
+  solvedBy: [model-audit-b2]
   item: 716244ee17ee132d
-  readBy: model-r07
+  readBy: model-audit-b2
   readOn: 2027-01-09
 06-108:
   articles:

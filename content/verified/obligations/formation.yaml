@@ -54,9 +54,9 @@
     6098/10: d9365d7788ce5aad
     6098/3: 9e50891955ff96e0
   sheet: efe8a1a8b237324c
-  solvedBy: [model-s07]
+  solvedBy: [model-audit-b2]
   item: 747c047538e7473f
-  readBy: model-s07
+  readBy: model-audit-b2
   readOn: 2027-01-09
 06-076:
   articles:

@@ -71,9 +71,9 @@
     6098/30: 6b2450c9c85164d9
     6098/34: 94e0e4e7d97234e0
   sheet: 7ae009d6bd9ac030
-  solvedBy: [model-r07]
+  solvedBy: [model-audit-b2]
   item: 45c0181238bfaa79
-  readBy: model-r07
+  readBy: model-audit-b2
   readOn: 2027-01-09
 06-082:
   articles:

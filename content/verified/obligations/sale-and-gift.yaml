@@ -97,10 +97,8 @@
     6098/228: a3997d43803ca4d9
     6098/219: 71fca352bda8d9e8
   sheet: 4aa5341b7bf2a06b
-  solvedBy: [model-r08]
-  item: f2053980f0019e61
-  readBy: model-r08
-  readOn: 2027-01-09
+  solvedBy: [model-audit-b2]
+  fault: 'citation: the defect surfaces a month after delivery, so the right to rescind depends on the immediate notice of a hidden defect (TBK 223/2); the stem supplies those facts, but neither the basis nor the explanation has the step.'
 06-126:
   articles:
     6098/235: ddbd994e614066c9
@@ -132,9 +130,9 @@
     6098/252: 11de605d1089d503
     6098/250: 983374ff3a4db8a3
   sheet: 97546f85f818eeee
-  solvedBy: [model-r08]
+  solvedBy: [model-audit-b2]
   item: f0b12148352e8eb7
-  readBy: model-r08
+  readBy: model-audit-b2
   readOn: 2027-01-09
 06-d14:
   articles:

@@ -75,9 +75,9 @@
     6098/75: b83a9365422862a0
     6098/51: 15a2af41959609cd
   sheet: 8d02005fe4a5f71f
-  solvedBy: [model-r07]
+  solvedBy: [model-audit-b2]
   item: ddb7fcdcf3f87fc4
-  readBy: model-r07
+  readBy: model-audit-b2
   readOn: 2027-01-09
 06-092:
   articles:

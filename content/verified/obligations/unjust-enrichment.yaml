@@ -46,9 +46,9 @@
     6098/527: a0ababa20344aa5d
     6098/530: 04e53141b3f8753a
   sheet: a08f1bddc994a579
-  solvedBy: [model-r07]
+  solvedBy: [model-audit-b2]
   item: 39a5ce1d0e18e7df
-  readBy: model-r07
+  readBy: model-audit-b2
   readOn: 2027-01-09
 06-d07:
   articles:
