@@ -58,18 +58,18 @@
     2577/7: 9e0151d649d9c94f
     2577/13: d77b64e1bb3e45fe
   sheet: 0bfb92264e58ae89
-  solvedBy: [model-r02]
+  solvedBy: [model-audit-b1]
   item: 0f00158eef114237
-  readBy: model-r02
+  readBy: model-audit-b1
   readOn: 2027-01-09
 04-027:
   articles:
     2577/2: ffcaf708b64d7c4b
     2577/1: 377333063a5d4c76
   sheet: f0e79bd1bb67163d
-  solvedBy: [model-r02]
+  solvedBy: [model-audit-b1]
   item: 71db413fe29e4214
-  readBy: model-r02
+  readBy: model-audit-b1
   readOn: 2027-01-09
 04-d03:
   articles:

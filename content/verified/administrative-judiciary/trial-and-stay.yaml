@@ -57,9 +57,9 @@
   articles:
     2577/26: 40e89459cc0e7f14
   sheet: 8dde511f328f8b26
-  solvedBy: [model-r02]
+  solvedBy: [model-audit-b1]
   item: cee9c17b130cd1fb
-  readBy: model-r02
+  readBy: model-audit-b1
   readOn: 2027-01-09
 04-034:
   articles:

@@ -56,9 +56,9 @@
   articles:
     2709/125: 5b2417ded0680ed4
   sheet: 296da6973b3ec0a2
-  solvedBy: [model-r03, model-s03]
+  solvedBy: [model-audit-b1]
   item: a3fd7b46c9758ab3
-  readBy: model-r03
+  readBy: model-audit-b1
   readOn: 2027-01-09
 03-052:
   sheet: 9477e498ea9ff6ea

@@ -29,9 +29,9 @@
     2709/130: d20238362941e8f1
     2709/123: 6297a9b4c7578d58
   sheet: 0804cb1efbd16edc
-  solvedBy: [model-r03]
+  solvedBy: [model-audit-b1]
   item: 8f9be43ae769355c
-  readBy: model-r03
+  readBy: model-audit-b1
   readOn: 2027-01-09
 03-043:
   articles:

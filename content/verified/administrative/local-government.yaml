@@ -51,10 +51,8 @@
     5393/30: 9cfa0ef1cc5de846
     5393/31: 9ac6ed0dfffd4c10
   sheet: fb54b2cb27afaa7f
-  solvedBy: [model-r03]
-  item: 1b3c6ba4ca2ffa3b
-  readBy: model-r03
-  readOn: 2027-01-09
+  solvedBy: [model-audit-b1]
+  fault: 'label: marked a case, but no option turns on the facts; the closing sentence alone (who dissolves, who stands in) decides it.'
 03-047:
   articles:
     5393/4: 6f5c5ddfdebe5fe2

@@ -51,9 +51,9 @@
   articles:
     5442/3: 730e3b4addaa8f00
   sheet: 9838393b995cd29b
-  solvedBy: [model-r03, model-s03]
+  solvedBy: [model-audit-b1]
   item: b71360fce0a26dfe
-  readBy: model-r03
+  readBy: model-audit-b1
   readOn: 2027-01-09
 03-q01:
   articles:

@@ -67,9 +67,9 @@
     2886/45: f3d8da45ea6f5f61
     4734/18: c9ef0bd10f3efa60
   sheet: b7095919a6e3eff6
-  solvedBy: [model-r03]
+  solvedBy: [model-audit-b1]
   item: 0044683d3ad86846
-  readBy: model-r03
+  readBy: model-audit-b1
   readOn: 2027-01-09
 03-d11:
   articles:

@@ -59,17 +59,17 @@
   amended:
     1136/16: 2024-11-14
   sheet: 21967df857bd86d2
-  solvedBy: [model-r15]
+  solvedBy: [model-audit-b1]
   item: 0cd86fd0f6a6c60d
-  readBy: model-r15
+  readBy: model-audit-b1
   readOn: 2027-01-09
 15-083:
   articles:
     1136/4: b9de48c7e0baa35a
   sheet: 7a126c4a3a9cba7a
-  solvedBy: [model-r15]
+  solvedBy: [model-audit-b1]
   item: 71eb775f27febfbf
-  readBy: model-r15
+  readBy: model-audit-b1
   readOn: 2027-01-09
 15-084:
   articles:
@@ -77,9 +77,9 @@
     1136/15: 44e7116455ea1d91
     1136/25: c4d89b6075b9fea5
   sheet: 541d8603d12335ef
-  solvedBy: [model-r15]
+  solvedBy: [model-audit-b1]
   item: 5edb733c3efc8b82
-  readBy: model-r15
+  readBy: model-audit-b1
   readOn: 2027-01-09
 15-085:
   articles:

@@ -37,17 +37,17 @@
     1136/171: 228dbf982580c700
     1136/173: 07079e80619359be
   sheet: acc222e8be9064d1
-  solvedBy: [model-r15]
+  solvedBy: [model-audit-b1]
   item: 63018c28fd5ea5c1
-  readBy: model-r15
+  readBy: model-audit-b1
   readOn: 2027-01-09
 15-092:
   articles:
     1136/179: eb8d67a55bb4a8e6
   sheet: 9c40ea5d04066558
-  solvedBy: [model-r15]
+  solvedBy: [model-audit-b1]
   item: 781ba677d3d106b5
-  readBy: model-r15
+  readBy: model-audit-b1
   readOn: 2027-01-09
 15-d07:
   articles:

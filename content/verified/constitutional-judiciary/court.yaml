@@ -47,6 +47,9 @@
     6216/7: c76d638bd77a78da
   sheet: e1d404cf4fb0c91f
   solvedBy: [model-audit-b1]
+  item: 811febab241070f1
+  readBy: model-audit-b1
+  readOn: 2027-01-09
 02-023:
   articles:
     6216/22: dc2be892d629b447

@@ -75,9 +75,9 @@
     6216/39: 94e6d0775613942a
     6216/38: b6783d52b8890f4e
   sheet: fa113dc5bc92a7e6
-  solvedBy: [model-r02]
+  solvedBy: [model-audit-b1]
   item: 063214ab2f8b0901
-  readBy: model-r02
+  readBy: model-audit-b1
   readOn: 2027-01-09
 02-028:
   articles:
@@ -91,9 +91,9 @@
   articles:
     2709/153: c7a2801149b852ab
   sheet: 8c570c70e85c8ba5
-  solvedBy: [model-r02]
+  solvedBy: [model-audit-b1]
   item: 75b8bfcf89ca7c80
-  readBy: model-r02
+  readBy: model-audit-b1
   readOn: 2027-01-09
 02-030:
   articles:

@@ -44,9 +44,9 @@
   articles:
     2709/76: 1314f8f7caaba421
   sheet: e09b33fb61c14386
-  solvedBy: [model-r01]
+  solvedBy: [model-audit-b1]
   item: 9b122280cd126c7f
-  readBy: model-r01
+  readBy: model-audit-b1
   readOn: 2027-01-09
 01-055:
   articles:

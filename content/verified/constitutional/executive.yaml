@@ -68,9 +68,9 @@
     2709/105: 7b5e3f5697323a48
     2709/75: 10b63d95f1090a71
   sheet: 2366893cc46695f7
-  solvedBy: [model-r01]
+  solvedBy: [model-audit-b1]
   item: bddb5b3d3ef75443
-  readBy: model-r01
+  readBy: model-audit-b1
   readOn: 2027-01-09
 01-065:
   articles:

@@ -99,18 +99,18 @@
     2709/93: b1766f5c8d2ff774
     2709/75: 10b63d95f1090a71
   sheet: da9c0f1e5f742d17
-  solvedBy: [model-r01]
+  solvedBy: [model-audit-b1]
   item: e6301928f3c46d07
-  readBy: model-r01
+  readBy: model-audit-b1
   readOn: 2027-01-09
 01-061:
   articles:
     2709/94: 5fb50fb80c936741
     2709/75: 10b63d95f1090a71
   sheet: 6880c4d63ed7521a
-  solvedBy: [model-r01]
+  solvedBy: [model-audit-b1]
   item: 060bf1f28baedc00
-  readBy: model-r01
+  readBy: model-audit-b1
   readOn: 2027-01-09
 01-062:
   articles:

@@ -80,9 +80,9 @@
   articles:
     2709/74: dc8ccc2f45d9126c
   sheet: 2aa9259249373d75
-  solvedBy: [model-r01]
+  solvedBy: [model-audit-b1]
   item: 163978203b73fb7a
-  readBy: model-r01
+  readBy: model-audit-b1
   readOn: 2027-01-09
 01-051:
   articles:
@@ -97,9 +97,9 @@
     2709/53: d30a2a3fbfa65ce8
     2709/54: c6b84f45a9a7eec5
   sheet: db789d9a41777fde
-  solvedBy: [model-s01]
+  solvedBy: [model-audit-b1]
   item: 09d94b3380aa06d3
-  readBy: model-s01
+  readBy: model-audit-b1
   readOn: 2027-01-09
 01-d01:
   articles:

@@ -34,9 +34,9 @@
     213/Ek 7: 2024-07-28
     213/Ek 1: 2024-07-28
   sheet: e6b05cd6b246fc0a
-  solvedBy: [model-r18]
+  solvedBy: [model-audit-b1]
   item: ff88363a75e99621
-  readBy: model-r18
+  readBy: model-audit-b1
   readOn: 2027-01-09
 14-035:
   articles:

@@ -107,9 +107,9 @@
   articles:
     5520/13: 28dd9852312ee93a
   sheet: d833e277d6057dff
-  solvedBy: [model-r18]
+  solvedBy: [model-audit-b1]
   item: 375493e87483fe2d
-  readBy: model-s18
+  readBy: model-audit-b1
   readOn: 2027-01-09
 13-d01:
   articles:
