@@ -59,9 +59,9 @@
     6102/106: dfe37f676375111a
     6102/105: 58b78f1ac11fcfb6
   sheet: a4e408802bfbde15
-  solvedBy: [model-r09]
+  solvedBy: [model-audit-b3]
   item: f981ea1c317396aa
-  readBy: model-r09
+  readBy: model-audit-b3
   readOn: 2027-01-09
 07-098:
   articles:

@@ -71,9 +71,9 @@
     6102/672: f9b6cc9dd01a8f55
     6102/673: 0a063d609568d8fa
   sheet: 7776a1a3901e78b1
-  solvedBy: [model-r10]
+  solvedBy: [model-audit-b3]
   item: cee496ff654904d1
-  readBy: model-r10
+  readBy: model-audit-b3
   readOn: 2027-01-09
 07-131:
   articles:

@@ -39,9 +39,9 @@
     6102/94: e033331ee469246c
     6102/98: 7438a792df180290
   sheet: d4985c549e5c049d
-  solvedBy: [model-r09]
+  solvedBy: [model-audit-b3]
   item: 0405bc9b5b5803eb
-  readBy: model-r09
+  readBy: model-audit-b3
   readOn: 2027-01-09
 07-d11:
   articles:

@@ -65,9 +65,9 @@
   articles:
     6102/812: bf4cc3b101ffdc93
   sheet: 31bd7a4050577907
-  solvedBy: [model-r10]
+  solvedBy: [model-audit-b3]
   item: 542609b2eb2ec077
-  readBy: model-r10
+  readBy: model-audit-b3
   readOn: 2027-01-09
 07-144:
   articles:

@@ -51,9 +51,9 @@
     6102/136: 874530fc0ef9bf5f
     6102/180: b4bd7aebad7be78d
   sheet: 3d373332f08828ab
-  solvedBy: [model-r09]
+  solvedBy: [model-audit-b3]
   item: b5269cd3e6d4e080
-  readBy: model-r09
+  readBy: model-audit-b3
   readOn: 2027-01-09
 07-103:
   articles:

@@ -106,9 +106,9 @@
     6102/749: 9379e88df1f016b1
     6102/778: 4bd9123294173f5c
   sheet: 7333f169e6a29d1f
-  solvedBy: [model-r10]
+  solvedBy: [model-audit-b3]
   item: fa0e41d7dd1baeb2
-  readBy: model-r10
+  readBy: model-audit-b3
   readOn: 2027-01-09
 07-d33:
   articles:

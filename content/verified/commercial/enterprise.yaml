@@ -48,10 +48,8 @@
     6102/7: 0941abd40ec837e1
     6098/163: 70d555ee2c42a9cb
   sheet: 65cc5b3979ff4c1e
-  solvedBy: [model-r09]
-  item: cb0a128ea1aef8ae
-  readBy: model-r09
-  readOn: 2027-01-09
+  solvedBy: [model-audit-b3]
+  fault: 'citation: the first step of the answer, that a purchase for the enterprise is a commercial matter, rests on TTK 3, which is uncited; TTK 7 only presupposes it.'
 07-079:
   articles:
     6102/5: 6beb8ce0dd8f29ba
@@ -74,9 +72,9 @@
     6102/19: d33db9ecf9010ad9
     6102/11: c7210cb1b8116abe
   sheet: 4530dc0a775bb511
-  solvedBy: [model-r09]
+  solvedBy: [model-audit-b3]
   item: 81bf64a4b1569efd
-  readBy: model-r09
+  readBy: model-audit-b3
   readOn: 2027-01-09
 07-d01:
   articles:

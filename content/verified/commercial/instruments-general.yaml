@@ -49,9 +49,9 @@
     6102/651: 3edf89e6739490ec
     6102/646: cf357065e133bf39
   sheet: 065e9eaccb8f35de
-  solvedBy: [model-r10]
+  solvedBy: [model-audit-b3]
   item: 14d8e98cf8485a70
-  readBy: model-r10
+  readBy: model-audit-b3
   readOn: 2027-01-09
 07-129:
   articles:

@@ -88,9 +88,9 @@
     6102/391: b09ee1ca81b69dd4
     6102/408: bcc7b6859a3c2f3d
   sheet: 9c31dc70a1982fba
-  solvedBy: [model-r10]
+  solvedBy: [model-audit-b3]
   item: 150f5440e2ff53d6
-  readBy: model-r10
+  readBy: model-audit-b3
   readOn: 2027-01-09
 07-114:
   articles:

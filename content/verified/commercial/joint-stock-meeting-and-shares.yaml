@@ -124,9 +124,9 @@
   articles:
     6102/494: acdd32b7b5111c4a
   sheet: 2fc374a1f3c518d2
-  solvedBy: [model-r10]
+  solvedBy: [model-audit-b3]
   item: 2bc211759dad610e
-  readBy: model-r10
+  readBy: model-audit-b3
   readOn: 2027-01-09
 07-d23:
   articles:

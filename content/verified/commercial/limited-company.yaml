@@ -46,9 +46,9 @@
   articles:
     6102/574: 52fa30612e2200f2
   sheet: 3d751132e16b4745
-  solvedBy: [model-r10]
+  solvedBy: [model-audit-b3]
   item: 994c87b330ebaaf0
-  readBy: model-r10
+  readBy: model-audit-b3
   readOn: 2027-01-09
 07-123:
   articles:
@@ -81,9 +81,9 @@
   articles:
     6102/640: 9a22475f0deb0898
   sheet: 4b5d614dbc92dddc
-  solvedBy: [model-r10]
+  solvedBy: [model-audit-b3]
   item: d5b1378c08619cd8
-  readBy: model-r10
+  readBy: model-audit-b3
   readOn: 2027-01-09
 07-d28:
   articles:

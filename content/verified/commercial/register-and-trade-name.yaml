@@ -74,9 +74,9 @@
     6102/41: 142945985fd3d339
     6102/46: fc41a1399fd2a88f
   sheet: 1633aa355e7abf77
-  solvedBy: [model-r09]
+  solvedBy: [model-audit-b3]
   item: a123489aa679b2d7
-  readBy: model-s09
+  readBy: model-audit-b3
   readOn: 2027-01-09
 07-089:
   articles:

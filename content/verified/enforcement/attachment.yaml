@@ -54,18 +54,18 @@
   articles:
     2004/79/a: ab7cca58a3939b98
   sheet: 7c387a645a96c98b
-  solvedBy: [model-r13]
+  solvedBy: [model-audit-b3]
   item: 577c97e81c52068d
-  readBy: model-r13
+  readBy: model-audit-b3
   readOn: 2027-01-09
 09-052:
   articles:
     2004/96: 3d8b43b1bd983209
     2004/99: bc252d35a0aea998
   sheet: 7409ce7f1a4ca5c8
-  solvedBy: [model-r13]
+  solvedBy: [model-audit-b3]
   item: ce29eae0a372590d
-  readBy: model-r13
+  readBy: model-audit-b3
   readOn: 2027-01-09
 09-053:
   articles:

@@ -55,9 +55,9 @@
   articles:
     2004/177: f4221ce06daf019d
   sheet: aa02d826999a2a4e
-  solvedBy: [model-s13]
+  solvedBy: [model-audit-b3]
   item: 7574db5190275054
-  readBy: model-s13
+  readBy: model-audit-b3
   readOn: 2027-01-09
 09-067:
   articles:

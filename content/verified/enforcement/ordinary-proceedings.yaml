@@ -63,9 +63,9 @@
   articles:
     2004/71: c93e9ae57f35e4a9
   sheet: f7b4aca9f956a64c
-  solvedBy: [model-r13]
+  solvedBy: [model-audit-b3]
   item: 905115afaac1e4e8
-  readBy: model-r13
+  readBy: model-audit-b3
   readOn: 2027-01-09
 09-045:
   articles:

@@ -35,9 +35,9 @@
     2004/265: 03a9544d28148a69
     2004/266: 1487c6b2ddc5bd27
   sheet: 54f2f108d8d2065e
-  solvedBy: [model-r13]
+  solvedBy: [model-audit-b3]
   item: a82c31967d017b2d
-  readBy: model-r13
+  readBy: model-audit-b3
   readOn: 2027-01-09
 09-064:
   articles:

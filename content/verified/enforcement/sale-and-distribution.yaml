@@ -30,9 +30,9 @@
     2004/111/a: 0a688bd6efc03177
     2004/113: fccf643a5ee2c4bc
   sheet: ef3bb74f7d001c95
-  solvedBy: [model-r13]
+  solvedBy: [model-audit-b3]
   item: f5ea921a9a46fa17
-  readBy: model-r13
+  readBy: model-audit-b3
   readOn: 2027-01-09
 09-057:
   articles:

@@ -24,9 +24,9 @@
   readOn: 2027-01-09
 17-022:
   sheet: 78dd977bb5115f0e
-  solvedBy: [model-r21, model-s20]
+  solvedBy: [model-audit-b3]
   item: fbe5c23d330e9db6
-  readBy: model-r21
+  readBy: model-audit-b3
   readOn: 2027-01-09
 17-023:
   sheet: da7168fe4ff27c51

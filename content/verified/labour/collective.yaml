@@ -47,9 +47,9 @@
     6356/7: 8352d4868fbdd8b6
     6356/3: 7ab531b8aeaa02a4
   sheet: 84fa3ddcbb0dec20
-  solvedBy: [model-r17]
+  solvedBy: [model-audit-b3]
   item: 3d590668f22e5821
-  readBy: model-r17
+  readBy: model-audit-b3
   readOn: 2027-01-09
 12-063:
   articles:

@@ -28,9 +28,9 @@
   articles:
     4857/30: c08b5962a837e713
   sheet: 4090b77fcc92a137
-  solvedBy: [model-r17]
+  solvedBy: [model-audit-b3]
   item: ad28474ad46addf8
-  readBy: model-r17
+  readBy: model-audit-b3
   readOn: 2027-01-09
 12-043:
   articles:

@@ -53,9 +53,9 @@
   articles:
     4857/5: 8fdd364bc5f6234c
   sheet: a508e7fa89c2691c
-  solvedBy: [model-r17]
+  solvedBy: [model-audit-b3]
   item: 81e37c8e2b16f446
-  readBy: model-r17
+  readBy: model-audit-b3
   readOn: 2027-01-09
 12-041:
   articles:

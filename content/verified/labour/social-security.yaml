@@ -83,9 +83,9 @@
   articles:
     5510/34: 05fd0155999164c6
   sheet: 1b2a9e55a399b3c8
-  solvedBy: [model-r17]
+  solvedBy: [model-audit-b3]
   item: 77510a2006b9a7b9
-  readBy: model-r17
+  readBy: model-audit-b3
   readOn: 2027-01-09
 12-071:
   articles:

@@ -24,9 +24,9 @@
   readOn: 2027-01-08
 16-026:
   sheet: a08b2218f48a5940
-  solvedBy: [model-r20, model-s20]
+  solvedBy: [model-audit-b3]
   item: 428e25f586720aaf
-  readBy: model-r20
+  readBy: model-audit-b3
   readOn: 2027-01-09
 16-027:
   sheet: a917c57624e15124
