@@ -251,8 +251,9 @@ questions:
         why: Kişisel bagaj denetlenirken diplomatik ajanın veya yetkili temsilcisinin hazır bulunması zorunludur.
     explanation: >-
       Sözleşme, torbaya resmî belge ve eşya dışında bir şey konulmasını yasaklar; fakat kötüye kullanma şüphesinde
-      torbayı açma veya alıkoyma yetkisi vermez. Marta'nın valizinde ihracı yasak eşya bulunduğuna dair ciddi
-      nedenler ise valizin, kendisinin veya yetkili temsilcisinin önünde denetlenmesine imkân verir.
+      torbayı açma veya alıkoyma yetkisi vermez. Başkâtiplik diplomatik bir rütbe olduğundan Marta diplomatik
+      ajandır. İhracı yasak eşya içerdiğine dair ciddi nedenler bulunan valizi, kendisinin veya yetkili
+      temsilcisinin önünde denetlenebilir.
     basis:
       - law: vcdr
         article: '27'
@@ -267,6 +268,9 @@ questions:
           Diplomatik ajanın kişisel bagajı kural olarak denetlenmez. Gümrük muafiyeti dışında kalan, ithali veya
           ihracı yasak olan ya da karantinaya tabi eşya içerdiğine dair ciddi nedenler varsa ajanın veya yetkili
           temsilcisinin önünde denetim yapılabilir.
+      - law: vcdr
+        article: '1'
+        text: Misyon şefi ile misyonun diplomatik rütbe taşıyan personeli diplomatik ajandır.
 
   - id: 18-029
     form: case

@@ -76,9 +76,9 @@
   articles:
     6100/106: 3008369db1623a54
   sheet: aaa83f0e12360cda
-  solvedBy: [model-r11]
+  solvedBy: [model-audit-b4]
   item: 5a534d6d54d76205
-  readBy: model-r11
+  readBy: model-audit-b4
   readOn: 2027-01-09
 08-102:
   articles:
@@ -87,9 +87,9 @@
     6100/10: bb381b50a379151e
     6100/111: 0a56cb99f5f1c7a7
   sheet: 3b09ac3aadd0b7c4
-  solvedBy: [model-r11]
+  solvedBy: [model-audit-b4]
   item: 72ca1ef176a29d72
-  readBy: model-r11
+  readBy: model-audit-b4
   readOn: 2027-01-09
 08-103:
   articles:

@@ -58,6 +58,9 @@
     6100/345: 4776dc15e58d5a3b
   sheet: 2e1be75fd32f616a
   solvedBy: [model-audit-b4]
+  item: e549ef48bf4c82ee
+  readBy: model-audit-b4
+  readOn: 2027-01-09
 08-139:
   articles:
     6100/362: cbe6fe3909130351

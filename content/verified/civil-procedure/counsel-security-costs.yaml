@@ -51,10 +51,8 @@
     6100/77: bb9219e3932c5b8d
     6100/331: e3df0e30969fd9ce
   sheet: 311b78034ebae159
-  solvedBy: [model-r11]
-  item: e3e3f43dd6bed9ce
-  readBy: model-r11
-  readOn: 2027-01-09
+  solvedBy: [model-audit-b4]
+  fault: 'language: the facts hand over the test of HMK 77/2 in its own words ("haklı bir sebebi olmadığı hâlde") instead of saying why the power of attorney was not filed.'
 08-094:
   articles:
     6100/81: d6308442f6c61887

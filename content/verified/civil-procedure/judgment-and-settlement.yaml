@@ -39,9 +39,9 @@
   articles:
     6100/312: 3f5f837bbfee6f03
   sheet: 44179070954605f1
-  solvedBy: [model-r12]
+  solvedBy: [model-audit-b4]
   item: e051b143a2041326
-  readBy: model-r12
+  readBy: model-audit-b4
   readOn: 2027-01-09
 08-130:
   articles:
@@ -66,9 +66,9 @@
     6100/306: effc17c82f7649ea
     6100/305: 350904b31f813b40
   sheet: ef99d3ca616ccaa8
-  solvedBy: [model-r12]
+  solvedBy: [model-audit-b4]
   item: f03664c02f5833cc
-  readBy: model-r12
+  readBy: model-audit-b4
   readOn: 2027-01-09
 08-d23:
   articles:

@@ -85,9 +85,9 @@
     6100/14: 787002ee935e8853
     6100/10: bb381b50a379151e
   sheet: efeb98882d124c5f
-  solvedBy: [model-r11]
+  solvedBy: [model-audit-b4]
   item: cab089438a0ac4a8
-  readBy: model-r11
+  readBy: model-audit-b4
   readOn: 2027-01-09
 08-080:
   articles:

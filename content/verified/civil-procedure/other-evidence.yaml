@@ -74,18 +74,18 @@
     4721/184: fc0b5c4f2497a6c8
     6098/237: 6e5487038e040189
   sheet: d0c5e8629eb3e14b
-  solvedBy: [model-r12]
+  solvedBy: [model-audit-b4]
   item: 0a86df903509dfe7
-  readBy: model-r12
+  readBy: model-audit-b4
   readOn: 2027-01-09
 08-124:
   articles:
     6100/281: ef90ae8cf6c36f1a
     6100/92: f1eafc8ec71a2a90
   sheet: 1a321ea303bda574
-  solvedBy: [model-r12]
+  solvedBy: [model-audit-b4]
   item: 004d9990f69a4fab
-  readBy: model-r12
+  readBy: model-audit-b4
   readOn: 2027-01-09
 08-125:
   articles:
@@ -119,9 +119,9 @@
   articles:
     6100/292: 17cbbe72221cb2dd
   sheet: 964c33fbde90339f
-  solvedBy: [model-r12]
+  solvedBy: [model-audit-b4]
   item: e295c23b0943d44b
-  readBy: model-r12
+  readBy: model-audit-b4
   readOn: 2027-01-09
 08-d20:
   articles:

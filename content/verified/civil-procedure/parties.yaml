@@ -62,9 +62,9 @@
     6098/61: 70b3e5b63b3627d0
     6098/587: fac4dcea5a4a555a
   sheet: b8f9d42d58daf3c9
-  solvedBy: [model-r11]
+  solvedBy: [model-audit-b4]
   item: ed1b2849de445e90
-  readBy: model-s11
+  readBy: model-audit-b4
   readOn: 2027-01-09
 08-089:
   articles:

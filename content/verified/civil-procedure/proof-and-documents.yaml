@@ -102,9 +102,9 @@
     6100/210: 94a18c11c70fe0dd
     6100/219: a1d43beeb3ce52e8
   sheet: 765a2164292770f8
-  solvedBy: [model-s12]
+  solvedBy: [model-audit-b4]
   item: 9b8656a269c5dbcc
-  readBy: model-s12
+  readBy: model-audit-b4
   readOn: 2027-01-09
 08-122:
   articles:

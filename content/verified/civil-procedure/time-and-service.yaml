@@ -51,9 +51,9 @@
     7201/20: 4909204ffe5b0755
     7201/28: 119180cadc9e0801
   sheet: eb9dbbfbca035a69
-  solvedBy: [model-r11]
+  solvedBy: [model-audit-b4]
   item: 68ee4920bcfe2fec
-  readBy: model-r11
+  readBy: model-audit-b4
   readOn: 2027-01-09
 08-098:
   articles:

@@ -39,9 +39,9 @@
   amended:
     5271/273: 2024-03-02
   sheet: 85d7ff0d9a19037b
-  solvedBy: [model-r16]
+  solvedBy: [model-audit-b4]
   item: 7addb39ab083f964
-  readBy: model-r16
+  readBy: model-audit-b4
   readOn: 2027-01-09
 11-070:
   articles:
@@ -64,9 +64,9 @@
   amended:
     5271/280: 2025-12-24
   sheet: 36353df814fbb732
-  solvedBy: [model-r16]
+  solvedBy: [model-audit-b4]
   item: 37d7c56b7bf55c90
-  readBy: model-r16
+  readBy: model-audit-b4
   readOn: 2027-01-09
 11-072:
   articles:

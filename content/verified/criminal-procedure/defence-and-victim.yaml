@@ -85,9 +85,9 @@
     5271/241: c808174db9e4f4ec
     5271/242: 3188d23d06ef5bac
   sheet: 6f96ac2171b4a7a0
-  solvedBy: [model-r16]
+  solvedBy: [model-audit-b4]
   item: ab09ee1d80d9f98b
-  readBy: model-r16
+  readBy: model-audit-b4
   readOn: 2027-01-09
 11-047:
   articles:

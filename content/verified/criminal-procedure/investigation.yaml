@@ -45,9 +45,9 @@
   articles:
     5271/161: 92d90fee8b459a62
   sheet: e5a025dd3c2df352
-  solvedBy: [model-r16]
+  solvedBy: [model-audit-b4]
   item: c6e4a273bae3017f
-  readBy: model-r16
+  readBy: model-audit-b4
   readOn: 2027-01-09
 11-059:
   articles:
@@ -69,9 +69,9 @@
   articles:
     5271/159: 741f36b463857bb8
   sheet: edbf23a386b4f677
-  solvedBy: [model-r16]
+  solvedBy: [model-audit-b4]
   item: aedd1879e6366441
-  readBy: model-r16
+  readBy: model-audit-b4
   readOn: 2027-01-09
 11-d19:
   articles:

@@ -46,9 +46,9 @@
   articles:
     5271/201: 0a2ee53209e5594b
   sheet: 4ef73cc6e7ba93d8
-  solvedBy: [model-r16]
+  solvedBy: [model-audit-b4]
   item: 79b11c306962e4ac
-  readBy: model-r16
+  readBy: model-audit-b4
   readOn: 2027-01-09
 11-063:
   articles:

@@ -92,6 +92,9 @@
     5237/28: 99d9ebd03e06d67e
   sheet: 859ad05908941d4c
   solvedBy: [model-audit-b4]
+  item: c4e524e16c59e8d2
+  readBy: model-audit-b4
+  readOn: 2027-01-09
 10-069:
   articles:
     5237/26: 6ee835bd807b2693

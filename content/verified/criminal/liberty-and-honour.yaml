@@ -46,19 +46,17 @@
     5237/129: 0cc7014b0ec57a52
     5237/128: 25c02fd9f5491392
   sheet: a67a322876790457
-  solvedBy: [model-r15]
+  solvedBy: [model-audit-b4]
   item: a4de4ed2dff14775
-  readBy: model-r15
+  readBy: model-audit-b4
   readOn: 2027-01-09
 10-097:
   articles:
     5237/131: 4061f02dd60bcf29
     5237/130: 14a05cd7785e8382
   sheet: 6f286531a7b7f243
-  solvedBy: [model-r15]
-  item: 075e837534bea034
-  readBy: model-r15
-  readOn: 2027-01-09
+  solvedBy: [model-audit-b4]
+  fault: 'citation: the key turns on a great-grandchild being of the third degree, and the rule for counting degrees (TMK 17/1) is neither cited nor stated.'
 10-098:
   articles:
     5237/139: 6da9208d345bd9f2

@@ -49,9 +49,9 @@
     5237/97: db1df57e33de04cd
     5237/98: b4e69a791cb7ab61
   sheet: d65a37d81c125989
-  solvedBy: [model-r15]
+  solvedBy: [model-audit-b4]
   item: 9ed52aec9e770acd
-  readBy: model-r15
+  readBy: model-audit-b4
   readOn: 2027-01-09
 10-094:
   articles:

@@ -50,9 +50,9 @@
     unclos/37: d0615269a466b90d
     unclos/44: be195c75c73a771f
   sheet: c0258a7ff7ccd26c
-  solvedBy: [model-r19]
+  solvedBy: [model-audit-b4]
   item: 3985e55b69586430
-  readBy: model-r19
+  readBy: model-audit-b4
   readOn: 2027-01-09
 18-032:
   articles:

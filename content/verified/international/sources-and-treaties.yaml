@@ -65,9 +65,9 @@
     vclt/31: b2f49a03d005ca26
     vclt/32: 9943f8acb2a73d2b
   sheet: d4cc442b7a8c98ac
-  solvedBy: [model-r19]
+  solvedBy: [model-audit-b4]
   item: 56bb4bec28255ddc
-  readBy: model-r19
+  readBy: model-audit-b4
   readOn: 2027-01-09
 18-024:
   articles:
@@ -75,9 +75,9 @@
     vclt/44: b647c4ee4ee1e9cf
     vclt/64: 3e5caf2852276339
   sheet: 7903da9334250954
-  solvedBy: [model-r19, model-s19]
+  solvedBy: [model-audit-b4]
   item: 1b7657cedc7255ad
-  readBy: model-r19
+  readBy: model-audit-b4
   readOn: 2027-01-09
 18-025:
   articles:

@@ -56,10 +56,8 @@
     vcdr/27: a0067cbcf30e4b77
     vcdr/36: b83cf733e5790978
   sheet: 52097afb8ffa7fd9
-  solvedBy: [model-r19]
-  item: bb58c676e5e6dfa8
-  readBy: model-r19
-  readOn: 2027-01-09
+  solvedBy: [model-audit-b4]
+  fault: 'citation: article 36/2 protects only a diplomatic agent, and the step that a first secretary is one (article 1 (d), (e)) is neither cited nor stated.'
 18-029:
   articles:
     vcdr/16: 970020be31e0872e

@@ -82,6 +82,9 @@
     5718/11: 172425f7f30a802c
   sheet: 05f2fee54440cbac
   solvedBy: [model-audit-b4]
+  item: 01a3ff2c7f7698cf
+  readBy: model-audit-b4
+  readOn: 2027-01-09
 19-028:
   articles:
     5718/35: 08fc3a0836813f72

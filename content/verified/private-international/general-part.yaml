@@ -43,9 +43,9 @@
     5718/6: 0cbcb4abac3d3db5
     5718/5: 3ff1b9419cb2f1a4
   sheet: 23a3635aafb6a332
-  solvedBy: [model-r19]
+  solvedBy: [model-audit-b4]
   item: 13991363de056df4
-  readBy: model-r19
+  readBy: model-audit-b4
   readOn: 2027-01-09
 19-023:
   articles:

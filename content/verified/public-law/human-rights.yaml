@@ -47,9 +47,9 @@
     echr/34: fe935cd31b1b0041
     echr/1: 8b883fd58383c823
   sheet: 9892b4c1c04d890b
-  solvedBy: [model-r20, model-s20]
+  solvedBy: [model-audit-b4]
   item: f63dfa74f582076b
-  readBy: model-s20
+  readBy: model-audit-b4
   readOn: 2027-01-09
 20-034:
   articles:
