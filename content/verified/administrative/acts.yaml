@@ -56,7 +56,7 @@
   articles:
     2709/125: 5b2417ded0680ed4
   sheet: 296da6973b3ec0a2
-  solvedBy: [model-audit-b1]
+  solvedBy: [model-audit-b1, model-m8]
   item: a3fd7b46c9758ab3
   readBy: model-audit-b1
   readOn: 2027-01-09

@@ -52,7 +52,9 @@
     5393/31: 9ac6ed0dfffd4c10
   sheet: fb54b2cb27afaa7f
   solvedBy: [model-audit-b1]
-  fault: 'label: marked a case, but no option turns on the facts; the closing sentence alone (who dissolves, who stands in) decides it.'
+  item: 8b71fa5def35e31e
+  readBy: model-m8
+  readOn: 2027-01-09
 03-047:
   articles:
     5393/4: 6f5c5ddfdebe5fe2

@@ -51,7 +51,7 @@
   articles:
     5442/3: 730e3b4addaa8f00
   sheet: 9838393b995cd29b
-  solvedBy: [model-audit-b1]
+  solvedBy: [model-audit-b1, model-m8]
   item: b71360fce0a26dfe
   readBy: model-audit-b1
   readOn: 2027-01-09

@@ -50,9 +50,11 @@
   articles:
     6100/77: bb9219e3932c5b8d
     6100/331: e3df0e30969fd9ce
-  sheet: 311b78034ebae159
-  solvedBy: [model-audit-b4]
-  fault: 'language: the facts hand over the test of HMK 77/2 in its own words ("haklı bir sebebi olmadığı hâlde") instead of saying why the power of attorney was not filed.'
+  sheet: 463ba7eaf3d41406
+  solvedBy: [model-m8]
+  item: 7f6a6e47d34910cb
+  readBy: model-m8
+  readOn: 2027-01-09
 08-094:
   articles:
     6100/81: d6308442f6c61887

@@ -46,10 +46,13 @@
 07-078:
   articles:
     6102/7: 0941abd40ec837e1
+    6102/3: 1ed3262bab19b6ca
     6098/163: 70d555ee2c42a9cb
   sheet: 65cc5b3979ff4c1e
   solvedBy: [model-audit-b3]
-  fault: 'citation: the first step of the answer, that a purchase for the enterprise is a commercial matter, rests on TTK 3, which is uncited; TTK 7 only presupposes it.'
+  item: fd313eedc3313ab2
+  readBy: model-m8
+  readOn: 2027-01-09
 07-079:
   articles:
     6102/5: 6beb8ce0dd8f29ba

@@ -53,10 +53,13 @@
 10-097:
   articles:
     5237/131: 4061f02dd60bcf29
+    4721/17: 49a859457c1687a6
     5237/130: 14a05cd7785e8382
   sheet: 6f286531a7b7f243
   solvedBy: [model-audit-b4]
-  fault: 'citation: the key turns on a great-grandchild being of the third degree, and the rule for counting degrees (TMK 17/1) is neither cited nor stated.'
+  item: fc14c539ad9b1f8f
+  readBy: model-m8
+  readOn: 2027-01-09
 10-098:
   articles:
     5237/139: 6da9208d345bd9f2

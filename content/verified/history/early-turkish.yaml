@@ -24,7 +24,7 @@
   readOn: 2027-01-09
 17-022:
   sheet: 78dd977bb5115f0e
-  solvedBy: [model-audit-b3]
+  solvedBy: [model-audit-b3, model-m8]
   item: fbe5c23d330e9db6
   readBy: model-audit-b3
   readOn: 2027-01-09

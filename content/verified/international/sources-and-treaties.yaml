@@ -75,7 +75,7 @@
     vclt/44: b647c4ee4ee1e9cf
     vclt/64: 3e5caf2852276339
   sheet: 7903da9334250954
-  solvedBy: [model-audit-b4]
+  solvedBy: [model-audit-b4, model-m8]
   item: 1b7657cedc7255ad
   readBy: model-audit-b4
   readOn: 2027-01-09

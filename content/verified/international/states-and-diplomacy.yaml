@@ -55,9 +55,12 @@
   articles:
     vcdr/27: a0067cbcf30e4b77
     vcdr/36: b83cf733e5790978
+    vcdr/1: 4baf7f424c68a8ca
   sheet: 52097afb8ffa7fd9
   solvedBy: [model-audit-b4]
-  fault: 'citation: article 36/2 protects only a diplomatic agent, and the step that a first secretary is one (article 1 (d), (e)) is neither cited nor stated.'
+  item: f8d5061680f1d9ea
+  readBy: model-m8
+  readOn: 2027-01-09
 18-029:
   articles:
     vcdr/16: 970020be31e0872e

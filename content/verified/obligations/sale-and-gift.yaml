@@ -95,10 +95,13 @@
 06-125:
   articles:
     6098/228: a3997d43803ca4d9
+    6098/223: 39910182342b417d
     6098/219: 71fca352bda8d9e8
   sheet: 4aa5341b7bf2a06b
   solvedBy: [model-audit-b2]
-  fault: 'citation: the defect surfaces a month after delivery, so the right to rescind depends on the immediate notice of a hidden defect (TBK 223/2); the stem supplies those facts, but neither the basis nor the explanation has the step.'
+  item: 737aa9e411f0bb7f
+  readBy: model-m8
+  readOn: 2027-01-09
 06-126:
   articles:
     6098/235: ddbd994e614066c9

@@ -24,7 +24,7 @@
   readOn: 2027-01-08
 16-026:
   sheet: a08b2218f48a5940
-  solvedBy: [model-audit-b3]
+  solvedBy: [model-audit-b3, model-m8]
   item: 428e25f586720aaf
   readBy: model-audit-b3
   readOn: 2027-01-09

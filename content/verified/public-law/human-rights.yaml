@@ -47,7 +47,7 @@
     echr/34: fe935cd31b1b0041
     echr/1: 8b883fd58383c823
   sheet: 9892b4c1c04d890b
-  solvedBy: [model-audit-b4]
+  solvedBy: [model-audit-b4, model-m8]
   item: f63dfa74f582076b
   readBy: model-audit-b4
   readOn: 2027-01-09
