@@ -1,6 +1,8 @@
 04-019:
   articles:
     2577/45: 39c391f2ed1c34b8
+  amended:
+    2577/45: 2026-07-16
   sheet: 4be39b28caf10ade
   solvedBy: [model-02a]
   item: 1bdc43718af524aa
@@ -11,6 +13,10 @@
     2577/46: 050c54e40dbcb3a4
     2576/7: e4d8ef153e1fc4c6
     2577/45: 39c391f2ed1c34b8
+  amended:
+    2577/46: 2026-07-16
+    2576/7: 2026-07-16
+    2577/45: 2026-07-16
   sheet: 0e300c90caaeef81
   solvedBy: [model-audit-a1]
   item: 421fd473c4d8dd68
@@ -46,6 +52,8 @@
     2577/45: 39c391f2ed1c34b8
     2577/20/A: 3cd0e40a24476b77
     2577/20/B: f54baa6089fc46a5
+  amended:
+    2577/45: 2026-07-16
   item: 4560c139cde7191c
   readBy: model-c1
   readOn: 2027-01-08
@@ -53,6 +61,8 @@
   articles:
     2577/46: 050c54e40dbcb3a4
     2577/48: 45537949506e26b7
+  amended:
+    2577/46: 2026-07-16
   item: d1e61c26de456b17
   readBy: model-02b
   readOn: 2027-01-08
@@ -72,6 +82,8 @@
   articles:
     2577/45: 39c391f2ed1c34b8
     2577/20/B: f54baa6089fc46a5
+  amended:
+    2577/45: 2026-07-16
   item: 36721b09bfd8bf78
   readBy: model-c1
   readOn: 2027-01-08
@@ -83,6 +95,8 @@
     2577/20/A: 3cd0e40a24476b77
     2577/20/B: f54baa6089fc46a5
     2575/25: e27a3272ba9cdf05
+  amended:
+    2577/46: 2026-07-16
   item: a831c390c65e22be
   readBy: model-02b
   readOn: 2027-01-08

@@ -20,6 +20,8 @@
 04-003:
   articles:
     2576/7: e4d8ef153e1fc4c6
+  amended:
+    2576/7: 2026-07-16
   sheet: 5fe38852944c642b
   solvedBy: [model-02a]
   item: 5dca5d461e732d88

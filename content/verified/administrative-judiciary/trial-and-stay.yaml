@@ -31,6 +31,8 @@
   articles:
     2577/28: 4ab24628c1978185
     2577/52: aea1129745de37a7
+  amended:
+    2577/28: 2026-07-02
   sheet: c2a2974759858b7f
   solvedBy: [model-02a]
   item: 79670f9797356f73
@@ -80,6 +82,8 @@
 04-d15:
   articles:
     2577/28: 4ab24628c1978185
+  amended:
+    2577/28: 2026-07-02
   item: 242c365f4e6dcb89
   readBy: model-c1
   readOn: 2027-01-08
@@ -101,6 +105,8 @@
   articles:
     2577/20/A: 3cd0e40a24476b77
     2577/45: 39c391f2ed1c34b8
+  amended:
+    2577/45: 2026-07-16
   item: 1ee6550d1b4ef640
   readBy: model-02b
   readOn: 2027-01-08
@@ -115,6 +121,8 @@
     2577/20/A: 3cd0e40a24476b77
     2577/11: ba517e8874888b78
     2577/45: 39c391f2ed1c34b8
+  amended:
+    2577/45: 2026-07-16
   item: 518c8b3efb60e4e7
   readBy: model-02b
   readOn: 2027-01-08

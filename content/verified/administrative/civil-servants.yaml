@@ -18,6 +18,8 @@
   articles:
     657/56: a0b99d720ee8ee63
     657/126: 76371cb94f3dd4a8
+  amended:
+    657/56: 2026-01-23
   sheet: b0a1ead7b46f721c
   solvedBy: [model-03a]
   item: 98aef340afcdf7cd
@@ -27,6 +29,8 @@
   articles:
     657/127: 188f05f7eccc58ca
     657/128: 8b83956aa1ba5341
+  amended:
+    657/127: 2026-01-23
   sheet: ef2cdb76c28a8779
   solvedBy: [model-03a]
   item: c28aff6006864417
@@ -36,6 +40,8 @@
   articles:
     4483/9: 874fbb6228532e3f
     4483/3: 9d0d7395dbd58ba4
+  amended:
+    4483/3: 2025-05-08
   sheet: f28f38d094015e7e
   solvedBy: [model-03a]
   item: 75c5aabb61bb9d95
@@ -131,18 +137,24 @@
   articles:
     657/54: b28c2b4e171d3061
     657/56: a0b99d720ee8ee63
+  amended:
+    657/56: 2026-01-23
   item: 3f16819b1b4c7280
   readBy: model-03b
   readOn: 2027-01-08
 03-d05:
   articles:
     657/127: 188f05f7eccc58ca
+  amended:
+    657/127: 2026-01-23
   item: 7bc39fa21a7a2dd2
   readBy: model-03b
   readOn: 2027-01-08
 03-d06:
   articles:
     657/127: 188f05f7eccc58ca
+  amended:
+    657/127: 2026-01-23
   item: 2a5e33ce83f7a1ab
   readBy: model-03b
   readOn: 2027-01-08

@@ -22,6 +22,9 @@
   articles:
     2942/14: 4f89a4c8c4bee000
     2942/10: a9077f96b08daa1b
+  amended:
+    2942/14: 2024-12-25
+    2942/10: 2026-02-12
   sheet: d745c4f810783c0e
   solvedBy: [model-03a]
   item: 0ff8b80ec3ee3643
@@ -73,6 +76,9 @@
   articles:
     2942/14: 4f89a4c8c4bee000
     2942/10: a9077f96b08daa1b
+  amended:
+    2942/14: 2024-12-25
+    2942/10: 2026-02-12
   item: dbe494287328a8e2
   readBy: model-03b
   readOn: 2027-01-08
@@ -87,6 +93,8 @@
   articles:
     2942/8: 1c79cbec860ae4bc
     2942/10: a9077f96b08daa1b
+  amended:
+    2942/10: 2026-02-12
   item: a982884db1412050
   readBy: model-03b
   readOn: 2027-01-08
@@ -106,6 +114,9 @@
     2942/10: a9077f96b08daa1b
     2942/14: 4f89a4c8c4bee000
     2942/27: ba9f52b857136345
+  amended:
+    2942/10: 2026-02-12
+    2942/14: 2024-12-25
   item: 4a892a5ce4750e54
   readBy: model-03b
   readOn: 2027-01-08

@@ -2,6 +2,8 @@
   articles:
     1136/135: 1fa8c024907f9d41
     1136/153: 563e7120a6e6b638
+  amended:
+    1136/135: 2025-12-24
   sheet: ab1486d533d044b4
   solvedBy: [model-19a]
   item: 65a25af99518cb56
@@ -11,6 +13,9 @@
   articles:
     1136/136: 1a28e1d9dc42fa5d
     1136/135: 1fa8c024907f9d41
+  amended:
+    1136/136: 2025-12-24
+    1136/135: 2025-12-24
   sheet: 3f5e0c82f169386c
   solvedBy: [model-audit-a6]
   item: e7a58532f186f4d9
@@ -38,6 +43,8 @@
   articles:
     1136/155: 6116d6b0af38c6dc
     1136/153: 563e7120a6e6b638
+  amended:
+    1136/155: 2025-12-24
   sheet: 6b22d686b86bbf30
   solvedBy: [model-audit-a6]
   item: 106e8eec3ed08a05
@@ -108,6 +115,10 @@
     1136/141: ed5a423c9eedb466
     1136/153: 563e7120a6e6b638
     1136/160: f14618c5b93b3887
+  amended:
+    1136/135: 2025-12-24
+    1136/136: 2025-12-24
+    1136/160: 2025-12-24
   item: 561923325b47dad9
   readBy: model-19b
   readOn: 2027-01-08

@@ -12,6 +12,8 @@
   articles:
     5235/35/A: d1c5065ab1f6d9fe
     5235/35: c9b2afdabf84201e
+  amended:
+    5235/35/A: 2024-11-07
   sheet: b31577867b978955
   solvedBy: [model-21a]
   item: 0b59164022692bb1

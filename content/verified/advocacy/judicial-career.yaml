@@ -91,6 +91,10 @@
     2802/13: f45ca273937ed6fe
     2547/Ek 41: 68d8cee5f3dbae08
     2547/Geçici 80: a0ceb4171bf3cf3e
+  amended:
+    2802/9/A: 2025-02-13
+    2802/10: 2026-07-16
+    2547/Ek 41: 2024-11-07
   item: bd446b91fd64a2dd
   readBy: model-c3
   readOn: 2027-01-08

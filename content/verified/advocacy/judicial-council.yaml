@@ -30,6 +30,8 @@
     6087/30: d43ef33186b5c85d
     6087/8: b2eb87ef4daa1dde
     2802/62: 74ae95b869e3a3d0
+  amended:
+    6087/8: 2025-05-08
   sheet: c131808e3e152838
   solvedBy: [model-21a]
   item: 203069906845777c
@@ -63,6 +65,8 @@
     6087/6: 4bc231ff89a1a326
     6087/7: 59b853ee3dc6d428
     6087/29: f475f021476b4208
+  amended:
+    6087/3: 2025-05-08
   item: 5555e9e736d9957d
   readBy: model-21b
   readOn: 2027-01-08
@@ -71,6 +75,8 @@
     6087/8: b2eb87ef4daa1dde
     6087/9: 83445de490cabc6e
     6087/30: d43ef33186b5c85d
+  amended:
+    6087/8: 2025-05-08
   item: 5f557dde7eedb95a
   readBy: model-21b
   readOn: 2027-01-08

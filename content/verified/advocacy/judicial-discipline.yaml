@@ -5,6 +5,8 @@
     2802/65: f528c79eaa9ead55
     2802/66: 0bf8a646b8720075
     2802/67: 88c8103374b3d607
+  amended:
+    2802/63: 2026-07-16
   sheet: e1978b6bd5014ab2
   solvedBy: [model-audit-a6]
   item: 28b31c7d9306e36d
@@ -28,6 +30,8 @@
     2802/68: 61c4381fa890e531
     2802/63: 90696f541802bf3c
     2802/65: f528c79eaa9ead55
+  amended:
+    2802/63: 2026-07-16
   sheet: 0814de089f939af4
   solvedBy: [model-21a]
   item: d0c6bb037d524126
@@ -97,6 +101,8 @@
     2802/68: 61c4381fa890e531
     2802/69: fc418f6c06b959c6
     2802/71: fd93b7be7e3a6f5b
+  amended:
+    2802/63: 2026-07-16
   item: cb9e11bb895458b7
   readBy: model-21b
   readOn: 2027-01-08

@@ -112,6 +112,8 @@
   articles:
     1512/198/A: 3d8b0e6ae2d335e1
     1512/89: 981a1a49acc33736
+  amended:
+    1512/198/A: 2024-11-14
   sheet: 2132e115571cb9ad
   solvedBy: [model-20a]
   item: aa2239f6c5f0bc00

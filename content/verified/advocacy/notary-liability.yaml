@@ -1,6 +1,8 @@
 15-045:
   articles:
     1512/162: c1eeb518e47451ff
+  amended:
+    1512/162: 2025-12-25
   sheet: cdb3254f991bdd16
   solvedBy: [model-e5]
   item: 9ad49c67fa7d6378
@@ -10,6 +12,9 @@
   articles:
     1512/127: 2ff7aef08d336fe5
     1512/126: ac8dcd2a67522445
+  amended:
+    1512/127: 2025-06-04
+    1512/126: 2025-06-04
   sheet: 62fe15de6f299956
   solvedBy: [model-20a]
   item: 4e6b3485001276d2
@@ -18,6 +23,8 @@
 15-047:
   articles:
     1512/127: 2ff7aef08d336fe5
+  amended:
+    1512/127: 2025-06-04
   sheet: a0bd110ab025ad19
   solvedBy: [model-20a]
   item: e5b1e67395a6b422
@@ -49,6 +56,8 @@
     1512/123: 2968f2885669ca71
     1512/126: ac8dcd2a67522445
     1512/130: e2d085fca56ced7f
+  amended:
+    1512/126: 2025-06-04
   sheet: d20a5257be046359
   solvedBy: [model-20a]
   item: 695fb3db36a92d0b
@@ -78,6 +87,8 @@
     1512/153: 215861ede7d0553d
     1512/154: e323713563b91bb3
     1512/156: b5c0db12a3389717
+  amended:
+    1512/162: 2025-12-25
   item: a222368ef9b0889b
   readBy: model-20b
   readOn: 2027-01-08
@@ -90,6 +101,9 @@
     1512/140: 594096d2ffec8309
     1512/141: e8e61f45164fa6ee
     1512/142: f8d9f723432f2e85
+  amended:
+    1512/126: 2025-06-04
+    1512/127: 2025-06-04
   item: e28fd5667b1d2292
   readBy: model-audit-a6
   readOn: 2027-01-09

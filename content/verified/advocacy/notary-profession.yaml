@@ -49,6 +49,8 @@
     1512/38: 0580aa1d521d33b7
     1512/123: 2968f2885669ca71
     1512/126: ac8dcd2a67522445
+  amended:
+    1512/126: 2025-06-04
   sheet: 623c7e05b9bf0a64
   solvedBy: [model-20a]
   item: 3bc9e1f31a25382a
@@ -66,6 +68,8 @@
   articles:
     1512/55: 23c1eef1a4ad0145
     1512/54: 173368beba6694d3
+  amended:
+    1512/55: 2026-07-16
   sheet: af92c9ac3b7e1f1b
   solvedBy: [model-e5]
   item: 42cfee9e9c4f32bb

@@ -2,6 +2,8 @@
   articles:
     5235/21: 7ae6f439beedc7bd
     5235/12: 93587254c6d84fc6
+  amended:
+    5235/12: 2025-12-24
   sheet: e65644671e374338
   solvedBy: [model-e5]
   item: 5d86a53b87b705c9

@@ -46,6 +46,8 @@
     6100/108: 1eb58f1b5c862d47
     6100/112: dbccfca280426eca
     6100/113: 68ecd1cbea8074de
+  amended:
+    6100/109: 2026-07-16
   sheet: 61706badbf5445d7
   solvedBy: [model-audit-a4]
   item: 92c0e2ba1669e430
@@ -111,6 +113,8 @@
   articles:
     6100/109: 4fa1dc7661b84b57
     6100/141: 87d2c97bea84103e
+  amended:
+    6100/109: 2026-07-16
   item: a8a120db992066a3
   readBy: model-11b
   readOn: 2027-01-08
@@ -128,6 +132,9 @@
     6100/109: 4fa1dc7661b84b57
     6100/107: 3dee62460988fd21
     6100/141: 87d2c97bea84103e
+  amended:
+    6100/109: 2026-07-16
+    6100/107: 2026-07-16
   item: 620796336a16e032
   readBy: model-ch1
   readOn: 2027-01-09

@@ -108,6 +108,8 @@
 08-d31:
   articles:
     6100/346: 29468d8433dce3e8
+  amended:
+    6100/346: 2024-03-02
   item: 6654ac9b408a03d5
   readBy: model-audit-a4
   readOn: 2027-01-09

@@ -41,6 +41,8 @@
     6100/335: 4d8ee44e0ac45d95
     6100/337: 2a22b81e9c68fc74
     6100/339: 8b7a43db42f8ae69
+  amended:
+    6100/337: 2024-03-02
   sheet: b8763fcf43d4397b
   solvedBy: [model-11a]
   item: 0b57a57869028caa
@@ -90,6 +92,8 @@
 08-d05:
   articles:
     6100/337: 2a22b81e9c68fc74
+  amended:
+    6100/337: 2024-03-02
   item: b5eb8c200c927839
   readBy: model-11b
   readOn: 2027-01-08
@@ -117,6 +121,8 @@
 08-q36:
   articles:
     6100/326: 7fb6b10160080ef3
+  amended:
+    6100/326: 2024-12-25
   item: de3e4e6b15eb2a80
   readBy: model-ch1
   readOn: 2027-01-09

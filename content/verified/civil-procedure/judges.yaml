@@ -64,6 +64,8 @@
   articles:
     6100/43: cc312f35f5703d97
     6100/41: 33f32685291041ef
+  amended:
+    6100/43: 2024-03-02
   item: 925e390c16a7be6c
   readBy: model-11b
   readOn: 2027-01-08

@@ -13,6 +13,8 @@
   articles:
     6325/18/B: 6ab5f05d2e152b78
     6325/18: b34b910a491f49bf
+  amended:
+    6325/18/B: 2024-11-07
   sheet: 7b5c7e9124b4c635
   solvedBy: [model-12a]
   item: 8a514fe18a562197
@@ -62,6 +64,8 @@
 08-d34:
   articles:
     6325/18/A: bbd957a53d91034d
+  amended:
+    6325/18/A: 2024-11-07
   item: 872eafcea2d4ffc7
   readBy: model-12b
   readOn: 2027-01-08
@@ -83,6 +87,9 @@
     6325/18/A: bbd957a53d91034d
     6325/18/B: 6ab5f05d2e152b78
     6502/73/A: b7d32a5e2e1cd46b
+  amended:
+    6325/18/A: 2024-11-07
+    6325/18/B: 2024-11-07
   item: b5d7982c4eda2510
   readBy: model-c2
   readOn: 2027-01-08
@@ -104,6 +111,9 @@
     6325/18/A: bbd957a53d91034d
     7036/3: a9367f047181768c
     6502/73/A: b7d32a5e2e1cd46b
+  amended:
+    6325/18/A: 2024-11-07
+    7036/3: 2025-06-03
   item: 54bfed6c21f9bf85
   readBy: model-ch1
   readOn: 2027-01-09
@@ -111,6 +121,9 @@
   articles:
     6325/17/B: 2314605a155c95d0
     6325/18/B: 6ab5f05d2e152b78
+  amended:
+    6325/17/B: 2024-11-07
+    6325/18/B: 2024-11-07
   item: 6b06b151357b331c
   readBy: model-ch1
   readOn: 2027-01-09

@@ -96,6 +96,8 @@
   articles:
     6100/397: ce7e4f2e4acebe82
     6325/18/A: bbd957a53d91034d
+  amended:
+    6325/18/A: 2024-11-07
   item: 721cc01fc89747aa
   readBy: model-audit-a4
   readOn: 2027-01-09

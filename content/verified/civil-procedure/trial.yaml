@@ -36,6 +36,9 @@
   articles:
     6100/168: 076252d842ff4c7a
     6100/166: 20280607ce78d007
+  amended:
+    6100/168: 2026-07-16
+    6100/166: 2026-07-16
   sheet: 5539d201a8680541
   solvedBy: [model-audit-a4]
   item: 19dff956e10fd65d
@@ -135,6 +138,8 @@
 08-d18:
   articles:
     6100/147: e69dddcb7e4c03d6
+  amended:
+    6100/147: 2026-07-16
   item: 1bbcbcf1a869fa1d
   readBy: model-12b
   readOn: 2027-01-08
@@ -159,6 +164,8 @@
 08-q32:
   articles:
     6100/147: e69dddcb7e4c03d6
+  amended:
+    6100/147: 2026-07-16
   item: 307777a5c46891e6
   readBy: model-ch1
   readOn: 2027-01-09

@@ -27,6 +27,8 @@
 05-029:
   articles:
     4721/166: b7dce3e6de040197
+  amended:
+    4721/166: 2024-11-14
   sheet: 85f414ba10c7a825
   solvedBy: [model-04a]
   item: 0f4eb64c135e707f
@@ -66,6 +68,8 @@
     4721/174: 41666405fef442dd
     4721/175: d03d2f0ab84b0185
     6100/26: 2e91460e2ee15bb0
+  amended:
+    4721/175: 2026-06-04
   sheet: a3219d59fdb215ab
   solvedBy: [model-04a]
   item: a31d841c273171ab
@@ -155,12 +159,16 @@
 05-d15:
   articles:
     4721/166: b7dce3e6de040197
+  amended:
+    4721/166: 2024-11-14
   item: 2f5664926937a349
   readBy: model-04b
   readOn: 2027-01-08
 05-d16:
   articles:
     4721/166: b7dce3e6de040197
+  amended:
+    4721/166: 2024-11-14
   item: 080218ef8aa2c719
   readBy: model-04b
   readOn: 2027-01-08
@@ -180,6 +188,8 @@
 05-q11:
   articles:
     4721/166: b7dce3e6de040197
+  amended:
+    4721/166: 2024-11-14
   item: abd01d27c09c8893
   readBy: model-04b
   readOn: 2027-01-08
@@ -195,6 +205,8 @@
 05-q40:
   articles:
     4721/166: b7dce3e6de040197
+  amended:
+    4721/166: 2024-11-14
   item: 646bbe06acd06d6c
   readBy: model-ch1
   readOn: 2027-01-09

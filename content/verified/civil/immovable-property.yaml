@@ -91,6 +91,9 @@
   articles:
     4721/733: a38e9dcd216b2a4a
     4721/Geçici 1: 22adfe0008b162c7
+  amended:
+    4721/733: 2025-12-24
+    4721/Geçici 1: 2026-07-16
   item: 399c3770afaa1756
   readBy: model-06b
   readOn: 2027-01-08
@@ -106,6 +109,10 @@
     4721/733: a38e9dcd216b2a4a
     4721/734: 573e1251d1c67148
     4721/Geçici 1: 22adfe0008b162c7
+  amended:
+    4721/733: 2025-12-24
+    4721/734: 2026-07-16
+    4721/Geçici 1: 2026-07-16
   item: 670785ea3cbf3fa9
   readBy: model-06b
   readOn: 2027-01-08
@@ -123,6 +130,9 @@
   articles:
     4721/733: a38e9dcd216b2a4a
     4721/Geçici 1: 22adfe0008b162c7
+  amended:
+    4721/733: 2025-12-24
+    4721/Geçici 1: 2026-07-16
   item: 540f664f43a835b9
   readBy: model-ch1
   readOn: 2027-01-09

@@ -11,6 +11,8 @@
     4721/4: c7557f8665bbb0a6
     4721/27: 65eb71c2cc2da437
     4721/1: 401c6a89c69bd739
+  amended:
+    4721/27: 2025-12-25
   sheet: 53fc9373858df9c8
   solvedBy: [model-04a]
   item: 71a701fce1736e6a

@@ -22,6 +22,8 @@
   articles:
     4721/699: d0fa0fa1196af351
     2004/114: 3f05d59c9a493b48
+  amended:
+    2004/114: 2026-07-16
   sheet: dfc10ee08e999bb8
   solvedBy: [model-c1]
   item: cd09af92ffff71ff
@@ -83,6 +85,8 @@
   articles:
     634/33: 8bbac6cc74caef09
     6325/18/B: 6ab5f05d2e152b78
+  amended:
+    6325/18/B: 2024-11-07
   item: ab1eafc65d06dacb
   readBy: model-c1
   readOn: 2027-01-08
@@ -109,6 +113,8 @@
   articles:
     634/70: caafd0a1629b682e
     634/28: d72f082f168c01fa
+  amended:
+    634/70: 2026-05-07
   item: aa4afa08f708b22f
   readBy: model-ch1
   readOn: 2027-01-09

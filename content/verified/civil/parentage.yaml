@@ -14,6 +14,9 @@
   articles:
     4721/286: 0edc790c5bdb0b37
     4721/289: 95335cb1043a4b1d
+  amended:
+    4721/286: 2024-11-07
+    4721/289: 2024-11-07
   sheet: 3db6aebb39fceeb8
   solvedBy: [model-05a]
   item: b84cf1e02f8d721a
@@ -82,6 +85,8 @@
 05-d21:
   articles:
     4721/289: 95335cb1043a4b1d
+  amended:
+    4721/289: 2024-11-07
   item: 7c050657170e0b29
   readBy: model-05b
   readOn: 2027-01-08
@@ -89,6 +94,9 @@
   articles:
     4721/289: 95335cb1043a4b1d
     4721/291: 11b6eff8aad4b4de
+  amended:
+    4721/289: 2024-11-07
+    4721/291: 2024-11-07
   item: b4e0a972915964e7
   readBy: model-05b
   readOn: 2027-01-08
@@ -112,6 +120,10 @@
     4721/289: 95335cb1043a4b1d
     4721/290: c8bb157e1e42a219
     4721/291: 11b6eff8aad4b4de
+  amended:
+    4721/286: 2024-11-07
+    4721/289: 2024-11-07
+    4721/291: 2024-11-07
   item: 79a5b5f6bcf51693
   readBy: model-05b
   readOn: 2027-01-08
@@ -132,12 +144,17 @@
   articles:
     4721/286: 0edc790c5bdb0b37
     4721/289: 95335cb1043a4b1d
+  amended:
+    4721/286: 2024-11-07
+    4721/289: 2024-11-07
   item: 54fdf0072282caee
   readBy: model-ch1
   readOn: 2027-01-09
 05-q42:
   articles:
     4721/314: d6fb14edb83179a4
+  amended:
+    4721/314: 2024-11-07
   item: e8a03283f1040410
   readBy: model-ch1
   readOn: 2027-01-09

@@ -42,6 +42,8 @@
 05-d04:
   articles:
     4721/27: 65eb71c2cc2da437
+  amended:
+    4721/27: 2025-12-25
   item: e883d23c21c5a9cf
   readBy: model-04b
   readOn: 2027-01-08
@@ -56,12 +58,16 @@
   articles:
     4721/26: 7341f385e9470777
     4721/27: 65eb71c2cc2da437
+  amended:
+    4721/27: 2025-12-25
   item: a304b60160441dbf
   readBy: model-04b
   readOn: 2027-01-08
 05-q39:
   articles:
     4721/27: 65eb71c2cc2da437
+  amended:
+    4721/27: 2025-12-25
   item: 22dbb211ffe90719
   readBy: model-ch1
   readOn: 2027-01-09

@@ -118,6 +118,8 @@
     6102/799: 6c1479807f6f82a5
     6102/800: 4ce8e1b46cd4ffae
     5941/Geçici 3: a0fbfbed3c383b36
+  amended:
+    5941/Geçici 3: 2025-12-04
   item: 6c60bf62052907cc
   readBy: model-10b
   readOn: 2027-01-08

@@ -148,12 +148,16 @@
 07-q31:
   articles:
     6102/366: abfb488ab1660a82
+  amended:
+    6102/366: 2024-05-23
   item: 4acc876071ba6525
   readBy: model-ch1
   readOn: 2027-01-09
 07-q32:
   articles:
     6102/375: 0b8a449109959fbf
+  amended:
+    6102/375: 2024-05-23
   item: 9c6090c69e16190d
   readBy: model-ch1
   readOn: 2027-01-09

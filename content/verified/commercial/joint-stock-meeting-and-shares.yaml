@@ -2,6 +2,8 @@
   articles:
     6102/375: 0b8a449109959fbf
     6102/408: bcc7b6859a3c2f3d
+  amended:
+    6102/375: 2024-05-23
   sheet: 1f89b012627e6344
   solvedBy: [model-10a]
   item: 7efb6b18c7f9bfc6

@@ -29,6 +29,8 @@
 07-055:
   articles:
     6102/621: c46a844f9a59156c
+  amended:
+    6102/621: 2025-12-25
   sheet: ea7b05a8fef70761
   solvedBy: [model-10b]
   item: 9d6a58c8540e8245
@@ -117,6 +119,8 @@
     6102/620: af75855bbba37e78
     6102/621: c46a844f9a59156c
     6102/623: 75384bdeff6b98b5
+  amended:
+    6102/621: 2025-12-25
   item: e2a6b633a0077043
   readBy: model-10b
   readOn: 2027-01-08
@@ -124,6 +128,9 @@
   articles:
     6102/616: 484835cfd7921f28
     6102/621: c46a844f9a59156c
+  amended:
+    6102/616: 2025-12-25
+    6102/621: 2025-12-25
   item: 147618866c557d92
   readBy: model-ch1
   readOn: 2027-01-09

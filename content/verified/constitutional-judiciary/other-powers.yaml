@@ -55,6 +55,8 @@
     2709/105: 7b5e3f5697323a48
     6216/57: bab7f1fb815ddf8f
     6216/58: 7c825053f609601d
+  amended:
+    6216/57: 2025-06-18
   item: 6208fb65a7721fba
   readBy: model-c1
   readOn: 2027-01-08

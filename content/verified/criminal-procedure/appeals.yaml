@@ -1,6 +1,8 @@
 11-036:
   articles:
     5271/268: 0e8cdddb434791e4
+  amended:
+    5271/268: 2024-03-02
   sheet: 50693bc3ec01d264
   solvedBy: [model-16a]
   item: bad902af727e83bb
@@ -9,6 +11,8 @@
 11-037:
   articles:
     5271/308: ad1eb6f195f30980
+  amended:
+    5271/308: 2026-07-16
   sheet: 5826e70f5740bc00
   solvedBy: [model-16b]
   item: f9c1f0e84382b1d9
@@ -82,6 +86,8 @@
   articles:
     5271/268: 0e8cdddb434791e4
     5271/35: 1f8d385e50817c74
+  amended:
+    5271/268: 2024-03-02
   item: 0e1a709dd9f99a51
   readBy: model-16b
   readOn: 2027-01-08
@@ -89,6 +95,9 @@
   articles:
     5271/273: 9c8f86a911e8b687
     5271/275: 5bb20f53b5ab915e
+  amended:
+    5271/273: 2024-03-02
+    5271/275: 2024-03-02
   item: 9b16910c80672245
   readBy: model-16b
   readOn: 2027-01-08
@@ -97,12 +106,17 @@
     5271/291: 9e59b7c97eeee557
     5271/294: 5f4a0b45796db6f5
     5271/298: d4dc6188b078f0e9
+  amended:
+    5271/291: 2024-03-02
+    5271/294: 2024-03-02
   item: 679fec337c74db79
   readBy: model-16b
   readOn: 2027-01-08
 11-d32:
   articles:
     5271/308: ad1eb6f195f30980
+  amended:
+    5271/308: 2026-07-16
   item: 0494dd4d3faccfa3
   readBy: model-16b
   readOn: 2027-01-08
@@ -113,6 +127,10 @@
     5271/280: e9c5b0590e63a4cd
     5271/283: 48d41923026c0969
     5271/284: 029347d97dda453e
+  amended:
+    5271/272: 2024-03-02
+    5271/273: 2024-03-02
+    5271/280: 2025-12-24
   item: f733a8018e082ce9
   readBy: model-16b
   readOn: 2027-01-08

@@ -11,6 +11,8 @@
   articles:
     5271/102: fc944fbea4b155b9
     5235/12: 93587254c6d84fc6
+  amended:
+    5235/12: 2025-12-24
   sheet: 11a9c96461678706
   solvedBy: [model-16a]
   item: 8dfa238762111963
@@ -41,6 +43,9 @@
   articles:
     5271/142: c6857318cfd8867f
     5271/141: 93fea056efc52f07
+  amended:
+    5271/142: 2024-03-02
+    5271/141: 2024-03-02
   sheet: 6a612a76fc5b8cf5
   solvedBy: [model-16a]
   item: e30e823ecc3439b8
@@ -128,6 +133,9 @@
   articles:
     5271/142: c6857318cfd8867f
     5271/141: 93fea056efc52f07
+  amended:
+    5271/142: 2024-03-02
+    5271/141: 2024-03-02
   item: e3f0abdc665d3804
   readBy: model-d1
   readOn: 2027-01-08

@@ -37,6 +37,8 @@
   articles:
     5271/234: 7bcf8cb74279b8d5
     5237/86: 2b09ca0c03ca89dd
+  amended:
+    5237/86: 2025-06-04
   sheet: 9fc6aca990683b4e
   solvedBy: [model-15a]
   item: df6f25e38b58bca5

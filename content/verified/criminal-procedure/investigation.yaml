@@ -3,6 +3,8 @@
     5271/158: 3f0a29dd677849df
     5271/172: 8f64f396c677b780
     5271/173: 4594cfa43b95d6bd
+  amended:
+    5271/173: 2024-03-02
   sheet: 6f1e4360e5833d99
   solvedBy: [model-16a]
   item: 3340bde5afb5f492
@@ -36,6 +38,8 @@
   articles:
     5271/174: 7c80f868a963548a
     5271/170: e88bbdb10097b9de
+  amended:
+    5271/174: 2026-08-08
   sheet: b0db1942ce415bd0
   solvedBy: [model-16a]
   item: beddb1d074057a7a
@@ -76,12 +80,16 @@
 11-d19:
   articles:
     5271/173: 4594cfa43b95d6bd
+  amended:
+    5271/173: 2024-03-02
   item: 0aaed6ed6c1fc483
   readBy: model-audit-a5
   readOn: 2027-01-09
 11-d20:
   articles:
     5271/174: 7c80f868a963548a
+  amended:
+    5271/174: 2026-08-08
   item: 207a156f33bdcc57
   readBy: model-16b
   readOn: 2027-01-08
@@ -103,6 +111,8 @@
     5271/172: 8f64f396c677b780
     5271/173: 4594cfa43b95d6bd
     5271/171: a1ca0f020d63711c
+  amended:
+    5271/173: 2024-03-02
   item: a44d39a762a7836e
   readBy: model-16b
   readOn: 2027-01-08
@@ -110,6 +120,8 @@
   articles:
     5271/174: 7c80f868a963548a
     5271/170: e88bbdb10097b9de
+  amended:
+    5271/174: 2026-08-08
   item: dde3dacc9bc95f62
   readBy: model-16b
   readOn: 2027-01-08

@@ -19,6 +19,9 @@
     5271/226: d29e46dff45f70ae
     5271/225: 2550aff0af04cd81
     5271/174: 7c80f868a963548a
+  amended:
+    5271/226: 2026-03-26
+    5271/174: 2026-08-08
   sheet: b72233459315c9db
   solvedBy: [model-e4]
   item: 05fab8171aa0797a
@@ -27,6 +30,8 @@
 11-031:
   articles:
     5271/231: 696e4e097db69819
+  amended:
+    5271/231: 2026-07-16
   sheet: a167e080329b9558
   solvedBy: [model-16a]
   item: 5cc2b22b8af32de9
@@ -99,6 +104,9 @@
   articles:
     5271/231: 696e4e097db69819
     5395/23: e99007ba49eee6c5
+  amended:
+    5271/231: 2026-07-16
+    5395/23: 2026-08-08
   item: 539a929e8102f441
   readBy: model-16b
   readOn: 2027-01-08
@@ -112,6 +120,9 @@
   articles:
     5271/231: 696e4e097db69819
     5395/23: e99007ba49eee6c5
+  amended:
+    5271/231: 2026-07-16
+    5395/23: 2026-08-08
   item: 63ca8a7f67a14361
   readBy: model-c2
   readOn: 2027-01-08

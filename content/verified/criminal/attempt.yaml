@@ -1,6 +1,8 @@
 10-017:
   articles:
     5237/35: 1ff56df5688a62fa
+  amended:
+    5237/35: 2025-06-04
   sheet: 59695cbb4b5cbcba
   solvedBy: [model-14a]
   item: 445fb4bd568eb5f3
@@ -11,6 +13,9 @@
     5237/36: 95a68e9abecbd67b
     5237/86: 2b09ca0c03ca89dd
     5237/87: 7fba589356269e78
+  amended:
+    5237/86: 2025-06-04
+    5237/87: 2025-06-04
   sheet: fa25ad48c14faf4b
   solvedBy: [model-14a]
   item: ab38b44ebb57135f
@@ -21,6 +26,8 @@
     5237/36: 95a68e9abecbd67b
     5237/35: 1ff56df5688a62fa
     5237/168: 6ff6f7956468cb75
+  amended:
+    5237/35: 2025-06-04
   sheet: 1cd594e3b6f01a64
   solvedBy: [model-audit-a5]
   item: 039b0f9de0434a08
@@ -30,6 +37,8 @@
   articles:
     5237/35: 1ff56df5688a62fa
     5237/82: b14c3272cfff2513
+  amended:
+    5237/35: 2025-06-04
   sheet: c9814b81c6471d77
   solvedBy: [model-14a]
   item: e0270a5bbfcf735c
@@ -69,6 +78,8 @@
   articles:
     5237/35: 1ff56df5688a62fa
     5237/66: 8dbb78950f1b5611
+  amended:
+    5237/35: 2025-06-04
   item: 832e1323a3d20da1
   readBy: model-14b
   readOn: 2027-01-08
@@ -77,6 +88,8 @@
     5237/36: 95a68e9abecbd67b
     5237/35: 1ff56df5688a62fa
     5237/41: 3add239afb9527ef
+  amended:
+    5237/35: 2025-06-04
   item: 2b06e664779fd84a
   readBy: model-14b
   readOn: 2027-01-08

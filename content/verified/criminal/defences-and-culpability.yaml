@@ -3,6 +3,9 @@
     5237/31: 30b388bd1e16d6a0
     5395/11: b4106aef21d56be5
     5395/7: f1c117a83ca01a5d
+  amended:
+    5237/31: 2026-08-08
+    5395/11: 2026-08-08
   sheet: 2a859fa83bf4bff5
   solvedBy: [model-e4]
   item: 4ecc54dee613f0d5
@@ -52,6 +55,8 @@
 10-015:
   articles:
     5237/32: 356dd6faa24b2dff
+  amended:
+    5237/32: 2025-12-24
   sheet: f2cf74e4b39d4381
   solvedBy: [model-14a]
   item: 9c4c99accaf74139
@@ -135,6 +140,8 @@
 10-q06:
   articles:
     5237/31: 30b388bd1e16d6a0
+  amended:
+    5237/31: 2026-08-08
   item: 52d01d116676ae0b
   readBy: model-14b
   readOn: 2027-01-08

@@ -36,6 +36,9 @@
     5237/22: 60a3ba639e3efe5a
     5237/87: 7fba589356269e78
     5237/86: 2b09ca0c03ca89dd
+  amended:
+    5237/87: 2025-06-04
+    5237/86: 2025-06-04
   sheet: 276a82147ff737a4
   solvedBy: [model-14a]
   item: 01d8e2fafa6eaf31
@@ -46,6 +49,8 @@
     5237/88: 1d1ebf5e5096d3e3
     5237/83: 27765aeab1220d0b
     5237/86: 2b09ca0c03ca89dd
+  amended:
+    5237/86: 2025-06-04
   sheet: 429bb8bfa231b075
   solvedBy: [model-14a]
   item: 338003c57ca8d991

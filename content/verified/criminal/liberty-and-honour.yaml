@@ -5,6 +5,9 @@
     5237/96: 170c83deacf2b0aa
     5237/86: 2b09ca0c03ca89dd
     5237/94: 20af0d0960adc0f1
+  amended:
+    5237/106: 2025-06-04
+    5237/86: 2025-06-04
   sheet: ca9c1638a3907e4f
   solvedBy: [model-15a]
   item: b6eae2cbe4459dfe

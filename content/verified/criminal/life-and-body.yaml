@@ -13,6 +13,9 @@
     5237/86: 2b09ca0c03ca89dd
     5237/21: e037906b62604afd
     5237/22: 60a3ba639e3efe5a
+  amended:
+    5237/87: 2025-06-04
+    5237/86: 2025-06-04
   sheet: 3937d56dc784ef88
   solvedBy: [model-15a]
   item: 366de3c31d299290

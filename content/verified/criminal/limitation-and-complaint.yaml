@@ -10,6 +10,8 @@
 10-037:
   articles:
     5237/73: 80b01efd5d83168a
+  amended:
+    5237/73: 2024-11-07
   sheet: eb61377783c39cbd
   solvedBy: [model-audit-a5]
   item: 1a92885e06d855b7
@@ -59,12 +61,16 @@
 10-d04:
   articles:
     5237/73: 80b01efd5d83168a
+  amended:
+    5237/73: 2024-11-07
   item: 9a23b08846c0d9f8
   readBy: model-audit-a5
   readOn: 2027-01-09
 10-d05:
   articles:
     5237/73: 80b01efd5d83168a
+  amended:
+    5237/73: 2024-11-07
   item: 6ac7d61c6ac7d729
   readBy: model-audit-a5
   readOn: 2027-01-09
@@ -100,6 +106,8 @@
 10-d10:
   articles:
     5237/75: d9f1208192333854
+  amended:
+    5237/75: 2025-12-24
   item: fc89771bd12369db
   readBy: model-15b
   readOn: 2027-01-08
@@ -114,6 +122,8 @@
   articles:
     5237/73: 80b01efd5d83168a
     5237/74: 4ca8900327fc9121
+  amended:
+    5237/73: 2024-11-07
   item: f4db831e6cd1e7c2
   readBy: model-15b
   readOn: 2027-01-08

@@ -4,6 +4,8 @@
     5237/116: 2f59028ab3a5ad0e
     5237/151: 6bb43a2f3e653db8
     5271/253: d48f3d241f00f1e3
+  amended:
+    5271/253: 2026-08-08
   sheet: 766eac8b36319a67
   solvedBy: [model-15a]
   item: cb3db5523b3d4dc8
@@ -44,6 +46,8 @@
 10-051:
   articles:
     5237/155: 28bfe7073bcf8257
+  amended:
+    5237/155: 2025-12-24
   sheet: 5ee7b7213be7578a
   solvedBy: [model-15a]
   item: 9735dcd75a71df01

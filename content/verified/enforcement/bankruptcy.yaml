@@ -38,6 +38,9 @@
   articles:
     2004/182: e8f798434f3f9b11
     2004/254: e5c5749e0e8d68b9
+  amended:
+    2004/182: 2024-03-02
+    2004/254: 2024-03-02
   sheet: d22619f3f63e10a7
   solvedBy: [model-13a]
   item: ff6c0edb77d52df9

@@ -2,6 +2,8 @@
   articles:
     2004/287: 8c66d2559ad5b867
     2004/289: f1d47bf59e7b230f
+  amended:
+    2004/287: 2026-06-25
   sheet: aedd1923094cb1c8
   solvedBy: [model-audit-a3]
   item: 65a71f953a38adee
@@ -61,6 +63,8 @@
 09-d42:
   articles:
     2004/287: 8c66d2559ad5b867
+  amended:
+    2004/287: 2026-06-25
   item: 9d1329505200b09e
   readBy: model-13b
   readOn: 2027-01-08
@@ -107,6 +111,8 @@
 09-q24:
   articles:
     2004/297: 85590b4a3d7f93fb
+  amended:
+    2004/297: 2024-04-04
   item: 4282d581e3edbb9d
   readBy: model-ch1
   readOn: 2027-01-09

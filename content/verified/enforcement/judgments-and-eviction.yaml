@@ -104,6 +104,8 @@
     2004/269/c: e4c7f739803c8b27
     6098/315: 9d8c4a6b90fde5bd
     6325/18/B: 6ab5f05d2e152b78
+  amended:
+    6325/18/B: 2024-11-07
   item: ee6c0f7ba84fb4f1
   readBy: model-13b
   readOn: 2027-01-08

@@ -14,6 +14,8 @@
     2004/279: 403d0a7f263e90cc
     2004/278: 36dbcb9ddff3ae4c
     2004/280: ae21d18c86ae62b4
+  amended:
+    2004/278: 2025-12-24
   sheet: 27763a345d4122f9
   solvedBy: [model-13a]
   item: 8aa89b2e72e95d2e
@@ -99,6 +101,8 @@
 09-q23:
   articles:
     2004/278: 36dbcb9ddff3ae4c
+  amended:
+    2004/278: 2025-12-24
   item: 908032f731229272
   readBy: model-ch1
   readOn: 2027-01-09

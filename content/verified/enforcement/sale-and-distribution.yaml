@@ -19,6 +19,8 @@
 09-023:
   articles:
     2004/134: 1bc4d47e2b309c4f
+  amended:
+    2004/134: 2025-12-24
   sheet: e7a3b9d9610925fb
   solvedBy: [model-13a]
   item: 49e9396fb4c3951f
@@ -67,6 +69,8 @@
 09-d26:
   articles:
     2004/134: 1bc4d47e2b309c4f
+  amended:
+    2004/134: 2025-12-24
   item: 32cdc3d289456ac0
   readBy: model-13b
   readOn: 2027-01-08
@@ -79,6 +83,8 @@
 09-q09:
   articles:
     2004/134: 1bc4d47e2b309c4f
+  amended:
+    2004/134: 2025-12-24
   item: 35c3b2b0336ee22c
   readBy: model-13b
   readOn: 2027-01-08
@@ -109,6 +115,8 @@
 09-q22:
   articles:
     2004/134: 1bc4d47e2b309c4f
+  amended:
+    2004/134: 2025-12-24
   item: fbe1c6df8c304584
   readBy: model-ch1
   readOn: 2027-01-09

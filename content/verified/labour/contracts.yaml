@@ -80,6 +80,8 @@
 12-q20:
   articles:
     4857/109: 941f1a0f7cc8419f
+  amended:
+    4857/109: 2025-07-20
   item: 9ecff206257112a8
   readBy: model-ch1
   readOn: 2027-01-09

@@ -17,6 +17,8 @@
 12-013:
   articles:
     4857/74: 5e7e71774ef40ee2
+  amended:
+    4857/74: 2026-04-22
   sheet: 413a0ab95aa212c8
   solvedBy: [model-17a]
   item: 3eaddd5a299f2c76
@@ -25,6 +27,8 @@
 12-014:
   articles:
     4857/Ek 2: 9996f2515a191822
+  amended:
+    4857/Ek 2: 2026-04-22
   sheet: 46f14a49f904819b
   solvedBy: [model-17a]
   item: 3526b76ba16a96a1
@@ -97,6 +101,8 @@
 12-d10:
   articles:
     4857/74: 5e7e71774ef40ee2
+  amended:
+    4857/74: 2026-04-22
   item: a5f2c45d00442c03
   readBy: model-17b
   readOn: 2027-01-08
@@ -125,6 +131,9 @@
   articles:
     4857/74: 5e7e71774ef40ee2
     5510/18: 7b7f9a438d1a0400
+  amended:
+    4857/74: 2026-04-22
+    5510/18: 2026-04-22
   item: 5f3be2ef8af05faf
   readBy: model-ch1
   readOn: 2027-01-09
@@ -132,12 +141,17 @@
   articles:
     4857/Ek 2: 9996f2515a191822
     4857/74: 5e7e71774ef40ee2
+  amended:
+    4857/Ek 2: 2026-04-22
+    4857/74: 2026-04-22
   item: 6a28efd6a96832f0
   readBy: model-ch1
   readOn: 2027-01-09
 12-q19:
   articles:
     4857/46: ace3efcf600af8e4
+  amended:
+    4857/46: 2025-07-10
   item: e510cb45b8cc7623
   readBy: model-ch1
   readOn: 2027-01-09

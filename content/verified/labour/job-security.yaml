@@ -11,6 +11,8 @@
     4857/20: a663f0c08c142267
     6100/92: f1eafc8ec71a2a90
     7036/3: a9367f047181768c
+  amended:
+    7036/3: 2025-06-03
   sheet: 32f20f4a79f6c4d8
   solvedBy: [model-17a]
   item: 037198b757a334d3

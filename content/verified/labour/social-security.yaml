@@ -20,6 +20,8 @@
     5510/21: 956e7c529ff76d5e
     5510/13: 2fc3a969eab2bcd1
     5510/18: 7b7f9a438d1a0400
+  amended:
+    5510/18: 2026-04-22
   sheet: 6baa5a12fd4913ff
   solvedBy: [model-e4]
   item: d2bc3b89a96edb57
@@ -135,6 +137,8 @@
     5510/13: 2fc3a969eab2bcd1
     5510/18: 7b7f9a438d1a0400
     5510/19: 67fc10c7973da2ce
+  amended:
+    5510/18: 2026-04-22
   item: 56cdb55588d6f769
   readBy: model-c3
   readOn: 2027-01-08

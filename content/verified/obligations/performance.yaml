@@ -109,6 +109,8 @@
 06-q32:
   articles:
     3095/1: f69f9c26f3cbe0f1
+  amended:
+    3095/1: 2026-07-16
   item: 87736c0b9ef661ab
   readBy: model-ch1
   readOn: 2027-01-09

@@ -180,6 +180,8 @@
     6098/242: 2dcea8d6671f3a5f
     6098/241: 5b66e0181ba033bd
     4721/733: a38e9dcd216b2a4a
+  amended:
+    4721/733: 2025-12-24
   item: 30b009d643f8410f
   readBy: model-c2
   readOn: 2027-01-08

@@ -9,6 +9,8 @@
 06-016:
   articles:
     6098/55: 5fde8f053ab2233f
+  amended:
+    6098/55: 2026-07-16
   sheet: 63f6ded3a10e2142
   solvedBy: [model-07a]
   item: 274123fb023903d6
@@ -122,6 +124,8 @@
     6098/54: 821926528e775f5c
     6098/55: 5fde8f053ab2233f
     6098/56: 10b0d5ab332b83f3
+  amended:
+    6098/55: 2026-07-16
   item: c10532cb5144c584
   readBy: model-audit-a2
   readOn: 2027-01-09

@@ -124,6 +124,8 @@
 19-q09:
   articles:
     5718/27: ef1b65e05533b28a
+  amended:
+    5718/27: 2025-06-04
   item: ef2ec55c426ec2ed
   readBy: model-ch1
   readOn: 2027-01-09

@@ -78,6 +78,8 @@
 19-d02:
   articles:
     6458/53: 9198043f2585e618
+  amended:
+    6458/53: 2024-11-21
   item: 914129afbe6a6d64
   readBy: model-19b
   readOn: 2027-01-08

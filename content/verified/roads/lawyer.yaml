@@ -2,6 +2,8 @@ lawyer-01:
   articles:
     2547/Ek 41: 68d8cee5f3dbae08
     2547/Geçici 80: a0ceb4171bf3cf3e
+  amended:
+    2547/Ek 41: 2024-11-07
   item: cfb511a2079c08f7
   readBy: model-c3
   readOn: 2027-01-08
@@ -10,6 +12,8 @@ lawyer-02:
     1136/16: 5da4eab841276be0
     1136/3: 5e7fc01ae41a7923
     1136/5: c46f702d951ee1b7
+  amended:
+    1136/16: 2024-11-14
   item: b2e8040909ba357b
   readBy: model-20b
   readOn: 2027-01-08

@@ -2,6 +2,8 @@ notary-01:
   articles:
     2547/Ek 41: 68d8cee5f3dbae08
     2547/Geçici 80: a0ceb4171bf3cf3e
+  amended:
+    2547/Ek 41: 2024-11-07
   item: 8cb11a1b8d7ca2a3
   readBy: model-c3
   readOn: 2027-01-08

@@ -45,6 +45,8 @@
   articles:
     213/107/A: b32af74223d3c176
     2577/7: 9e0151d649d9c94f
+  amended:
+    213/107/A: 2026-06-24
   sheet: ab28d5124a62d581
   solvedBy: [model-18a]
   item: abe33ad34e3941f2
@@ -92,6 +94,8 @@
 14-d03:
   articles:
     213/107/A: b32af74223d3c176
+  amended:
+    213/107/A: 2026-06-24
   item: d67a64756a4e7869
   readBy: model-18b
   readOn: 2027-01-08
@@ -104,6 +108,8 @@
 14-d05:
   articles:
     213/112: efa8cb494711f499
+  amended:
+    213/112: 2024-07-28
   item: e1ee39dfde2b19e6
   readBy: model-18b
   readOn: 2027-01-08

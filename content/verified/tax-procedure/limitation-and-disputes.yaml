@@ -20,6 +20,8 @@
   articles:
     213/Ek 1: b2ada1cd2f39603b
     213/359: e11958d20e3b2a84
+  amended:
+    213/Ek 1: 2024-07-28
   sheet: f964a14ac3d06833
   solvedBy: [model-18a]
   item: 2fe8aa2f55ffa968
@@ -70,12 +72,16 @@
 14-d14:
   articles:
     213/Ek 1: b2ada1cd2f39603b
+  amended:
+    213/Ek 1: 2024-07-28
   item: 59bee849d92d88b0
   readBy: model-18b
   readOn: 2027-01-08
 14-d15:
   articles:
     213/Ek 7: 1bc6ea998315ccc9
+  amended:
+    213/Ek 7: 2024-07-28
   item: c30cb0388738b1d7
   readBy: model-18b
   readOn: 2027-01-08
@@ -100,6 +106,11 @@
     213/Ek 7: 1bc6ea998315ccc9
     213/Ek 9: 58866090d17b4b37
     213/Ek 11: 3f6571e22330cbf6
+  amended:
+    213/Ek 1: 2024-07-28
+    213/Ek 7: 2024-07-28
+    213/Ek 9: 2024-07-28
+    213/Ek 11: 2024-07-28
   item: edbe2383906e50af
   readBy: model-18b
   readOn: 2027-01-08

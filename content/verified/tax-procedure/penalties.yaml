@@ -3,6 +3,8 @@
     213/344: 73d0765f687d0c93
     213/359: e11958d20e3b2a84
     213/341: ddee6552de6bd00b
+  amended:
+    213/344: 2024-07-28
   sheet: fc9c2818ede11f4e
   solvedBy: [model-18a]
   item: 8bc9d118c022f4bb
@@ -12,6 +14,8 @@
   articles:
     213/339: f22cd2c365438026
     213/344: 73d0765f687d0c93
+  amended:
+    213/344: 2024-07-28
   sheet: 7d568dac89cfd5ff
   solvedBy: [model-18a]
   item: 2083e79527e3c3a7
@@ -81,6 +85,9 @@
   articles:
     213/376: c9101c8599053e68
     213/Ek 1: b2ada1cd2f39603b
+  amended:
+    213/376: 2024-07-28
+    213/Ek 1: 2024-07-28
   item: d8d847ed04bfd134
   readBy: model-c3
   readOn: 2027-01-08
@@ -97,6 +104,8 @@
     213/336: 624875b2dec2625a
     213/339: f22cd2c365438026
     213/374: a9a45d7b97a03a14
+  amended:
+    213/344: 2024-07-28
   item: 169a2b3875607cf9
   readBy: model-audit-a4
   readOn: 2027-01-09

@@ -3,6 +3,8 @@
     213/8: ffdd3759ef700188
     213/11: cbd4e3e021965a87
     193/94: 8d04638ed733c9db
+  amended:
+    193/94: 2024-07-28
   sheet: 4a1db09a18fa23d9
   solvedBy: [model-18a]
   item: 0682cd8b6dfeea74
@@ -32,6 +34,8 @@
   articles:
     213/15: 091205f620a752ca
     213/13: e3804f2256e89667
+  amended:
+    213/15: 2024-12-25
   sheet: a0e5b4d43b353bc1
   solvedBy: [model-e1]
   item: aae3abec9e326021
@@ -92,6 +96,8 @@
     213/13: e3804f2256e89667
     213/15: 091205f620a752ca
     213/373: b4629bf3750404db
+  amended:
+    213/15: 2024-12-25
   item: 92c7dde69769d594
   readBy: model-18b
   readOn: 2027-01-08

@@ -33,6 +33,8 @@
     193/18: c9f7071584520065
     193/Mükerrer 20: 6959b71acfda8388
     193/21: 0ca0510e66c72f90
+  amended:
+    5520/5: 2024-07-28
   sheet: 2f5adacd9efa6a12
   solvedBy: [model-18a]
   item: c84cedc7cc97dedd
@@ -61,6 +63,9 @@
     193/61: 8099485cf4637b72
     193/23: e685c2f85b5ad474
     193/70: 0eaa599fb68bb980
+  amended:
+    193/94: 2024-07-28
+    193/23: 2026-05-21
   sheet: 112b7b3293946700
   solvedBy: [model-e1]
   item: 1a8324120b499a68
