@@ -32,6 +32,7 @@ export const sampleCandidate = (bank, { now, zone, days = 35, answerCount = 1080
       progress,
       random,
       today: moment.day,
+      exams: [],
       releasedSubjects: [],
     });
     let session = createSession({ id: newId(), mode, scope, questions, progress, now: startedAt });

@@ -1,3 +1,4 @@
+import { evidenceOf } from './evidence';
 import { sumOf } from './lists';
 
 // Abilities and hardness are in log-odds: a right answer has the chance logistic(ability - hardness).
@@ -5,44 +6,10 @@ const USUAL_ABILITY = 0.4;
 const VARIANCE_OF_CANDIDATES = 1;
 const VARIANCE_OF_SUBJECTS = 0.36;
 const VARIANCE_OF_LEANING = 0.16;
-const HARDNESS = [-0.8, -0.4, 0, 0.4, 0.8];
 const EFFORT_OF_NO_ANSWERS = 0.25;
-const HALF_LIFE_DAYS = 21;
-const MOST_UPSCALING = 2;
 const FITTING_ROUNDS = 6;
 
 const logistic = (logOdds) => 1 / (1 + Math.exp(-logOdds));
-
-/** A subject's questions by difficulty, with the answers to them that memory of the key cannot have helped. */
-const levelsOf = (subject, progress, today) => {
-  const levels = HARDNESS.map((hardness) => ({ hardness, share: 0, answers: 0, right: 0, squares: 0 }));
-  const count = (level, day, isRight) => {
-    const weight = 0.5 ** (Math.max(0, today - day) / HALF_LIFE_DAYS);
-    level.answers += weight;
-    level.squares += weight ** 2;
-    level.right += isRight ? weight : 0;
-  };
-  subject.questions.forEach(({ id, difficulty }) => {
-    const level = levels[difficulty - 1];
-    const known = progress.questions[id];
-    level.share += 1 / subject.questions.length;
-    if (known?.firstDay) count(level, known.firstDay, known.firstRight);
-    if (known?.retestDay) count(level, known.retestDay, known.retestRight);
-  });
-  return levels;
-};
-
-/**
- * Scales the fading weights to the number of equal answers that they are worth (Kish's effective size).
- * The limit lets the range widen after a long time away.
- */
-const atEffectiveSize = (subjectLevels) => {
-  const total = (figure) => sumOf(subjectLevels.flat(), (level) => level[figure]);
-  const scale = Math.min(MOST_UPSCALING, total('answers') / total('squares') || 1);
-  return subjectLevels.map((levels) =>
-    levels.map((level) => ({ ...level, answers: level.answers * scale, right: level.right * scale })),
-  );
-};
 
 /** What a subject's answers say `alone`, by one Newton step, and how far to `trust` them over the rest. */
 const readingOf = ({ levels, effort, ability }) => {
@@ -83,9 +50,9 @@ const pooled = (readings) => {
  * The candidate's `chance` on a fresh question of each subject, in the subjects' order. Its standard error has
  * three parts: `ownError` is the subject's alone, and the other two move all subjects together.
  */
-export const subjectChances = (subjects, progress, today) => {
-  const subjectLevels = atEffectiveSize(subjects.map((subject) => levelsOf(subject, progress, today)));
-  let fits = subjects.map((subject, index) => {
+export const subjectChances = (study) => {
+  const subjectLevels = evidenceOf(study);
+  let fits = study.bank.subjects.map((subject, index) => {
     const levels = subjectLevels[index];
     const effort = Math.log(
       sumOf(levels, ({ answers }) => answers) / subject.examWeight + EFFORT_OF_NO_ANSWERS,

@@ -1,6 +1,6 @@
+import { dueDay } from './due';
 import { groupBy, sortBy } from './lists';
 import { rememberCard } from './memory';
-import { dueDay } from './reviews';
 
 // Only for putting periods in order: in law a month is not 30 days, so the two never share a group.
 const HOURS_IN = { hour: 1, day: 24, workday: 25, week: 169, month: 731, year: 8773 };

@@ -9,18 +9,19 @@ const RANGE_WIDTH = 1.2816;
 
 const asScore = (value) => Math.min(EXAM_QUESTIONS, Math.max(0, Math.round(value)));
 
-export const attemptsNeeded = (subjects, progress) =>
+export const attemptsNeeded = ({ bank: { subjects }, progress }) =>
   Math.max(0, FORECAST_ATTEMPTS - sumOf(subjects, ({ questions }) => standingOn(questions, progress).solved));
 
 /**
  * The mean score to expect in this app's mocks, `{ expected, low, high }` with an 80% range for that mean;
  * or `{ needed }`, the first attempts that are still lacking.
  */
-export const forecastOf = (subjects, progress, today) => {
-  const needed = attemptsNeeded(subjects, progress);
+export const forecastOf = (study) => {
+  const { subjects } = study.bank;
+  const needed = attemptsNeeded(study);
   if (needed > 0) return { needed };
 
-  const chances = subjectChances(subjects, progress, today);
+  const chances = subjectChances(study);
   const weighted = (figure) => subjects.map(({ examWeight }, index) => examWeight * chances[index][figure]);
   const total = (figure) => sumOf(weighted(figure), Number);
   const mean = total('chance');

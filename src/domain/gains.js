@@ -14,9 +14,10 @@ const creditFor = ({ correctIndex }, known) =>
  * Every exam topic, by `gain`: the correct answers that mastering it would add to an exam.
  * `chance` is that of answering one of its questions rightly, and `missed` counts the questions that cost credit.
  */
-export const topicGains = (subjects, progress, today) => {
-  const chances = subjectChances(subjects, progress, today);
-  const gains = subjects.flatMap((subject, index) =>
+export const topicGains = (study) => {
+  const { bank, progress } = study;
+  const chances = subjectChances(study);
+  const gains = bank.subjects.flatMap((subject, index) =>
     subject.examTopics.map((topic) => {
       let [answered, credit] = [0, 0];
       topic.questions.forEach((question) => {

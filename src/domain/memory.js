@@ -6,20 +6,20 @@ const PRECISION = 100;
 /** Gives `remember(memory, { day, recalled })`, which gives the memory after one more review. */
 const scheduleWith = (retention, firstSuccess) => {
   const scheduler = fsrs({ request_retention: retention });
-  return ({ stability = 0, hardness = 0, reviewedDay = 0 } = {}, { day, recalled }) => {
+  return ({ stability = 0, difficulty = 0, reviewedDay = 0 } = {}, { day, recalled }) => {
     const isFirst = stability === 0;
-    // An exam's answers are logged when it ends, so a later review can have an earlier day.
+    // A clock that was put right, or a flight west, can give a later review an earlier day.
     const elapsed = isFirst ? 0 : Math.max(0, day - reviewedDay);
     const success = isFirst ? firstSuccess : Rating.Good;
     const next = scheduler.next_state(
-      { stability: stability / PRECISION, difficulty: hardness / PRECISION },
+      { stability: stability / PRECISION, difficulty: difficulty / PRECISION },
       elapsed,
       recalled ? success : Rating.Again,
     );
     return {
       stability: Math.ceil(next.stability * PRECISION),
-      hardness: Math.ceil(next.difficulty * PRECISION),
-      reviewedDay: Math.max(day, reviewedDay),
+      difficulty: Math.ceil(next.difficulty * PRECISION),
+      reviewedDay: day,
       interval: recalled ? scheduler.next_interval(next.stability, elapsed) : 1,
     };
   };

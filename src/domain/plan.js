@@ -1,7 +1,7 @@
+import { dueAmong } from './due';
 import { topicGains } from './gains';
 import { byFreshness } from './picking';
 import { byCoverage, freshQueue, practiceDealer } from './reserve';
-import { dueAmong } from './reviews';
 import { PASSING_ACCURACY } from './scoring';
 
 // Reviews get this much of a day, so a backlog is spread over the days that follow.
@@ -12,10 +12,11 @@ const RESTING_DAYS = 7;
 const CARDS_A_QUESTION = 1 / 2;
 
 /** A few questions from each weak topic in turn, the costliest first: fresh ones, or ones not met lately. */
-const fromWeakTopics = (size, deal, { bank, progress, today }) => {
+const fromWeakTopics = (size, deal, context) => {
+  const { progress, today } = context;
   const isRested = ({ id }) => today - (progress.questions[id]?.reviewedDay ?? 0) >= RESTING_DAYS;
   const hand = [];
-  for (const { topic, chance, missed } of topicGains(bank.subjects, progress, today)) {
+  for (const { topic, chance, missed } of topicGains(context)) {
     if (hand.length === size) break;
     if (missed === 0 || chance >= PASSING_ACCURACY) continue;
     const count = Math.min(QUESTIONS_A_WEAK_TOPIC, size - hand.length);

@@ -39,13 +39,14 @@ export const foldAnswers = (progress, answers) => {
   answers.forEach((answer) => {
     const { questionId, day, isCorrect, guessed } = answer;
     const known = seen(questions[questionId], answer);
+    const reviewDay = answer.mode === 'exam' ? Math.max(day, known.reviewedDay) : day;
     questions[questionId] = {
       ...known,
       attempts: known.attempts + 1,
       correct: known.correct + Number(isCorrect),
-      ...(day >= known.reviewedDay && { lastChoice: answer.chosenIndex }),
+      ...(day === reviewDay && { lastChoice: answer.chosenIndex }),
       ...unaided(known, answer),
-      ...rememberQuestion(known, { day, recalled: isCorrect && !guessed }),
+      ...rememberQuestion(known, { day: reviewDay, recalled: isCorrect && !guessed }),
     };
 
     const { answered, correct } = days[day] ?? EMPTY_DAY;

@@ -1,7 +1,7 @@
 import { RESERVED_MOCKS } from '../constants/study';
 
 /** Whether a question has been neither answered nor dealt into the open mock. */
-export const isFresh = ({ id }, progress) => !progress.questions[id] && !progress.inOpenExam?.has(id);
+const isFresh = ({ id }, progress) => !progress.questions[id] && !progress.inOpenExam?.has(id);
 
 export const byCoverage = (a, b) => a.coverage - b.coverage;
 

@@ -104,16 +104,18 @@ export const withOpenExam = (progress, exam) =>
     ? { ...withUngradedAnswers(progress, heldAnswers(exam)), inOpenExam: new Set(exam.questionIds) }
     : progress;
 
-/** Adds any answer that reached the log just before the app was killed, and not the session. */
+/** Adds any answer or guess mark that reached the log just before the app was killed, and not the session. */
 export const withLoggedAnswers = (session, logged) =>
   logged
     .filter((answer) => answer.sessionRef === sessionRef(session))
     .reduce((mended, answer) => {
       const index = mended.questionIds.indexOf(answer.questionId);
-      if (mended.answers[index] !== null) return mended;
-      return withMarks(withAnswer(mended, index, answer.chosenIndex, answer), index, {
-        guessed: answer.guessed,
-      });
+      const answered =
+        mended.answers[index] === null ? withAnswer(mended, index, answer.chosenIndex, answer) : mended;
+      const { guessed } = answer;
+      return index < 0 || answered.marks[index].guessed === guessed
+        ? answered
+        : withMarks(answered, index, { guessed });
     }, session);
 
 /** The places of the session's questions that are still in the bank. */

@@ -5,15 +5,18 @@ import { MODES, practicePool } from '../domain/modes';
 import { answeredOf } from '../domain/session';
 import sessionStrings from '../locales/session';
 
-/** Gives `start(mode, scope)`, which first asks "resume or discard" if the mode has an unfinished session. */
-export const useStartSession = () => {
+/**
+ * Gives `start(mode, scope)`, which first asks "resume or discard" if the mode has an unfinished session.
+ * With an `opening` of "replace", the session takes the place of the present screen.
+ */
+export const useStartSession = (opening = 'navigate') => {
   const { sessions, settings, notices, bank } = useApp();
   const navigation = useNavigation();
   const t = useStrings(sessionStrings);
 
   return (mode, scope) => {
     const { ask, showToast } = notices.getState();
-    const show = (session) => navigation.navigate('Question', { mode, sessionId: session.id });
+    const show = (session) => navigation[opening]('Question', { mode, sessionId: session.id });
     const offerRelease = () => {
       const onPress = () => {
         settings.getState().setReleased(scope.subjectId, true);

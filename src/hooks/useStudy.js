@@ -11,10 +11,11 @@ export const useStudy = () => {
   const progress = useProgress();
   const cards = useScreenStore(stores.progress, (state) => state.cards);
   const favourites = useScreenStore(stores.progress, (state) => state.favourites);
+  const exams = useScreenStore(stores.progress, (state) => state.exams);
   const settings = useScreenStore(stores.settings, (state) => state);
   const today = useToday();
   return useMemo(
-    () => studyContext({ bank, progress, cards, favourites, settings, today }),
-    [bank, progress, cards, favourites, settings, today],
+    () => studyContext({ bank, progress, cards, favourites, exams, settings, today }),
+    [bank, progress, cards, favourites, exams, settings, today],
   );
 };

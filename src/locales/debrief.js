@@ -1,8 +1,11 @@
 import { PASS_MARK } from '../constants/exam';
 import { counted } from './common';
 
+const gain = (count) => `+${count}`;
+
 export default {
   en: {
+    gain,
     closeTheGap: 'Close the gap',
     widenTheLead: 'Widen your lead',
     worth: (lost, missing) => {
@@ -25,6 +28,7 @@ export default {
     },
   },
   tr: {
+    gain,
     closeTheGap: 'Açığı kapatın',
     widenTheLead: 'Farkı açın',
     worth: (lost, missing) => {

@@ -43,15 +43,17 @@ const checksFor = (bank) => ({
   itemId: bank.hasItem,
 });
 
+// Unlike encodeURIComponent and its twin, these throw on no text.
+const encode = (value) => String(new URLSearchParams({ '': value })).slice(1);
+const decode = (text) => new URLSearchParams(`=${text}`).get('');
+
 const parametersOf = (screen) =>
   (PARAMETERS[screen] ?? []).map((name) => ({ name: name.replace('?', ''), isOptional: name.endsWith('?') }));
 
 const segmentOf = ({ name, params = {}, state }) => {
   if (name === 'Tabs') return state ? state.routes[state.index ?? 0].name : HOME;
   const values = parametersOf(name).map((parameter) => params[parameter.name] ?? '');
-  return [name, ...values.map((value) => String(new URLSearchParams({ '': value })).slice(1))]
-    .join()
-    .replace(/,+$/, '');
+  return [name, ...values.map(encode)].join().replace(/,+$/, '');
 };
 
 export const addressOf = ({ routes }) => {
@@ -62,7 +64,7 @@ export const addressOf = ({ routes }) => {
 
 /** Null unless the segment names one of `screens` with sound parameters. */
 const routeOf = (segment, screens, checks) => {
-  const [name, ...values] = segment.split(',').map((part) => new URLSearchParams(`=${part}`).get(''));
+  const [name, ...values] = segment.split(',').map(decode);
   if (!screens.includes(name)) return null;
   const given = parametersOf(name).map((parameter, index) => ({ ...parameter, value: values[index] }));
   const isSound = (own) => (own.value ? (checks[own.name] ?? Boolean)(own.value) : own.isOptional);
@@ -74,7 +76,9 @@ const routeOf = (segment, screens, checks) => {
 
 /** The stack that an address names, as far as it makes sense. The first of `screens` is the stack's root. */
 export const stateOf = (address, { bank, tabs, screens: [root, ...screens] }) => {
-  const [tab, ...segments] = (/[?&]at=([^&]*)/.exec(address)?.[1] ?? '').split('/');
+  const at = /[?&]at=([^&]*)/.exec(address)?.[1] ?? '';
+  // A form or a chat app may have encoded the whole value.
+  const [tab, ...segments] = (at.includes('/') ? at : decode(at)).split('/');
   const routes = [...segments.map((segment) => routeOf(segment, screens, checksFor(bank))), null];
   const openTab = root === 'Tabs' && tabs.includes(tab) && { state: { routes: [{ name: tab }] } };
   return { routes: [{ name: root, ...openTab }, ...routes.slice(0, routes.indexOf(null))] };

@@ -27,9 +27,12 @@ export const chunkedLog = (series, kind, { capacity, weightOf = () => 1 }) => {
       : shelf.write(nameOf(last.chunk + 1), kind, records));
   };
 
-  /** Puts `record` in the place of the one that was appended last. */
-  const amendLast = (shelf, record) =>
-    shelf.update(nameOf(chunks(shelf).at(-1)), kind, (records) => [...records.slice(0, -1), record]);
+  /** Changes the record that was appended last. */
+  const amendLast = (shelf, changes) =>
+    shelf.update(nameOf(chunks(shelf).at(-1)), kind, (records) => [
+      ...records.slice(0, -1),
+      { ...records.at(-1), ...changes },
+    ]);
 
   const readAll = async (shelf) => {
     const all = [];

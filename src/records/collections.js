@@ -6,8 +6,8 @@ import * as schemas from './schemas';
 import * as sessionSchemas from './sessionSchemas';
 import { answerSummary, reviewSummary } from './summarySchemas';
 
-// A full chunk of answers is about 8 KB, and one of results about 16 KB.
-const ROWS = { capacity: 150 };
+// A full chunk of answers is about 6 KB, and one of results about 16 KB.
+const ROWS = { capacity: 120 };
 const RESULTS = { capacity: 1800, weightOf: ({ questionIds }) => questionIds.length + 12 };
 
 const singleValue = (name, kind) => ({

@@ -84,7 +84,7 @@ export const createRecords = (storage, { onDrained }) => {
 
     logAnswer: (answer) => write('study', (shelf) => stored.answers.append(shelf, [answer])),
 
-    amendLastAnswer: (answer) => write('study', (shelf) => stored.answers.amendLast(shelf, answer)),
+    amendLastAnswer: (changes) => write('study', (shelf) => stored.answers.amendLast(shelf, changes)),
 
     saveSession: (session) => {
       write('study', (shelf) => saveSession(shelf, session), session.id);

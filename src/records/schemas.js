@@ -3,7 +3,7 @@ import { DAILY_GOAL, LANGUAGES, TEXT_SCALES, THEMES } from '../constants/study';
 import { DAY_MS } from '../domain/days';
 import { count, day, field, flag, itemId, oneOf, option, row, text, time } from './fields';
 
-// Released data depends on every order in this file and in sessionSchemas.js. docs/data-formats.md describes it.
+// Released data depends on every order in this file and in sessionSchemas.js. docs/storage.md describes it.
 export const FORMAT_VERSION = 2;
 
 /** A kind of row as a format stored it, or null for an unknown format. A kind lists its `earlier` shapes. */

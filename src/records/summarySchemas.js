@@ -10,7 +10,7 @@ const summaryRow = (fields) => {
   return { ...row(fields), isSound };
 };
 
-const memory = { stability: count, hardness: count, reviewedDay: day, interval: count };
+const memory = { stability: count, difficulty: count, reviewedDay: day, interval: count };
 
 export const answerSummary = {
   questions: summaryRow({

@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import Screen from '../components/frame/Screen';
 import SessionView from '../components/question/SessionView';
@@ -10,11 +11,13 @@ const QuestionScreen = ({ navigation, route }) => {
   const isOpen = useStore(useApp().sessions, ({ open }) => open[mode]?.id === sessionId);
 
   // A session ends by a tap or by its clock. Either way this is the one road onward.
-  useEffect(() => {
-    if (isOpen) return;
-    if (MODES[mode].hasResult) navigation.replace('Result', { resultId: sessionId });
-    else navigation.pop();
-  }, [isOpen, mode, sessionId, navigation]);
+  useFocusEffect(
+    useCallback(() => {
+      if (isOpen) return;
+      if (MODES[mode].hasResult) navigation.replace('Result', { resultId: sessionId });
+      else navigation.pop();
+    }, [isOpen, mode, sessionId, navigation]),
+  );
 
   return isOpen ? <SessionView key={sessionId} mode={mode} /> : <Screen start={null} />;
 };

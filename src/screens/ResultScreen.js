@@ -44,7 +44,7 @@ const ResultScreen = ({ navigation, route }) => {
   return (
     <Screen title={t.title} footer={footer}>
       <ScoreSummary result={result} />
-      {result.mode === 'plan' && <PlanStep study={study} />}
+      {result.mode === 'plan' && <PlanStep study={study} opening="replace" />}
       {result.mode === 'exam' && <GapTopics result={result} study={study} />}
       <AfterPaint>
         <SubjectBreakdown result={result} />

@@ -5,6 +5,7 @@ import { createRecords } from '../records/createRecords';
 import { createNoticeStore } from './noticeStore';
 import { createProgressStore } from './progressStore';
 import { createReminderStore } from './reminderStore';
+import { createScratchStore } from './scratchStore';
 import { createSessionStore } from './sessionStore';
 import { createSettingsStore } from './settingsStore';
 
@@ -32,7 +33,7 @@ export const createStores = (services) => {
   const hydrate = ({ parts, isWhole, isCurrent }) => {
     isBehindStorage = !isCurrent;
     notices.setState({ cannotRead: !isWhole });
-    [settings, progress, sessions].forEach((store) => store.getState().hydrate(parts));
+    [settings, progress, sessions].forEach((store) => store.getState().hydrate(parts, isCurrent));
   };
 
   // Storage now holds what launch could not read, joined with all that was done since.
@@ -77,5 +78,15 @@ export const createStores = (services) => {
     },
   };
 
-  return { services, bank, notices, settings, progress, sessions, reminder, data };
+  return {
+    services,
+    bank,
+    notices,
+    scratch: createScratchStore(),
+    settings,
+    progress,
+    sessions,
+    reminder,
+    data,
+  };
 };

@@ -8,12 +8,8 @@ export const createNoticeStore = () =>
     toast: null,
     dialog: null,
     isBusy: false,
-    grantedReward: null,
-    // By item id, so that leaving a report unsent does not lose what was typed.
-    reportDrafts: {},
 
     showToast: (message) => set({ toast: { message } }),
-    draftReport: (id, note) => set(({ reportDrafts }) => ({ reportDrafts: { ...reportDrafts, [id]: note } })),
     setBusy: (isBusy) => set({ isBusy }),
     hideToast: () => set({ toast: null }),
 

@@ -11,6 +11,8 @@ const SAVE_CLOCK_EVERY_SEC = 5;
 /** The unfinished sessions, one a mode, and the time spent in the one that is on screen. */
 export const createSessionStore = ({ records, bank, clock, random, newId, progress, settings }) => {
   const stopwatch = createStopwatch(clock);
+  // Until memory has caught up with storage, recovery may add to the log or summarise it at any moment.
+  let mayAmendLog = false;
 
   return createStore((set, get) => {
     const keep = (session, more) => {
@@ -55,7 +57,8 @@ export const createSessionStore = ({ records, bank, clock, random, newId, progre
       lastAnswer: null,
 
       // A mode has two sessions if the first could not be read when the second was begun. The later one stays.
-      hydrate: ({ sessions }) => {
+      hydrate: ({ sessions }, isCurrent) => {
+        mayAmendLog = isCurrent;
         const open = Object.fromEntries(
           sortBy(sessions, ({ startedAt }) => startedAt).map((session) => [session.mode, session]),
         );
@@ -115,7 +118,7 @@ export const createSessionStore = ({ records, bank, clock, random, newId, progre
         const answer = rules.answerAt(answered, index);
         progress.getState().countAnswers([answer]);
         records.logAnswer(answer);
-        return keep(answered, { lastAnswer });
+        return keep(answered, mayAmendLog && { lastAnswer });
       }),
 
       goTo: action((session, currentIndex) => keep({ ...session, currentIndex })),
@@ -127,7 +130,7 @@ export const createSessionStore = ({ records, bank, clock, random, newId, progre
         if (rules.isFinal(session, index)) {
           const answer = rules.answerAt(marked, index);
           progress.getState().countAnswers([answer], get().lastAnswer.before);
-          records.amendLastAnswer(answer);
+          records.amendLastAnswer({ guessed: answer.guessed });
         }
         return keep(marked);
       }),

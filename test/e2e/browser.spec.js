@@ -27,6 +27,14 @@ test('keys do not reach a question that a dialog or another screen covers', asyn
   await expect(app.the('option-B')).toBeChecked();
 });
 
+test('a key does not change a mock’s answer under the overview', async ({ app, page }) => {
+  await app.tap('tile-exams', 'start-exam', 'option-B', 'open-navigator');
+  await expect(app.the('navigator')).toBeVisible();
+  await page.keyboard.press('a');
+  await app.tap('close-sheet');
+  await expect(app.the('option-B')).toBeChecked();
+});
+
 test('a reload keeps the place, and Back and Forward then retrace the way there', async ({ app, page }) => {
   await app.tap(...PRACTICE, 'next-question');
   await page.reload();

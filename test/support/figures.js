@@ -25,6 +25,11 @@ export const figuresOf = ({ bank, services: { clock }, progress: store, sessions
     longestStreak: longestStreak(progress.days),
     subjects: bank.subjects.map(({ questions }) => standing(questions)),
     lawyerTrack: standing(bank.track('lawyer')),
+    backTomorrow: idsOf(
+      bank.questions.filter(
+        ({ id }) => progress.questions[id]?.attempts === 1 && progress.questions[id].interval === 1,
+      ),
+    ),
     mistakes: idsOf(openMistakes(bank.questions, progress)),
     difficult: bank.subjects.map((subject) => difficultIn(subject, progress).length),
     favourites: idsOf(starred(bank.questions, favourites)).sort(),

@@ -20,6 +20,12 @@ export const recordAnswer = (model, mode, index, choice, day) => {
   if (mode !== 'exam') model.log.push({ ...entry });
 };
 
+export const recordGuess = (model, mode, index) => {
+  const entry = model.open[mode][index];
+  entry.guessed = !entry.guessed;
+  model.log.findLast((row) => row.id === entry.id && row.mode === mode).guessed = entry.guessed;
+};
+
 const isGiven = ({ choice }) => choice !== null;
 const isRight = ({ choice, key }) => choice === key;
 
@@ -59,6 +65,10 @@ export const modelFigures = (model, bank, today) => {
         .filter(({ mode }) => mode === 'mistakes').length < 2
     );
   };
+  const isShakyAtFirstSight = (question) => {
+    const [first, second] = answersTo(question);
+    return first && !second && (first.guessed || !isRight(first));
+  };
   const isDifficult = (question) =>
     question.difficulty >= 4 || answersTo(question).filter((answer) => !isRight(answer)).length >= 2;
   const describeOpen = ([mode, entries]) => {
@@ -81,6 +91,7 @@ export const modelFigures = (model, bank, today) => {
     longestStreak: Math.max(0, ...Object.keys(days).map(Number).map(runTo)),
     subjects: bank.subjects.map(({ questions }) => standing(questions)),
     lawyerTrack: standing(bank.track('lawyer')),
+    backTomorrow: bank.questions.filter(isShakyAtFirstSight).map(({ id }) => id),
     mistakes: bank.questions.filter(isOpenMistake).map(({ id }) => id),
     difficult: bank.subjects.map(({ questions }) => Math.min(30, questions.filter(isDifficult).length)),
     favourites: model.favourites.filter(bank.has).sort(),

@@ -1,4 +1,4 @@
-import { emptyModel, recordAnswer, recordEnd, recordStart } from './plainModel';
+import { emptyModel, recordAnswer, recordEnd, recordGuess, recordStart } from './plainModel';
 
 const MODES = [
   'practice',
@@ -37,8 +37,16 @@ export const answer = (study, mode = openMode(study)) => {
   recordAnswer(study.model, mode, index, choice, study.today);
 };
 
-// It rewrites the end of the log, and must change no figure.
-const guess = (study) => study.app.sessions.getState().toggleMark(openMode(study), 'guessed');
+export const ownUpToGuess = ({ app, model }) => {
+  const { open, lastAnswer, goTo, toggleMark } = app.sessions.getState();
+  const { mode } = Object.values(open).find(({ id }) => id === lastAnswer?.sessionId) ?? {};
+  // Only a first attempt's mark shows in the figures, so only there can a kill's outcome be told.
+  if (!mode || lastAnswer.before.questions[open[mode].questionIds[lastAnswer.index]]) return;
+  if (open[mode].answers[lastAnswer.index] !== open[mode].keys[lastAnswer.index]) return;
+  goTo(mode, lastAnswer.index);
+  toggleMark(mode, 'guessed');
+  recordGuess(model, mode, lastAnswer.index);
+};
 
 const end = (study) => {
   const [mode, how] = [openMode(study), study.oneOf(['finish', 'finish', 'discard'])];
@@ -92,8 +100,8 @@ export const EVERYDAY_STEPS = [
   end,
   end,
   end,
-  guess,
-  guess,
+  ownUpToGuess,
+  ownUpToGuess,
   star,
   reviewCard,
   changeGoal,

@@ -20,6 +20,7 @@ export const studyAfter = (answerLists, changes) => ({
   bank,
   progress: foldAnswers(NO_PROGRESS, answerLists.flat()),
   cards: {},
+  exams: [],
   today: TODAY,
   dailyGoal: 30,
   releasedSubjects: [],

@@ -20,6 +20,7 @@ test.each([
   ['/?at=Home/Subject', '/'],
   ['/?at=Home/Review,abc,toString', '/'],
   ['/?at=Home/Subject,%E0%A4%A', '/'],
+  ['/?at=Subjects%2FSubject%2Ccivil', '/?at=Subjects/Subject,civil'],
   ['/?from=chat&at=Subjects&x=1', '/?at=Subjects'],
 ])('%s opens as far as it makes sense', (address, reached) => expect(reopened(address)).toBe(reached));
 

@@ -14,11 +14,12 @@ const LONGEST_NOTE = 2000;
 
 // The button comes straight after the field, so that it stays above an open keyboard.
 const ReportForm = ({ item }) => {
-  const { notices, services } = useApp();
+  const { notices, scratch, services } = useApp();
   const { appName } = useStrings(commonStrings);
   const t = useStrings(reportStrings);
-  const note = useStore(notices, ({ reportDrafts }) => reportDrafts[item.id] ?? '');
-  const { draftReport, showToast } = notices.getState();
+  const note = useStore(scratch, ({ reportDrafts }) => reportDrafts[item.id] ?? '');
+  const { draftReport } = scratch.getState();
+  const { showToast } = notices.getState();
   const { share, isClipboard } = services.sharing;
 
   const handleSend = () =>

@@ -11,9 +11,9 @@ import Button from '../common/Button';
  * shows them.
  */
 const RewardGate = ({ rewardId, children }) => {
-  const { services, notices } = useApp();
+  const { services, notices, scratch } = useApp();
   const t = useStrings(basisStrings);
-  const isGranted = useStore(notices, (state) => state.grantedReward === rewardId);
+  const isGranted = useStore(scratch, (state) => state.grantedReward === rewardId);
   const [isWatching, setWatching] = useState(false);
   if (!rewardId || !services.ads || isGranted) return children;
 
@@ -21,7 +21,7 @@ const RewardGate = ({ rewardId, children }) => {
     setWatching(true);
     const { granted, failed } = await watchRewarded(services.ads);
     if (failed) notices.getState().showToast(t.adFailed);
-    if (granted) notices.setState({ grantedReward: rewardId });
+    if (granted) scratch.setState({ grantedReward: rewardId });
     setWatching(false);
   };
 

@@ -40,10 +40,10 @@ const Forecast = ({ forecast }) => {
 };
 
 /** The forecast, or how many answers it still needs, then `children` and the way to raise it. */
-const ForecastPanel = ({ study: { bank, progress, today }, children }) => {
+const ForecastPanel = ({ study, children }) => {
   const navigation = useNavigation();
   const t = useStrings(coachStrings);
-  const forecast = useMemo(() => forecastOf(bank.subjects, progress, today), [bank, progress, today]);
+  const forecast = useMemo(() => forecastOf(study), [study]);
   return (
     <Panel testID="forecast">
       <View style={layout.tightRow}>

@@ -10,15 +10,15 @@ import DrillRow from './DrillRow';
 
 const FIRST_PAGE = 10;
 
-const GainList = ({ study: { bank, progress, today } }) => {
+const GainList = ({ study }) => {
   const t = useStrings(coachStrings);
-  const gains = useMemo(() => topicGains(bank.subjects, progress, today), [bank, progress, today]);
+  const gains = useMemo(() => topicGains(study), [study]);
   const worth = Math.round(sumOf(gains.slice(0, FIRST_PAGE), ({ gain }) => gain));
   return (
     <>
       <AppText variant="small" color="muted">
         {t.gainsIntro(FIRST_PAGE, worth)}
-        {attemptsNeeded(bank.subjects, progress) > 0 && ` ${t.gainsEarly}`}
+        {attemptsNeeded(study) > 0 && ` ${t.gainsEarly}`}
       </AppText>
       <PagedRows
         entries={gains}

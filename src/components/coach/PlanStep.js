@@ -16,11 +16,11 @@ import Panel from '../common/Panel';
 
 const unbroken = (text) => text.replaceAll(' ', '\u00A0');
 
-const useStep = (study) => {
+const useStep = (study, opening) => {
   const navigation = useNavigation();
   const title = useStrings(commonStrings).modes.plan;
   const t = useStrings(coachStrings);
-  const start = useStartSession();
+  const start = useStartSession(opening);
   const { size, parts, waiting, cards } = useMemo(() => todaysPlan(study), [study]);
 
   if (size > 0) {
@@ -31,12 +31,12 @@ const useStep = (study) => {
     return {
       title,
       detail: contents.filter(Boolean).map(unbroken).join(', '),
-      note: waiting > 0 && t.waiting,
+      note: waiting > 0 && study.today !== study.examDay && t.waiting,
       onPress: () => start('plan', { size }),
     };
   }
   if (cards.length > 0) {
-    return { title, detail: t.cardsLeft(cards.length), onPress: () => navigation.navigate('PlanCards') };
+    return { title, detail: t.cardsLeft(cards.length), onPress: () => navigation[opening]('PlanCards') };
   }
   const [extra] = PRACTICE_SIZES;
   return {
@@ -48,15 +48,15 @@ const useStep = (study) => {
 };
 
 /** The one next step: today's questions, then today's cards, then a little more for those who want it. */
-const PlanStep = ({ study }) => {
+const PlanStep = ({ study, opening = 'navigate' }) => {
   const styles = useStyles();
-  const { title, detail, note, isDone, onPress } = useStep(study);
+  const { title, detail, note, isDone, onPress } = useStep(study, opening);
   const ink = (whenDone) => (isDone ? whenDone : 'onPrimary');
 
   return (
     <Panel
       onPress={onPress}
-      style={[layout.tightRow, styles.step, !isDone && styles.waiting]}
+      style={[layout.tightRow, styles.step, !isDone && styles.filled]}
       testID="next-step"
     >
       <View style={[layout.fill, layout.tightStack]}>
@@ -79,7 +79,7 @@ const PlanStep = ({ study }) => {
 
 const useStyles = makeStyles(({ colors }) => ({
   step: { paddingRight: SPACE.sm },
-  waiting: { borderColor: colors.primary, backgroundColor: colors.primary },
+  filled: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));
 
 export default PlanStep;

@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CoveredContext } from '../../contexts/CoveredContext';
 import layout from '../../styles/layout';
 import { makeStyles } from '../../styles/makeStyles';
 import { SPACE } from '../../styles/theme';
@@ -48,7 +49,7 @@ const Screen = ({
       {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
       <View style={styles.screen}>
         <View style={layout.fill} aria-hidden={isCovered} inert={isCovered}>
-          {isBare ? children : <Page>{children}</Page>}
+          <CoveredContext value={isCovered}>{isBare ? children : <Page>{children}</Page>}</CoveredContext>
         </View>
         {sheet}
       </View>

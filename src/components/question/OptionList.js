@@ -1,7 +1,6 @@
-import { OPTION_LETTERS } from '../../constants/exam';
 import { isStruck } from '../../domain/session';
 import { useIsCramped } from '../../hooks/useIsCramped';
-import { useKeys } from '../../hooks/useKeys';
+import AnswerKeys from './AnswerKeys';
 import Option from './Option';
 
 const WIDTH_FOR_A_LETTER_BESIDE = 280;
@@ -22,17 +21,12 @@ const OptionList = ({
   onStrike,
 }) => {
   const isStacked = useIsCramped(WIDTH_FOR_A_LETTER_BESIDE);
-  useKeys((key) => {
-    const index = OPTION_LETTERS.indexOf(key.toUpperCase());
-    if (index >= 0) onChoose(index);
-  });
-
   const verdictOn = (index) => {
     if (index === question.correctIndex) return 'correct';
     return index === answer ? 'wrong' : undefined;
   };
 
-  return question.options.map((text, index) => (
+  const options = question.options.map((text, index) => (
     <Option
       key={index}
       index={index}
@@ -47,6 +41,12 @@ const OptionList = ({
       onStrike={onStrike}
     />
   ));
+  return (
+    <>
+      {options}
+      <AnswerKeys onChoose={onChoose} />
+    </>
+  );
 };
 
 export default OptionList;

@@ -10,10 +10,10 @@ import AppText from '../common/AppText';
 import RowGroup from '../common/RowGroup';
 import Section from '../common/Section';
 
-const GapTopics = ({ result, study: { bank, progress, today } }) => {
+const GapTopics = ({ result, study }) => {
   const t = useStrings(debriefStrings);
   // Chosen once, so that coming back from a drill finds the same three.
-  const [topics] = useState(() => costliestTopics(result, topicGains(bank.subjects, progress, today)));
+  const [topics] = useState(() => costliestTopics(result, topicGains(study)));
   if (topics.length === 0) return null;
 
   const missing = shortfall(result.correct);
@@ -27,7 +27,7 @@ const GapTopics = ({ result, study: { bank, progress, today } }) => {
       </AppText>
       <RowGroup>
         {topics.map(({ topic, lost }) => (
-          <DrillRow key={topic.id} topic={topic} gain={`+${lost}`} />
+          <DrillRow key={topic.id} topic={topic} gain={t.gain(lost)} />
         ))}
       </RowGroup>
     </Section>

@@ -1,12 +1,13 @@
 import * as fc from 'fast-check';
 import { forecastTrial } from '../../../scripts/bench/forecastTrial';
+import { DAY_MS } from '../../../src/domain/days';
 import { forecastOf, outlookOf } from '../../../src/domain/forecast';
 import { topicGains } from '../../../src/domain/gains';
-import { sumOf } from '../../../src/domain/lists';
+import { idsOf, sumOf } from '../../../src/domain/lists';
 import { answersTo, bank, mocksWorth, studyAfter, TODAY } from '../../support/study';
 
-const forecastAfter = (...lists) => forecastOf(bank.subjects, studyAfter(lists).progress, TODAY);
-const gainsAfter = (...lists) => topicGains(bank.subjects, studyAfter(lists).progress, TODAY);
+const forecastAfter = (...lists) => forecastOf(studyAfter(lists));
+const gainsAfter = (...lists) => topicGains(studyAfter(lists));
 const half = (index) => index % 2 === 0;
 
 describe('the forecast', () => {
@@ -35,6 +36,28 @@ describe('the forecast', () => {
         answersTo(mocksWorth(1, 1), improves),
       );
     expect(after(true).expected - after(false).expected).toBeGreaterThan(30);
+  });
+
+  test('counts a mock’s blanks as misses, unless the mock was given up', () => {
+    const afterMockWith = (isBlank) => {
+      const answers = mocksWorth(1).map((_, index) => (isBlank(index) ? null : 0));
+      const given = mocksWorth(1).filter((_, index) => !isBlank(index));
+      const exams = [
+        { questionIds: idsOf(mocksWorth(1)), answers, blank: 120 - given.length, finishedAt: TODAY * DAY_MS },
+      ];
+      const others = given.length < 60 ? mocksWorth(1, 1) : [];
+      return forecastOf(studyAfter([answersTo([...given, ...others], true)], { exams })).expected;
+    };
+    expect(Math.abs(afterMockWith((index) => index % 3 === 0) - 80)).toBeLessThan(4);
+    expect(afterMockWith((index) => index > 5)).toBeGreaterThan(110);
+  });
+
+  test('grows less sure with time away, and hardly moves', () => {
+    const [now, later] = [0, 400].map((daysAgo) =>
+      forecastAfter(answersTo(mocksWorth(3), (index) => index % 3 === 0, { daysAgo })),
+    );
+    expect(Math.abs(later.expected - now.expected)).toBeLessThan(6);
+    expect(later.high - later.low).toBeGreaterThan(1.5 * (now.high - now.low));
   });
 
   test('weights subjects as the exam does, not as they were practised', () => {

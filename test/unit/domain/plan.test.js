@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { cardStatus, foldReviews, NO_CARD_PROGRESS } from '../../../src/domain/cards';
+import { dueDay } from '../../../src/domain/due';
 import { todaysPlan } from '../../../src/domain/plan';
-import { dueDay } from '../../../src/domain/reviews';
 import { answersTo, bank, mocksWorth, studyAfter, TODAY } from '../../support/study';
 
 const planAfter = (lists, changes) => todaysPlan(studyAfter(lists, changes));
@@ -12,8 +12,8 @@ const knownAfter = (...lists) => studyAfter(lists).progress.questions[question.i
 describe('reviews', () => {
   test('a guess returns exactly like a wrong answer, and is no mistake', () => {
     const { progress } = studyAfter([answersTo([question], true, { guessed: true })]);
-    const { stability, hardness, interval } = knownAfter(answersTo([question], false));
-    expect(progress.questions[question.id]).toMatchObject({ stability, hardness, interval, correct: 1 });
+    const { stability, difficulty, interval } = knownAfter(answersTo([question], false));
+    expect(progress.questions[question.id]).toMatchObject({ stability, difficulty, interval, correct: 1 });
     expect([interval, progress.mistakes]).toEqual([1, {}]);
   });
 
@@ -23,6 +23,24 @@ describe('reviews', () => {
     );
     expect([1, 2, 3].map((count) => knownAfter(...history.slice(0, count)).interval)).toEqual([1, 8, 48]);
     expect(knownAfter(answersTo([question], true)).interval).toBe(34);
+  });
+
+  test('an answer given under a clock set years ahead does not hold up the next one', () => {
+    expect(
+      dueDay(knownAfter(answersTo([question], true, { daysAgo: -900 }), answersTo([question], false)), {}),
+    ).toBe(TODAY + 1);
+  });
+
+  test('what would be due after the exam is spread over its last two weeks', () => {
+    const examDay = TODAY + 30;
+    const days = Array.from({ length: 50 }, (_, daysAgo) =>
+      dueDay({ reviewedDay: TODAY - daysAgo, interval: 200 }, { today: TODAY, examDay }),
+    );
+    expect([new Set(days).size, Math.min(...days), Math.max(...days)]).toEqual([
+      14,
+      examDay - 14,
+      examDay - 1,
+    ]);
   });
 
   test('nothing is due after a coming exam, and a past one changes nothing', () => {
@@ -69,7 +87,7 @@ describe('today’s plan', () => {
       history.push(answersTo(Object.values(parts).flat(), true, { daysAgo: -offset }));
       return { due: parts.due.length, fresh: parts.fresh.length, waiting };
     });
-    expect(days.filter(({ due, fresh }) => due === 0 || due > 15 || fresh < 8)).toEqual([]);
+    expect(days.filter(({ due, fresh }) => due > 15 || fresh < 8)).toEqual([]);
     expect([days[0].waiting, days.at(-1).waiting]).toEqual([35, 0]);
   });
 

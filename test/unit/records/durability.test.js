@@ -4,7 +4,15 @@ import { seededRandom } from '../../../dev/seededRandom';
 import { contentWithout, createFakeServices } from '../../fakes/fakeServices';
 import { figuresOf } from '../../support/figures';
 import { emptyModel, modelFigures, recordEnd } from '../../support/plainModel';
-import { answer, backUp, EVERYDAY_STEPS, reset, restore, start } from '../../support/randomStudy';
+import {
+  answer,
+  backUp,
+  EVERYDAY_STEPS,
+  ownUpToGuess,
+  reset,
+  restore,
+  start,
+} from '../../support/randomStudy';
 import { runApp } from '../../support/runningApp';
 
 const KILLS = Number(process.env.KILLS ?? 400);
@@ -74,6 +82,7 @@ const EVENTS = [
       const mode = study.oneOf(['practice', 'exam']);
       await study.app.perform(() => start(study, mode));
       await study.app.perform(() => answer(study, mode));
+      await study.app.perform(() => ownUpToGuess(study));
     }),
   (study) => {
     const days = study.oneOf([1, 1, 1, 2]);
