@@ -55,9 +55,9 @@
   articles:
     6356/19: e59983f7bf4bce79
   sheet: 9383f10456b1ec5e
-  solvedBy: [model-r17]
+  solvedBy: [model-audit-c3]
   item: a974cb0cb2a3c78e
-  readBy: model-r17
+  readBy: model-audit-c3
   readOn: 2027-01-09
 12-064:
   articles:

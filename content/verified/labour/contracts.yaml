@@ -75,8 +75,8 @@
     4857/13: d886b034a9540ac9
     4857/14: 8ff6a0998d2607dd
   item: 3bf3b9d7f6ebf883
-  readBy: model-17b
-  readOn: 2027-01-08
+  readBy: model-audit-c3
+  readOn: 2027-01-09
 12-q20:
   articles:
     4857/109: 941f1a0f7cc8419f

@@ -20,10 +20,10 @@
   amended:
     4857/74: 2026-04-22
   sheet: 413a0ab95aa212c8
-  solvedBy: [model-17a]
+  solvedBy: [model-audit-c3]
   item: 3eaddd5a299f2c76
-  readBy: model-17a
-  readOn: 2027-01-08
+  readBy: model-audit-c3
+  readOn: 2027-01-09
 12-014:
   articles:
     4857/Ek 2: 9996f2515a191822
@@ -55,9 +55,9 @@
   articles:
     4857/69: adf5abf6da73e344
   sheet: 51423d811a396791
-  solvedBy: [model-r17]
+  solvedBy: [model-audit-c3]
   item: 0690f043b14368f4
-  readBy: model-r17
+  readBy: model-audit-c3
   readOn: 2027-01-09
 12-050:
   articles:
@@ -153,5 +153,5 @@
   amended:
     4857/46: 2025-07-10
   item: e510cb45b8cc7623
-  readBy: model-ch1
+  readBy: model-audit-c3
   readOn: 2027-01-09

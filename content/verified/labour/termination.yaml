@@ -118,13 +118,13 @@
   articles:
     4857/17: f5954595ae565d65
   item: f38e8aaa53003628
-  readBy: model-17b
-  readOn: 2027-01-08
+  readBy: model-audit-c3
+  readOn: 2027-01-09
 12-d13:
   articles:
     4857/26: 2f40d917bde8db5a
   item: 95cc6213c74af5bc
-  readBy: model-audit-a4
+  readBy: model-audit-c3
   readOn: 2027-01-09
 12-d14:
   articles:

@@ -42,10 +42,10 @@
     6098/125: e54c3de98ec57de9
     6098/212: bdc6cc7730237a3f
   sheet: cb25c6c148c3ea8f
-  solvedBy: [model-07a]
+  solvedBy: [model-audit-c3]
   item: 2bf32f58465e4583
-  readBy: model-07a
-  readOn: 2027-01-08
+  readBy: model-audit-c3
+  readOn: 2027-01-09
 06-104:
   articles:
     6098/113: 45d31ec017275929

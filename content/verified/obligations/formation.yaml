@@ -36,10 +36,10 @@
     6098/20: 3474bfb0f78d66af
     6098/23: 0382b62e747c4c96
   sheet: 61267b68a50f2661
-  solvedBy: [model-e2]
+  solvedBy: [model-audit-c3]
   item: 0a534f537d055b71
-  readBy: model-e2
-  readOn: 2027-01-08
+  readBy: model-audit-c3
+  readOn: 2027-01-09
 06-005:
   articles:
     6098/605: 652c53c9c965d7c6

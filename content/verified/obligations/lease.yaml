@@ -123,7 +123,7 @@
   articles:
     6098/315: 9d8c4a6b90fde5bd
   item: d36bd8f35de6f5aa
-  readBy: model-audit-a2
+  readBy: model-audit-c3
   readOn: 2027-01-09
 06-d23:
   articles:

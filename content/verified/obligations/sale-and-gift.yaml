@@ -12,9 +12,9 @@
   articles:
     6098/208: cad56bbfae460baf
   sheet: 238e93ecb26a6ece
-  solvedBy: [model-08a]
+  solvedBy: [model-audit-c3]
   item: 715f337e449df5a9
-  readBy: model-m3
+  readBy: model-audit-c3
   readOn: 2027-01-09
 06-053:
   articles:
@@ -189,8 +189,8 @@
   articles:
     6098/297: e12e190cba2b521f
   item: ca34107ec10a47fa
-  readBy: model-08b
-  readOn: 2027-01-08
+  readBy: model-audit-c3
+  readOn: 2027-01-09
 06-q23:
   articles:
     6098/219: 71fca352bda8d9e8
@@ -211,5 +211,5 @@
     6098/295: eb5ee9d0294e3f05
     6098/297: e12e190cba2b521f
   item: 98e75b4d49cb94de
-  readBy: model-08b
-  readOn: 2027-01-08
+  readBy: model-audit-c3
+  readOn: 2027-01-09

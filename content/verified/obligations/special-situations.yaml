@@ -69,9 +69,9 @@
   articles:
     6098/169: 581a291111af2e81
   sheet: 581f46483b3c3ed4
-  solvedBy: [model-r08]
+  solvedBy: [model-audit-c3]
   item: 5177667e5291b342
-  readBy: model-r08
+  readBy: model-audit-c3
   readOn: 2027-01-09
 06-118:
   articles:
@@ -91,8 +91,8 @@
     6098/167: f8d5c078a0bb884a
     6098/168: 681dff65792d23b5
   item: 28f9ce32549d625f
-  readBy: model-08b
-  readOn: 2027-01-08
+  readBy: model-audit-c3
+  readOn: 2027-01-09
 06-q20:
   articles:
     6098/179: 5c5779548a822176

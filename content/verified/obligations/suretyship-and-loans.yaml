@@ -91,8 +91,8 @@
   articles:
     6098/598: 7a42e2b179a05c07
   item: cf7e50f59888ffbe
-  readBy: model-08b
-  readOn: 2027-01-08
+  readBy: model-audit-c3
+  readOn: 2027-01-09
 06-d36:
   articles:
     6098/601: 986223ba798b6270

@@ -67,9 +67,9 @@
   articles:
     6098/73: d9e475b5524a502c
   sheet: aff6fb36e568b8b8
-  solvedBy: [model-r07]
+  solvedBy: [model-audit-c3]
   item: 8981fbf51c79af1c
-  readBy: model-r07
+  readBy: model-audit-c3
   readOn: 2027-01-09
 06-091:
   articles:

@@ -11,10 +11,10 @@
   articles:
     6098/80: 03f7b87f64a0ed22
   sheet: 3c71d6a815d7b2ef
-  solvedBy: [model-07a]
+  solvedBy: [model-audit-c3]
   item: 3db2578283e22cb3
-  readBy: model-07a
-  readOn: 2027-01-08
+  readBy: model-audit-c3
+  readOn: 2027-01-09
 06-025:
   articles:
     6098/530: 04e53141b3f8753a
@@ -36,9 +36,9 @@
     6098/82: 92e0f97b586e0190
     6098/77: 46efdcc688e9d319
   sheet: 270405559821644c
-  solvedBy: [model-r07]
+  solvedBy: [model-audit-c3]
   item: f7c20692c9b8e15e
-  readBy: model-r07
+  readBy: model-audit-c3
   readOn: 2027-01-09
 06-098:
   articles:

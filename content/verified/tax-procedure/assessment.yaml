@@ -103,8 +103,8 @@
   articles:
     213/106: 0f88190d0c4c365c
   item: c927be3df560b1cd
-  readBy: model-18b
-  readOn: 2027-01-08
+  readBy: model-audit-c3
+  readOn: 2027-01-09
 14-d05:
   articles:
     213/112: efa8cb494711f499

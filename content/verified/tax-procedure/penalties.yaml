@@ -25,10 +25,10 @@
   articles:
     213/371: 626b372ca8dbdc71
   sheet: dcaaed2d2da7c662
-  solvedBy: [model-18a]
+  solvedBy: [model-audit-c3]
   item: b7b387c7ceb33402
-  readBy: model-18b
-  readOn: 2027-01-08
+  readBy: model-audit-c3
+  readOn: 2027-01-09
 14-018:
   articles:
     213/367: 443a90ed19c8c1ca

@@ -89,8 +89,8 @@
     213/12: c33d5bc4ad31cd32
     213/372: e498a30ac883498b
   item: 57f007a56699c40b
-  readBy: model-18b
-  readOn: 2027-01-08
+  readBy: model-audit-c3
+  readOn: 2027-01-09
 14-q02:
   articles:
     213/13: e3804f2256e89667

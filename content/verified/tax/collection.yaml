@@ -114,5 +114,5 @@
   amended:
     6183/48: 2026-05-21
   item: e77c50461e19536e
-  readBy: model-ch2
+  readBy: model-audit-c3
   readOn: 2027-01-09

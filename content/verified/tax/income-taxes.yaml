@@ -121,14 +121,12 @@
     193/92: ff24a7d63a4cd1d6
     213/Mükerrer 28: c512d733f1c4aa8e
   item: 50553c7b144a2d34
-  readBy: model-c3
-  readOn: 2027-01-08
+  readBy: model-audit-c3
+  readOn: 2027-01-09
 13-d02:
   articles:
     193/Mükerrer 80: f6d38b4b82ad64b7
-  item: 68bfe79ddf74f754
-  readBy: model-18b
-  readOn: 2027-01-08
+  fault: 'misleading: the card makes every sale of bought land within five years a capital gain unless it belongs to a business, but land parcelled within five years and sold gives commercial income (GVK 37/2-6), as does continuous dealing (37/2-4).'
 13-q03:
   articles:
     193/1: 0ca33f814849caae
@@ -157,5 +155,5 @@
     193/Mükerrer 120: 2025-12-04
     5520/32: 2026-12-03
   item: fc7f87c6dd24f425
-  readBy: model-m1
+  readBy: model-audit-c3
   readOn: 2027-01-09

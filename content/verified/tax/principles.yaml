@@ -57,9 +57,9 @@
     7338/2: 8bcaf3f55a747052
     7338/1: b1ec620b7b0671c5
   sheet: 6412065229b62907
-  solvedBy: [model-r18]
+  solvedBy: [model-audit-c3]
   item: a9ef551d58db89a3
-  readBy: model-s18
+  readBy: model-audit-c3
   readOn: 2027-01-09
 13-q01:
   articles:
