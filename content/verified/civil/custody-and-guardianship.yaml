@@ -3,10 +3,10 @@
     4721/337: a72983ab4c1233b2
     4721/336: 892467fc58d71c51
   sheet: f31247ea044fe9f2
-  solvedBy: [model-e2]
+  solvedBy: [model-audit-c2]
   item: 0f519357b502422b
-  readBy: model-e2
-  readOn: 2027-01-08
+  readBy: model-audit-c2
+  readOn: 2027-01-09
 05-044:
   articles:
     4721/365: 01ddb88f7d50049d

@@ -40,9 +40,9 @@
   amended:
     4721/166: 2024-11-14
   sheet: 2f8a79daf2391690
-  solvedBy: [model-e2]
+  solvedBy: [model-audit-c2]
   item: e5067c08df2f600f
-  readBy: model-m2
+  readBy: model-audit-c2
   readOn: 2027-01-09
 05-031:
   articles:
@@ -91,18 +91,18 @@
   articles:
     4721/172: 53e6d98e93a5fafc
   sheet: 731c8ad6183040b3
-  solvedBy: [model-r04]
+  solvedBy: [model-audit-c2]
   item: 9dbe014538b2da82
-  readBy: model-r04
+  readBy: model-audit-c2
   readOn: 2027-01-09
 05-120:
   articles:
     4721/173: 0040b58ca02003a6
     4721/11: 0c36c0425aa3d240
   sheet: 456e9e74d1550c27
-  solvedBy: [model-r04]
+  solvedBy: [model-audit-c2]
   item: 6c5363303b949d2e
-  readBy: model-r04
+  readBy: model-audit-c2
   readOn: 2027-01-09
 05-121:
   articles:

@@ -141,8 +141,8 @@
     4721/139: 16e64a127366af6f
     4721/140: cf27e96677fc2ba9
   item: d314acec4e87cf37
-  readBy: model-04b
-  readOn: 2027-01-08
+  readBy: model-audit-c2
+  readOn: 2027-01-09
 05-q09:
   articles:
     4721/145: 77397e8dc6619b61

@@ -34,9 +34,9 @@
     1512/71/B: 48fa5b5b324e24f5
     4721/516: 3d4fcfc402a9edeb
   sheet: eb110cb976564844
-  solvedBy: [model-audit-a2]
+  solvedBy: [model-audit-c2]
   item: 8fa4a1565f52a80c
-  readBy: model-audit-a2
+  readBy: model-audit-c2
   readOn: 2027-01-09
 05-066:
   articles:

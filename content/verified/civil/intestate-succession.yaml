@@ -43,9 +43,9 @@
     4721/499: 7e6e0a4268635d74
     4721/500: c951e81268f17008
   sheet: 7258fe98a6ccafc9
-  solvedBy: [model-05a]
+  solvedBy: [model-audit-c2]
   item: 0cc8d9b9ad41bbe3
-  readBy: model-m2
+  readBy: model-audit-c2
   readOn: 2027-01-09
 05-138:
   articles:

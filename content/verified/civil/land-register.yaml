@@ -31,9 +31,9 @@
   articles:
     4721/1007: d5bbc7e9c6b4b9d5
   sheet: 8fca966aba5bce26
-  solvedBy: [model-06a]
+  solvedBy: [model-audit-c2]
   item: 6e726416e8d445a6
-  readBy: model-m2
+  readBy: model-audit-c2
   readOn: 2027-01-09
 05-161:
   articles:

@@ -22,10 +22,10 @@
     4721/78: 49c316b9a270c9e3
     4721/81: a6bf9827375a9ded
   sheet: 449e7b2a284b222c
-  solvedBy: [model-04a]
+  solvedBy: [model-audit-c2]
   item: 5e6588254fae2cd9
-  readBy: model-04a
-  readOn: 2027-01-08
+  readBy: model-audit-c2
+  readOn: 2027-01-09
 05-017:
   articles:
     4721/96: 8309a812f244c200
@@ -60,9 +60,9 @@
     4721/50: 4ae4694b2d117dc9
     4721/85: b6b54fbedd6c4ebe
   sheet: a68caef9b8b73e3b
-  solvedBy: [model-r04]
+  solvedBy: [model-audit-c2]
   item: c4f08329b14eef6f
-  readBy: model-r04
+  readBy: model-audit-c2
   readOn: 2027-01-09
 05-107:
   articles:
@@ -138,7 +138,7 @@
     4721/81: a6bf9827375a9ded
     4721/78: 49c316b9a270c9e3
   item: c17181fe98e66928
-  readBy: model-m2
+  readBy: model-audit-c2
   readOn: 2027-01-09
 05-q08:
   articles:

@@ -104,8 +104,8 @@
   articles:
     4721/229: c4c82503964eef7a
   item: 3dcd25afc5288f24
-  readBy: model-05b
-  readOn: 2027-01-08
+  readBy: model-audit-c2
+  readOn: 2027-01-09
 05-d20:
   articles:
     4721/241: 4d5dd62e55e13f4f

@@ -98,8 +98,8 @@
     4721/289: 2024-11-07
     4721/291: 2024-11-07
   item: b4e0a972915964e7
-  readBy: model-05b
-  readOn: 2027-01-08
+  readBy: model-audit-c2
+  readOn: 2027-01-09
 05-d23:
   articles:
     4721/300: daa6972c2f1be669

@@ -85,9 +85,9 @@
     4721/580: f7dd1145c25b654d
     4721/496: 8cadecfe347ad0ea
   sheet: 2cac00fc1188dfc0
-  solvedBy: [model-r04]
+  solvedBy: [model-audit-c2]
   item: b018772505037afa
-  readBy: model-r04
+  readBy: model-audit-c2
   readOn: 2027-01-09
 05-101:
   articles:

@@ -59,9 +59,9 @@
     4721/571: 6c77862a2688c04e
     4721/557: 9f2d3f2f02f02995
   sheet: 248ae8a214be6acd
-  solvedBy: [model-r05]
+  solvedBy: [model-audit-c2]
   item: a6c5627d3a5dab8f
-  readBy: model-r05
+  readBy: model-audit-c2
   readOn: 2027-01-09
 05-d30:
   articles:

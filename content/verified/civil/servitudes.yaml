@@ -14,9 +14,9 @@
     4721/824: 6e157aababee919c
     4721/825: 207c316550659ee3
   sheet: feb1961b70f6f754
-  solvedBy: [model-audit-a2]
+  solvedBy: [model-audit-c2]
   item: ef5a21a5201f5c3c
-  readBy: model-audit-a2
+  readBy: model-audit-c2
   readOn: 2027-01-09
 05-088:
   articles:
@@ -70,9 +70,9 @@
     4721/848: d652a80c1f2449ba
     4721/849: ddb39dedc2065a67
   sheet: eb821241df02feab
-  solvedBy: [model-r06]
+  solvedBy: [model-audit-c2]
   item: d6eb6d1885fce2bf
-  readBy: model-r06
+  readBy: model-audit-c2
   readOn: 2027-01-09
 05-d49:
   articles:

@@ -19,10 +19,10 @@
   readOn: 2027-01-08
 18-013:
   sheet: bfb48c598463132a
-  solvedBy: [model-23a, model-23b]
+  solvedBy: [model-audit-c2]
   item: 697bb698a0419a41
-  readBy: model-23a
-  readOn: 2027-01-08
+  readBy: model-audit-c2
+  readOn: 2027-01-09
 18-014:
   articles:
     unclos/18: 12e10808ada5e645

@@ -57,9 +57,9 @@
     vcdr/36: b83cf733e5790978
     vcdr/1: 4baf7f424c68a8ca
   sheet: 52097afb8ffa7fd9
-  solvedBy: [model-audit-b4]
+  solvedBy: [model-audit-c2]
   item: f8d5061680f1d9ea
-  readBy: model-m8
+  readBy: model-audit-c2
   readOn: 2027-01-09
 18-029:
   articles:
@@ -83,5 +83,5 @@
     vcdr/38: e2e25e567fb68067
     vcdr/39: 0fe34600a2ee0677
   item: 1cfce57571ae8663
-  readBy: model-c3
-  readOn: 2027-01-08
+  readBy: model-audit-c2
+  readOn: 2027-01-09

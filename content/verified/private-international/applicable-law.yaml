@@ -98,9 +98,9 @@
     5718/39: d7776f61767d65e4
     5718/25: 68307eaa0af8920d
   sheet: fc147ac712ba6ef8
-  solvedBy: [model-r19]
+  solvedBy: [model-audit-c2]
   item: 8de593d309adf809
-  readBy: model-r19
+  readBy: model-audit-c2
   readOn: 2027-01-09
 19-q03:
   articles:
@@ -127,5 +127,5 @@
   amended:
     5718/27: 2025-06-04
   item: ef2ec55c426ec2ed
-  readBy: model-ch1
+  readBy: model-audit-c2
   readOn: 2027-01-09
