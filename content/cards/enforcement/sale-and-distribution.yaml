@@ -68,6 +68,7 @@ cards:
           Cetveli tebliğ alan alacaklı, içeriğine karşı yedi gün içinde takip yerinde ilgililer aleyhine dava açabilir.
           Alacağın esası ve tutarı değil de yalnız sırası tartışılıyorsa yol, icra mahkemesine şikâyettir.
   - id: 09-q09
+    contentVersion: 2
     kind: quick
     front: Cebrî icrada ihalenin feshi
     conditions:
@@ -77,7 +78,7 @@ cards:
       - Yalnız pey süren sıfatıyla fesih isteyen, nispi harç öder ve ihale bedelinin %5'i kadar teminat gösterir.
     deadlines:
       - Fesih kural olarak ihale tarihinden itibaren 7 gün içinde istenir.
-      - Satış ilanı tebliğ edilmemişse ya da esaslı hata veya fesat sonradan öğrenilmişse süre öğrenmeyle başlar.
+      - Satış ilanı tebliğ edilmemişse ya da malın esaslı vasıflarındaki hata veya ihaledeki fesat sonradan öğrenilmişse süre öğrenmeyle başlar.
       - İhale kararının elektronik satış portalında ilanından 1 yıl sonra fesih istenemez.
     notes:
       - Talebi esastan reddedilen kişiye, kural olarak ihale bedelinin %10'una kadar para cezası verilir.

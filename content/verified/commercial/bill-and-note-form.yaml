@@ -80,9 +80,9 @@
     6102/676: 113ca20a2f18f23f
     6102/778: 4bd9123294173f5c
   sheet: eafe360905d23b1d
-  solvedBy: [model-r10]
+  solvedBy: [model-audit-c4]
   item: 0341b3c08fcb78c6
-  readBy: model-r10
+  readBy: model-audit-c4
   readOn: 2027-01-09
 07-132:
   articles:

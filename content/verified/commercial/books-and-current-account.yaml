@@ -21,10 +21,10 @@
     6102/91: 717dd0d3157f0b7f
     6102/89: 3122c0b767ad5e6c
   sheet: 7b896abfb1c85275
-  solvedBy: [model-09a]
+  solvedBy: [model-audit-c4]
   item: 597b0f398e7f64df
-  readBy: model-09a
-  readOn: 2027-01-08
+  readBy: model-audit-c4
+  readOn: 2027-01-09
 07-094:
   articles:
     6102/101: 54a47de2634c0f1e

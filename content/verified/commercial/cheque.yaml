@@ -83,8 +83,8 @@
     6102/796: 9ebfd56a52bc03b9
     6102/816: d1a4b11477b83916
   item: ab5df5c64eeec23a
-  readBy: model-10b
-  readOn: 2027-01-08
+  readBy: model-audit-c4
+  readOn: 2027-01-09
 07-d38:
   articles:
     6102/796: 9ebfd56a52bc03b9

@@ -41,9 +41,9 @@
   articles:
     6102/128: 28305c402f5ea605
   sheet: 3612db33e75d3293
-  solvedBy: [model-r09]
+  solvedBy: [model-audit-c4]
   item: 9c999d72e74299a5
-  readBy: model-r09
+  readBy: model-audit-c4
   readOn: 2027-01-09
 07-102:
   articles:

@@ -64,9 +64,9 @@
     6102/682: 7b1116a67b59132d
     6102/778: 4bd9123294173f5c
   sheet: 1def219cc27ec3b7
-  solvedBy: [model-r10]
+  solvedBy: [model-audit-c4]
   item: 4ce42016970c02dd
-  readBy: model-r10
+  readBy: model-audit-c4
   readOn: 2027-01-09
 07-137:
   articles:
@@ -137,8 +137,8 @@
   articles:
     6102/749: 9379e88df1f016b1
   item: 0a09f845b9081b6d
-  readBy: model-10b
-  readOn: 2027-01-08
+  readBy: model-audit-c4
+  readOn: 2027-01-09
 07-q27:
   articles:
     6102/682: 7b1116a67b59132d

@@ -21,10 +21,10 @@
     6102/4: 496ed305f6f9d6a7
     6102/56: 00d26c59e6274949
   sheet: a3f17c7a7398ba01
-  solvedBy: [model-09a]
+  solvedBy: [model-audit-c4]
   item: 7a74086192dc7295
-  readBy: model-09a
-  readOn: 2027-01-08
+  readBy: model-audit-c4
+  readOn: 2027-01-09
 07-004:
   articles:
     6102/8: 444593d9d19e2105
@@ -75,9 +75,9 @@
     6102/19: d33db9ecf9010ad9
     6102/11: c7210cb1b8116abe
   sheet: 4530dc0a775bb511
-  solvedBy: [model-audit-b3]
+  solvedBy: [model-audit-c4]
   item: 81bf64a4b1569efd
-  readBy: model-audit-b3
+  readBy: model-audit-c4
   readOn: 2027-01-09
 07-d01:
   articles:

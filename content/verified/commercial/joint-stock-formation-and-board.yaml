@@ -45,10 +45,10 @@
   articles:
     6102/396: aeb9ff74b3a7e480
   sheet: 7b4ce3764d2791bd
-  solvedBy: [model-10a]
+  solvedBy: [model-audit-c4]
   item: e5f95e35c2c1b503
-  readBy: model-10a
-  readOn: 2027-01-08
+  readBy: model-audit-c4
+  readOn: 2027-01-09
 07-109:
   articles:
     6102/344: 2ddaaa8d5b29df1e

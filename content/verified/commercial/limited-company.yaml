@@ -57,9 +57,9 @@
     6102/626: d0ff03d2e64e5029
     6102/613: a52540dcff259b3e
   sheet: 45741446acfd7f12
-  solvedBy: [model-r10]
+  solvedBy: [model-audit-c4]
   item: 0b3ed706f56ceb41
-  readBy: model-s10
+  readBy: model-audit-c4
   readOn: 2027-01-09
 07-124:
   articles:

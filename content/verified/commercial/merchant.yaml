@@ -91,8 +91,8 @@
   articles:
     6102/21: bef1d6c51bdcfba4
   item: ac9dce28e58a0d98
-  readBy: model-09b
-  readOn: 2027-01-08
+  readBy: model-audit-c4
+  readOn: 2027-01-09
 07-d04:
   articles:
     6102/23: cc938fd8299f25a5

@@ -38,10 +38,10 @@
     6102/34: 75cadc3e89babd65
     6102/30: eccb386a421293c5
   sheet: f89124919920d5cf
-  solvedBy: [model-09a]
+  solvedBy: [model-audit-c4]
   item: 6aa34e45067828e3
-  readBy: model-09a
-  readOn: 2027-01-08
+  readBy: model-audit-c4
+  readOn: 2027-01-09
 07-016:
   articles:
     6102/51: b5bf75fd446e6092
@@ -106,7 +106,7 @@
   articles:
     6102/34: 75cadc3e89babd65
   item: 7b52a0b9d02bdaa3
-  readBy: model-audit-a3
+  readBy: model-audit-c4
   readOn: 2027-01-09
 07-d08:
   articles:
@@ -132,5 +132,5 @@
     6102/49: c4233eeeb587d2b4
     6102/50: a80a7de41193809d
   item: 8152d4945a991c84
-  readBy: model-09b
-  readOn: 2027-01-08
+  readBy: model-audit-c4
+  readOn: 2027-01-09

@@ -12,10 +12,10 @@
     6102/55: 8dab049960ee68a9
     6098/58: 987f7e5892b7c866
   sheet: f6d6f0756c10ef12
-  solvedBy: [model-09a]
+  solvedBy: [model-audit-c4]
   item: d7c91ddb270378dd
-  readBy: model-09a
-  readOn: 2027-01-08
+  readBy: model-audit-c4
+  readOn: 2027-01-09
 07-019:
   articles:
     6102/57: 7ee355897501c700

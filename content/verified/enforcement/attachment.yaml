@@ -54,9 +54,9 @@
   articles:
     2004/79/a: ab7cca58a3939b98
   sheet: 7c387a645a96c98b
-  solvedBy: [model-audit-b3]
+  solvedBy: [model-audit-c4]
   item: 577c97e81c52068d
-  readBy: model-audit-b3
+  readBy: model-audit-c4
   readOn: 2027-01-09
 09-052:
   articles:
@@ -99,8 +99,8 @@
   articles:
     2004/78: e59dccda39556c16
   item: c8694cd35fa47be1
-  readBy: model-13b
-  readOn: 2027-01-08
+  readBy: model-audit-c4
+  readOn: 2027-01-09
 09-d19:
   articles:
     2004/79: 3bc74d06c07ac1d0

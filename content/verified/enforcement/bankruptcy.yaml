@@ -77,9 +77,9 @@
     2004/197: 6608dab56e76b753
     2004/198: 47de2bef433a866f
   sheet: 01707421cb00f380
-  solvedBy: [model-r13]
+  solvedBy: [model-audit-c4]
   item: 25dccafbcf7e1f2f
-  readBy: model-r13
+  readBy: model-audit-c4
   readOn: 2027-01-09
 09-069:
   articles:
@@ -143,5 +143,5 @@
     2004/195: 6f8d4edac24ee568
     2004/196: a8f4506663f5cbf4
   item: 396f56c1dd54d92e
-  readBy: model-m4
+  readBy: model-audit-c4
   readOn: 2027-01-09

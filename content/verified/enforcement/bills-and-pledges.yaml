@@ -121,8 +121,8 @@
     2004/170: 52381b7ef3df2492
     2004/170/a: 60015e6a62b65268
   item: da0196cd915bb591
-  readBy: model-13b
-  readOn: 2027-01-08
+  readBy: model-audit-c4
+  readOn: 2027-01-09
 09-q12:
   articles:
     2004/45: 0d2b9b01ee4c47c4

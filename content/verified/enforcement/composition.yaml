@@ -106,7 +106,7 @@
     2004/308/b: c6931df0f2c8a250
     2004/308/c: bff4ecc2e846b910
   item: c5e7a6e7112b990b
-  readBy: model-audit-a3
+  readBy: model-audit-c4
   readOn: 2027-01-09
 09-q24:
   articles:

@@ -28,10 +28,10 @@
     6098/315: 9d8c4a6b90fde5bd
     2004/269: 885242418a533604
   sheet: 18681c7b844c35c5
-  solvedBy: [model-13a]
+  solvedBy: [model-audit-c4]
   item: f41617d764db3648
-  readBy: model-13a
-  readOn: 2027-01-08
+  readBy: model-audit-c4
+  readOn: 2027-01-09
 09-048:
   articles:
     2004/33: 462e27a04c65264f
@@ -107,5 +107,5 @@
   amended:
     6325/18/B: 2024-11-07
   item: ee6c0f7ba84fb4f1
-  readBy: model-13b
-  readOn: 2027-01-08
+  readBy: model-audit-c4
+  readOn: 2027-01-09

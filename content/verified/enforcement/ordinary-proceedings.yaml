@@ -134,8 +134,8 @@
     2004/68/a: e261268e4d467c46
     2004/69: 2bfffa3cca2b0479
   item: 64cc48e73f8a0a2a
-  readBy: model-13b
-  readOn: 2027-01-08
+  readBy: model-audit-c4
+  readOn: 2027-01-09
 09-d11:
   articles:
     2004/69: 2bfffa3cca2b0479

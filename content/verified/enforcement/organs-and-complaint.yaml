@@ -100,8 +100,8 @@
   amended:
     2004/19: 2024-03-02
   item: 5f221e0643bc01a1
-  readBy: model-13b
-  readOn: 2027-01-08
+  readBy: model-audit-c4
+  readOn: 2027-01-09
 09-q01:
   articles:
     2004/16: 39fc2d4c9353b974

@@ -85,9 +85,7 @@
     2004/134: 1bc4d47e2b309c4f
   amended:
     2004/134: 2025-12-24
-  item: 35c3b2b0336ee22c
-  readBy: model-13b
-  readOn: 2027-01-08
+  fault: 'misleading: "esaslı hata" lets any essential mistake postpone the period; 134/10 covers only a mistake about the essential qualities of the goods sold.'
 09-q10:
   articles:
     2004/143: 876e7a62535fcb23
