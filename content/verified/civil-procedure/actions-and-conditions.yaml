@@ -105,9 +105,9 @@
   articles:
     6100/113: 68ecd1cbea8074de
   sheet: 39d2258347ec9411
-  solvedBy: [model-r11]
+  solvedBy: [model-audit-c5]
   item: 3447e95cc355d669
-  readBy: model-r11
+  readBy: model-audit-c5
   readOn: 2027-01-09
 08-q13:
   articles:

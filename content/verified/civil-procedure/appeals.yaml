@@ -117,8 +117,8 @@
   articles:
     6100/361: 642179ac773c9d0f
   item: 5151ec4e135305ee
-  readBy: model-12b
-  readOn: 2027-01-08
+  readBy: model-audit-c5
+  readOn: 2027-01-09
 08-d33:
   articles:
     6100/377: e3d828c12912c86d
@@ -154,7 +154,7 @@
   amended:
     6100/362: 2026-07-16
   item: 905f9bf517396b02
-  readBy: model-s12
+  readBy: model-audit-c5
   readOn: 2027-01-09
 08-q35:
   articles:

@@ -3,10 +3,10 @@
     6100/74: 159eda7f84b8b5a0
     6100/73: 03f0ca64cd119514
   sheet: 472e3b96f77283cc
-  solvedBy: [model-11a]
+  solvedBy: [model-audit-c5]
   item: 78784768124d18aa
-  readBy: model-11a
-  readOn: 2027-01-08
+  readBy: model-audit-c5
+  readOn: 2027-01-09
 08-019:
   articles:
     6100/74: 159eda7f84b8b5a0
@@ -23,19 +23,19 @@
     6100/85: b57a38745d2d1cc3
     6100/324: f72c5289cc9f6749
   sheet: 95336557cfaeef26
-  solvedBy: [model-11a]
+  solvedBy: [model-audit-c5]
   item: f2c5665977309915
-  readBy: model-m4
+  readBy: model-audit-c5
   readOn: 2027-01-09
 08-021:
   articles:
     6100/331: e3df0e30969fd9ce
     6100/332: a9a0a445de9a0334
   sheet: f3c2db041596fbe0
-  solvedBy: [model-11a]
+  solvedBy: [model-audit-c5]
   item: b1b7104b0d3c3bc0
-  readBy: model-11a
-  readOn: 2027-01-08
+  readBy: model-audit-c5
+  readOn: 2027-01-09
 08-022:
   articles:
     6100/335: 4d8ee44e0ac45d95
@@ -62,9 +62,9 @@
     6100/81: d6308442f6c61887
     6100/82: e9602789b4b9efd1
   sheet: 665377be3bc219db
-  solvedBy: [model-r11]
+  solvedBy: [model-audit-c5]
   item: 43719d1436a7a0ed
-  readBy: model-r11
+  readBy: model-audit-c5
   readOn: 2027-01-09
 08-095:
   articles:

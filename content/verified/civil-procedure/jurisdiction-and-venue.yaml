@@ -104,9 +104,9 @@
     6100/8: 2a9dd4b461376c4d
     6100/6: 18c79d4c89ee06b7
   sheet: 058fa1d8e88c8d74
-  solvedBy: [model-r11]
+  solvedBy: [model-audit-c5]
   item: 1f589e3b0a8b0707
-  readBy: model-r11
+  readBy: model-audit-c5
   readOn: 2027-01-09
 08-d01:
   articles:

@@ -127,8 +127,8 @@
   articles:
     6100/281: ef90ae8cf6c36f1a
   item: 0737503e9338a611
-  readBy: model-12b
-  readOn: 2027-01-08
+  readBy: model-audit-c5
+  readOn: 2027-01-09
 08-d21:
   articles:
     6100/272: e210e87739488942

@@ -8,10 +8,10 @@
     4721/11: 0c36c0425aa3d240
     4721/16: 60284484eae16c6f
   sheet: a84b24957c37a306
-  solvedBy: [model-11a]
+  solvedBy: [model-audit-c5]
   item: 7b831b12bdfdcc53
-  readBy: model-11b
-  readOn: 2027-01-08
+  readBy: model-audit-c5
+  readOn: 2027-01-09
 08-014:
   articles:
     6100/60: 5fe657ec1b06b2ac

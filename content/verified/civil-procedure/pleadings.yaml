@@ -147,7 +147,7 @@
     6100/117: 04617e3fb95a33f3
     6100/317: 007232eb19442d9e
   item: ce2549d765e9ace2
-  readBy: model-m4
+  readBy: model-audit-c5
   readOn: 2027-01-09
 08-d14:
   articles:

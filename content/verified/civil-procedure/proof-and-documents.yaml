@@ -10,10 +10,10 @@
   articles:
     6100/193: 17fec106efc2e17a
   sheet: 47de0b2bb2a4324d
-  solvedBy: [model-12a]
+  solvedBy: [model-audit-c5]
   item: 509a12cd55bda7e8
-  readBy: model-12a
-  readOn: 2027-01-08
+  readBy: model-audit-c5
+  readOn: 2027-01-09
 08-048:
   articles:
     6100/206: 9f519767bba7c4d2

@@ -90,8 +90,8 @@
   articles:
     6100/394: 695fd9761c60d470
   item: 37d3c267ce33ccd8
-  readBy: model-12b
-  readOn: 2027-01-08
+  readBy: model-audit-c5
+  readOn: 2027-01-09
 08-d27:
   articles:
     6100/397: ce7e4f2e4acebe82
@@ -106,8 +106,8 @@
     6100/399: 4ea337164f04ded7
     6100/392: 3491ab010731282a
   item: eae59464baee6218
-  readBy: model-12b
-  readOn: 2027-01-08
+  readBy: model-audit-c5
+  readOn: 2027-01-09
 08-q25:
   articles:
     6100/316: a48a96b6f218010b

@@ -6,10 +6,10 @@
     6100/92: f1eafc8ec71a2a90
     6100/93: 5ad331276a71e088
   sheet: d2395d3c0c54f219
-  solvedBy: [model-11a]
+  solvedBy: [model-audit-c5]
   item: e780762a1e7bf02f
-  readBy: model-11a
-  readOn: 2027-01-08
+  readBy: model-audit-c5
+  readOn: 2027-01-09
 08-024:
   articles:
     6100/104: e5f1e01cd7fa601f
@@ -94,7 +94,7 @@
   articles:
     7201/7/a: 9f5b14cc8b92426b
   item: 28b794f68f2842d8
-  readBy: model-audit-a4
+  readBy: model-audit-c5
   readOn: 2027-01-09
 08-d09:
   articles:

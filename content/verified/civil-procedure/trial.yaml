@@ -28,10 +28,10 @@
   articles:
     6100/165: b923a45b8256034b
   sheet: bf27cf13ea5334ae
-  solvedBy: [model-e3]
+  solvedBy: [model-audit-c5]
   item: 4920c36d4e0bd635
-  readBy: model-e3
-  readOn: 2027-01-08
+  readBy: model-audit-c5
+  readOn: 2027-01-09
 08-043:
   articles:
     6100/168: 076252d842ff4c7a
@@ -103,9 +103,9 @@
   amended:
     6100/149: 2026-07-16
   sheet: 2f295baeb351bc3e
-  solvedBy: [model-r12]
+  solvedBy: [model-audit-c5]
   item: d99fea5f08dabee7
-  readBy: model-r12
+  readBy: model-audit-c5
   readOn: 2027-01-09
 08-116:
   articles:

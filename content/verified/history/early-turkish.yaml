@@ -6,10 +6,10 @@
   readOn: 2027-01-08
 17-002:
   sheet: 24fa9e418e892ddd
-  solvedBy: [model-22a, model-22b]
+  solvedBy: [model-audit-c5]
   item: 52a7dde891e91970
-  readBy: model-22a
-  readOn: 2027-01-08
+  readBy: model-audit-c5
+  readOn: 2027-01-09
 17-003:
   sheet: 582c5adad59ade6b
   solvedBy: [model-22a, model-22b]

@@ -36,10 +36,10 @@
   readOn: 2027-01-08
 17-021:
   sheet: bdb04fcd0024bc76
-  solvedBy: [model-22a, model-22b]
+  solvedBy: [model-audit-c5]
   item: 6fe347c60a34ff82
-  readBy: model-22a
-  readOn: 2027-01-08
+  readBy: model-audit-c5
+  readOn: 2027-01-09
 17-033:
   sheet: 5034fb5c044f26c0
   solvedBy: [model-r21, model-s20]
@@ -48,9 +48,9 @@
   readOn: 2027-01-09
 17-034:
   sheet: 111413837ea49bcb
-  solvedBy: [model-r21, model-s20]
+  solvedBy: [model-audit-c5]
   item: 7fdb02f042a89089
-  readBy: model-r21
+  readBy: model-audit-c5
   readOn: 2027-01-09
 17-035:
   sheet: 673116439104c5ee

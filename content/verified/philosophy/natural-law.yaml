@@ -1,9 +1,9 @@
 16-001:
   sheet: b15100267f6c9810
-  solvedBy: [model-22a, model-22b]
+  solvedBy: [model-audit-c5]
   item: 61885c351c655b73
-  readBy: model-22a
-  readOn: 2027-01-08
+  readBy: model-audit-c5
+  readOn: 2027-01-09
 16-002:
   sheet: ccb8771c6ce6f5e9
   solvedBy: [model-22a, model-22b]
@@ -36,9 +36,9 @@
   readOn: 2027-01-08
 16-007:
   sheet: 6edc522d346c7bb2
-  solvedBy: [model-audit-a5, model-s20]
+  solvedBy: [model-audit-c5]
   item: 169dc5ea364ca2d8
-  readBy: model-m1
+  readBy: model-audit-c5
   readOn: 2027-01-09
 16-022:
   sheet: a953fb3f5f4906a8

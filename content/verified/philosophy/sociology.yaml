@@ -18,9 +18,9 @@
   readOn: 2027-01-08
 16-018:
   sheet: 8b7dd2b8d0b946bf
-  solvedBy: [model-audit-a5, model-s20]
+  solvedBy: [model-audit-c5]
   item: 6962a4829bf5e430
-  readBy: model-audit-a5
+  readBy: model-audit-c5
   readOn: 2027-01-09
 16-019:
   sheet: 42afafc936b7a356
@@ -70,5 +70,5 @@
   readOn: 2027-01-08
 16-q08:
   item: 67fab35648551e37
-  readBy: model-22b
-  readOn: 2027-01-08
+  readBy: model-audit-c5
+  readOn: 2027-01-09

@@ -77,9 +77,9 @@
     udhr/24: 091c2fd6f5d8d8ea
     udhr/20: ca8d2c924cf0bf0a
   sheet: 3ed3f8ed39f09b42
-  solvedBy: [model-s20]
+  solvedBy: [model-audit-c5]
   item: bdeee3a4f9a5f452
-  readBy: model-s20
+  readBy: model-audit-c5
   readOn: 2027-01-09
 20-d01:
   articles:

@@ -1,9 +1,9 @@
 20-010:
   sheet: 3b1d013c150281ea
-  solvedBy: [model-23a, model-23b]
+  solvedBy: [model-audit-c5]
   item: 7b53e03c0dbcb1f3
-  readBy: model-23a
-  readOn: 2027-01-08
+  readBy: model-audit-c5
+  readOn: 2027-01-09
 20-011:
   sheet: 8f99543cf9bab39f
   solvedBy: [model-23a, model-23b]
