@@ -49,10 +49,10 @@
   articles:
     1136/71: 3368cc02fa1c7b85
   sheet: 745b0ea04378d8b8
-  solvedBy: [model-e5]
+  solvedBy: [model-audit-c6]
   item: 4763f1b0759f6807
-  readBy: model-e5
-  readOn: 2027-01-08
+  readBy: model-audit-c6
+  readOn: 2027-01-09
 15-082:
   articles:
     1136/16: 5da4eab841276be0

@@ -2,10 +2,10 @@
   articles:
     2802/8: 46b3b303775ee284
   sheet: c839ca2744d20529
-  solvedBy: [model-21a]
+  solvedBy: [model-audit-c6]
   item: 92efdc5334ad2ca9
-  readBy: model-21a
-  readOn: 2027-01-08
+  readBy: model-audit-c6
+  readOn: 2027-01-09
 15-053:
   articles:
     2802/10/A: 77d9fea0d9d5cc02

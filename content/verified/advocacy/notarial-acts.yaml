@@ -41,10 +41,10 @@
     1512/73: fe748cf15e189712
     1512/87: e3992d23ea9550d1
   sheet: ccbba3c3672351de
-  solvedBy: [model-20a]
+  solvedBy: [model-audit-c6]
   item: 4eae2ebe82f78ca6
-  readBy: model-20a
-  readOn: 2027-01-08
+  readBy: model-audit-c6
+  readOn: 2027-01-09
 15-036:
   articles:
     1512/76: a690747500da9eff
@@ -61,9 +61,9 @@
     1512/76: a690747500da9eff
     4721/17: 49a859457c1687a6
   sheet: 388bd70d71abed1a
-  solvedBy: [model-audit-a6]
+  solvedBy: [model-audit-c6]
   item: 2ecbdafd8a5d34d9
-  readBy: model-m6
+  readBy: model-audit-c6
   readOn: 2027-01-09
 15-038:
   articles:

@@ -105,7 +105,7 @@
     1512/126: 2025-06-04
     1512/127: 2025-06-04
   item: e28fd5667b1d2292
-  readBy: model-audit-a6
+  readBy: model-audit-c6
   readOn: 2027-01-09
 15-q28:
   articles:

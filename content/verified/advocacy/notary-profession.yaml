@@ -80,10 +80,10 @@
     1512/53: bcfce743c07b8f69
     6098/115: be85e0f9c9a53c55
   sheet: 266c18f823b55c04
-  solvedBy: [model-20a]
+  solvedBy: [model-audit-c6]
   item: 814b1f3ef923309f
-  readBy: model-20a
-  readOn: 2027-01-08
+  readBy: model-audit-c6
+  readOn: 2027-01-09
 15-d11:
   articles:
     1512/38: 0580aa1d521d33b7

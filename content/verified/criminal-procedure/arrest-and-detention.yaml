@@ -24,10 +24,10 @@
     5271/108: d71c8d2c0381118e
     5271/127: 6afbbf8e7ec7a121
   sheet: 90f3fe6cd4828af5
-  solvedBy: [model-e4]
+  solvedBy: [model-audit-c6]
   item: 94c08226ce5c085b
-  readBy: model-e4
-  readOn: 2027-01-08
+  readBy: model-audit-c6
+  readOn: 2027-01-09
 11-018:
   articles:
     5271/100: 70e571070c83cc96
@@ -97,8 +97,8 @@
   articles:
     5271/91: 5801a7b9bb57d9f5
   item: 2387ff869cf2a910
-  readBy: model-16b
-  readOn: 2027-01-08
+  readBy: model-audit-c6
+  readOn: 2027-01-09
 11-d09:
   articles:
     5271/102: fc944fbea4b155b9

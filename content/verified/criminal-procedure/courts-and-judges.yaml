@@ -49,9 +49,9 @@
     5271/12: 9fcb718314087bfb
     5271/13: aa6c86e0b0e9dee5
   sheet: 377ed2bfab117ccd
-  solvedBy: [model-r16]
+  solvedBy: [model-audit-c6]
   item: 9d3417e3f7df6ec6
-  readBy: model-r16
+  readBy: model-audit-c6
   readOn: 2027-01-09
 11-041:
   articles:

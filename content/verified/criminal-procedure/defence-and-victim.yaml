@@ -3,10 +3,10 @@
     5271/148: 1d120ff796dea5af
     5237/168: 6ff6f7956468cb75
   sheet: f522e24003323fff
-  solvedBy: [model-15a]
+  solvedBy: [model-audit-c6]
   item: 57539fcd27f47b79
-  readBy: model-15a
-  readOn: 2027-01-08
+  readBy: model-audit-c6
+  readOn: 2027-01-09
 11-006:
   articles:
     5271/150: 18cff93af734ec49

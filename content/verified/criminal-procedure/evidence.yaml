@@ -78,8 +78,8 @@
     5271/75: 6c240724e27b1810
     5271/76: 9a2c92e59e8329e6
   item: 065c60794b330f58
-  readBy: model-15b
-  readOn: 2027-01-08
+  readBy: model-audit-c6
+  readOn: 2027-01-09
 11-q05:
   articles:
     5271/45: e23e95c1c15acdd3

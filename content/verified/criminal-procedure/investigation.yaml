@@ -57,9 +57,9 @@
   articles:
     5271/160: 0b7d2441adaa91e4
   sheet: ff942d2e35134abb
-  solvedBy: [model-r16]
+  solvedBy: [model-audit-c6]
   item: ac3c9814cbc9281e
-  readBy: model-r16
+  readBy: model-audit-c6
   readOn: 2027-01-09
 11-060:
   articles:

@@ -14,10 +14,10 @@
   articles:
     5271/127: 6afbbf8e7ec7a121
   sheet: b4c5fe7cd885d3ad
-  solvedBy: [model-16a]
+  solvedBy: [model-audit-c6]
   item: 09490fe4a1ca2b61
-  readBy: model-16a
-  readOn: 2027-01-08
+  readBy: model-audit-c6
+  readOn: 2027-01-09
 11-022:
   articles:
     5271/130: 861c75e563dc7105
@@ -113,5 +113,5 @@
   amended:
     5271/128/A: 2025-12-24
   item: 419b82f0b7220577
-  readBy: model-ch2
+  readBy: model-audit-c6
   readOn: 2027-01-09

@@ -114,5 +114,5 @@
     5271/251: 2024-11-05
     5271/250: 2025-12-24
   item: 25e423b4de89b048
-  readBy: model-ch2
+  readBy: model-audit-c6
   readOn: 2027-01-09

@@ -69,9 +69,9 @@
     5271/187: e9116fd4aca2ef0c
     5271/182: 16b1fa0c70521e87
   sheet: 171312fabbfbca5a
-  solvedBy: [model-r16]
+  solvedBy: [model-audit-c6]
   item: 1dfbda54bb536c3d
-  readBy: model-r16
+  readBy: model-audit-c6
   readOn: 2027-01-09
 11-065:
   articles:

@@ -57,9 +57,9 @@
   articles:
     5237/43: 9f953dbdec2dd8b2
   sheet: fc990cd89157f5b7
-  solvedBy: [model-r14]
+  solvedBy: [model-audit-c6]
   item: defdaf78e418b7d6
-  readBy: model-r14
+  readBy: model-audit-c6
   readOn: 2027-01-09
 10-081:
   articles:
@@ -95,8 +95,8 @@
     5237/43: 9f953dbdec2dd8b2
     5237/66: 8dbb78950f1b5611
   item: 8d5e0b41801d1f7d
-  readBy: model-14b
-  readOn: 2027-01-08
+  readBy: model-audit-c6
+  readOn: 2027-01-09
 10-q12:
   articles:
     5237/44: 5e4534e64ae32ef4

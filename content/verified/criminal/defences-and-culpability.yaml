@@ -27,10 +27,10 @@
     5237/25: 84b8d87952008068
     5237/27: 8479bbb501db6f17
   sheet: 024ceaeb87b3765b
-  solvedBy: [model-14a]
+  solvedBy: [model-audit-c6]
   item: 6bc3a6b995933113
-  readBy: model-14a
-  readOn: 2027-01-08
+  readBy: model-audit-c6
+  readOn: 2027-01-09
 10-013:
   articles:
     5237/30: a6b66f2552c003c1

@@ -40,10 +40,10 @@
     5237/109: 205990b4730b730b
     5237/110: e94382f3b8bc73c5
   sheet: 7079effe146f03a6
-  solvedBy: [model-15a]
+  solvedBy: [model-audit-c6]
   item: aa951e10e2f3cdcc
-  readBy: model-15a
-  readOn: 2027-01-08
+  readBy: model-audit-c6
+  readOn: 2027-01-09
 10-096:
   articles:
     5237/129: 0cc7014b0ec57a52

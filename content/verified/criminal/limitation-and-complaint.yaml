@@ -3,10 +3,10 @@
     5237/67: c7548ba33361fa61
     5237/66: 8dbb78950f1b5611
   sheet: 4c27417015a57800
-  solvedBy: [model-15b]
+  solvedBy: [model-audit-c6]
   item: f2f34f53e8d0a7ad
-  readBy: model-15b
-  readOn: 2027-01-08
+  readBy: model-audit-c6
+  readOn: 2027-01-09
 10-037:
   articles:
     5237/73: 80b01efd5d83168a

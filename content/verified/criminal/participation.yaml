@@ -5,9 +5,9 @@
     5237/39: 18ab96c4f7800fca
     5237/38: faffe566fdb52ddd
   sheet: c214f8d897042f0e
-  solvedBy: [model-14a]
+  solvedBy: [model-audit-c6]
   item: 20861327237b7f45
-  readBy: model-m5
+  readBy: model-audit-c6
   readOn: 2027-01-09
 10-022:
   articles:

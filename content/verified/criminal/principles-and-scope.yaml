@@ -56,9 +56,9 @@
     5237/10: 626b6a892d0e80bf
     5237/16: 89b4eb330b1af8e0
   sheet: 7a64e1afd395d9b7
-  solvedBy: [model-audit-b4]
+  solvedBy: [model-audit-c6]
   item: 033fd1a2edf48606
-  readBy: model-audit-b4
+  readBy: model-audit-c6
   readOn: 2027-01-09
 10-060:
   articles:

@@ -95,9 +95,9 @@
   amended:
     5237/155: 2025-12-24
   sheet: 348304dbf8551783
-  solvedBy: [model-r15]
+  solvedBy: [model-audit-c6]
   item: 2438e0ef36db7db9
-  readBy: model-s15
+  readBy: model-audit-c6
   readOn: 2027-01-09
 10-104:
   articles:
@@ -136,7 +136,7 @@
   amended:
     5237/155: 2025-12-24
   item: e696237d50a565d3
-  readBy: model-ch2
+  readBy: model-audit-c6
   readOn: 2027-01-09
 10-q32:
   articles:
@@ -144,5 +144,5 @@
   amended:
     5237/158: 2026-07-16
   item: 6f5b180060c5f0f3
-  readBy: model-ch2
+  readBy: model-audit-c6
   readOn: 2027-01-09

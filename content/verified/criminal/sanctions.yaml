@@ -26,9 +26,9 @@
   articles:
     5237/58: 7695951458dc453a
   sheet: 326aee462be5a43a
-  solvedBy: [model-14a]
+  solvedBy: [model-audit-c6]
   item: 556c1e0cd3db9e73
-  readBy: model-m5
+  readBy: model-audit-c6
   readOn: 2027-01-09
 10-035:
   articles:
@@ -83,9 +83,9 @@
     5326/27: b32221e653a111a9
     5326/17: 9d9d708b23279be4
   sheet: dfa80e99564f1175
-  solvedBy: [model-r14]
+  solvedBy: [model-audit-c6]
   item: 7f1011e214dafd86
-  readBy: model-r14
+  readBy: model-audit-c6
   readOn: 2027-01-09
 10-d01:
   articles:
