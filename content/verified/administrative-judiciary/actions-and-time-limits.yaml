@@ -29,10 +29,10 @@
   articles:
     2577/7: 9e0151d649d9c94f
   sheet: 0efc914df498f2ca
-  solvedBy: [model-02a]
+  solvedBy: [model-audit-c1]
   item: 77790297ff233e31
-  readBy: model-02a
-  readOn: 2027-01-08
+  readBy: model-audit-c1
+  readOn: 2027-01-09
 04-011:
   articles:
     2577/8: b051455713dbe951
@@ -48,9 +48,9 @@
     2577/10: 407456288acf9af2
     2577/8: b051455713dbe951
   sheet: 3a170b06fd8c7936
-  solvedBy: [model-r02]
+  solvedBy: [model-audit-c1]
   item: ba492d4632e7d63d
-  readBy: model-r02
+  readBy: model-audit-c1
   readOn: 2027-01-09
 04-026:
   articles:

@@ -55,8 +55,8 @@
   amended:
     2577/45: 2026-07-16
   item: 4560c139cde7191c
-  readBy: model-c1
-  readOn: 2027-01-08
+  readBy: model-audit-c1
+  readOn: 2027-01-09
 04-d20:
   articles:
     2577/46: 050c54e40dbcb3a4

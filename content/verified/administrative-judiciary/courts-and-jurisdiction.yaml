@@ -23,10 +23,10 @@
   amended:
     2576/7: 2026-07-16
   sheet: 5fe38852944c642b
-  solvedBy: [model-02a]
+  solvedBy: [model-audit-c1]
   item: 5dca5d461e732d88
-  readBy: model-02a
-  readOn: 2027-01-08
+  readBy: model-audit-c1
+  readOn: 2027-01-09
 04-004:
   articles:
     2577/36: fe54b8a1465e5fa9
@@ -71,10 +71,8 @@
     2247/14: e576082a47eb8ae7
     2247/17: 7f63b3a8272f01a8
   sheet: 941dcac9aeed2aa2
-  solvedBy: [model-r02]
-  item: 1793ba4173169cd2
-  readBy: model-r02
-  readOn: 2027-01-09
+  solvedBy: [model-audit-c1]
+  fault: 'misleading: the basis text "konu, sebep ve taraflardan en az biri aynı olmalı" reads as if any one of subject, cause and parties suffices; UMK 24/1 needs the same subject and cause, and at least one common party.'
 04-024:
   articles:
     2577/37: 070918f338e47a3a
@@ -124,5 +122,5 @@
   amended:
     2576/7: 2026-07-16
   item: 4c1030ec713188d9
-  readBy: model-ch2
+  readBy: model-audit-c1
   readOn: 2027-01-09

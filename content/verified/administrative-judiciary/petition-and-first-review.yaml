@@ -40,9 +40,9 @@
     2577/3: 9668d4935f24978d
     2577/15: cf526d1c18e36073
   sheet: bfcead32632cf003
-  solvedBy: [model-s02]
+  solvedBy: [model-audit-c1]
   item: c209227a142c4433
-  readBy: model-s02
+  readBy: model-audit-c1
   readOn: 2027-01-09
 04-030:
   articles:

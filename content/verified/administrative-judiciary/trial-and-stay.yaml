@@ -99,8 +99,8 @@
     2577/20/B: f54baa6089fc46a5
     2577/8: b051455713dbe951
   item: 0f3252bcbce5f805
-  readBy: model-02b
-  readOn: 2027-01-08
+  readBy: model-audit-c1
+  readOn: 2027-01-09
 04-d18:
   articles:
     2577/20/A: 3cd0e40a24476b77

@@ -3,9 +3,9 @@
     657/125: eaa28d001272525f
     657/126: 76371cb94f3dd4a8
   sheet: a5819e5ff12cd4a4
-  solvedBy: [model-03a, model-03b]
+  solvedBy: [model-audit-c1]
   item: 851f3458ba00015a
-  readBy: model-m1
+  readBy: model-audit-c1
   readOn: 2027-01-09
 03-013:
   sheet: 799a75955a186c14
@@ -27,10 +27,10 @@
   readOn: 2027-01-08
 03-016:
   sheet: 058d4011dd787b95
-  solvedBy: [model-03a, model-03b]
+  solvedBy: [model-audit-c1]
   item: 766068c10a354544
-  readBy: model-03a
-  readOn: 2027-01-08
+  readBy: model-audit-c1
+  readOn: 2027-01-09
 03-017:
   sheet: 5c4ffc5a95e7a017
   solvedBy: [model-03a, model-03b]

@@ -173,9 +173,7 @@
 03-d09:
   articles:
     4483/7: 740163a2a3351d19
-  item: 961cb9ad5138b8ae
-  readBy: model-03b
-  readOn: 2027-01-08
+  fault: 'misleading: the basis text "tek seferde en çok on beş gün" reads as at most fifteen days at a time; article 7/1 allows a single extension (the note is right).'
 03-d10:
   articles:
     4483/9: 874fbb6228532e3f
@@ -190,8 +188,8 @@
     657/130: 499752b0a8d4b7fb
     657/131: feda9f272ca60c39
   item: 839795e7a391dfc3
-  readBy: model-03b
-  readOn: 2027-01-08
+  readBy: model-audit-c1
+  readOn: 2027-01-09
 03-q10:
   articles:
     4483/2: 365f12613399482d

@@ -17,9 +17,9 @@
   readOn: 2027-01-08
 03-069:
   sheet: 5c0c487da2e2e0c6
-  solvedBy: [model-r03, model-s03]
+  solvedBy: [model-audit-c1]
   item: 6b8bdfb930f4309e
-  readBy: model-r03
+  readBy: model-audit-c1
   readOn: 2027-01-09
 03-070:
   sheet: d5cf1b48de773cbb

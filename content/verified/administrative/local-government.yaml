@@ -32,9 +32,9 @@
     5302/29: eac284a551a02ed4
     5302/15: c0f40cee64ce68c8
   sheet: 5ff47b60c32a6d7a
-  solvedBy: [model-audit-a1]
+  solvedBy: [model-audit-c1]
   item: e14f9d51d6d1f55e
-  readBy: model-audit-a1
+  readBy: model-audit-c1
   readOn: 2027-01-09
 03-045:
   articles:
@@ -108,7 +108,7 @@
   amended:
     5393/4: 2025-06-18
   item: b07cb3cb96b91fd9
-  readBy: model-m1
+  readBy: model-audit-c1
   readOn: 2027-01-09
 03-q06:
   articles:

@@ -43,9 +43,9 @@
   readOn: 2027-01-09
 03-040:
   sheet: 27d3397721052d7f
-  solvedBy: [model-r03, model-s03]
+  solvedBy: [model-audit-c1]
   item: c7b8b146db72c474
-  readBy: model-r03
+  readBy: model-audit-c1
   readOn: 2027-01-09
 03-041:
   articles:

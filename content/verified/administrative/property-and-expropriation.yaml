@@ -5,10 +5,10 @@
     2942/7: 18f2554a539a9f55
     2942/8: 1c79cbec860ae4bc
   sheet: 1fc39f8b98510585
-  solvedBy: [model-03a]
+  solvedBy: [model-audit-c1]
   item: 8c9cf6ccd6fc57ab
-  readBy: model-03a
-  readOn: 2027-01-08
+  readBy: model-audit-c1
+  readOn: 2027-01-09
 03-031:
   articles:
     2942/27: ba9f52b857136345
@@ -118,8 +118,8 @@
     2942/10: 2026-02-12
     2942/14: 2024-12-25
   item: 4a892a5ce4750e54
-  readBy: model-03b
-  readOn: 2027-01-08
+  readBy: model-audit-c1
+  readOn: 2027-01-09
 03-q14:
   articles:
     2709/47: 09ca6a0f35cdacb2

@@ -31,10 +31,10 @@
   readOn: 2027-01-09
 03-029:
   sheet: 34aacb0d0bfdbf2b
-  solvedBy: [model-03a, model-03b]
+  solvedBy: [model-audit-c1]
   item: 5706ad92e971ec15
-  readBy: model-03a
-  readOn: 2027-01-08
+  readBy: model-audit-c1
+  readOn: 2027-01-09
 03-061:
   articles:
     2559/4/A: 923c45b17e2db0f5

@@ -13,9 +13,9 @@
     6216/37: 6d7e0bdd06a4d40c
     6216/36: 45b3297b42266eb7
   sheet: f03201ab8f612742
-  solvedBy: [model-02a]
+  solvedBy: [model-audit-c1]
   item: 49b63161aec6f76b
-  readBy: model-m1
+  readBy: model-audit-c1
   readOn: 2027-01-09
 02-008:
   articles:
@@ -124,8 +124,8 @@
   articles:
     6216/40: 3867990f4f948eb3
   item: c18095b6ccdcfc3c
-  readBy: model-02b
-  readOn: 2027-01-08
+  readBy: model-audit-c1
+  readOn: 2027-01-09
 02-d06:
   articles:
     2709/152: 5075ca28e0068c5a

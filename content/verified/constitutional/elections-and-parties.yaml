@@ -77,8 +77,8 @@
   articles:
     2709/78: 75553cc854ddb718
   item: 4c2f5268f7b00075
-  readBy: model-01b
-  readOn: 2027-01-08
+  readBy: model-audit-c1
+  readOn: 2027-01-09
 01-d07:
   articles:
     2709/67: 97a9fc0f16f4c8a9

@@ -26,10 +26,10 @@
     2709/106: a936a597012417db
     2709/75: 10b63d95f1090a71
   sheet: 5b6a133a234adefb
-  solvedBy: [model-01a]
+  solvedBy: [model-audit-c1]
   item: d300f027a48116a2
-  readBy: model-01a
-  readOn: 2027-01-08
+  readBy: model-audit-c1
+  readOn: 2027-01-09
 01-032:
   articles:
     2709/118: a452ae032195d233
@@ -50,10 +50,8 @@
   articles:
     2709/108: 28635e33aa71412f
   sheet: b3ece138a8c4b906
-  solvedBy: [model-01a]
-  item: b1657442d4a3dfbf
-  readBy: model-01a
-  readOn: 2027-01-08
+  solvedBy: [model-audit-c1]
+  fault: 'label: marked as a case, but the story only lists the five bodies that the options repeat, and the answer is the same without it.'
 01-035:
   articles:
     2709/119: f02aae5eb83c8ff6

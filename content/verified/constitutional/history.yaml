@@ -12,10 +12,10 @@
   readOn: 2027-01-08
 01-007:
   sheet: c4cc080350e753b7
-  solvedBy: [model-01a, model-01b]
+  solvedBy: [model-audit-c1]
   item: 47a55fbc98731ce1
-  readBy: model-01a
-  readOn: 2027-01-08
+  readBy: model-audit-c1
+  readOn: 2027-01-09
 01-043:
   sheet: bd25a384cef593a6
   solvedBy: [model-r01, model-s01]

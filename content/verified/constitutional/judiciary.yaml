@@ -2,10 +2,10 @@
   articles:
     2709/152: 5075ca28e0068c5a
   sheet: 89423cbf1bc33be7
-  solvedBy: [model-01a]
+  solvedBy: [model-audit-c1]
   item: 58a5ed6efbe5b110
-  readBy: model-01a
-  readOn: 2027-01-08
+  readBy: model-audit-c1
+  readOn: 2027-01-09
 01-037:
   articles:
     2709/152: 5075ca28e0068c5a
@@ -63,8 +63,8 @@
     2709/160: 6c2526b2e8bed713
     6085/57: 7b0a8e6bd52fa740
   item: 1bf2679853b2229d
-  readBy: model-01b
-  readOn: 2027-01-08
+  readBy: model-audit-c1
+  readOn: 2027-01-09
 01-q15:
   articles:
     2709/159: c7058b8f50228ba6

@@ -90,9 +90,9 @@
   articles:
     2709/92: 358e3a509559a52b
   sheet: 433b4fd17a856020
-  solvedBy: [model-s01]
+  solvedBy: [model-audit-c1]
   item: 8ee150b0f695e3f8
-  readBy: model-s01
+  readBy: model-audit-c1
   readOn: 2027-01-09
 01-060:
   articles:

@@ -80,9 +80,9 @@
   articles:
     2709/74: dc8ccc2f45d9126c
   sheet: 2aa9259249373d75
-  solvedBy: [model-audit-b1]
+  solvedBy: [model-audit-c1]
   item: 163978203b73fb7a
-  readBy: model-audit-b1
+  readBy: model-audit-c1
   readOn: 2027-01-09
 01-051:
   articles:
