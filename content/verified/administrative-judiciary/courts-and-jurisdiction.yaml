@@ -72,7 +72,9 @@
     2247/17: 7f63b3a8272f01a8
   sheet: 941dcac9aeed2aa2
   solvedBy: [model-audit-c1]
-  fault: 'misleading: the basis text "konu, sebep ve taraflardan en az biri aynı olmalı" reads as if any one of subject, cause and parties suffices; UMK 24/1 needs the same subject and cause, and at least one common party.'
+  item: 7bf31eca135b134e
+  readBy: model-m9
+  readOn: 2027-01-09
 04-024:
   articles:
     2577/37: 070918f338e47a3a

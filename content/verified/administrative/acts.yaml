@@ -3,7 +3,7 @@
     657/125: eaa28d001272525f
     657/126: 76371cb94f3dd4a8
   sheet: a5819e5ff12cd4a4
-  solvedBy: [model-audit-c1]
+  solvedBy: [model-audit-c1, model-m9]
   item: 851f3458ba00015a
   readBy: model-audit-c1
   readOn: 2027-01-09
@@ -27,7 +27,7 @@
   readOn: 2027-01-08
 03-016:
   sheet: 058d4011dd787b95
-  solvedBy: [model-audit-c1]
+  solvedBy: [model-audit-c1, model-m9]
   item: 766068c10a354544
   readBy: model-audit-c1
   readOn: 2027-01-09

@@ -173,7 +173,9 @@
 03-d09:
   articles:
     4483/7: 740163a2a3351d19
-  fault: 'misleading: the basis text "tek seferde en çok on beş gün" reads as at most fifteen days at a time; article 7/1 allows a single extension (the note is right).'
+  item: 38dd922343687f9c
+  readBy: model-m9
+  readOn: 2027-01-09
 03-d10:
   articles:
     4483/9: 874fbb6228532e3f

@@ -17,7 +17,7 @@
   readOn: 2027-01-08
 03-069:
   sheet: 5c0c487da2e2e0c6
-  solvedBy: [model-audit-c1]
+  solvedBy: [model-audit-c1, model-m9]
   item: 6b8bdfb930f4309e
   readBy: model-audit-c1
   readOn: 2027-01-09

@@ -43,7 +43,7 @@
   readOn: 2027-01-09
 03-040:
   sheet: 27d3397721052d7f
-  solvedBy: [model-audit-c1]
+  solvedBy: [model-audit-c1, model-m9]
   item: c7b8b146db72c474
   readBy: model-audit-c1
   readOn: 2027-01-09

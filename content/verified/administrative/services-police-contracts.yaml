@@ -31,7 +31,7 @@
   readOn: 2027-01-09
 03-029:
   sheet: 34aacb0d0bfdbf2b
-  solvedBy: [model-audit-c1]
+  solvedBy: [model-audit-c1, model-m9]
   item: 5706ad92e971ec15
   readBy: model-audit-c1
   readOn: 2027-01-09

@@ -51,7 +51,9 @@
     2709/108: 28635e33aa71412f
   sheet: b3ece138a8c4b906
   solvedBy: [model-audit-c1]
-  fault: 'label: marked as a case, but the story only lists the five bodies that the options repeat, and the answer is the same without it.'
+  item: 554f45f6eb9c5047
+  readBy: model-m9
+  readOn: 2027-01-09
 01-035:
   articles:
     2709/119: f02aae5eb83c8ff6

@@ -12,7 +12,7 @@
   readOn: 2027-01-08
 01-007:
   sheet: c4cc080350e753b7
-  solvedBy: [model-audit-c1]
+  solvedBy: [model-audit-c1, model-m9]
   item: 47a55fbc98731ce1
   readBy: model-audit-c1
   readOn: 2027-01-09

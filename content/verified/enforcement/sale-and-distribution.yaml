@@ -71,9 +71,9 @@
     2004/134: 1bc4d47e2b309c4f
   amended:
     2004/134: 2025-12-24
-  item: 32cdc3d289456ac0
-  readBy: model-13b
-  readOn: 2027-01-08
+  item: 8a49e1b9a5f92bc2
+  readBy: model-m9
+  readOn: 2027-01-09
 09-d27:
   articles:
     2004/142: 9052958ac1c641ce
@@ -85,7 +85,9 @@
     2004/134: 1bc4d47e2b309c4f
   amended:
     2004/134: 2025-12-24
-  fault: 'misleading: "esaslı hata" lets any essential mistake postpone the period; 134/10 covers only a mistake about the essential qualities of the goods sold.'
+  item: c92ce205852b1c48
+  readBy: model-m9
+  readOn: 2027-01-09
 09-q10:
   articles:
     2004/143: 876e7a62535fcb23

@@ -6,7 +6,7 @@
   readOn: 2027-01-08
 17-002:
   sheet: 24fa9e418e892ddd
-  solvedBy: [model-audit-c5]
+  solvedBy: [model-audit-c5, model-m9]
   item: 52a7dde891e91970
   readBy: model-audit-c5
   readOn: 2027-01-09

@@ -36,7 +36,7 @@
   readOn: 2027-01-08
 17-021:
   sheet: bdb04fcd0024bc76
-  solvedBy: [model-audit-c5]
+  solvedBy: [model-audit-c5, model-m9]
   item: 6fe347c60a34ff82
   readBy: model-audit-c5
   readOn: 2027-01-09
@@ -48,7 +48,7 @@
   readOn: 2027-01-09
 17-034:
   sheet: 111413837ea49bcb
-  solvedBy: [model-audit-c5]
+  solvedBy: [model-audit-c5, model-m9]
   item: 7fdb02f042a89089
   readBy: model-audit-c5
   readOn: 2027-01-09

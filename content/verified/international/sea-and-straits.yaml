@@ -19,7 +19,7 @@
   readOn: 2027-01-08
 18-013:
   sheet: bfb48c598463132a
-  solvedBy: [model-audit-c2]
+  solvedBy: [model-audit-c2, model-m9]
   item: 697bb698a0419a41
   readBy: model-audit-c2
   readOn: 2027-01-09

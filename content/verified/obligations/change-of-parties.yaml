@@ -68,9 +68,11 @@
   articles:
     6098/127: 80fe72952def0bc9
     6098/596: bf4131e014cc8ca8
-  sheet: e30e276b84899262
-  solvedBy: [model-audit-c3]
-  fault: 'language: item II can also be read as Sami pledging his own necklace, and on that reading the aunt is not subrogated; item I is hard to parse.'
+  sheet: dbd2f34738521f44
+  solvedBy: [model-m9]
+  item: 78f249effe53218c
+  readBy: model-m9
+  readOn: 2027-01-09
 06-d13:
   articles:
     6098/202: b699488428da65ae

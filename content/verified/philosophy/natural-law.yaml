@@ -1,6 +1,6 @@
 16-001:
   sheet: b15100267f6c9810
-  solvedBy: [model-audit-c5]
+  solvedBy: [model-audit-c5, model-m9]
   item: 61885c351c655b73
   readBy: model-audit-c5
   readOn: 2027-01-09
@@ -36,7 +36,7 @@
   readOn: 2027-01-08
 16-007:
   sheet: 6edc522d346c7bb2
-  solvedBy: [model-audit-c5]
+  solvedBy: [model-audit-c5, model-m9]
   item: 169dc5ea364ca2d8
   readBy: model-audit-c5
   readOn: 2027-01-09

@@ -18,7 +18,7 @@
   readOn: 2027-01-08
 16-018:
   sheet: 8b7dd2b8d0b946bf
-  solvedBy: [model-audit-c5]
+  solvedBy: [model-audit-c5, model-m9]
   item: 6962a4829bf5e430
   readBy: model-audit-c5
   readOn: 2027-01-09

@@ -1,6 +1,6 @@
 20-010:
   sheet: 3b1d013c150281ea
-  solvedBy: [model-audit-c5]
+  solvedBy: [model-audit-c5, model-m9]
   item: 7b53e03c0dbcb1f3
   readBy: model-audit-c5
   readOn: 2027-01-09

@@ -76,8 +76,8 @@
     193/Mükerrer 80: f6d38b4b82ad64b7
   sheet: baec928546babe26
   solvedBy: [model-r18]
-  item: 29a2fdc60b53c593
-  readBy: model-r18
+  item: e3829a98e31677e7
+  readBy: model-m9
   readOn: 2027-01-09
 13-026:
   articles:
@@ -126,7 +126,10 @@
 13-d02:
   articles:
     193/Mükerrer 80: f6d38b4b82ad64b7
-  fault: 'misleading: the card makes every sale of bought land within five years a capital gain unless it belongs to a business, but land parcelled within five years and sold gives commercial income (GVK 37/2-6), as does continuous dealing (37/2-4).'
+    193/37: a77b2949da5acd8c
+  item: 9acc69b23d77b691
+  readBy: model-m9
+  readOn: 2027-01-09
 13-q03:
   articles:
     193/1: 0ca33f814849caae
