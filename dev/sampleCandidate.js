@@ -13,12 +13,12 @@ import {
 } from '../src/domain/session';
 import { seededIds, seededRandom } from './seededRandom';
 
-const TESTS_BETWEEN_MOCKS = 14;
+const TESTS_BETWEEN_MOCKS = 12;
 const ACCURACY = { first: 0.55, last: 0.75 };
 const DAYS_TO_EXAM = 107;
 
 /** A made-up candidate's records, in the shape that a restore takes: by default, five weeks of getting better. */
-export const sampleCandidate = (bank, { now, zone, days = 35, answerCount = 1080, seed = 84 }) => {
+export const sampleCandidate = (bank, { now, zone, days = 35, answerCount = 960, seed = 84 }) => {
   const random = seededRandom(seed);
   const newId = seededIds(random);
   const oneOf = (entries) => entries[Math.floor(random() * entries.length)];
@@ -78,9 +78,9 @@ export const sampleCandidate = (bank, { now, zone, days = 35, answerCount = 1080
         : { subjectId: oneOf(bank.examQuestions).subjectId };
     if (number % TESTS_BETWEEN_MOCKS === 0)
       finish(play('exam', {}, startedAt, accuracy, 0.97), records.exams);
-    else if (number % 3 > 0) finish(play('plan', { size: 20 }, startedAt, accuracy), records.tests);
-    else
-      finish(play('practice', { ...scope, size: oneOf(PRACTICE_SIZES) }, startedAt, accuracy), records.tests);
+    else if (number % 3 > 0)
+      finish(play('plan', { size: PRACTICE_SIZES[1] }, startedAt, accuracy), records.tests);
+    else finish(play('practice', { ...scope, size: PRACTICE_SIZES[0] }, startedAt, accuracy), records.tests);
   }
 
   const today = localDay(now, zone);

@@ -1,5 +1,5 @@
-import { DAY_MS } from './days';
 import { sumOf } from './lists';
+import { blankDaysIn } from './scoring';
 
 // In log-odds, for difficulties 1 to 5.
 const HARDNESS = [-0.8, -0.4, 0, 0.4, 0.8];
@@ -7,22 +7,6 @@ const HALF_LIFE_DAYS = 21;
 // Old answers never fade altogether, or time away would draw a weak candidate's forecast up to the usual.
 const LEAST_WEIGHT = 0.1;
 const MOST_UPSCALING = 2;
-
-/**
- * The day on which each question was first left blank in a mock. Blanks are not in the log, and without them
- * skipping the hard questions would raise the forecast. A mock that was mostly left blank was given up.
- */
-const blankDaysIn = (exams) => {
-  const days = new Map();
-  exams
-    .filter(({ blank, answers }) => blank > 0 && blank <= answers.length / 2)
-    .forEach(({ questionIds, answers, finishedAt }) => {
-      for (let index = answers.indexOf(null); index >= 0; index = answers.indexOf(null, index + 1)) {
-        if (!days.has(questionIds[index])) days.set(questionIds[index], Math.floor(finishedAt / DAY_MS));
-      }
-    });
-  return days;
-};
 
 /** A subject's questions by difficulty, with the answers to them that memory of the key cannot have helped. */
 const levelsOf = (subject, blankDays, { progress, today }) => {
@@ -58,6 +42,7 @@ const atEffectiveSize = (subjectLevels) => {
 
 /** For each subject and difficulty: its `hardness` and `share`, and the weighted `answers` and `right` ones. */
 export const evidenceOf = (study) => {
-  const blankDays = blankDaysIn(study.exams);
+  // Without blanks, skipping the hard questions would raise the forecast. A mostly blank mock was given up.
+  const blankDays = blankDaysIn(study.exams.filter(({ blank, answers }) => blank <= answers.length / 2));
   return atEffectiveSize(study.bank.subjects.map((subject) => levelsOf(subject, blankDays, study)));
 };

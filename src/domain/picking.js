@@ -1,6 +1,7 @@
 import { HARD_DIFFICULTY } from '../constants/exam';
 import { shuffled, sortBy } from './lists';
 import { practiceDealer } from './reserve';
+import { blankDaysIn } from './scoring';
 
 const DIFFICULT_PER_SUBJECT = 30;
 const WRONG_ANSWERS_TO_BE_DIFFICULT = 2;
@@ -11,10 +12,14 @@ const DAILY_STRIDE = 1_000_003;
 export const byFreshness = (questions, progress) =>
   sortBy(questions, ({ id }) => progress.questions[id]?.lastSeenAt ?? 0);
 
-export const composeExam = (subjects, { progress, random }) =>
-  subjects.flatMap(({ questions, examWeight }) =>
-    byFreshness(shuffled(questions, random), progress).slice(0, examWeight),
-  );
+// A blank is unseen, but its key may have been read in Review, so it waits behind the other unseen questions.
+export const composeExam = (subjects, { progress, exams, random }) => {
+  const blankDays = blankDaysIn(exams);
+  return subjects.flatMap(({ questions, examWeight }) => {
+    const blanksLast = sortBy(questions, ({ id }) => random() + Number(blankDays.has(id)));
+    return byFreshness(blanksLast, progress).slice(0, examWeight);
+  });
+};
 
 export const composeTest = (questions, size, context) =>
   practiceDealer(context)(byFreshness(shuffled(questions, context.random), context.progress), size);

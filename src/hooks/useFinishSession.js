@@ -19,6 +19,7 @@ export const useFinishSession = (mode, onGo) => {
     if (!session) return;
     const { reveals, hasResult } = MODES[mode];
     const blanks = liveIndexes(session, bank.has).filter((index) => session.answers[index] === null);
+    const flags = session.marks.filter(({ flagged }) => flagged).length;
     const hasBlanks = blanks.length > 0;
     if (!hasResult || (reveals && !hasBlanks)) {
       finish(mode);
@@ -26,7 +27,9 @@ export const useFinishSession = (mode, onGo) => {
     }
     notices.getState().ask({
       title: reveals ? t.finishTest : t.finishExam,
-      message: hasBlanks ? t.blanksLeft(blanks.length) : t.noBlanks,
+      message: [hasBlanks ? t.blanksLeft(blanks.length) : t.noBlanks, flags > 0 && t.flagsLeft(flags)]
+        .filter(Boolean)
+        .join(' '),
       actions: [
         ...(hasBlanks ? [{ label: t.goToBlank, testID: 'go-to-blank', onPress: () => onGo(blanks[0]) }] : []),
         {

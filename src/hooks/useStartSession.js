@@ -4,6 +4,7 @@ import { useStrings } from '../contexts/AppearanceContext';
 import { MODES, practicePool } from '../domain/modes';
 import { answeredOf } from '../domain/session';
 import sessionStrings from '../locales/session';
+import { useSessionTitle } from './useSessionTitle';
 
 /**
  * Gives `start(mode, scope)`, which first asks "resume or discard" if the mode has an unfinished session.
@@ -13,6 +14,7 @@ export const useStartSession = (opening = 'navigate') => {
   const { sessions, settings, notices, bank } = useApp();
   const navigation = useNavigation();
   const t = useStrings(sessionStrings);
+  const titleOf = useSessionTitle();
 
   return (mode, scope) => {
     const { ask, showToast } = notices.getState();
@@ -44,7 +46,7 @@ export const useStartSession = (opening = 'navigate') => {
     if (!unfinished || !MODES[mode].hasResult) return begin();
     return ask({
       title: t.resumeOrDiscard,
-      message: t.unfinished(answeredOf(unfinished, bank.has)),
+      message: t.unfinished(titleOf(unfinished), answeredOf(unfinished, bank.has)),
       actions: [
         { label: t.resume, testID: 'resume', onPress: () => show(unfinished) },
         { label: t.discard, testID: 'confirm', variant: 'danger', onPress: begin },

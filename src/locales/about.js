@@ -32,7 +32,7 @@ export default {
       ],
       [
         'İçerik nasıl denetlenir?',
-        'Sorular ve kartlar yapay zekâ modellerince yazılır ve bağımsız bir yapay zekâ incelemesiyle kanun metnine karşı denetlenir: cevabı görmemiş bir model her soruyu çözer, ardından her cümleyi maddeyle karşılaştırır. “Öğreti” etiketli içeriğin karşılaştırılacak bir kanun metni olmadığından bu soruları iki ayrı model çözer. İçeriği bir hukukçu incelememiştir; hata kalmış olabilir.',
+        'Sorular ve kartlar yapay zekâ modellerince yazılır ve bağımsız bir yapay zekâ incelemesiyle kanun metniyle karşılaştırılarak denetlenir: cevabı görmemiş bir model her soruyu çözer, ardından her cümleyi maddeyle karşılaştırır. “Öğreti” etiketli içeriğin karşılaştırılacak bir kanun metni olmadığından bu soruları iki ayrı model çözer. İçeriği bir hukukçu incelememiştir; hata kalmış olabilir.',
       ],
       [
         'ÖSYM ile bağı yoktur',

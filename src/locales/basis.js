@@ -24,10 +24,10 @@ export default {
     doctrine: 'Öğreti',
     article: (number) => number.replace(/\d/, 'Madde $&'),
     officialText: (date) => `${date} itibarıyla resmî metin`,
-    ourStatement: 'Kuralın bizim anlatımımızla özeti; resmî metin değildir',
+    ourStatement: 'Bizim özetimizdir; resmî metin değildir',
     amended: (date) => `Son değişiklik: ${date}`,
     amendedRecently: (date) =>
-      `Yeni değişiklik: ${date} tarihli kanun ya da iptal kararı. Eski kaynaklar farklı olabilir.`,
+      `Bu madde değişti (${date} tarihli kanun ya da iptal kararı). Eski kaynaklar farklı olabilir.`,
     deciding: (number) => `${number}. fıkra · belirleyici`,
     unfold: 'Maddenin tamamını göster',
     unfoldEnglish: 'İngilizce metni göster',

@@ -7,7 +7,7 @@ export default {
     about: {
       deadline: 'How long you have, and from when.',
       quick: 'Each topic’s conditions, deadlines and critical notes.',
-      changes: `What is new since ${RECENT_LAW_YEAR}, and your book may not have.`,
+      changes: `Changes since ${RECENT_LAW_YEAR} that your book may miss.`,
     },
     tableAbout: 'Periods of the same length side by side, so that you stop mixing them up.',
     statuses: { due: 'To review', new: 'New', known: 'Known' },

@@ -26,11 +26,11 @@ export default {
       above: () => `Above ${PASS_MARK}`,
     },
     range: ({ low, high }) => `Your average is 80% likely to lie between ${low} and ${high}.`,
-    method: `It goes by first attempts, and by questions not seen for ${RETEST_DAYS} days; recent answers count more, and subjects weigh as in the exam. It trails you while you improve fast, and a single mock can fall outside the range. It has not been tested against the official exam.`,
+    method: `It goes by first attempts, and by questions not seen for ${RETEST_DAYS} days; recent answers count more, and subjects weigh as in the exam. It lags when you improve quickly, and a single mock can fall outside the range. It has not been tested against the official exam.`,
 
     gains: 'Points to gain',
     gainsIntro: (topics, points) =>
-      `Each figure is the correct answers that mastering the topic would add to an average exam. The first ${topics} are worth about ${points} together. Tap one to drill it.`,
+      `Each figure shows how many correct answers mastering the topic would add to an average exam. The first ${topics} are worth about ${points} together. Tap one to drill it.`,
     gainsEarly: 'With so few answers, the order mostly follows the topics’ weight in the exam.',
     gain: (points) => `+${points.toFixed(1)}`,
     drill: (topic, gain) => `Drill ${topic}: ${gain} correct`,
@@ -38,7 +38,7 @@ export default {
   tr: {
     parts: {
       due: (count) => `${count} tekrar`,
-      weak: (count) => `zayıf konulardan ${count} soru`,
+      weak: (count) => `${count} eksik konu sorusu`,
       fresh: (count) => `${count} yeni soru`,
       refresher: (count) => `${count} hatırlatma sorusu`,
     },
@@ -58,11 +58,11 @@ export default {
     },
     range: ({ low, high }) =>
       `Bu uygulamanın denemelerinde ortalamanız %80 olasılıkla ${low} ile ${high} arasında.`,
-    method: `Bu tahmin, ilk kez çözdüğünüz ya da ${RETEST_DAYS} gündür görmediğiniz sorulara dayanır; yakın tarihli cevaplar daha çok, dersler de sınavdaki ağırlığı kadar sayılır. Hızlı ilerliyorsanız tahmin geriden gelir; tek bir deneme de bu aralığın dışında kalabilir. Resmî sınav sonuçlarıyla sınanmamıştır.`,
+    method: `Bu tahmin, ilk kez çözdüğünüz ya da ${RETEST_DAYS} gündür görmediğiniz sorulara dayanır; son cevaplarınız daha etkilidir, dersler de sınavdaki ağırlığıyla hesaplanır. Hızlı ilerliyorsanız tahmin geriden gelir; tek bir deneme de bu aralığın dışında kalabilir. Resmî sınav sonuçlarıyla sınanmamıştır.`,
 
-    gains: 'Kazanılacak Doğrular',
+    gains: 'Doğru Kazandıracak Konular',
     gainsIntro: (topics, points) =>
-      `Her sayı, o konuyu tam öğrenmenin ortalama bir sınavda kazandıracağı doğruyu gösterir. İlk ${topics} konu birlikte yaklaşık ${points} doğru eder. Çözmek için konuya dokunun.`,
+      `Sayılar, konuyu tam öğrenince bir sınavda kazanacağınız ortalama doğruyu gösterir. İlk ${topics} konu birlikte yaklaşık ${points} doğru eder. Çözmek için konuya dokunun.`,
     gainsEarly: 'Henüz az soru çözdüğünüz için sıralama daha çok konuların sınavdaki ağırlığını yansıtıyor.',
     gain: (points) => `+${points.toFixed(1).replace('.', ',')}`,
     drill: (topic, gain) => `${topic} konusunu çöz: ${gain} doğru`,

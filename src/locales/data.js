@@ -10,7 +10,7 @@ export default {
     restoreDetail: 'Open a backup file.',
     restoreQuestion: 'Restore this backup?',
     restoreSummary: (date, { answers, exams, favourites, reviews }) =>
-      `Made on ${date}\nAnswers: ${answers}\nMock exams: ${exams}\nFavourites: ${favourites}\nCard reviews: ${reviews}\n\nIt replaces the progress and settings on this device.`,
+      `It replaces the progress and settings on this device.\n\nMade on ${date}\nAnswers: ${answers}\nMock exams: ${exams}\nFavourites: ${favourites}\nCard reviews: ${reviews}`,
     restored: 'Backup restored.',
     restoreFailed: 'The backup was not restored',
     causes: {
@@ -26,7 +26,7 @@ export default {
     reset: 'Reset progress',
     resetQuestion: 'Reset progress?',
     resetWarning:
-      'Every answer, mock exam, mistake, favourite and card review will be deleted for good. Your settings stay.',
+      'This cannot be undone. Every answer, mock exam, mistake, favourite and card review will be deleted. Your settings stay.',
     wasReset: 'Progress reset.',
     resetFailed: 'Progress was not reset',
   },
@@ -39,7 +39,7 @@ export default {
     restoreDetail: 'Bir yedek dosyası açın.',
     restoreQuestion: 'Bu yedek geri yüklensin mi?',
     restoreSummary: (date, { answers, exams, favourites, reviews }) =>
-      `Yedek tarihi: ${date}\nCevap: ${answers}\nDeneme: ${exams}\nFavori: ${favourites}\nKart tekrarı: ${reviews}\n\nBu cihazdaki ilerlemenin ve ayarların yerini alır.`,
+      `Bu cihazdaki ilerlemenin ve ayarların yerini alır.\n\nYedek tarihi: ${date}\nCevap: ${answers}\nDeneme: ${exams}\nFavori: ${favourites}\nKart tekrarı: ${reviews}`,
     restored: 'Yedek geri yüklendi.',
     restoreFailed: 'Yedek geri yüklenmedi',
     causes: {
@@ -55,7 +55,7 @@ export default {
     reset: 'İlerlemeyi sıfırla',
     resetQuestion: 'İlerleme sıfırlansın mı?',
     resetWarning:
-      'Bütün cevaplar, denemeler, yanlışlar, favoriler ve kart tekrarları kalıcı olarak silinir. Ayarlarınız korunur.',
+      'Bu işlem geri alınamaz. Bütün cevaplar, denemeler, yanlışlar, favoriler ve kart tekrarları silinir. Ayarlarınız korunur.',
     wasReset: 'İlerleme sıfırlandı.',
     resetFailed: 'İlerleme sıfırlanmadı',
   },

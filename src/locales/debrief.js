@@ -16,12 +16,12 @@ export default {
         : `${cost}, of the ${missing} that you needed.`;
     },
     time: 'Where the time went',
-    minutes: (count) => `${count} min`,
+    minutesByOutcome: 'Minutes, by how the questions ended.',
     seconds: (count) => `${count} s`,
     slowest: (allowed) => `Time per question in your slowest subjects. The exam allows ${allowed} seconds.`,
     changes: 'Changed answers',
     noChanges: 'You changed no answer.',
-    changeKinds: { gained: 'Put right', lost: 'Spoiled', neither: 'No difference' },
+    changeKinds: { gained: 'Wrong to right', lost: 'Right to wrong', neither: 'No difference' },
     changesVerdict: (net) => {
       if (net === 0) return 'Changing your mind left your score as it was.';
       return `Changing your mind ${net > 0 ? 'gained' : 'cost'} you ${counted(Math.abs(net), 'correct answer')}.`;
@@ -39,13 +39,13 @@ export default {
         : `${cost}; baraj için ${missing} doğru daha gerekiyordu.`;
     },
     time: 'Süre nereye gitti?',
-    minutes: (count) => `${count} dk`,
+    minutesByOutcome: 'Sorulara harcadığınız süre (dakika).',
     seconds: (count) => `${count} sn`,
     slowest: (allowed) =>
-      `Soru başına en çok oyalandığınız dersler. Sınavda her soruya ${allowed} saniye düşer.`,
+      `Soru başına en çok süre ayırdığınız dersler. Sınavda her soruya ${allowed} saniye düşer.`,
     changes: 'Değiştirilen cevaplar',
     noChanges: 'Hiçbir cevabınızı değiştirmediniz.',
-    changeKinds: { gained: 'Düzelen', lost: 'Bozulan', neither: 'Etkisiz' },
+    changeKinds: { gained: 'Yanlıştan doğruya', lost: 'Doğrudan yanlışa', neither: 'Etkisiz' },
     changesVerdict: (net) => {
       if (net === 0) return 'Cevap değiştirmek sonucunuzu etkilemedi.';
       return `Cevap değiştirmek size ${Math.abs(net)} doğru ${net > 0 ? 'kazandırdı' : 'kaybettirdi'}.`;

@@ -7,6 +7,7 @@ export default {
     solved: 'Solved',
     test: (size) => `${size}-question test`,
     topics: 'Topics',
+    ownTopics: 'On the profession itself',
     topic: 'Topic',
     solveTopic: 'Solve this topic',
     reserved: (reserved, spare) =>
@@ -40,10 +41,11 @@ export default {
     solved: 'Çözülen',
     test: (size) => `${size} soruluk test`,
     topics: 'Konular',
+    ownTopics: 'Mesleğin kendi konuları',
     topic: 'Konu',
     solveTopic: 'Bu konuyu çöz',
     reserved: (reserved, spare) =>
-      `Görmediğiniz ${reserved} soru denemeler için saklanıyor${spare > 0 ? '' : '; bu yüzden testlerde artık gördüğünüz sorular çıkıyor'}.`,
+      `Görmediğiniz ${reserved} soru denemeler için saklanıyor${spare > 0 ? '' : '; bu yüzden testlerde önceden çözdüğünüz sorular çıkıyor'}.`,
     release: 'Bu derste testlere aç',
     released: 'Görmediğiniz bütün sorular testlere açık; denemelerde sorular daha erken tekrarlanır.',
     reserveAgain: 'Denemeler için sakla',

@@ -34,7 +34,7 @@ export default {
         'Cevaplarınız, sonuçlarınız, favorileriniz ve ayarlarınız. Telefonunuz iCloud’a ya da Google’a yedekleniyorsa bunlar da o yedeğe girer. Tarayıcıda ise tarayıcının deposunda kalır; siteyi barındıran, her sayfada olduğu gibi yalnızca sayfanın açıldığını görür.',
       ],
       [
-        'Siz isterseniz ne çıkar?',
+        'Cihazdan hangi veriler çıkar?',
         'Yedek dosyası ve hata bildirimi yalnızca sizin gönderdiğiniz yere gider. Resmî metin bağlantıları tarayıcınızda, o sitenin koşullarıyla açılır.',
       ],
       [

@@ -7,7 +7,7 @@ export default {
     share: 'Share the report',
     copy: 'Copy the report',
     copied: 'The report is on your clipboard. Paste it into a message.',
-    failed: 'The report could not be handed over. Your note is still here; try again.',
+    failed: 'The report could not be shared. Your note is still here; try again.',
     whatIsSent:
       'The report holds this id, the versions and your note, and nothing else. The app sends nothing itself: mail it to the support address on the page that you got the app from.',
   },
@@ -16,11 +16,11 @@ export default {
     item: ({ id, contentVersion }) => `${id} · içerik sürümü ${contentVersion}`,
     note: 'Yanlış olan nedir?',
     hint: 'Biliyorsanız ilgili maddeyi ya da kararı da yazın.',
-    share: 'Bildirimi paylaş',
-    copy: 'Bildirimi kopyala',
-    copied: 'Bildirim panoya kopyalandı. Bir iletiye yapıştırabilirsiniz.',
-    failed: 'Bildirim aktarılamadı. Notunuz burada duruyor; yeniden deneyin.',
+    share: 'Hata notunu paylaş',
+    copy: 'Hata notunu kopyala',
+    copied: 'Hata notu panoya kopyalandı. Bir iletiye yapıştırabilirsiniz.',
+    failed: 'Hata notu aktarılamadı. Yazdıklarınız burada duruyor; yeniden deneyin.',
     whatIsSent:
-      'Bildirimde yalnızca bu numara, sürümler ve notunuz yer alır. Uygulama kendiliğinden hiçbir şey göndermez; bildirimi, uygulamayı edindiğiniz sayfadaki destek adresine iletebilirsiniz.',
+      'Hata notunda yalnızca bu numara, sürümler ve yazdıklarınız yer alır. Uygulama kendiliğinden hiçbir şey göndermez; notu, uygulamayı edindiğiniz sayfadaki destek adresine iletebilirsiniz.',
   },
 };

@@ -1,6 +1,6 @@
 export default {
   en: {
-    placeholder: 'A word, or HMK 345',
+    placeholder: 'Word or article',
     hint: 'Find a subject, a topic, a test, a past mock exam, a question or a card. An article works too: HMK 345, tck m. 53, 6100/345.',
     clear: 'Clear the search',
     noMatches: 'No matches',
@@ -16,7 +16,7 @@ export default {
     },
   },
   tr: {
-    placeholder: 'Kelime ya da HMK 345',
+    placeholder: 'Kelime, madde',
     hint: 'Ders, konu, test, geçmiş deneme, soru ya da kart arayın. Madde de yazabilirsiniz: HMK 345, tck m. 53, 6100/345.',
     clear: 'Aramayı temizle',
     noMatches: 'Sonuç bulunamadı',

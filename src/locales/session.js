@@ -11,6 +11,7 @@ export default {
     favourite: 'Favourite',
     flag: 'Flag for a second look',
     guess: 'I guessed',
+    guessNoted: 'A guess comes back in your plan, even if it is right.',
     strike: (letter) => `Strike out option ${letter}`,
     clear: 'Clear my answer',
     rightAnswer: 'Right answer',
@@ -29,11 +30,12 @@ export default {
     blanksLeft: (count) =>
       `You have left ${counted(count, 'question')} blank. Wrong answers cost nothing, so a guess can only help.`,
     noBlanks: 'Every question is answered. You cannot change an answer after finishing.',
+    flagsLeft: (count) => `${counted(count, 'question')} ${count === 1 ? 'is' : 'are'} still flagged.`,
     goToBlank: 'Go to the first blank',
 
     resumeOrDiscard: 'Resume or discard?',
-    unfinished: ({ answered, total }) =>
-      `You have an unfinished session, with ${answered} of ${total} answered. If you discard it, those answers still count in your statistics.`,
+    unfinished: (title, { answered, total }) =>
+      `“${title}” is unfinished, with ${answered} of ${total} answered. If you discard it, those answers still count in your statistics.`,
     resume: 'Resume',
     discard: 'Discard and start new',
     noQuestions: 'There are no questions here yet.',
@@ -56,8 +58,9 @@ export default {
     finish: 'Bitir',
     navigator: 'Sorular',
     favourite: 'Favori',
-    flag: 'Sonra bakmak için işaretle',
+    flag: 'Sonra bakmak için bayrak koy',
     guess: 'Tahmin ettim',
+    guessNoted: 'Tahmin ettiğiniz soru, doğru çıksa da planınızda yeniden sorulur.',
     strike: (letter) => `${letter} seçeneğini ele`,
     clear: 'Cevabımı sil',
     rightAnswer: 'Doğru cevap',
@@ -65,22 +68,25 @@ export default {
     yourWrongAnswer: 'Cevabınız yanlış',
     outcomes: { correct: 'Doğru', wrong: 'Yanlış', blank: 'Boş' },
     answered: 'Cevaplı',
-    flagged: 'İşaretli',
+    flagged: 'Bayraklı',
     timeLeft: 'Kalan süre',
     lastMinutes: 'Süre az: boş bırakmayın',
     pace: (minutes) =>
-      minutes === 0 ? 'Tempo yerinde' : `${Math.abs(minutes)} dk ${minutes > 0 ? 'önde' : 'geride'}`,
+      minutes === 0
+        ? 'Tempo yerinde'
+        : `${Math.abs(minutes)} dk ${minutes > 0 ? 'öndesiniz' : 'geridesiniz'}`,
 
     finishExam: 'Sınav bitirilsin mi?',
     finishTest: 'Test bitirilsin mi?',
     blanksLeft: (count) =>
       `${count} soruyu boş bıraktınız. Yanlışlar doğruyu götürmez; tahmin etmek size yalnızca kazandırır.`,
     noBlanks: 'Bütün soruları cevapladınız. Bitirdikten sonra cevaplar değiştirilemez.',
+    flagsLeft: (count) => `${count} soru hâlâ bayraklı.`,
     goToBlank: 'İlk boş soruya git',
 
-    resumeOrDiscard: 'Devam mı, yenisi mi?',
-    unfinished: ({ answered, total }) =>
-      `Yarım kalan bir oturumunuz var (${answered}/${total} cevaplı). Bırakırsanız verdiğiniz cevaplar istatistiklerinizde kalır.`,
+    resumeOrDiscard: 'Kaldığınız yerden devam edilsin mi?',
+    unfinished: (title, { answered, total }) =>
+      `“${title}” yarım kaldı (${answered}/${total} cevaplı). Bırakırsanız verdiğiniz cevaplar istatistiklerinizde kalır.`,
     resume: 'Devam et',
     discard: 'Bırak ve yenisine başla',
     noQuestions: 'Burada henüz soru yok.',

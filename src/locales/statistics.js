@@ -21,7 +21,7 @@ export default {
   tr: {
     empty: 'İlk testinizi çözün; ilerlemeniz burada görünsün.',
     startFirst: 'İlk teste başla',
-    solved: 'Toplam çözüm',
+    solved: 'Çözülen soru',
     longestStreak: 'En uzun seri',
     mockScores: 'Deneme sonuçları',
     noMocks: `${PASS_MARK} barajına ne kadar yakın olduğunuzu görmek için bir deneme bitirin.`,

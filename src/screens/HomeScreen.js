@@ -9,6 +9,7 @@ import ResumeBanner from '../components/home/ResumeBanner';
 import TodaySummary from '../components/home/TodaySummary';
 import { useApp } from '../contexts/AppContext';
 import { useStrings } from '../contexts/AppearanceContext';
+import { localDay } from '../domain/days';
 import { questionOfTheDay } from '../domain/picking';
 import { resumable } from '../domain/session';
 import { useScreenStore } from '../hooks/useScreenStore';
@@ -16,13 +17,14 @@ import { useStudy } from '../hooks/useStudy';
 import commonStrings from '../locales/common';
 
 const HomeScreen = ({ navigation }) => {
-  const { bank, sessions } = useApp();
+  const { bank, sessions, services } = useApp();
   const t = useStrings(commonStrings);
   const study = useStudy();
   const { today, progress } = study;
   const open = useScreenStore(sessions, (state) => state.open);
   const daily = questionOfTheDay(bank.examQuestions, today);
   const known = progress.questions[daily?.id];
+  const isPlanUnderWay = open.plan && localDay(open.plan.startedAt, services.clock.zone()) === today;
 
   return (
     <Screen
@@ -53,7 +55,7 @@ const HomeScreen = ({ navigation }) => {
           testID={index === 0 ? 'resume-banner' : `resume-${session.mode}`}
         />
       ))}
-      {!open.plan && <PlanStep study={study} />}
+      {!isPlanUnderWay && <PlanStep study={study} />}
       <ForecastPanel study={study} />
       {daily && (
         <DailyQuestion

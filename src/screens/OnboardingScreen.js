@@ -80,10 +80,10 @@ const OnboardingScreen = ({ navigation, route }) => {
         </AppText>
         <AppText color="muted">{t.steps[name].hint}</AppText>
       </View>
+      {isLast && !canRemind && <ReminderHint />}
       <Panel>
         <Picker />
       </Panel>
-      {isLast && !canRemind && <ReminderHint />}
     </Screen>
   );
 };

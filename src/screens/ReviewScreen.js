@@ -39,10 +39,12 @@ const ReviewScreen = ({ navigation, route }) => {
   const answer = result.answers[index];
   const toggleBasis = () => change({ showsBasis: !showsBasis });
   const handleFilter = (next) => change({ filter: next, place: 0 });
-  const filters = Object.keys(REVIEW_FILTERS).map((value) => ({
-    value,
-    label: `${t.filters[value]} ${indexesOf(value).length}`,
-  }));
+  const filters = Object.keys(REVIEW_FILTERS)
+    .filter((name) => name !== 'flagged' || result.mode === 'exam')
+    .map((value) => ({
+      value,
+      label: `${t.filters[value]} ${indexesOf(value).length}`,
+    }));
   const footer = indexes.length > 0 && (
     <StepButtons
       indexes={indexes}

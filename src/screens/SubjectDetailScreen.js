@@ -31,7 +31,7 @@ const SubjectDetailScreen = ({ route }) => {
         <ReserveNote subject={subject} progress={progress} />
       </StandingPanel>
       <DeckLinks scope={scope} />
-      <TopicList topics={subject.examTopics} progress={progress} />
+      <TopicList title={t.topics} topics={subject.examTopics} progress={progress} />
     </Screen>
   );
 };

@@ -36,7 +36,7 @@ const TrackScreen = ({ navigation, route }) => {
           testID="open-road"
         />
       </RowGroup>
-      <TopicList topics={bank.trackTopics(profession)} progress={progress} />
+      <TopicList title={t.ownTopics} topics={bank.trackTopics(profession)} progress={progress} />
     </Screen>
   );
 };

@@ -1,10 +1,11 @@
 import { createStore } from 'zustand';
 
-/** What outlives a screen, but not the app: the reward that an ad has earned, and unsent reports by item id. */
+/** What outlives a screen, but not the app: an ad's reward, unsent reports by item id, a hint already given. */
 export const createScratchStore = () =>
   createStore((set, get) => ({
     grantedReward: null,
     reportDrafts: {},
+    wasGuessExplained: false,
 
     draftReport: (id, note) => set({ reportDrafts: { ...get().reportDrafts, [id]: note } }),
   }));

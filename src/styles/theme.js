@@ -21,6 +21,7 @@ export const FONTS = {
 const SHARED_COLORS = {
   onHeader: '#FBF7F1',
   headerGold: '#E6C65C',
+  headerAlarm: '#FFBDB0',
   ink: '#2B2216',
   citation: '#6B4423',
   inkSuccess: '#1B5730',

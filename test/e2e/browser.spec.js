@@ -16,6 +16,17 @@ test('A to E answer, the arrows move, and the verdict is announced', async ({ ap
   await expect(app.the('option-D')).toBeChecked();
 });
 
+test('Page Down scrolls the question, and then its basis card', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 400 });
+  await app.tap(...PRACTICE);
+  for (const id of ['question-id', 'right-answer']) {
+    await expect(app.the(id)).toBeInViewport();
+    await page.keyboard.press('PageDown');
+    await expect(app.the(id)).not.toBeInViewport();
+    await page.keyboard.press('a');
+  }
+});
+
 test('keys do not reach a question that a dialog or another screen covers', async ({ app, page }) => {
   await app.tap(...PRACTICE, 'finish-session');
   await expect(app.the('dialog')).toBeVisible();

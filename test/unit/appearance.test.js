@@ -27,7 +27,7 @@ const PAIRS = [
   ],
   [['ink', 'citation', 'inkSuccess', 'inkDanger'], ['parchment']],
   [
-    ['onHeader', 'headerGold'],
+    ['onHeader', 'headerGold', 'headerAlarm'],
     ['headerTop', 'headerBottom'],
   ],
   [['onPrimary'], ['primary', 'success', 'danger']],

@@ -25,6 +25,16 @@ test('twelve mocks in a row, with a launch between them, repeat no question', as
   }
 });
 
+test('questions left blank do not come back while others are unmet', async () => {
+  const app = await runApp(createFakeServices());
+  const asked = Array.from({ length: 12 }).flatMap(() => {
+    const { questionIds } = app.sessions.getState().start('exam');
+    app.sessions.getState().finish('exam');
+    return questionIds;
+  });
+  expect(new Set(asked).size).toBe(1440);
+});
+
 test('however much is practised, by track, topic, subject or plan, three fresh mocks are left', async () => {
   const app = await runApp(createFakeServices());
   sit(app, 'practice', { profession: 'lawyer', size: 500 });

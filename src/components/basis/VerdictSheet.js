@@ -28,27 +28,43 @@ const Verdict = ({ outcome }) => {
   );
 };
 
-/** A question's basis card: the verdict and the right option, the explanation, then the law. */
+const NamedOption = ({ label, question: { options, reasons }, index, isMinor, testID }) => (
+  <View>
+    <AppText variant="caption" color="citation" testID={testID}>
+      {label}
+    </AppText>
+    <AppText variant={isMinor ? 'label' : 'strong'} color="ink" isTurkish>
+      {`${OPTION_LETTERS[index]}) ${options[index]}`}
+    </AppText>
+    {reasons[index] && (
+      <AppText variant="small" color="ink" isTurkish>
+        {reasons[index]}
+      </AppText>
+    )}
+  </View>
+);
+
+/** A question's basis card: the verdict, the right option and why, why a wrong choice fails, then the law. */
 const VerdictSheet = ({ question, answer, isDaily, ...sheet }) => {
   const t = useStrings(sessionStrings);
-  const { correctIndex, options, explanation } = question;
+  const { correctIndex, reasons, explanation } = question;
 
   return (
     <BasisSheet item={question} heading={<Verdict outcome={outcomeOf(answer, correctIndex)} />} {...sheet}>
-      <View>
-        <AppText variant="caption" color="citation">
-          {t.rightAnswer}
-        </AppText>
-        <AppText
-          variant="strong"
-          color="ink"
-          isTurkish
-        >{`${OPTION_LETTERS[correctIndex]}) ${options[correctIndex]}`}</AppText>
-      </View>
+      <NamedOption label={t.rightAnswer} question={question} index={correctIndex} testID="right-answer" />
       <RewardGate rewardId={isDaily ? question.id : null}>
         <AppText color="ink" isTurkish testID="explanation">
           {explanation}
         </AppText>
+        {reasons[answer] && (
+          <NamedOption
+            label={t.yourWrongAnswer}
+            question={question}
+            index={answer}
+            isMinor
+            testID="wrong-answer"
+          />
+        )}
       </RewardGate>
     </BasisSheet>
   );

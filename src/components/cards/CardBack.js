@@ -80,13 +80,15 @@ const Change = ({ card }) => {
   );
 };
 
-const CardBack = ({ card }) => {
+const CardBack = ({ card, repeatsFront = true }) => {
   const Body = (card.periods && Periods) ?? (card.changed ? Change : Lists);
   return (
     <>
-      <AppText variant="citation" color="ink" style={card.periods && layout.centreText} isTurkish>
-        {card.front}
-      </AppText>
+      {repeatsFront && (
+        <AppText variant="citation" color="ink" style={card.periods && layout.centreText} isTurkish>
+          {card.front}
+        </AppText>
+      )}
       <Body card={card} />
     </>
   );

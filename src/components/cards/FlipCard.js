@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useHaptics } from '../../hooks/useHaptics';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { makeStyles } from '../../styles/makeStyles';
 import { RADIUS, SPACE } from '../../styles/theme';
 import Motion from '../common/Motion';
@@ -7,9 +8,12 @@ import Touchable from '../common/Touchable';
 import CardBack from './CardBack';
 import CardFront from './CardFront';
 
+const WIDTH_FOR_FRONT_AND_BACK = 260;
+
 const FlipCard = ({ card }) => {
   const styles = useStyles();
   const vibrate = useHaptics();
+  const isCramped = useIsCramped(WIDTH_FOR_FRONT_AND_BACK);
   const [flips, setFlips] = useState(0);
   const side = flips % 2 === 0 ? 'front' : 'back';
 
@@ -26,7 +30,7 @@ const FlipCard = ({ card }) => {
         style={[styles.face, styles[side]]}
         testID={`card-${side}`}
       >
-        {side === 'front' ? <CardFront card={card} /> : <CardBack card={card} />}
+        {side === 'front' ? <CardFront card={card} /> : <CardBack card={card} repeatsFront={!isCramped} />}
       </Motion>
     </Touchable>
   );

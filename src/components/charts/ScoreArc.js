@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
-import { PASS_MARK } from '../../constants/exam';
 import { useTheme } from '../../contexts/AppearanceContext';
 import { PASSING_ACCURACY } from '../../domain/scoring';
 import layout from '../../styles/layout';
@@ -24,9 +23,9 @@ const arcTo = (share) => {
 };
 
 /** The share of correct answers on an arc, with a notch at the pass mark. `children` sit inside it. */
-const ScoreArc = ({ share, label, children }) => {
+const ScoreArc = ({ share, label, notchLabel, children }) => {
   const { colors } = useTheme();
-  const [inner, outer, caption] = [-STROKE, STROKE, STROKE * 1.7].map((offset) =>
+  const [inner, outer, caption] = [-STROKE, STROKE, STROKE * 2.2].map((offset) =>
     pointAt(PASSING_ACCURACY, ARC_RADIUS + offset),
   );
   const stroke = { fill: 'none', strokeWidth: STROKE, strokeLinecap: 'round' };
@@ -43,7 +42,7 @@ const ScoreArc = ({ share, label, children }) => {
         )}
         <Line x1={inner.x} y1={inner.y} x2={outer.x} y2={outer.y} stroke={colors.text} strokeWidth={2.5} />
         <ChartText {...caption} isStrong>
-          {PASS_MARK}
+          {notchLabel}
         </ChartText>
       </Svg>
       <View style={[layout.centre, styles.inside]}>{children}</View>

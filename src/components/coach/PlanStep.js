@@ -14,7 +14,8 @@ import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Panel from '../common/Panel';
 
-const unbroken = (text) => text.replaceAll(' ', '\u00A0');
+// A number stays on the line of the word that it counts.
+const unbroken = (text) => text.replace(/(\d) /, '$1\u00A0');
 
 const useStep = (study, opening) => {
   const navigation = useNavigation();

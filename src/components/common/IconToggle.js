@@ -1,12 +1,12 @@
 import IconButton from './IconButton';
 
 /** `icon` must have a filled twin whose name ends in "On". */
-const IconToggle = ({ icon, isOn, onColor = 'primary', ...props }) => (
+const IconToggle = ({ icon, isOn, ...props }) => (
   <IconButton
     role="checkbox"
     aria-checked={isOn}
     icon={isOn ? `${icon}On` : icon}
-    color={isOn ? onColor : 'muted'}
+    color={isOn ? 'primary' : 'muted'}
     {...props}
   />
 );

@@ -1,6 +1,7 @@
 import { Activity, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStrings } from '../../contexts/AppearanceContext';
+import { useKeyScrolling } from '../../hooks/useKeyScrolling';
 import { useSheetDismissal } from '../../hooks/useSheetDismissal';
 import commonStrings from '../../locales/common';
 import layout from '../../styles/layout';
@@ -18,6 +19,7 @@ const OpenSheet = ({ label, heading, isParchment, onClose, scrollRef, testID, ch
   const ownRef = useRef(null);
   const scroller = scrollRef ?? ownRef;
   useSheetDismissal(scroller, onClose);
+  useKeyScrolling(scroller);
 
   return (
     <View style={styles.layer}>
@@ -69,7 +71,6 @@ const useStyles = makeStyles(({ colors }) => ({
     inset: 0,
     zIndex: 0,
     justifyContent: 'flex-end',
-
     overflow: 'hidden',
   },
   sheet: {

@@ -38,10 +38,10 @@ const ExamClock = ({ mode }) => {
   const isEnding = seconds <= LAST_MINUTES_SEC;
   return (
     <View style={layout.centre} role="timer" aria-label={t.timeLeft}>
-      <AppText variant="clock" color={isEnding ? 'headerGold' : 'onHeader'} testID="exam-clock">
+      <AppText variant="clock" color={isEnding ? 'headerAlarm' : 'onHeader'} testID="exam-clock">
         {clockText(seconds)}
       </AppText>
-      <AppText variant="barCaption" color="headerGold" testID="pace">
+      <AppText variant="barCaption" color={isEnding ? 'headerAlarm' : 'headerGold'} testID="pace">
         {isEnding ? t.lastMinutes : t.pace(paceMinutes(answered, MODES[mode].durationSec - seconds))}
       </AppText>
     </View>

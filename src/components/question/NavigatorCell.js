@@ -26,7 +26,6 @@ const NavigatorCell = ({ index, number, isAnswered, isFlagged, isCurrent, onGo, 
         styles.cell,
         isAnswered ? styles.answered : styles.blank,
         isFlagged && styles.flagged,
-        isFlagged && isAnswered && styles.flaggedAnswer,
         isCurrent && styles.current,
       ]}
       testID={`go-to-${number}`}
@@ -51,8 +50,7 @@ export const useCellStyles = makeStyles(({ colors, type }) => ({
   },
   blank: { color: colors.text, borderColor: colors.track },
   answered: { color: colors.onPrimary, backgroundColor: colors.primary, borderColor: colors.primary },
-  flagged: { borderColor: colors.danger, borderRadius: RADIUS.round },
-  flaggedAnswer: { backgroundColor: colors.danger },
+  flagged: { borderColor: colors.text, borderRadius: RADIUS.round },
   current: { outlineWidth: BORDER, outlineOffset: 1, outlineStyle: 'solid', outlineColor: colors.text },
 }));
 

@@ -1,5 +1,6 @@
 import { useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyScrolling } from '../../hooks/useKeyScrolling';
 import layout from '../../styles/layout';
 import { SPACE } from '../../styles/theme';
 import { Page } from '../frame/Screen';
@@ -9,6 +10,7 @@ import Stem from './Stem';
 const QuestionPage = ({ question, children }) => {
   const scroller = useRef(null);
   const isScrolled = useRef(false);
+  useKeyScrolling(scroller);
 
   // Scrolling forces a layout, so it is skipped when the page is at its top already.
   useLayoutEffect(() => {

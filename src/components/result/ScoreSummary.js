@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { EXAM_QUESTIONS, EXAM_SECONDS } from '../../constants/exam';
+import { EXAM_QUESTIONS, EXAM_SECONDS, PASS_MARK } from '../../constants/exam';
 import { PRACTICE_SIZES } from '../../constants/study';
 import { useStrings } from '../../contexts/AppearanceContext';
-import { projectedScore, shortfall } from '../../domain/scoring';
+import { PASSING_ACCURACY, projectedScore, reachedCount, shortfall } from '../../domain/scoring';
 import { useDates } from '../../hooks/useDates';
 import { useSessionTitle } from '../../hooks/useSessionTitle';
 import commonStrings from '../../locales/common';
@@ -22,11 +22,12 @@ const ScoreSummary = ({ result }) => {
 
   const isExam = result.mode === 'exam';
   const total = isExam ? EXAM_QUESTIONS : result.questionIds.length;
-  const score = projectedScore(result.correct, total);
+  const reached = isExam ? total : reachedCount(result);
+  const score = projectedScore(result.correct, reached);
   const missing = shortfall(score);
   const examNote =
     result.usedSec === EXAM_SECONDS ? t.timeRanOut : t.timeUsed(Math.max(1, Math.ceil(result.usedSec / 60)));
-  const practiceNote = total < PRACTICE_SIZES[0] ? t.tooFewToTell : t.rateGap(missing);
+  const practiceNote = reached < PRACTICE_SIZES[0] ? t.tooFewToTell : t.rateGap(missing);
 
   return (
     <>
@@ -36,12 +37,16 @@ const ScoreSummary = ({ result }) => {
           color="muted"
           style={layout.centreText}
         >{`${titleOf(result)} · ${dates.ofTime(result.finishedAt)}`}</AppText>
-        <ScoreArc share={score / EXAM_QUESTIONS} label={t.arc(result.correct, total)}>
+        <ScoreArc
+          notchLabel={isExam ? PASS_MARK : common.percent(PASSING_ACCURACY)}
+          share={score / EXAM_QUESTIONS}
+          label={t.arc(result.correct, reached || total)}
+        >
           <AppText variant="hero" testID="score">
             {result.correct}
           </AppText>
           <AppText variant="barCaption" color="muted">
-            {t.outOf(total)}
+            {t.outOf(reached || total)}
           </AppText>
         </ScoreArc>
         <View style={[layout.centre, layout.tightStack]}>

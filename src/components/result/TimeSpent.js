@@ -17,10 +17,10 @@ const TimeSpent = ({ result }) => {
   return (
     <Section title={t.time}>
       <Panel>
-        <OutcomeFigures
-          figureOf={(outcome) => t.minutes(Math.round(secondsOn(result, outcome) / 60))}
-          testID="time"
-        />
+        <AppText variant="caption" color="muted">
+          {t.minutesByOutcome}
+        </AppText>
+        <OutcomeFigures figureOf={(outcome) => Math.round(secondsOn(result, outcome) / 60)} testID="time" />
         {slowest.length > 0 && (
           <AppText variant="caption" color="muted">
             {t.slowest(Math.floor(SECONDS_PER_QUESTION))}

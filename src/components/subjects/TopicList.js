@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useStrings } from '../../contexts/AppearanceContext';
 import { standingOn } from '../../domain/progress';
-import practiceStrings from '../../locales/practice';
 import RowGroup from '../common/RowGroup';
 import Section from '../common/Section';
 import StandingRow from './StandingRow';
 
-const TopicList = ({ topics, progress }) => {
+const TopicList = ({ title, topics, progress }) => {
   const navigation = useNavigation();
   return (
-    <Section title={useStrings(practiceStrings).topics}>
+    <Section title={title}>
       <RowGroup>
         {topics.map(({ id, name, questions }) => (
           <StandingRow

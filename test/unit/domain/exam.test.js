@@ -13,7 +13,8 @@ const seenInOrder = (ids) => ({
   ...NO_PROGRESS,
   questions: Object.fromEntries(ids.map((id, index) => [id, { lastSeenAt: index + 1 }])),
 });
-const compose = (progress, seed) => composeExam(bank.subjects, { progress, random: seededRandom(seed) });
+const compose = (progress, seed) =>
+  composeExam(bank.subjects, { progress, exams: [], random: seededRandom(seed) });
 
 describe('composition', () => {
   test('whatever was seen: the weights, booklet order, no repeat, and the least recently seen', () => {
