@@ -1,4 +1,5 @@
 import { evidenceOf } from './evidence';
+import { keepingLastResult } from './lastResult';
 import { sumOf } from './lists';
 
 // Abilities and hardness are in log-odds: a right answer has the chance logistic(ability - hardness).
@@ -46,11 +47,7 @@ const pooled = (readings) => {
   }));
 };
 
-/**
- * The candidate's `chance` on a fresh question of each subject, in the subjects' order. Its standard error has
- * three parts: `ownError` is the subject's alone, and the other two move all subjects together.
- */
-export const subjectChances = (study) => {
+const fitChances = (study) => {
   const subjectLevels = evidenceOf(study);
   let fits = study.bank.subjects.map((subject, index) => {
     const levels = subjectLevels[index];
@@ -75,3 +72,12 @@ export const subjectChances = (study) => {
     };
   });
 };
+
+/**
+ * The candidate's `chance` on a fresh question of each subject, in the subjects' order. Its standard error has
+ * three parts: `ownError` is the subject's alone, and the other two move all subjects together.
+ */
+export const subjectChances = keepingLastResult(
+  ({ bank, progress, exams, today }) => [bank, progress, exams, today],
+  fitChances,
+);

@@ -9,8 +9,8 @@ const RANGE_WIDTH = 1.2816;
 
 const asScore = (value) => Math.min(EXAM_QUESTIONS, Math.max(0, Math.round(value)));
 
-export const attemptsNeeded = ({ bank: { subjects }, progress }) =>
-  Math.max(0, FORECAST_ATTEMPTS - sumOf(subjects, ({ questions }) => standingOn(questions, progress).solved));
+export const attemptsNeeded = ({ bank, progress }) =>
+  Math.max(0, FORECAST_ATTEMPTS - standingOn(bank.examQuestions, progress).solved);
 
 /**
  * The mean score to expect in this app's mocks, `{ expected, low, high }` with an 80% range for that mean;

@@ -25,9 +25,9 @@ const fromWeakTopics = (size, deal, context) => {
   return hand;
 };
 
-const newGround = ({ bank, progress }) =>
+const newGround = (size, { bank, progress }) =>
   bank.subjects
-    .flatMap((subject) => freshQueue(subject, progress))
+    .flatMap((subject) => freshQueue(subject, progress).slice(0, size))
     .sort(byCoverage)
     .map(({ question }) => question);
 
@@ -40,7 +40,7 @@ export const planQuestions = (size, context) => {
 
   const due = deal(allDue, Math.ceil(size * SHARE_FOR_REVIEWS));
   const weak = fromWeakTopics(Math.floor(roomAfter(due) * SHARE_OF_THE_REST_FOR_WEAK_TOPICS), deal, context);
-  const fresh = deal(newGround(context), roomAfter(due, weak));
+  const fresh = deal(newGround(size, context), roomAfter(due, weak));
   // Once the bank has nothing fresh to spare, the day goes to reviews.
   due.push(...deal(allDue, roomAfter(due, weak, fresh)));
   const room = roomAfter(due, weak, fresh);

@@ -15,7 +15,11 @@ export const count = field(z.number().int().min(0));
 export const day = field(count.schema.max(LAST_DAY));
 export const option = field(count.schema.max(LAST_OPTION));
 export const flag = field(count.schema.max(1), Number, Boolean);
-export const counts = field(z.array(count.schema));
+
+export const isCount = (value) => Number.isInteger(value) && value >= 0;
+
+// Launch reads a hundred of these for each mock, which a schema for each would slow.
+export const counts = field(z.custom((values) => Array.isArray(values) && values.every(isCount)));
 
 /** Milliseconds in the app, whole seconds in storage. */
 export const time = field(

@@ -1,4 +1,4 @@
-import { count, day, field, flag, itemId, option, row, time } from './fields';
+import { count, day, field, flag, isCount, itemId, option, row, time } from './fields';
 
 // Launch reads thousands of these, so each gets one quick check: an id, then counts. They never come from a file.
 const summaryRow = (fields) => {
@@ -6,7 +6,7 @@ const summaryRow = (fields) => {
   const isSound = (values) =>
     Array.isArray(values) &&
     values.length === length &&
-    values.every((value, index) => index === 0 || (Number.isInteger(value) && value >= 0));
+    values.every((value, index) => index === 0 || isCount(value));
   return { ...row(fields), isSound };
 };
 

@@ -63,7 +63,7 @@ const HomeScreen = ({ navigation }) => {
           answer={known?.reviewedDay === today ? known.lastChoice : null}
         />
       )}
-      <HomeTiles progress={progress} />
+      <HomeTiles study={study} />
     </Screen>
   );
 };

@@ -2,7 +2,8 @@ import { createStore } from 'zustand';
 import { foldReviews } from '../domain/cards';
 import { localDay } from '../domain/days';
 import { idsOf } from '../domain/lists';
-import { foldAnswers, NO_PROGRESS } from '../domain/progress';
+import { NO_PROGRESS } from '../domain/progress';
+import { foldLater } from './foldLater';
 
 export const createProgressStore = ({ records, clock }) =>
   createStore((set, get) => ({
@@ -25,7 +26,7 @@ export const createProgressStore = ({ records, clock }) =>
       set({ tests: [...stored, ...get().tests.filter(({ id }) => !storedIds.has(id))], hasAllTests: true });
     },
 
-    countAnswers: (answers, before = get().progress) => set({ progress: foldAnswers(before, answers) }),
+    countAnswers: (answers, before = get().progress) => set({ progress: foldLater(before, answers) }),
 
     addResult: (result) => {
       const list = result.mode === 'exam' ? 'exams' : 'tests';
