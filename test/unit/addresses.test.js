@@ -2,7 +2,11 @@ import * as fc from 'fast-check';
 import { addressOf, stateOf } from '../../src/navigation/addresses';
 import { bank } from '../support/study';
 
-const APP = { bank, tabs: ['Home', 'Subjects'], screens: ['Tabs', 'Subject', 'Topic', 'Deck', 'Review', 'Search', 'Report'] };
+const APP = {
+  bank,
+  tabs: ['Home', 'Subjects'],
+  screens: ['Tabs', 'Subject', 'Topic', 'Deck', 'Review', 'Search', 'Report'],
+};
 const reopened = (address, app = APP) => addressOf(stateOf(address, app));
 
 test.each([
@@ -25,17 +29,24 @@ test.each([
 ])('%s opens as far as it makes sense', (address, reached) => expect(reopened(address)).toBe(reached));
 
 test('a first launch opens onboarding at any address, and the privacy page over it', () => {
-  const namesAt = (address) => stateOf(address, { ...APP, screens: ['Onboarding', 'Privacy'] }).routes.map(({ name }) => name);
+  const namesAt = (address) =>
+    stateOf(address, { ...APP, screens: ['Onboarding', 'Privacy'] }).routes.map(({ name }) => name);
   expect(namesAt('/?at=Subjects/Subject,civil')).toEqual(['Onboarding']);
   expect(namesAt('/?at=Home/Privacy')).toEqual(['Onboarding', 'Privacy']);
 });
 
 test('any typed search comes back as it was typed', () => {
   fc.assert(
-    fc.property(fc.oneof(fc.string({ minLength: 1 }), fc.string({ minLength: 1, unit: 'grapheme' })), (query) => {
-      const { pathname, search } = new URL(addressOf({ routes: [{ name: 'Tabs' }, { name: 'Search', params: { query } }] }), 'file:///');
-      expect(stateOf(pathname + search, APP).routes[1].params).toEqual({ query });
-    }),
+    fc.property(
+      fc.oneof(fc.string({ minLength: 1 }), fc.string({ minLength: 1, unit: 'grapheme' })),
+      (query) => {
+        const { pathname, search } = new URL(
+          addressOf({ routes: [{ name: 'Tabs' }, { name: 'Search', params: { query } }] }),
+          'file:///',
+        );
+        expect(stateOf(pathname + search, APP).routes[1].params).toEqual({ query });
+      },
+    ),
     { seed: 84 },
   );
 });

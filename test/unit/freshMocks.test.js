@@ -38,7 +38,10 @@ test('questions left blank do not come back while others are unmet', async () =>
 test('however much is practised, by track, topic, subject or plan, three fresh mocks are left', async () => {
   const app = await runApp(createFakeServices());
   sit(app, 'practice', { profession: 'lawyer', size: 500 });
-  app.bank.subject('tax').topics.slice(0, 3).forEach(({ id }) => sit(app, 'practice', { topicId: id, size: 20 }));
+  app.bank
+    .subject('tax')
+    .topics.slice(0, 3)
+    .forEach(({ id }) => sit(app, 'practice', { topicId: id, size: 20 }));
   sit(app, 'practice', { subjectId: 'civil', size: 500 });
   sit(app, 'plan', { size: 1500 });
   expect(mocksLeft(app)).toBe(3);
