@@ -1,4 +1,5 @@
 import { createBank } from '../src/bank/createBank';
+import { DAY_MS } from '../src/domain/days';
 import { createRecords } from '../src/records/createRecords';
 import { sampleCandidate } from './sampleCandidate';
 
@@ -16,7 +17,8 @@ export const createSampleStorage = ({ storage, content, clock }) => {
 
   const fill = async () => {
     if ((await own.keys()).length > 0) return;
-    const sample = sampleCandidate(createBank(content), { now: clock.now(), zone: clock.zone() });
+    // The history ends yesterday, so that today's plan is still to do.
+    const sample = sampleCandidate(createBank(content), { now: clock.now() - DAY_MS, zone: clock.zone() });
     await createRecords(own, { onDrained: () => {} }).restore(sample);
   };
   const filled = fill();
