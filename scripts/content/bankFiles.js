@@ -45,10 +45,11 @@ const loaderSource = (partNames) =>
     '',
   ].join('\n');
 
-// The law is half of a part's text, and is not parsed until a basis card needs it.
+// A mock needs only the questions, so the cards and the law are not parsed until something reads them.
 const partSource = (name) =>
   [
-    `export const readItems = () => require('./${name}.items.json');`,
+    `export const readQuestions = () => require('./${name}.questions.json');`,
+    `export const readOthers = () => require('./${name}.others.json');`,
     `export const readLaw = () => require('./${name}.law.json');`,
     '',
   ].join('\n');
@@ -56,11 +57,13 @@ const partSource = (name) =>
 /** The app's bank, as file names and their text. */
 const bankFiles = (items, content) => {
   const partNames = [...content.subjects.map(({ id }) => id), 'roads'];
+  const listOf = (some) => JSON.stringify(some.map((item) => builtItem(item, content)));
   const filesOf = (name) => {
     const own = items.filter(({ subjectId }) => subjectId === name);
     return [
       [`${name}.js`, partSource(name)],
-      [`${name}.items.json`, JSON.stringify(own.map((item) => builtItem(item, content)))],
+      [`${name}.questions.json`, listOf(own.filter(({ type }) => type === 'question'))],
+      [`${name}.others.json`, listOf(own.filter(({ type }) => type !== 'question'))],
       [`${name}.law.json`, JSON.stringify(lawCitedBy(own, content))],
     ];
   };

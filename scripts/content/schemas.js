@@ -5,9 +5,8 @@ const { EXAM_QUESTIONS, OPTION_LETTERS, PROFESSIONS } = require('../../src/const
 const tidy = (value) =>
   value
     .normalize('NFC')
-
     .replace(/\s*[\r\n]\s*/g, '\n')
-    .replace(/[^\S\n]+/g, ' ')
+    .replace(/[^\S\n]{2,}|[^\S\n ]/g, ' ')
     .trim();
 
 const text = z.string().transform(tidy).pipe(z.string().min(1, 'must not be empty'));

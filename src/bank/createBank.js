@@ -55,7 +55,6 @@ export const createBank = ({ catalogue, loadLaws, parts }) => {
   const partOf = (id) => subjectOf(id)?.id ?? ROADS_PART;
 
   const loadedParts = new Map();
-  const itemWith = new Map();
   let lawWith = null;
   const laws = () => [...lawWith.values()];
 
@@ -63,7 +62,8 @@ export const createBank = ({ catalogue, loadLaws, parts }) => {
     if (loadedParts.has(name)) return;
     const [part, listed] = await Promise.all([parts[name](), loadLaws()]);
     lawWith ??= byId(listed.laws);
-    part.readItems().forEach((item) => itemWith.set(item.id, item));
+    // Parsed now, while the candidate is not waiting for a tap.
+    part.readQuestions();
     loadedParts.set(name, part);
   };
 
@@ -97,8 +97,14 @@ export const createBank = ({ catalogue, loadLaws, parts }) => {
     partNames: Object.keys(parts),
     load: (names) => Promise.all(names.map(loadPart)),
     isLoaded: (name) => loadedParts.has(name),
-    itemsIn: (name) => loadedParts.get(name).readItems(),
-    item: (id) => itemWith.get(id),
+    itemsIn: (name) => [...loadedParts.get(name).readQuestions(), ...loadedParts.get(name).readOthers()],
+    item: (id) => {
+      const part = id && loadedParts.get(partOf(id));
+      return (
+        part &&
+        (questionWith.has(id) ? part.readQuestions() : part.readOthers()).find((item) => item.id === id)
+      );
+    },
     laws,
     law: (id) => lawWith.get(id),
     cite: ({ law, article }) => law && `${lawWith.get(law).short} ${article}`,

@@ -56,7 +56,7 @@ test('a rendering error shows the recovery screen and keeps the session', async 
   jest.spyOn(console, 'error').mockImplementation(() => {});
   const broken = async () => {
     const part = await parts['constitutional-judiciary']();
-    return { ...part, readItems: () => part.readItems().map((item) => ({ ...item, options: null })) };
+    return { ...part, readQuestions: () => part.readQuestions().map((item) => ({ ...item, options: null })) };
   };
   await openHome(withPart('constitutional-judiciary', broken));
   await startExam();

@@ -8,9 +8,9 @@ const TAP_MS = 110;
 const PRACTICE = ['tile-subjects', 'subject-enforcement', 'start-practice-10'];
 const OWN_FILE = /^\/($|_expo\/static\/|assets\/|favicon\.ico$|metadata\.json$)/;
 
-const questions = catalogue.subjects
-  .flatMap(({ id }) => require(`../../src/bank/generated/${id}.items.json`))
-  .filter(({ stem }) => stem);
+const questions = catalogue.subjects.flatMap(({ id }) =>
+  require(`../../src/bank/generated/${id}.questions.json`),
+);
 
 const drive = (page) => {
   const the = (id) => page.getByTestId(id).filter({ visible: true }).first();

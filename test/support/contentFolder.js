@@ -81,7 +81,7 @@ const createContentFolder = ({ questions = [aQuestion()], cards = [] } = {}) => 
       const { code, output } = run('build');
       if (code !== 0) throw new Error(output);
       return {
-        items: JSON.parse(read('bank/gardens.items.json')),
+        items: ['questions', 'others'].flatMap((list) => JSON.parse(read(`bank/gardens.${list}.json`))),
         ...JSON.parse(read('bank/gardens.law.json')),
       };
     },

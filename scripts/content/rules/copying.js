@@ -16,11 +16,23 @@ const passagesOf = (article) => {
   return { sentences, text: ` ${wordsOf(article.paragraphs.join(' ')).join(' ')} ` };
 };
 
+// Every run of the longest length holds one of these probes, and few texts get past them.
+const PROBE_WORDS = 5;
+const PROBE_STRIDE = LONGEST_RUN - PROBE_WORDS + 1;
+
+const copiedRun = ({ text }, words) => {
+  const isInArticle = (run) => text.includes(` ${run} `);
+  for (let start = 0; start + PROBE_WORDS <= words.length; start += PROBE_STRIDE) {
+    if (isInArticle(words.slice(start, start + PROBE_WORDS).join(' ')))
+      return runsOf(words, LONGEST_RUN).find(isInArticle);
+  }
+  return undefined;
+};
+
 const copiedFrom = (passages, words) => {
   const padded = ` ${words.join(' ')} `;
   return (
-    passages.sentences.find((sentence) => padded.includes(` ${sentence} `)) ??
-    runsOf(words, LONGEST_RUN).find((run) => passages.text.includes(` ${run} `))
+    passages.sentences.find((sentence) => padded.includes(` ${sentence} `)) ?? copiedRun(passages, words)
   );
 };
 
