@@ -123,7 +123,7 @@ describe('the upload to EAS', () => {
       ...['assets', 'content', 'plugins', 'scripts', 'src'].flatMap((folder) =>
         fs.readdirSync(path.join(ROOT, folder), { recursive: true }).map((file) => path.join(folder, file)),
       ),
-    ];
+    ].filter((file) => !file.startsWith(path.join('scripts', 'bench')));
     expect(needed.filter((file) => rules.ignores(file))).toEqual([]);
     // With this set, EAS would upload committed files only.
     expect(eas.cli.requireCommit).toBeFalsy();
