@@ -16,6 +16,7 @@ export default {
         : `${cost}, of the ${missing} that you needed.`;
     },
     time: 'Where the time went',
+    inMinutes: (outcome) => `${outcome} (min)`,
     minutesByOutcome: 'Minutes, by how the questions ended.',
     seconds: (count) => `${count} s`,
     slowest: (allowed) => `Time per question in your slowest subjects. The exam allows ${allowed} seconds.`,
@@ -39,6 +40,7 @@ export default {
         : `${cost}; baraj için ${missing} doğru daha gerekiyordu.`;
     },
     time: 'Süre nereye gitti?',
+    inMinutes: (outcome) => `${outcome} (dk)`,
     minutesByOutcome: 'Sorulara harcadığınız süre (dakika).',
     seconds: (count) => `${count} sn`,
     slowest: (allowed) =>

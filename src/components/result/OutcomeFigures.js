@@ -5,11 +5,11 @@ import Figures from '../common/Figures';
 const OUTCOME_COLORS = { correct: 'success', wrong: 'danger', blank: 'muted' };
 
 /** One figure each for the correct, wrong and blank answers. */
-const OutcomeFigures = ({ figureOf, testID }) => {
+const OutcomeFigures = ({ figureOf, labelOf = String, testID }) => {
   const { outcomes } = useStrings(sessionStrings);
   const figures = Object.entries(OUTCOME_COLORS).map(([outcome, color]) => ({
     value: figureOf(outcome),
-    label: outcomes[outcome],
+    label: labelOf(outcomes[outcome]),
     color,
     testID: `${testID}-${outcome}`,
   }));

@@ -20,7 +20,11 @@ const TimeSpent = ({ result }) => {
         <AppText variant="caption" color="muted">
           {t.minutesByOutcome}
         </AppText>
-        <OutcomeFigures figureOf={(outcome) => Math.round(secondsOn(result, outcome) / 60)} testID="time" />
+        <OutcomeFigures
+          figureOf={(outcome) => Math.round(secondsOn(result, outcome) / 60)}
+          labelOf={t.inMinutes}
+          testID="time"
+        />
         {slowest.length > 0 && (
           <AppText variant="caption" color="muted">
             {t.slowest(Math.floor(SECONDS_PER_QUESTION))}
