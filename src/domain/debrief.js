@@ -1,12 +1,10 @@
 import { sortBy, sumOf } from './lists';
-import { outcomeOf, subjectBreakdown } from './scoring';
+import { outcomeAt, subjectBreakdown } from './scoring';
 
 const TOPICS_NAMED = 3;
 const SUBJECTS_NAMED = 3;
 
 const indexesOf = (result) => [...result.questionIds.keys()];
-
-const outcomeAt = (result, index) => outcomeOf(result.answers[index], result.keys[index]);
 
 /** The topics that lost a mock the most, as `{ topic, lost }`. Ties go by `gains`, the general ranking. */
 export const costliestTopics = (result, gains) => {

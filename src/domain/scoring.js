@@ -11,10 +11,13 @@ export const outcomeOf = (answer, key) => {
   return answer === key ? 'correct' : 'wrong';
 };
 
-export const tally = ({ answers, keys }, indexes) => {
+/** The outcome of one question of a session or a result. */
+export const outcomeAt = ({ answers, keys }, index) => outcomeOf(answers[index], keys[index]);
+
+export const tally = (result, indexes) => {
   const counts = { correct: 0, wrong: 0, blank: 0 };
   indexes.forEach((index) => {
-    counts[outcomeOf(answers[index], keys[index])] += 1;
+    counts[outcomeAt(result, index)] += 1;
   });
   return counts;
 };
@@ -52,8 +55,7 @@ export const paceMinutes = (answered, elapsedSec) => {
   return Math.abs(minutes) < ON_PACE_WITHIN_MINUTES ? 0 : minutes;
 };
 
-const hasOutcome = (outcome) => (result, index) =>
-  outcomeOf(result.answers[index], result.keys[index]) === outcome;
+const hasOutcome = (outcome) => (result, index) => outcomeAt(result, index) === outcome;
 
 export const REVIEW_FILTERS = {
   all: () => true,

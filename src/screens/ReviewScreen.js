@@ -10,7 +10,7 @@ import QuestionPage from '../components/question/QuestionPage';
 import StepButtons from '../components/question/StepButtons';
 import { useApp } from '../contexts/AppContext';
 import { useStrings } from '../contexts/AppearanceContext';
-import { outcomeOf, REVIEW_FILTERS } from '../domain/scoring';
+import { outcomeAt, REVIEW_FILTERS } from '../domain/scoring';
 import { liveIndexes } from '../domain/session';
 import { useBankItem } from '../hooks/useBankParts';
 import { useResult } from '../hooks/useResult';
@@ -85,7 +85,7 @@ const ReviewScreen = ({ navigation, route }) => {
         <>
           <QuestionBar
             questionId={question.id}
-            label={`${session.question(index + 1)} · ${session.outcomes[outcomeOf(answer, result.keys[index])]}`}
+            label={`${session.question(index + 1)} · ${session.outcomes[outcomeAt(result, index)]}`}
           />
           <QuestionPage question={question}>
             <OptionList question={question} answer={answer} isRevealed />

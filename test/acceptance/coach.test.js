@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { expo } from '../../app.json';
+import { DAY_MS } from '../../src/domain/days';
 import { contentWithout, createFakeServices } from '../fakes/fakeServices';
 import { createMemoryStorage } from '../fakes/memoryStorage';
 import { sampleEntries } from '../fakes/sampleEntries';
@@ -16,8 +17,6 @@ import {
   wait,
 } from '../support/screens';
 import { bank } from '../support/study';
-
-const DAY_MS = 86_400_000;
 
 const nextDay = (services) => {
   services.clock.advance(DAY_MS);
